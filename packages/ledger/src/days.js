@@ -1,0 +1,71 @@
+// Days are `YYYY-MM-DD` and periods `YYYY-MM`. All arithmetic is in UTC, so that the zone of the
+// phone or the server never shifts a day.
+export const DAY_MS = 24 * 60 * 60 * 1000;
+export const FIRST_DAY = '1970-01-01';
+export const LAST_DAY = '2199-12-31';
+
+const two = (number) => String(number).padStart(2, '0');
+const monthIndex = (period) => Number(period.slice(0, 4)) * 12 + Number(period.slice(5, 7)) - 1;
+const zoneFormats = new Map();
+
+function formatFor(timeZone) {
+  const key = timeZone.toLowerCase();
+  if (!zoneFormats.has(key)) {
+    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' };
+    zoneFormats.set(key, new Intl.DateTimeFormat('en-US', { timeZone, ...fields }));
+  }
+  return zoneFormats.get(key);
+}
+
+export function isTimeZone(name) {
+  try {
+    return Boolean(formatFor(name));
+  } catch {
+    return false;
+  }
+}
+
+/** The calendar day in `timeZone` at the instant `now`, in milliseconds. */
+export function dayIn(timeZone, now) {
+  const [month, day, year] = formatFor(timeZone).format(now).match(/\d+/g);
+  return `${year}-${month}-${day}`;
+}
+
+export const periodOf = (day) => day.slice(0, 7);
+export const firstDayOf = (period) => `${period}-01`;
+export const dayOfMonth = (day) => Number(day.slice(8));
+
+export const addDays = (day, count) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const monthsBetween = (from, to) => monthIndex(to) - monthIndex(from);
+
+export function addMonths(period, count) {
+  const index = monthIndex(period) + count;
+  return `${Math.floor(index / 12)}-${two((index % 12) + 1)}`;
+}
+
+export const lastDayOf = (period) => addDays(firstDayOf(addMonths(period, 1)), -1);
+
+/** Day `dueDay` of the period, or its last day when the month is shorter. */
+export const dueDateIn = (period, dueDay) =>
+  `${period}-${two(Math.min(dueDay, dayOfMonth(lastDayOf(period))))}`;
+
+/** Every period from `from` to `to`, both included. */
+export const periodsBetween = (from, to) =>
+  Array.from({ length: Math.max(0, monthsBetween(from, to) + 1) }, (_, i) => addMonths(from, i));
+
+/** Folds periods into sorted `[first, last]` runs of consecutive months. */
+export function periodRuns(periods) {
+  const runs = [];
+  for (const period of [...new Set(periods)].sort()) {
+    const run = runs[runs.length - 1];
+    if (run && monthsBetween(run[1], period) === 1) run[1] = period;
+    else runs.push([period, period]);
+  }
+  return runs;
+}
+
+export const periodsIn = (runs) => runs.flatMap(([from, to]) => periodsBetween(from, to));

@@ -1,0 +1,32 @@
+export * from './account.js';
+export * from './allocation.js';
+export * from './contact.js';
+export * from './currency.js';
+export * from './days.js';
+export * from './digits.js';
+export * from './dues.js';
+export * from './limits.js';
+export * from './mark.js';
+export * from './money.js';
+export * from './receipt-number.js';
+export * from './rule-error.js';
+export * from './search.js';
+export * from './split.js';
+export * from './standing.js';
+export * from './subscription.js';
+export * from './typed-number.js';
+export * from './visibility.js';
+
+export * from './unit-list/columns.js';
+export * from './unit-list/generate.js';
+export * from './unit-list/import.js';
+export * from './unit-list/label.js';
+export * from './unit-list/table.js';
+
+export * as field from './schemas/fields.js';
+export * from './schemas/account.js';
+export * from './schemas/building.js';
+export * from './schemas/dues.js';
+export * from './schemas/payment.js';
+export * from './schemas/reason.js';
+export * from './schemas/reading.js';

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { parseIdentifier } from '../contact.js';
+import { compactDigits } from '../digits.js';
+import * as field from './fields.js';
+
+export const LANGUAGES = ['ar', 'en'];
+export const CODE_LENGTH = 6;
+
+const contact = z.object({
+  identifier: z.string().max(320).trim().min(1, 'required'),
+  country: field.country.optional(),
+  locale: z.enum(LANGUAGES).optional(),
+});
+
+const reachable = (schema) =>
+  schema.refine((body) => parseIdentifier(body.identifier, body.country), {
+    path: ['identifier'],
+    error: 'identifier_invalid',
+  });
+
+export const codeRequestSchema = reachable(contact);
+
+export const codeCheckSchema = reachable(
+  contact.extend({
+    code: z.string().overwrite(compactDigits).length(CODE_LENGTH, 'code_incomplete'),
+  }),
+);
+
+export const profileSchema = z
+  .object({ displayName: field.name, locale: z.enum(LANGUAGES) })
+  .partial();

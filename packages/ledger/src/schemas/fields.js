@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { COUNTRIES } from '../contact.js';
+import { FIRST_DAY, LAST_DAY, firstDayOf } from '../days.js';
+import { withoutMarks } from '../digits.js';
+import { LIMITS } from '../limits.js';
+import { SPLIT_MODES } from '../split.js';
+import { WEIGHT_SCALE } from '../typed-number.js';
+
+// Every message is a translation key, so that one schema serves the form and the server.
+z.config({ customError: (issue) => (issue.input == null ? 'required' : 'invalid') });
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const inRange = (value) => value >= FIRST_DAY && value <= LAST_DAY;
+
+const text = (max, tooLong) =>
+  z
+    .string()
+    .overwrite((value) => withoutMarks(value).trim())
+    .max(max, tooLong)
+    .refine((value) => !UNSTORABLE.test(value), 'bad_characters');
+
+const blankAsNull = (schema) => schema.transform((value) => value || null).nullish();
+
+export const id = z.guid().toLowerCase();
+export const name = text(LIMITS.name, 'name_too_long').min(1, 'required');
+export const optionalName = blankAsNull(text(LIMITS.name, 'name_too_long'));
+export const reason = text(LIMITS.note, 'note_too_long').min(1, 'required');
+export const note = blankAsNull(text(LIMITS.note, 'note_too_long'));
+
+export const signedAmount = z
+  .number()
+  .min(-LIMITS.amount, 'amount_too_large')
+  .max(LIMITS.amount, 'amount_too_large')
+  .int('not_whole');
+export const amountOrZero = signedAmount.min(0, 'negative');
+export const amount = signedAmount.min(1, 'amount_not_positive');
+
+export const weight = z
+  .number()
+  .min(0, 'negative')
+  .max(LIMITS.weight, 'amount_too_large')
+  .refine(
+    (value) => Math.round(value * WEIGHT_SCALE) / WEIGHT_SCALE === value,
+    'too_many_decimals',
+  );
+
+export const day = z.iso.date().refine(inRange, 'day_out_of_range');
+export const period = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+  .refine((value) => inRange(firstDayOf(value)), 'day_out_of_range');
+
+export const country = z.enum(COUNTRIES);
+export const splitMode = z.enum(SPLIT_MODES);
+
+/** The length is checked first, so that an oversized list is refused without reading it. */
+export const perUnit = (item) =>
+  z.preprocess((value, ctx) => {
+    if (value?.length > LIMITS.units) ctx.addIssue({ code: 'custom', message: 'too_many_units' });
+    return value;
+  }, z.array(item));
+
+export const unitIds = perUnit(id);
+export const amountsByUnit = z.record(id, amountOrZero);
+
+/** Query fields of a paged list. */
+export const paging = {
+  limit: z.coerce.number().int().min(1).max(LIMITS.page, 'page_too_large').default(50),
+  after: z.string().max(200).optional(),
+};

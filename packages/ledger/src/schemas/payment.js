@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import * as field from './fields.js';
+
+export const PAYMENT_METHODS = ['cash', 'transfer', 'other'];
+const PAYMENT_STATUSES = ['pending', 'confirmed', 'rejected', 'voided', 'withdrawn'];
+
+export const paymentSchema = z.object({
+  id: field.id.optional(),
+  unitId: field.id,
+  amount: field.amount,
+  date: field.day,
+  method: z.enum(PAYMENT_METHODS),
+  payerName: field.optionalName,
+  note: field.note,
+  proofFileId: field.id.nullish(),
+});
+
+export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSchema) });
+
+export const paymentQuerySchema = z.object({
+  unitId: field.id.optional(),
+  status: z.enum(PAYMENT_STATUSES).optional(),
+  ...field.paging,
+});

@@ -1,0 +1,67 @@
+import { minor, sumOf } from './money.js';
+import { RuleError } from './rule-error.js';
+import { WEIGHT_SCALE } from './typed-number.js';
+
+export const SPLIT_MODES = ['equal', 'area', 'shares', 'custom'];
+
+const scaled = (weight) => Math.round((weight ?? 0) * WEIGHT_SCALE);
+
+const WEIGHT_OF = {
+  equal: () => 1,
+  area: (unit) => scaled(unit.areaM2),
+  shares: (unit) => scaled(unit.shares),
+  custom: (unit, { customAmounts }) => customAmounts?.[unit.id] ?? 0,
+};
+
+/** Floors each share, then hands the remainder to the largest whole-number weights, in order. */
+export function splitByWeights(total, weights) {
+  const whole = weights.reduce((sum, weight) => sum + BigInt(weight), 0n);
+  if (whole === 0n) throw new RuleError('nothing_to_weigh');
+  const shares = weights.map((weight) => Number((BigInt(minor(total)) * BigInt(weight)) / whole));
+  const remainder = total - sumOf(shares, (share) => share);
+  // Ties are spelled out, so that a phone's sort and the server's give the same shares.
+  const order = weights.map((_, i) => i).sort((a, b) => weights[b] - weights[a] || a - b);
+  for (const index of order.slice(0, remainder)) shares[index] += 1;
+  return shares;
+}
+
+/** The units that a split bills: those chosen, or all, and never an archived one. */
+export function billableUnits(units, unitIds) {
+  const chosen = unitIds && new Set(unitIds);
+  return units.filter((unit) => !unit.archived && (!chosen || chosen.has(unit.id)));
+}
+
+/**
+ * Each billed unit's `{ unitId, amount, weight }`, for every preview and every save. `plan` is
+ * `{ unitIds?, amountPerUnit, overrides? }` or `{ unitIds?, total, splitMode, customAmounts? }`.
+ */
+export function splitAmong(units, plan) {
+  const billed = billableUnits(units, plan.unitIds);
+  if (billed.length === 0) throw new RuleError('no_units_chosen');
+
+  if (plan.amountPerUnit != null) {
+    return billed.map(({ id }) => {
+      const amount = minor(plan.overrides?.[id] ?? plan.amountPerUnit);
+      return { unitId: id, amount, weight: amount };
+    });
+  }
+
+  const weights = billed.map((unit) => WEIGHT_OF[plan.splitMode](unit, plan));
+  if (plan.splitMode === 'custom') {
+    const entered = weights.reduce((sum, weight) => sum + weight, 0);
+    if (entered !== plan.total) throw new RuleError('custom_mismatch', { entered });
+  }
+  const amounts = splitByWeights(plan.total, weights);
+  return billed.map(({ id }, i) => ({ unitId: id, amount: amounts[i], weight: weights[i] }));
+}
+
+/** The `previewed` field of a request: what each charged unit was shown to pay. */
+export const previewOf = (shares) =>
+  Object.fromEntries(shares.filter((s) => s.amount > 0).map((s) => [s.unitId, s.amount]));
+
+export function matchesPreview(shares, previewed) {
+  const actual = previewOf(shares);
+  return Object.keys({ ...actual, ...previewed }).every(
+    (unitId) => (actual[unitId] ?? 0) === (previewed[unitId] ?? 0),
+  );
+}
