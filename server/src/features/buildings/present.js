@@ -1,0 +1,34 @@
+import { dayIn, subscriptionOf, viewerOf } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
+
+const FOR_EVERY_MEMBER = [
+  'id',
+  'name',
+  'currency',
+  'decimals',
+  'country',
+  'timeZone',
+  'dueDay',
+  'openedOn',
+  'howToPay',
+  'visibility',
+  'fundBalance',
+  'billedRuns',
+  'trialEndsAt',
+  'subscriptionExpiresAt',
+  'planId',
+];
+const FOR_ADMINS = ['createdBy', 'subscriptionOwnerId', 'pendingCount'];
+
+export function presentBuilding({ building, membership, now }) {
+  const viewer = viewerOf(membership, building);
+  return {
+    ...pick(building, FOR_EVERY_MEMBER),
+    ...Object.fromEntries(FOR_ADMINS.map((key) => [key, viewer.isAdmin ? building[key] : null])),
+    ...subscriptionOf(building, dayIn(building.timeZone, now)),
+    openingFund: viewer.seesReports ? building.openingFund : null,
+    membershipId: membership.id,
+    role: membership.role,
+    unitIds: membership.unitIds,
+  };
+}

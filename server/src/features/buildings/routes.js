@@ -1,0 +1,29 @@
+import { buildingChangeSchema, buildingSchema } from '@sullam/ledger';
+import { presentBuilding } from './present.js';
+import { changeBuilding, createBuilding, listBuildings } from './service.js';
+
+export const buildingRoutes = [
+  {
+    on: 'GET /buildings',
+    summary: "Lists the caller's buildings, whole.",
+    access: 'user',
+    run: listBuildings,
+  },
+  {
+    on: 'POST /buildings',
+    summary:
+      'Creates a building with its units, starts its trial, and gives it. A debt is negative.',
+    access: 'user',
+    body: buildingSchema,
+    status: 201,
+    run: createBuilding,
+  },
+  { on: 'GET B', summary: 'Gives the building.', access: 'member', run: presentBuilding },
+  {
+    on: 'PATCH B',
+    summary: 'Changes the building or its opening figures, and gives it.',
+    access: 'admin',
+    body: buildingChangeSchema,
+    run: changeBuilding,
+  },
+];

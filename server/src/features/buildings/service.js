@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DEFAULT_VISIBILITY,
+  dayIn,
+  decimalsOf,
+  firstDayOf,
+  periodOf,
+  trialEndFrom,
+} from '@sullam/ledger';
+import { changesTo } from '../../shared/changes.js';
+import { wholeList } from '../../shared/paging.js';
+import { refuse } from '../../shared/refusals.js';
+import { withBuilding } from '../../shared/write.js';
+import { moveFund } from '../totals/service.js';
+import { insertUnits } from '../units/service.js';
+import { checkCurrencyFree, checkOpeningFits } from './opening.js';
+import { presentBuilding } from './present.js';
+
+function checkOpenedOn(openedOn, today) {
+  if (openedOn > today) refuse('day_in_future', { field: 'openedOn' });
+}
+
+export async function listBuildings({ store, user, now }) {
+  const memberships = await store.memberships.find({ userId: user.id });
+  const mine = new Map(memberships.map((membership) => [membership.buildingId, membership]));
+  const buildings = await store.buildings.find(
+    { id: [...mine.keys()], closedAt: null },
+    { order: ['name', 'id'] },
+  );
+  return wholeList(
+    buildings.map((building) =>
+      presentBuilding({ building, membership: mine.get(building.id), now }),
+    ),
+  );
+}
+
+export async function createBuilding(ctx) {
+  const { store, user, now } = ctx;
+  const { id = randomUUID(), units, dueDay = 1, openingFund = 0, ...details } = ctx.body;
+  const today = dayIn(details.timeZone, now);
+  checkOpenedOn(details.openedOn, today);
+
+  await store.buildings.insert({
+    ...details,
+    id,
+    dueDay,
+    openingFund,
+    openedOn: details.openedOn ?? firstDayOf(periodOf(today)),
+    decimals: decimalsOf(details.currency),
+    visibility: DEFAULT_VISIBILITY,
+    createdBy: user.id,
+    trialEndsAt: trialEndFrom(today),
+    fundBalance: openingFund,
+    billedRuns: [],
+    pendingCount: 0,
+    receiptCount: 0,
+    revision: 0,
+  });
+  const membership = await store.memberships.insert({
+    id: randomUUID(),
+    buildingId: id,
+    userId: user.id,
+    role: 'admin',
+    unitIds: [],
+    moveIns: {},
+    createdAt: now,
+  });
+  return withBuilding({ ...ctx, membership }, id, async (inner) => {
+    await insertUnits(inner, units);
+    inner.log('building.created', { name: details.name, count: units.length });
+    return presentBuilding(inner);
+  });
+}
+
+/** Saves settings of the locked building, and logs what they were. */
+export async function saveBuilding(ctx, patch, action, logged) {
+  const changes = changesTo(ctx.building, patch);
+  if (!changes) return;
+  await ctx.store.buildings.update({ id: ctx.building.id }, changes.after);
+  Object.assign(ctx.building, changes.after);
+  ctx.log(action, { ...changes, ...logged });
+}
+
+export async function changeBuilding(ctx) {
+  const { reason, ...patch } = ctx.body;
+  const { currency, openingFund, openedOn } = changesTo(ctx.building, patch)?.after ?? {};
+  checkOpenedOn(openedOn, ctx.today);
+  if (currency) {
+    await checkCurrencyFree(ctx);
+    patch.decimals = decimalsOf(currency);
+  }
+  if (openingFund !== undefined) moveFund(ctx, openingFund - ctx.building.openingFund);
+  await saveBuilding(ctx, patch, 'building.changed', { reason });
+  if (openingFund || openedOn) await checkOpeningFits(ctx, 'openedOn');
+  return presentBuilding(ctx);
+}

@@ -1,0 +1,37 @@
+import { periodOf, totalsOf } from '@sullam/ledger';
+import { countBy } from 'es-toolkit';
+import { allUnits } from '../units/lookup.js';
+import { ownUnits, standingsOf } from '../units/standings.js';
+
+const WITHHELD = {
+  totalArrears: null,
+  totalCredit: null,
+  expected: null,
+  collected: null,
+  statusCounts: null,
+};
+
+async function figuresOf(ctx) {
+  const { viewer } = ctx;
+  if (!viewer.seesReports) return WITHHELD;
+  const units = await allUnits(ctx, ['id', 'archived', 'account']);
+  if (!viewer.seesTotals(units)) return WITHHELD;
+
+  const standings = await standingsOf(ctx, units);
+  const listed = standings.filter((standing, i) => !units[i].archived || standing.balance !== 0);
+  const statusCounts = viewer.seesOtherUnits ? countBy(listed, ({ status }) => status) : null;
+  return { ...totalsOf(standings), statusCounts };
+}
+
+export async function showDashboard(ctx) {
+  const [{ expected, collected, ...figures }, myUnits] = await Promise.all([
+    figuresOf(ctx),
+    ownUnits(ctx),
+  ]);
+  return {
+    fundBalance: ctx.building.fundBalance,
+    ...figures,
+    month: { period: periodOf(ctx.today), expected, collected },
+    myUnits,
+  };
+}

@@ -1,0 +1,69 @@
+import { finalBalanceOf, openCharges, periodRuns } from '@sullam/ledger';
+import { NEWEST_FIRST, pageOf } from '../../shared/paging.js';
+import { findUnit } from '../units/lookup.js';
+
+const scopeOf = ({ params: { unitId }, viewer, user }) => ({
+  unitId,
+  from: viewer.seesFrom(unitId),
+  recordedBy: user.id,
+});
+
+/** The oldest line: the opening balance, or everything before a resident moved in, folded. */
+async function firstLine(ctx, unit, balance) {
+  const line = { id: unit.id, seq: 0, amount: Math.abs(balance), effect: balance, balance };
+  const movedIn = ctx.viewer.movedInOn(unit.id);
+  if (!movedIn)
+    return balance === 0 ? [] : [{ ...line, type: 'opening', date: ctx.building.openedOn }];
+
+  const [history] = await ctx.store.unitHistories([unit.id]);
+  const unpaid = openCharges(history).filter((charge) => charge.dueDate < movedIn);
+  return [
+    {
+      ...line,
+      type: 'earlier',
+      date: movedIn,
+      unpaidRuns: periodRuns(unpaid.map((charge) => charge.period)),
+    },
+  ];
+}
+
+/** Walks back from the kept balance, so that the newest page never sums the years behind it. */
+async function entriesWithBalances(ctx, { after, limit }) {
+  const { store, today } = ctx;
+  const scope = scopeOf(ctx);
+  const [unit, rows, newer] = await Promise.all([
+    findUnit(ctx, scope.unitId),
+    store.unitEntries(scope, { after, limit }),
+    after ? store.effectSince(scope, after) : 0,
+  ]);
+  let balance = finalBalanceOf(unit.account) - newer;
+  for (const row of rows) {
+    // A charge that is not due yet is in no balance.
+    row.balance = row.date > today ? null : balance;
+    balance -= row.effect;
+  }
+  return rows.length === limit ? rows : [...rows, ...(await firstLine(ctx, unit, balance))];
+}
+
+export function listEntries(ctx) {
+  return pageOf((options) => entriesWithBalances(ctx, options), NEWEST_FIRST, ctx.query);
+}
+
+export async function showStatement(ctx) {
+  const { from } = ctx.query;
+  const to = ctx.query.to < ctx.today ? ctx.query.to : ctx.today;
+  const entries = (await entriesWithBalances(ctx, {})).filter((entry) => entry.effect !== 0);
+  // An opening balance counts in every period, so it is never a line of its own.
+  const isBefore = (entry) => entry.type === 'opening' || entry.date < from;
+  const items = entries.filter((entry) => !isBefore(entry) && entry.date <= to).reverse();
+  const openingBalance = items[0]
+    ? items[0].balance - items[0].effect
+    : (entries.find(isBefore)?.balance ?? 0);
+  return {
+    from,
+    to,
+    openingBalance,
+    closingBalance: items.at(-1)?.balance ?? openingBalance,
+    items,
+  };
+}

@@ -1,0 +1,36 @@
+const toCharge = ([dueDate, period, kind, name, amount, waived]) => ({
+  dueDate,
+  period,
+  kind,
+  name,
+  amount,
+  waived,
+});
+
+export const unitStore = (db) => ({
+  /** Each unit's sums, and its live charges by due date, then by creation. */
+  async unitHistories(unitIds) {
+    const rows = await db.rows(
+      `SELECT u.id, u.building_id, u.label, u.owner_name, u.opening_balance, p.paid, p.pending,
+         (SELECT coalesce(sum(amount), 0) FROM refunds
+          WHERE unit_id = u.id AND void_reason IS NULL) AS refunded,
+         (SELECT json_agg(json_build_array(due_date, period, kind, name, amount, waived)
+                          ORDER BY due_date, seq)
+          FROM charges WHERE unit_id = u.id AND void_reason IS NULL) AS charges
+       FROM units u, LATERAL (
+         SELECT coalesce(sum(amount) FILTER (WHERE status = 'confirmed'), 0) AS paid,
+                coalesce(sum(amount) FILTER (WHERE status = 'pending'), 0) AS pending
+         FROM payments WHERE unit_id = u.id) p
+       WHERE u.id = ANY($1) ORDER BY u.position`,
+      [unitIds],
+    );
+    return rows.map((row) => ({ ...row, charges: (row.charges ?? []).map(toCharge) }));
+  },
+
+  saveAccounts: (accounts) =>
+    db.rows(
+      `UPDATE units SET account = kept.account
+       FROM unnest($1::uuid[], $2::json[]) AS kept(id, account) WHERE units.id = kept.id`,
+      [accounts.map(({ id }) => id), accounts.map(({ account }) => account)],
+    ),
+});

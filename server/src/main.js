@@ -1,0 +1,42 @@
+import { once } from 'es-toolkit';
+import pino from 'pino';
+import { listen } from './listen.js';
+import { systemClock } from './parts/clock.js';
+import { smtpMailer } from './parts/mailer.js';
+import { gatewaySms } from './parts/sms.js';
+import { readSettings } from './settings.js';
+import { openStore } from './store/index.js';
+
+const blame = (setting) => (error) => {
+  throw new Error(`${setting} does not work (${error.message || error.code})`);
+};
+
+async function start() {
+  const settings = readSettings(process.env);
+  const logger = pino({ level: settings.logLevel });
+  const store = openStore(settings.databaseUrl, logger);
+  await store.migrate().catch(blame('DATABASE_URL'));
+
+  const parts = {
+    settings,
+    logger,
+    store,
+    mailer: smtpMailer(settings),
+    sms: gatewaySms(settings),
+    clock: systemClock,
+  };
+  const server = await listen(parts).catch(blame('HOST or PORT'));
+  logger.info({ port: server.port }, 'listening');
+
+  const stop = once(async () => {
+    await server.stop();
+    await store.close();
+    logger.info('stopped');
+  });
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+}
+
+start().catch((error) => {
+  console.error(`Sullam cannot start: ${error.message}`);
+  process.exit(1);
+});

@@ -1,0 +1,27 @@
+import { field } from '@sullam/ledger';
+import { z } from 'zod';
+import { refuse } from './refusals.js';
+
+const count = z.coerce.number().int().min(0);
+const CURSOR_PARTS = { seq: count, date: field.day, period: field.period };
+
+export const NEWEST_FIRST = { order: ['date', 'seq'], descending: true };
+
+/** A cursor is the sort values of the last row that the caller has. */
+export function readCursor(after, order) {
+  if (after === undefined) return undefined;
+  const cursor = z.tuple(order.map((key) => CURSOR_PARTS[key])).safeParse(after.split('_'));
+  return cursor.data ?? refuse('invalid_input', { fields: { after: 'invalid' } });
+}
+
+/** One page, as `{ items, next }`, of what `find(options)` gives in the order of `sort`. */
+export async function pageOf(find, sort, { limit, after }) {
+  const rows = await find({ ...sort, after: readCursor(after, sort.order), limit: limit + 1 });
+  const items = rows.slice(0, limit);
+  const next = rows.length > limit ? sort.order.map((key) => items.at(-1)[key]).join('_') : null;
+  return { items, next };
+}
+
+export const wholeList = (items) => ({ items, next: null });
+
+export const mapPage = (page, present) => ({ ...page, items: page.items.map(present) });

@@ -1,0 +1,25 @@
+import { userInfo } from 'node:os';
+import { minor } from '@sullam/ledger';
+import pg from 'pg';
+
+const { INT8, NUMERIC, DATE } = pg.types.builtins;
+
+pg.types.setTypeParser(INT8, (text) => minor(Number(text)));
+pg.types.setTypeParser(NUMERIC, Number);
+// A day stays text: as a Date it would shift with the zone of the process.
+pg.types.setTypeParser(DATE, (text) => text);
+// Like psql, sign in as the system user when the address names nobody.
+pg.defaults.user ??= userInfo().username;
+
+export function openPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 15_000,
+    pipeline: true,
+  });
+  // Without a listener, a dropped connection would end the process.
+  const note = (error) => logger.warn({ cause: error.message }, 'database connection lost');
+  pool.on('connect', (client) => client.on('error', note));
+  pool.on('error', () => {});
+  return pool;
+}

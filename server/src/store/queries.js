@@ -1,0 +1,33 @@
+import { RuleError } from '@sullam/ledger';
+import { camelCase, memoize } from 'es-toolkit';
+
+const UNIQUE_VIOLATION = '23505';
+
+let statementCount = 0;
+// Named statements are planned once for each connection.
+const nameOf = memoize(() => `s${(statementCount += 1)}`, { getCacheKey: (text) => text });
+const keyOf = memoize(camelCase);
+
+function toObjects({ fields, rows }) {
+  const keys = fields.map((field) => keyOf(field.name));
+  const blank = Object.fromEntries(keys.map((key) => [key, null]));
+  return rows.map((values) => {
+    const row = { ...blank };
+    for (let i = 0; i < keys.length; i += 1) row[keys[i]] = values[i];
+    return row;
+  });
+}
+
+/** Runs SQL on a pool or on one client, and gives rows with camelCase keys. */
+export function queriesOn(connection) {
+  async function rows(text, values) {
+    try {
+      return toObjects(
+        await connection.query({ name: nameOf(text), text, values, rowMode: 'array' }),
+      );
+    } catch (error) {
+      throw error.code === UNIQUE_VIOLATION ? new RuleError('already_exists') : error;
+    }
+  }
+  return { rows, row: async (text, values) => (await rows(text, values))[0] };
+}

@@ -1,0 +1,86 @@
+import { isPlainObject, mapKeys, memoize } from 'es-toolkit';
+
+const OPERATORS = { lt: '<', lte: '<=', gt: '>', gte: '>=' };
+
+const column = memoize((key) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+const columns = (keys) => keys.map((key) => column(key)).join(', ');
+const defined = (object) => Object.entries(object).filter(([, value]) => value !== undefined);
+
+function condition([key, value], bind) {
+  if (key === 'anyOf')
+    return `(${['false', ...value.map((one) => whereSql(one, bind))].join(' OR ')})`;
+  if (value === null) return `${column(key)} IS NULL`;
+  if (Array.isArray(value)) return `${column(key)} = ANY(${bind(value)})`;
+  if (!isPlainObject(value)) return `${column(key)} = ${bind(value)}`;
+  if (value.isSet) return `${column(key)} IS NOT NULL`;
+  return defined(value).map(([name, bound]) => `${column(key)} ${OPERATORS[name]} ${bind(bound)}`);
+}
+
+function whereSql(where, bind) {
+  // A forgotten id must never widen a query to every building.
+  if (Object.values(where).includes(undefined)) throw new TypeError('Undefined in a filter');
+  return ['true', ...Object.entries(where).flatMap((pair) => condition(pair, bind))].join(' AND ');
+}
+
+function pageSql({ order, descending, after, limit }, bind) {
+  const parts = [];
+  if (after) parts.push(`AND (${columns(order)}) ${descending ? '<' : '>'} (${after.map(bind)})`);
+  if (order)
+    parts.push(`ORDER BY ${order.map((key) => column(key) + (descending ? ' DESC' : ''))}`);
+  if (limit) parts.push(`LIMIT ${bind(limit)}`);
+  return parts.join(' ');
+}
+
+/**
+ * Plain storage for one table. A filter maps a field to a value, null, a list, `{ isSet: true }`
+ * or bounds such as `{ gte, lt }`, and `anyOf` lists filters of which one must hold. Field names
+ * come from our code; values are always bound.
+ */
+export function tableOn(db, name) {
+  function run(build) {
+    const values = [];
+    return db.rows(
+      build((value) => `$${values.push(value)}`),
+      values,
+    );
+  }
+  const select = (where, options, bind) =>
+    `SELECT ${options.fields ? columns(options.fields) : '*'} FROM ${name} WHERE ${whereSql(where, bind)} ${pageSql(options, bind)}`;
+  const insert = (row, bind) => {
+    const pairs = defined(row);
+    return `INSERT INTO ${name} (${columns(pairs.map(([key]) => key))}) VALUES (${pairs.map(([, value]) => bind(value))})`;
+  };
+  const find = (where, options = {}) => run((bind) => select(where, options, bind));
+
+  return {
+    find,
+    findOne: async (where, options) => (await find(where, { ...options, limit: 1 }))[0],
+    /** Reads a row and holds it against other writers until the transaction ends. */
+    lock: async (where) => (await run((bind) => `${select(where, {}, bind)} FOR NO KEY UPDATE`))[0],
+    insert: async (row) => (await run((bind) => `${insert(row, bind)} RETURNING *`))[0],
+    /** Gives nothing when a row with the same unique key is already there. */
+    insertIfNew: async (row) =>
+      (await run((bind) => `${insert(row, bind)} ON CONFLICT DO NOTHING RETURNING *`))[0],
+    /** Every row has the fields of the first. */
+    async insertMany(rows) {
+      if (rows.length === 1) await run((bind) => insert(rows[0], bind));
+      if (rows.length <= 1) return;
+      const list = columns(Object.keys(rows[0]));
+      const json = JSON.stringify(rows.map((row) => mapKeys(row, (_, key) => column(key))));
+      await db.rows(
+        `INSERT INTO ${name} (${list}) SELECT ${list} FROM json_populate_recordset(NULL::${name}, $1)`,
+        [json],
+      );
+    },
+    async update(where, patch) {
+      if (defined(patch).length === 0) return;
+      await run((bind) => {
+        const changes = defined(patch).map(([key, value]) => `${column(key)} = ${bind(value)}`);
+        return `UPDATE ${name} SET ${changes} WHERE ${whereSql(where, bind)}`;
+      });
+    },
+    async remove(where) {
+      await run((bind) => `DELETE FROM ${name} WHERE ${whereSql(where, bind)}`);
+    },
+  };
+}
