@@ -1,0 +1,78 @@
+const { version } = require('./package.json');
+
+const BLUE = '#0369a1';
+const APP_ID = 'app.sullam.accounts';
+const permissions = require('./src/assets/native/en.json').ios;
+
+const server = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '');
+
+module.exports = ({ projectRoot }) => {
+  // The dev project reuses this file, and finds its server through Expo's host instead.
+  if (!server && projectRoot === __dirname) {
+    throw new Error(
+      "Set EXPO_PUBLIC_API_URL to the server's address, such as https://sullam.example.org",
+    );
+  }
+  return {
+    name: 'Sullam',
+    slug: 'sullam',
+    scheme: 'sullam',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: BLUE,
+    icon: './src/assets/icon.png',
+    locales: { ar: './src/assets/native/ar.json', en: './src/assets/native/en.json' },
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      associatedDomains: server ? [`applinks:${server.host}`] : [],
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: './src/assets/mark.png',
+        monochromeImage: './src/assets/mark.png',
+        backgroundColor: BLUE,
+      },
+      intentFilters: server
+        ? [
+            {
+              action: 'VIEW',
+              autoVerify: true,
+              category: ['BROWSABLE', 'DEFAULT'],
+              data: [{ scheme: 'https', host: server.hostname, pathPrefix: '/join/' }],
+            },
+          ]
+        : [],
+    },
+    web: { favicon: './src/assets/favicon.png', lang: 'ar', themeColor: BLUE },
+    plugins: [
+      [
+        'expo-splash-screen',
+        { image: './src/assets/mark.png', imageWidth: 220, backgroundColor: BLUE },
+      ],
+      ['expo-localization', { supportedLocales: ['ar', 'en'] }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: permissions.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: permissions.NSPhotoLibraryUsageDescription,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: './src/assets/mark.png', color: BLUE }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-background-task',
+    ],
+  };
+};

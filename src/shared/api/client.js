@@ -1,0 +1,46 @@
+import axios from 'axios';
+import { endSession, useSession } from '../session';
+import { noteServerTime, setOnline } from './connection';
+import { failureOf, isRefusal } from './failure';
+import { newId } from './new-id';
+
+const TIMEOUT_MS = 15_000;
+
+// No default content type: with one, axios would turn an upload's FormData into JSON.
+export const http = axios.create({ timeout: TIMEOUT_MS });
+
+/** One request. Takes axios's options, and `key` for a write; throws a Failure. */
+export async function request({ key, token = useSession.getState().token, ...options }) {
+  const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
+  try {
+    const response = await http.request({ ...options, headers });
+    // A hotspot's sign-in page answers 200 too, and must never pass for "saved".
+    if (typeof response.data !== 'object') throw new Error('Not our server');
+    noteServerTime(response.headers.date);
+    setOnline(true);
+    return response.data;
+  } catch (error) {
+    const failure = failureOf(error);
+    if (!options.signal?.aborted) setOnline(failure.status !== 0);
+    if (failure.status === 401 && token === useSession.getState().token) await endSession();
+    throw failure;
+  }
+}
+
+export const get = (url, params) => request({ url, params });
+
+const unanswered = new Map();
+
+/** A write that needs the network now. Trying it again after a lost answer reuses its key. */
+export async function send(method, url, data) {
+  const same = JSON.stringify([method, url, data]);
+  if (!unanswered.has(same)) unanswered.set(same, newId());
+  try {
+    const answer = await request({ method, url, data, key: unanswered.get(same) });
+    unanswered.delete(same);
+    return answer;
+  } catch (failure) {
+    if (isRefusal(failure)) unanswered.delete(same);
+    throw failure;
+  }
+}

@@ -1,0 +1,62 @@
+import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient } from '@tanstack/react-query';
+import { cacheShelf } from '../storage/cache-shelf';
+import { paths, pathsIn } from './paths';
+
+// Raise it when an answer changes shape: older cached reads are then dropped.
+const CACHE_FORMAT = '1';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: Infinity,
+      // Offline, a read fails at once and the screen says so, instead of waiting in silence.
+      networkMode: 'always',
+      retry: (count, failure) => failure.status >= 500 && count < 1,
+    },
+  },
+});
+
+const persister = createPersister({ storage: cacheShelf, buster: CACHE_FORMAT, maxAge: Infinity });
+
+queryClient.getQueryCache().subscribe(({ action, query }) => {
+  const isKept = queryClient.getQueryCache().get(query.queryHash) === query;
+  if (action?.type === 'success' && !action.manual && isKept) persister.persistQuery(query);
+});
+
+const readsOf = (building) => ({
+  predicate: ({ queryKey: [path] }) => path.startsWith(pathsIn(building).building),
+});
+
+export async function restoreReads() {
+  await persister.restoreQueries(queryClient).catch(() => cacheShelf.clear());
+  await refreshAll();
+}
+
+export const refreshAll = () => queryClient.invalidateQueries();
+
+/** Fetches again what a write to the building may have changed. Says whether it all arrived. */
+export async function refreshBuilding(building) {
+  const ofBuilding = readsOf(building).predicate;
+  const changed = {
+    predicate: (query) => ofBuilding(query) || query.queryKey[0] === paths.buildings,
+  };
+  // A first load that began before the write would otherwise be taken as fresh.
+  await queryClient.cancelQueries({ ...changed, type: 'active' });
+  await queryClient.invalidateQueries(changed);
+  return queryClient
+    .getQueryCache()
+    .findAll({ ...changed, type: 'active' })
+    .every((query) => !query.state.isInvalidated);
+}
+
+export function forgetBuilding(building) {
+  queryClient.removeQueries(readsOf(building));
+  return cacheShelf.clear(building.id);
+}
+
+export function forgetAllReads() {
+  queryClient.clear();
+  return cacheShelf.clear();
+}

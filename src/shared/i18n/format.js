@@ -1,0 +1,131 @@
+import {
+  amountParts,
+  firstDayOf,
+  monthsBetween,
+  periodRuns,
+  periodsBetween,
+  toArabicDigits,
+  toLatinDigits,
+} from '@sullam/ledger';
+import { format as formatDate } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+
+const DATE_LOCALES = { ar, en: enGB };
+const ISOLATED_OR_DIGITS = /[\u2066\u2068][^\u2069]*\u2069|(\d+)/g;
+
+/** Users' own text keeps its own direction inside a sentence. */
+const text = (value) => (value ? `\u2068${value}\u2069` : '');
+
+/** Codes, phones and receipt numbers always read left to right, in the digits they are typed in. */
+const code = (value) => (value ? `\u2066${value}\u2069` : '');
+
+function numberFormats({ digits, arabicDigits, t, language }, { currency, decimals }) {
+  const [group, mark] = arabicDigits ? ['٬', '٫'] : [',', '.'];
+  const grouped = (whole) => digits(whole.replace(/\B(?=(\d{3})+$)/g, group));
+  const symbol = currency && t(`names.symbol.${currency}`, { defaultValue: currency });
+
+  function parts(value) {
+    const { whole, fraction } = amountParts(value, decimals);
+    return { whole: grouped(whole), fraction: Number(fraction) ? mark + digits(fraction) : '' };
+  }
+  const amount = (value) => Object.values(parts(value)).join('');
+  const unsigned = (value) =>
+    (language === 'ar' ? [amount(value), symbol] : [symbol, amount(value)]).join('\u00a0');
+
+  return {
+    currency: { currency, decimals },
+    symbol,
+    parts,
+    amount,
+    money: (value) =>
+      value < 0 ? t('common.deficit', { amount: unsigned(value) }) : unsigned(value),
+    /** A unit's balance in words, never with a minus sign. */
+    balance: (value, show = amount) =>
+      value === 0
+        ? show(0)
+        : t(value < 0 ? 'common.owes' : 'common.inCredit', { amount: show(Math.abs(value)) }),
+    number(value) {
+      const [whole, fraction] = String(value).split('.');
+      return grouped(whole) + (fraction ? mark + digits(fraction) : '');
+    },
+  };
+}
+
+function dateFormats({ digits, t, list, language, year }) {
+  const show = (date, pattern) =>
+    digits(formatDate(date, pattern, { locale: DATE_LOCALES[language] }));
+  const date = (day, pattern) => show(parseISO(day), pattern);
+  // The year is left out only when it is this one.
+  const dated = (day, pattern) => date(day, day.startsWith(year) ? pattern : `${pattern} y`);
+  const month = (period) => dated(firstDayOf(period), 'LLLL');
+  const run = ([from, to]) =>
+    monthsBetween(from, to) < 3
+      ? periodsBetween(from, to).map(month)
+      : t('common.range', { from: month(from), to: month(to) });
+  return {
+    date,
+    month,
+    day: (day) => dated(day, 'd MMMM'),
+    monthName: (period) => date(firstDayOf(period), 'LLLL'),
+    shortMonth: (period) => date(firstDayOf(period), language === 'ar' ? 'LLLL' : 'LLL'),
+    months: (periods) => list(periodRuns(periods).flatMap(run)),
+    moment: (instant) =>
+      show(new Date(instant), language === 'ar' ? 'd MMMM y، h:mm a' : 'd MMM y, HH:mm'),
+  };
+}
+
+/**
+ * Everything that turns a value into words, for one language, digit system and currency.
+ * `year` is the one that dates may leave out; a document gives none.
+ */
+export function createFormat(options) {
+  const { translate, language, arabicDigits, building, year } = options;
+  const digits = (value) => (arabicDigits ? toArabicDigits(String(value)) : String(value));
+  const t = (key, values) =>
+    translate(key, values).replace(ISOLATED_OR_DIGITS, (whole, run) => (run ? digits(run) : whole));
+  const list = (items) =>
+    items.length < 2
+      ? items.join('')
+      : t('common.and', {
+          first: items.slice(0, -1).join(language === 'ar' ? ' و' : ', '),
+          last: items.at(-1),
+        });
+  const base = { language, arabicDigits, year, digits, t, list };
+  const numbers = numberFormats(base, building ?? {});
+  const dates = dateFormats(base);
+
+  // "C4" is a code, and keeps its digits.
+  const label = (value) => text(/[a-z]/i.test(value) ? value : digits(toLatinDigits(value)));
+
+  function unit(value) {
+    if (/^\d+$/.test(toLatinDigits(value))) return t('common.flat', { label: label(value) });
+    return /[^\d٠-٩\s/-]{3}/.test(value) ? label(value) : t('common.unit', { label: label(value) });
+  }
+
+  function error({ code: key, details = {} }) {
+    return t([`errors.${key}`, 'errors.unknown'], {
+      ...details,
+      day: details.day && dates.day(details.day),
+      label: details.label && label(details.label),
+      amount: details.amount === undefined ? undefined : numbers.money(details.amount),
+    });
+  }
+
+  return {
+    ...base,
+    ...numbers,
+    ...dates,
+    direction: language === 'ar' ? 'rtl' : 'ltr',
+    text,
+    code,
+    label,
+    unit,
+    error,
+    /** Short facts on one line. Arabic takes a comma: a middle dot reads as its zero. */
+    facts: (...items) =>
+      items.filter(Boolean).join(language === 'ar' ? '، ' : arabicDigits ? ', ' : ' · '),
+    with: (changes) => createFormat({ ...options, ...changes }),
+  };
+}

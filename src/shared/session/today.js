@@ -1,0 +1,23 @@
+import { dayIn } from '@sullam/ledger';
+import { useSyncExternalStore } from 'react';
+import { serverNow, useConnection } from '../api/connection';
+import { deviceTimeZone } from '../i18n/device';
+import { useSession } from './index';
+
+const CHECK_EVERY_MS = 30_000;
+
+function watchClock(notify) {
+  const timer = setInterval(notify, CHECK_EVERY_MS);
+  const unsubscribe = useConnection.subscribe(notify);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+/** Today in a time zone, by default the open building's, on the server's clock. */
+export function useToday(timeZone) {
+  const buildingZone = useSession((state) => state.building?.timeZone);
+  const zone = timeZone ?? buildingZone ?? deviceTimeZone();
+  return useSyncExternalStore(watchClock, () => dayIn(zone, serverNow()));
+}

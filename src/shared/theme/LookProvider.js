@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { StyleSheet, View, useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
+import { useFormat } from '../i18n';
+import { usePreferences } from '../session/preferences';
+import { ColorsContext } from './index';
+import { COLUMN_WIDTH, dark, fonts, light } from './tokens';
+
+function paperThemeOf(colors) {
+  const base = colors === dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      background: colors.page,
+      surface: colors.card,
+      onSurface: colors.text,
+      outlineVariant: colors.border,
+      error: light.tones.red.text,
+      onError: light.card,
+    },
+  };
+}
+
+export function LookProvider({ children }) {
+  const system = useColorScheme();
+  const chosen = usePreferences((state) => state.theme);
+  const { direction } = useFormat();
+  const colors = (chosen === 'system' ? system : chosen) === 'dark' ? dark : light;
+  const paperTheme = useMemo(() => paperThemeOf(colors), [colors]);
+  return (
+    <ColorsContext value={colors}>
+      <View dir={direction} style={[styles.desk, { backgroundColor: colors.track }]}>
+        <View style={[styles.column, { backgroundColor: colors.page }]}>
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        </View>
+      </View>
+    </ColorsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+});

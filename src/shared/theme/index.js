@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { light } from './tokens';
+
+export { COLUMN_WIDTH, TOUCH, fonts, radius, space } from './tokens';
+
+export const ColorsContext = createContext(light);
+
+export const useColors = () => use(ColorsContext);
+
+/** Makes a hook that gives these styles in the current colours, built once for each scheme. */
+export function themed(build) {
+  const sheets = {};
+  const sheetFor = (colors) => (sheets[colors.scheme] ??= StyleSheet.create(build(colors)));
+  return function useStyles() {
+    return sheetFor(useColors());
+  };
+}
+
+/** The ink of a tone such as `red`, or of a token such as `muted`. */
+export const inkOf = (colors, tone) => colors.tones[tone]?.text ?? colors[tone];

@@ -1,0 +1,36 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../i18n';
+import { inkOf, radius, useColors } from '../theme';
+
+// These are named for English, and point the other way in Arabic.
+const POINTING = /-(left|right)$|^(logout|send|undo)/;
+
+export function Icon({ name, size = 22, tone = 'text' }) {
+  const color = inkOf(useColors(), tone);
+  const mirrored = useFormat().direction === 'rtl' && POINTING.test(name);
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color}
+      style={mirrored && styles.mirrored}
+    />
+  );
+}
+
+/** An icon on a pastel disc. */
+export function IconDisc({ name, tone = 'blue', size = 40 }) {
+  const backgroundColor = useColors().tones[tone].fill;
+  return (
+    <View style={[styles.disc, { backgroundColor, width: size, height: size }]}>
+      <Icon name={name} tone={tone} size={size / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+  disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import { Icon, IconDisc } from './Icon';
+import { Row, Stack } from './layout';
+import { Tap } from './Tap';
+import { Caption, Text } from './Text';
+
+/** A row of a list: an icon or `lead`, a title over a caption, and `end` or a chevron. */
+export function Line({
+  icon,
+  tone,
+  lead,
+  title,
+  caption,
+  below,
+  end,
+  struck,
+  lines = 2,
+  style,
+  ...props
+}) {
+  const Frame = props.onPress ? Tap : View;
+  return (
+    <Frame {...props} style={[styles.line, style]}>
+      {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}
+      <Stack grow gap="none" align="flex-start">
+        <Text
+          variant="strong"
+          lines={lines}
+          struck={struck}
+          tone={struck ? 'muted' : 'text'}
+          style={styles.fit}
+        >
+          {title}
+        </Text>
+        {caption ? <Caption style={styles.fit}>{caption}</Caption> : null}
+        {below}
+      </Stack>
+      {end ? (
+        <Stack gap="xxs" align="flex-end" style={styles.end}>
+          {end}
+        </Stack>
+      ) : (
+        props.onPress && !props.role && <Icon name="chevron-right" tone="muted" />
+      )}
+    </Frame>
+  );
+}
+
+/** A named value, as on a receipt. Nothing is drawn without a value. */
+export function Fact({ name, children }) {
+  if (!children) return null;
+  return (
+    <Row spread gap="lg" style={styles.fact}>
+      <Text tone="muted" style={styles.name}>
+        {name}
+      </Text>
+      {typeof children === 'string' ? (
+        <Text variant="strong" align="end">
+          {children}
+        </Text>
+      ) : (
+        children
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.sm,
+  },
+  fit: { maxWidth: '100%' },
+  end: { maxWidth: '48%' },
+  fact: { paddingVertical: 10 },
+  name: { flexShrink: 0, maxWidth: '50%' },
+});

@@ -1,0 +1,26 @@
+import { Text as NativeText } from 'react-native';
+import { useFormat } from '../i18n';
+import { fonts } from '../theme';
+import { Text } from './Text';
+
+const SMALLER = { display: 18, title: 14, heading: 12, strong: 12, label: 11 };
+const LONGEST_DISPLAY = 11;
+
+/** An amount with its decimals drawn smaller, since «٫» and «٬» look alike. */
+export function Money({ value, bare, variant = 'strong', ...props }) {
+  const { parts, symbol, language, t } = useFormat();
+  const { whole, fraction } = parts(value);
+  const fitted = variant === 'display' && whole.length > LONGEST_DISPLAY ? 'title' : variant;
+  const small = { fontSize: SMALLER[fitted] };
+  const mark = (text) =>
+    !bare && <NativeText style={[small, { fontFamily: fonts.regular }]}>{text}</NativeText>;
+  return (
+    <Text variant={fitted} {...props}>
+      {value < 0 && t('common.deficit', { amount: '' })}
+      {language === 'en' && mark(`${symbol} `)}
+      {whole}
+      {fraction !== '' && <NativeText style={small}>{fraction}</NativeText>}
+      {language === 'ar' && mark(` ${symbol}`)}
+    </Text>
+  );
+}

@@ -1,0 +1,107 @@
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormatContext, useFormat } from '../i18n';
+import { radius, space, themed } from '../theme';
+import { IconButton } from './Button';
+import { useDismissKey } from './dismiss-key';
+import { Row } from './layout';
+import { Heading } from './Text';
+
+const RISE = 48;
+const DRAG_TO_CLOSE = 80;
+
+function Panel({ title, aside, footer, list, onClose, children }) {
+  const styles = useStyles();
+  const { t } = useFormat();
+  const { top, bottom } = useSafeAreaInsets();
+  const dialog = useDismissKey(onClose);
+  const offset = useSharedValue(RISE);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0));
+      if (translationY > DRAG_TO_CLOSE) onClose();
+    });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.overlay, { paddingTop: top + space.xl }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <Animated.View style={[styles.sheet, list && styles.tall, slide]}>
+        <View
+          ref={dialog}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.dialog, { paddingBottom: bottom }]}
+        >
+          <GestureDetector gesture={drag}>
+            <View style={styles.grip}>
+              <View style={styles.grabber} />
+            </View>
+          </GestureDetector>
+          <Row style={styles.head}>
+            <Heading grow variant="title" lines={3}>
+              {title}
+            </Heading>
+            {aside}
+            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {list ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet, open for as long as it is rendered. With `list`, its content scrolls itself. */
+export function Sheet(props) {
+  const format = useFormat();
+  return (
+    <Portal>
+      <FormatContext value={format}>
+        <Panel {...props} />
+      </FormatContext>
+    </Portal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: colors.shadow,
+  },
+  tall: { flex: 1 },
+  dialog: { flexGrow: 1, flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  grip: { alignItems: 'center', paddingVertical: space.sm },
+  grabber: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.outline },
+  head: { paddingStart: space.lg, paddingEnd: space.xs },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../api/connection';
+import { pathsIn } from '../api/paths';
+import { queryClient } from '../api/query-client';
+import { readOf } from '../api/reads';
+import { useFormat } from '../i18n';
+import { useOutbox } from '../outbox';
+import { useReadOnly, useSession } from '../session';
+import { space, useColors } from '../theme';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+function Strip({ icon, tone, text, opens }) {
+  const navigation = useNavigation();
+  const backgroundColor = useColors().tones[tone].fill;
+  const Frame = opens ? Tap : View;
+  return (
+    <Frame onPress={() => navigation.navigate(opens)} style={[styles.strip, { backgroundColor }]}>
+      <Icon name={icon} size={18} tone={tone} />
+      <Text grow variant="caption" tone={tone}>
+        {text}
+      </Text>
+      {opens && <Icon name="chevron-right" size={18} tone={tone} />}
+    </Frame>
+  );
+}
+
+function OfflineStrip({ building }) {
+  const { t, facts, moment } = useFormat();
+  const count = useOutbox(
+    ({ entries }) => entries.filter((entry) => !entry.refusal && !entry.sentAt).length,
+  );
+  const readAt =
+    building &&
+    queryClient.getQueryState(readOf(pathsIn(building).dashboard).queryKey)?.dataUpdatedAt;
+  const text = facts(
+    readAt ? t('outbox.offlineSince', { time: moment(readAt) }) : t('outbox.offline'),
+    count > 0 && t('outbox.waitingCount', { count }),
+  );
+  return <Strip icon="cloud-off-outline" tone="grey" text={text} opens={count > 0 && 'Outbox'} />;
+}
+
+/** What every screen has to own up to: no connection, unsaved entries, a read-only building. */
+export function StatusStrips({ personal }) {
+  const { t } = useFormat();
+  const online = useOnline();
+  const readOnly = useReadOnly() && !personal;
+  const building = useSession((state) => state.building);
+  const refused = useOutbox(({ entries }) => entries.filter((entry) => entry.refusal).length);
+  const isAdmin = building?.role === 'admin';
+  return (
+    <>
+      {!online && <OfflineStrip building={!personal && building} />}
+      {refused > 0 && (
+        <Strip
+          icon="alert-circle-outline"
+          tone="red"
+          text={t('outbox.refusedCount', { count: refused })}
+          opens="Outbox"
+        />
+      )}
+      {readOnly && (
+        <Strip
+          icon="lock-outline"
+          tone="orange"
+          text={t(isAdmin ? 'plan.readOnlyAdmin' : 'plan.readOnlyMember')}
+          opens={isAdmin && 'Subscription'}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+});

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useFormat } from '../i18n';
+import { toastFailure } from './toast';
+
+/**
+ * A form checked by the schema that the server uses. `start` gives its first values once, so an id
+ * made there stays the same for as long as the form is open.
+ */
+export function useLedgerForm(schema, start) {
+  const f = useFormat();
+  const [defaultValues] = useState(start);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+
+  function showRefusal(failure) {
+    const own = Object.entries(failure.fields ?? {}).filter(([name]) => name in defaultValues);
+    if (own.length === 0) toastFailure(failure);
+    for (const [name, code] of own) {
+      form.setError(name, { type: 'server', message: f.error({ code, details: failure.details }) });
+    }
+  }
+
+  const submit = (save) => () =>
+    form.handleSubmit(async (values) => {
+      try {
+        await save(values);
+      } catch (failure) {
+        showRefusal(failure);
+      }
+    })();
+
+  /** Only what was edited is sent, so that another admin's edit of the rest stands. */
+  const changed = (values) => pickBy(values, (value, name) => value !== defaultValues[name]);
+
+  return { ...form, submit, changed, dirty: form.formState.isDirty };
+}
+
+/** Draws the field `as`, tied to one value of the form and showing that value's error. */
+export function Bound({ form, name, as: Field, onChange, ...props }) {
+  const f = useFormat();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { type, message } = fieldState.error ?? {};
+  const change = (value) => {
+    field.onChange(value);
+    onChange?.(value);
+  };
+  return (
+    <Field
+      value={field.value}
+      onChange={change}
+      error={message && (type === 'server' ? message : f.error({ code: message }))}
+      {...props}
+    />
+  );
+}

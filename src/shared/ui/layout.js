@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+
+export function Stack({ gap = 'md', align, grow, style, ...props }) {
+  return (
+    <View {...props} style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} />
+  );
+}
+
+export function Row({ gap = 'sm', align = 'center', wrap, spread, style, ...props }) {
+  return (
+    <Stack
+      gap={gap}
+      align={align}
+      {...props}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
+}
+
+/** Equal columns that fall under each other when the screen is too narrow for them. */
+export function Columns({ least = 140, gap = 'md', children }) {
+  return (
+    <Row wrap gap={gap} align="stretch">
+      {[children].flat(2).map(
+        (child, index) =>
+          child && (
+            <View key={index} style={[styles.column, { flexBasis: least }]}>
+              {child}
+            </View>
+          ),
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  grow: { flex: 1, minWidth: 0 },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

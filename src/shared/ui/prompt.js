@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+export const useShownPrompt = create(() => ({ shown: null }));
+
+function ask(question) {
+  useShownPrompt.getState().shown?.answer(null);
+  return new Promise((resolve) => {
+    const answer = (value) => {
+      useShownPrompt.setState({ shown: null });
+      resolve(value);
+    };
+    useShownPrompt.setState({ shown: { ...question, answer } });
+  });
+}
+
+/** Asks `{ title, message, action, danger }`, and gives whether the user went ahead. */
+export const confirm = async (question) => Boolean(await ask(question));
+
+/** The same with a required reason. Gives the reason, or null. */
+export const askReason = (question) => ask({ danger: true, ...question, withReason: true });
+
+export const confirmDiscard = (t) =>
+  confirm({
+    title: t('common.discardTitle'),
+    message: t('common.discardMessage'),
+    action: t('common.discard'),
+    cancel: t('common.keepEditing'),
+    danger: true,
+  });
