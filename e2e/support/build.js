@@ -1,0 +1,1 @@
+export { buildWebApp as default } from '../../dev/harness/web-build.js';

@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
+
+const MARKS = '[\\u2066-\\u2069]*';
+const pattern = (text) =>
+  [...text].map((letter) => (letter === ' ' ? '\\s' : escapeRegExp(letter))).join(MARKS);
+
+/** Matches the text as a reader sees it, through invisible direction marks. */
+const loosely = (text) => new RegExp(pattern(text));
+const startingWith = (text) => new RegExp(`^${MARKS}${pattern(text)}${MARKS}($|[\\s:])`);
+
+/** A page, driven by what its user sees and does. `taps` counts their taps. */
+export function phoneOn(page) {
+  const shown = (locator) =>
+    locator.filter({ visible: true }).and(page.locator(':not([aria-hidden=true] *)'));
+  const text = (words) => shown(page.getByText(loosely(words)));
+  // A sheet is drawn last, so the last match is the one within reach.
+  const control = (name, role = 'button') =>
+    page.getByRole(role, { name: startingWith(name) }).last();
+
+  const phone = {
+    page,
+    control,
+    taps: 0,
+    async tap(name, role) {
+      await control(name, role).click();
+      phone.taps += 1;
+    },
+    choose: (name) => phone.tap(name, 'radio'),
+    tab: (name) => phone.tap(name, 'tab'),
+    field: (label) => control(label, 'textbox').or(control(label, 'searchbox')),
+    type: (label, value) => phone.field(label).fill(value),
+    async pick(label, option) {
+      await phone.tap(label);
+      await phone.type('Search', option);
+      await phone.choose(option);
+    },
+    async giveReason(reason, action) {
+      await phone.type('Reason', reason);
+      await phone.tap(action);
+    },
+    async sees(...texts) {
+      for (const words of texts) await expect(text(words).first()).toBeVisible();
+    },
+    seesNo: (words) => expect(text(words)).toHaveCount(0),
+    /** The button that starts with `name` also says all of these. */
+    async reads(name, ...texts) {
+      for (const words of texts) await expect(control(name)).toHaveAccessibleName(loosely(words));
+    },
+  };
+  return phone;
+}

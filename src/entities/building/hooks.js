@@ -1,0 +1,64 @@
+import {
+  nextDuesPeriod,
+  periodOf,
+  periodsBetween,
+  periodsIn,
+  firstDuesPeriod,
+  viewerOf,
+} from '@sullam/ledger';
+import { createContext, use } from 'react';
+import { paths, pathsIn } from '../../shared/api/paths';
+import { queryClient } from '../../shared/api/query-client';
+import { readOf, useItems, useRead } from '../../shared/api/reads';
+import { useWaiting } from '../../shared/outbox/hooks';
+import { openBuilding } from '../../shared/session';
+import { useToday } from '../../shared/session/today';
+
+const DUES = ['dues'];
+
+export const BuildingContext = createContext(null);
+
+/** The building that this screen belongs to. */
+export const useBuilding = () => use(BuildingContext);
+
+export const usePaths = () => pathsIn(useBuilding());
+
+export function useViewer() {
+  const building = useBuilding();
+  return viewerOf(building, building);
+}
+
+export const useBuildings = () => useItems(paths.buildings);
+
+export const useDashboard = () => useRead(usePaths().dashboard);
+
+/** Opens a building as the server has just described it. */
+export function enterBuilding(building) {
+  queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building);
+  queryClient.invalidateQueries({ queryKey: [paths.buildings] });
+  openBuilding(building);
+}
+
+export const isUnbilled = ({ billedRuns, openedOn }, period) =>
+  period >= firstDuesPeriod(openedOn) && !periodsIn(billedRuns).includes(period);
+
+/** Which months are billed or waiting to be, and which to offer next. */
+export function useBilling() {
+  const building = useBuilding();
+  const today = useToday();
+  const queued = useWaiting(DUES, useRead(pathsIn(building).building));
+  const waiting = queued.flatMap(({ body }) =>
+    periodsBetween(body.period, body.through ?? body.period),
+  );
+  const billed = periodsIn(building.billedRuns);
+  return {
+    billed,
+    waiting,
+    next: nextDuesPeriod({
+      billedPeriods: [...billed, ...waiting],
+      openedOn: building.openedOn,
+      today,
+    }),
+    thisMonthUnbilled: isUnbilled(building, periodOf(today)) && !waiting.includes(periodOf(today)),
+  };
+}

@@ -1,0 +1,27 @@
+/** What a charge is called, wherever it is listed. */
+export function chargeTitle(f, { kind, name, period }) {
+  const values = {
+    month: period && f.month(period),
+    name: kind === 'expenseShare' ? f.t(`expenses.category.${name}`) : f.text(name),
+  };
+  return f.t(`ledger.charge.${kind}`, values);
+}
+
+/** The charges that a payment goes to, as one phrase. Months of the same charge run together. */
+export function coverageWords(f, { covers, advance }) {
+  const groups = new Map();
+  for (const cover of covers.filter(({ settled }) => settled)) {
+    const key = `${cover.kind} ${cover.name}`;
+    groups.set(key, [...(groups.get(key) ?? []), cover]);
+  }
+  const whole = [...groups.values()].map((group) =>
+    chargeTitle({ ...f, month: () => f.months(group.map(({ period }) => period)) }, group[0]),
+  );
+  const partial = covers
+    .filter(({ settled }) => !settled)
+    .map((cover) =>
+      f.t('ledger.partOf', { amount: f.amount(cover.amount), charge: chargeTitle(f, cover) }),
+    );
+  const ahead = advance > 0 ? [f.t('ledger.advanceOf', { amount: f.amount(advance) })] : [];
+  return f.facts(...whole, ...partial, ...ahead);
+}

@@ -1,0 +1,18 @@
+import { periodsIn } from '@sullam/ledger';
+import { chargeTitle } from '../charge/wording';
+
+/** A row of a unit's ledger, in words. */
+export const entryTitle = (f, entry) =>
+  entry.type === 'charge' ? chargeTitle(f, entry) : f.t(`ledger.type.${entry.type}`);
+
+export function entryNote(f, { receiptNo, reason, voidReason, unpaidRuns }) {
+  const unpaid =
+    unpaidRuns?.length > 0 &&
+    f.t('ledger.stillUnpaid', { months: f.months(periodsIn(unpaidRuns)) });
+  return f.facts(
+    f.code(receiptNo),
+    f.text(reason),
+    voidReason && f.t('ledger.voidedFor', { reason: f.text(voidReason) }),
+    unpaid,
+  );
+}

@@ -1,0 +1,41 @@
+import { unitListTotals } from '@sullam/ledger';
+import { useFormat } from '../../shared/i18n';
+import { CardSlice, Line, Notice } from '../../shared/ui';
+import { UnitBadge } from '../unit/parts';
+import { weightsOf } from '../unit/status';
+
+export function DraftLine({ unit, place, action, ...props }) {
+  const f = useFormat();
+  const caption = f.facts(
+    ...weightsOf(f, unit),
+    f.code(unit.phone),
+    unit.openingBalance && f.balance(unit.openingBalance),
+  );
+  return (
+    <CardSlice {...place} action={action}>
+      <Line
+        lead={<UnitBadge label={unit.label} />}
+        title={f.text(unit.ownerName) || f.unit(unit.label)}
+        caption={caption}
+        {...props}
+      />
+    </CardSlice>
+  );
+}
+
+export function DraftTotals({ units }) {
+  const f = useFormat();
+  const totals = unitListTotals(units);
+  const opening = (side) =>
+    totals[side] > 0 && f.t(`unitList.total.${side}`, { amount: f.money(totals[side]) });
+  return (
+    <Notice icon="sigma">
+      {f.facts(
+        f.t('units.count', totals),
+        ...weightsOf(f, totals),
+        opening('debt'),
+        opening('credit'),
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormat } from '../../shared/i18n';
+import { Blank, Button, Loaded } from '../../shared/ui';
+import { useViewer } from '../building/hooks';
+import { useUnits } from './hooks';
+
+export function NoUnits() {
+  const { t } = useFormat();
+  const { navigate } = useNavigation();
+  const { isAdmin } = useViewer();
+  return (
+    <Blank
+      icon="office-building-outline"
+      title={t('units.none')}
+      message={t(isAdmin ? 'units.noneHint' : 'units.noneLinked')}
+    >
+      {isAdmin && (
+        <Button writes icon="plus" title={t('units.add')} onPress={() => navigate('AddUnits')} />
+      )}
+    </Blank>
+  );
+}
+
+/** Draws `children(units)` once there are units, and until then says how to get some. */
+export function WithUnits({ children }) {
+  return (
+    <Loaded query={useUnits()}>
+      {(units) => (units.length > 0 ? children(units) : <NoUnits />)}
+    </Loaded>
+  );
+}

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useItems, useRead } from '../../shared/api/reads';
+import { useBuilding, usePaths } from '../building/hooks';
+
+export const useUnits = () => useItems(usePaths().units());
+
+/** One unit. Its row in the list stands in while the details load, and when offline. */
+export function useUnit(unitId) {
+  const query = useRead(usePaths().units(unitId), {}, { enabled: Boolean(unitId) });
+  const list = useUnits();
+  const listed = useMemo(() => list.data?.find(({ id }) => id === unitId), [list.data, unitId]);
+  const isBehindList =
+    listed && query.data?.balance !== listed.balance && query.dataUpdatedAt < list.dataUpdatedAt;
+  const { dataUpdatedAt } = isBehindList ? list : query;
+  return {
+    data: isBehindList ? listed : query.data,
+    dataUpdatedAt,
+    error: query.error,
+    refetch: query.refetch,
+  };
+}
+
+/** The earliest day that an entry may have, where opening figures already cover the past. */
+export function useFirstDay() {
+  const { openedOn, openingFund } = useBuilding();
+  const { data: units } = useUnits();
+  return openingFund || units?.some((unit) => unit.openingBalance) ? openedOn : undefined;
+}
+
+/** An archived unit stays in view until its balance is settled. */
+export const isListed = (unit) => !unit.archived || unit.balance !== 0;

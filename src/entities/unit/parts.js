@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { useFormat } from '../../shared/i18n';
+import { radius, themed } from '../../shared/theme';
+import { Chip, SelectField, Text } from '../../shared/ui';
+import { lookOf, titleOf } from './status';
+
+const SHORT_LABEL = 4;
+
+export function UnitBadge({ label }) {
+  return (
+    <View style={useStyles().badge}>
+      <Text
+        variant={label.length > SHORT_LABEL ? 'small' : 'heading'}
+        weight="bold"
+        align="center"
+        lines={2}
+      >
+        {useFormat().label(label)}
+      </Text>
+    </View>
+  );
+}
+
+export function StatusChip({ unit }) {
+  return <Chip {...lookOf(unit)} title={useFormat().t(`units.status.${unit.status}`)} />;
+}
+
+export function BalanceWords({ unit }) {
+  const f = useFormat();
+  return (
+    unit.balance !== 0 && (
+      <Text variant="label" align="end" tone={lookOf(unit).tone}>
+        {f.balance(unit.balance)}
+      </Text>
+    )
+  );
+}
+
+export function UnitField({ units, ...props }) {
+  const f = useFormat();
+  const byId = new Map(units.map((unit) => [unit.id, unit]));
+  const describe = (id) => ({
+    title: titleOf(f, byId.get(id)),
+    end: <BalanceWords unit={byId.get(id)} />,
+  });
+  return (
+    <SelectField
+      label={f.t('units.unit')}
+      values={[...byId.keys()]}
+      describe={describe}
+      {...props}
+      value={byId.has(props.value) ? props.value : null}
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  badge: {
+    justifyContent: 'center',
+    minWidth: 42,
+    maxWidth: 76,
+    minHeight: 42,
+    paddingHorizontal: 4,
+    borderRadius: radius.md,
+    backgroundColor: colors.well,
+  },
+}));

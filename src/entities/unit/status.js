@@ -1,0 +1,30 @@
+export const STATUS_LOOK = {
+  paid: { tone: 'green', icon: 'check' },
+  partial: { tone: 'orange', icon: 'circle-half-full' },
+  behind: { tone: 'red', icon: 'alert-circle-outline' },
+  credit: { tone: 'blue', icon: 'plus-circle-outline' },
+  upcoming: { tone: 'grey', icon: 'clock-outline' },
+};
+
+const NOTHING_BILLED = { tone: 'grey', icon: 'minus' };
+
+export const lookOf = (unit) =>
+  unit.caption?.kind === 'nothingBilled' ? NOTHING_BILLED : STATUS_LOOK[unit.status];
+
+export function captionOf(f, { caption }) {
+  if (!caption) return null;
+  const { kind, count, period, amount, day } = caption;
+  return f.t(`units.caption.${kind}`, {
+    count,
+    month: period && f.month(period),
+    amount: amount && f.amount(amount),
+    day: day && f.day(day),
+  });
+}
+
+export const titleOf = (f, unit) => f.facts(f.unit(unit.label), f.text(unit.ownerName));
+
+export const weightsOf = (f, { areaM2, shares }) => [
+  areaM2 > 0 && f.t('units.area', { number: f.number(areaM2) }),
+  shares > 0 && f.t('units.shares', { number: f.number(shares) }),
+];

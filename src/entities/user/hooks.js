@@ -1,0 +1,17 @@
+import { paths } from '../../shared/api/paths';
+import { queryClient } from '../../shared/api/query-client';
+import { send } from '../../shared/api/client';
+import { readOf } from '../../shared/api/reads';
+import { setUser } from '../../shared/session';
+
+export function keepUser(user) {
+  queryClient.setQueryData(readOf(paths.me).queryKey, user);
+  setUser(user);
+}
+
+export async function changeProfile(changes) {
+  const user = await send('patch', paths.me, changes);
+  // A read that left before the change must not bring the old profile back.
+  await queryClient.cancelQueries(readOf(paths.me));
+  keepUser(user);
+}

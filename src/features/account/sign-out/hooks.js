@@ -1,0 +1,22 @@
+import { send } from '../../../shared/api/client';
+import { paths } from '../../../shared/api/paths';
+import { useFormat } from '../../../shared/i18n';
+import { useOutbox } from '../../../shared/outbox';
+import { endSession } from '../../../shared/session';
+import { confirm } from '../../../shared/ui';
+
+export function useSignOut() {
+  const { t } = useFormat();
+  return async ({ everywhere = false } = {}) => {
+    const count = useOutbox.getState().entries.filter((entry) => !entry.sentAt).length;
+    const title = t(everywhere ? 'preferences.signOutAll' : 'preferences.signOut');
+    const message =
+      count > 0 ? t('preferences.unsent', { count }) : t('preferences.signOutMessage');
+    if (!(await confirm({ title, message, action: t('preferences.signOut'), danger: true })))
+      return;
+    if (everywhere) await send('post', paths.signOutAll);
+    // This device signs out with or without a connection.
+    else send('post', paths.signOut).catch(() => {});
+    await endSession();
+  };
+}

@@ -1,0 +1,5 @@
+import { pathsIn } from '../../../shared/api/paths';
+import { save } from '../../../shared/outbox';
+
+export const changeBuilding = (building, changes) =>
+  save({ kind: 'building', method: 'patch', path: pathsIn(building).building, body: changes });

@@ -1,0 +1,52 @@
+import { periodOf } from '@sullam/ledger';
+import { isUnbilled } from '../../../entities/building/hooks';
+import { useFormat } from '../../../shared/i18n';
+import { InCurrency } from '../../../shared/i18n/LocaleProvider';
+import { useToday } from '../../../shared/session/today';
+import { Caption, Card, Chip, Line, Money, Row } from '../../../shared/ui';
+
+export function BuildingCard({ building, isOpen, onPress }) {
+  const { t, text, month } = useFormat();
+  const period = periodOf(useToday(building.timeZone));
+  const chips = [
+    building.subscriptionStatus === 'expired' && {
+      tone: 'grey',
+      icon: 'lock-outline',
+      title: t('plan.readOnly'),
+    },
+    building.role === 'admin' &&
+      isUnbilled(building, period) && {
+        tone: 'blue',
+        icon: 'calendar-alert',
+        title: t('dues.notBilled', { month: month(period) }),
+      },
+    building.pendingCount > 0 && {
+      tone: 'orange',
+      icon: 'clock-check-outline',
+      title: t('payments.toReview', { count: building.pendingCount }),
+    },
+  ].filter(Boolean);
+  const fund = (
+    <InCurrency of={building}>
+      <Money value={building.fundBalance} />
+      <Caption>{t('home.fund')}</Caption>
+    </InCurrency>
+  );
+  return (
+    <Card gap="xxs" stripe={isOpen ? 'blue' : undefined} aria-current={isOpen} onPress={onPress}>
+      <Line
+        icon="office-building-outline"
+        title={text(building.name)}
+        caption={t(`members.role.${building.role}`)}
+        end={fund}
+      />
+      {chips.length > 0 && (
+        <Row wrap gap="xs">
+          {chips.map((chip) => (
+            <Chip key={chip.icon} {...chip} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { BalanceWords, StatusChip, UnitBadge } from '../../../entities/unit/parts';
+import { captionOf, lookOf } from '../../../entities/unit/status';
+import { useFormat } from '../../../shared/i18n';
+import { Card, Line, WaitingChip } from '../../../shared/ui';
+
+export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
+  const f = useFormat();
+  const { navigate } = useNavigation();
+  return (
+    <Card
+      stripe={lookOf(unit).tone}
+      style={styles.card}
+      onPress={opens ? () => navigate('Unit', { unitId: unit.id }) : undefined}
+    >
+      <Line
+        lines={1}
+        style={styles.line}
+        lead={<UnitBadge label={unit.label} />}
+        title={f.text(unit.ownerName) || f.unit(unit.label)}
+        caption={captionOf(f, unit)}
+        below={waiting > 0 && <WaitingChip amount={waiting} />}
+        end={
+          <>
+            <StatusChip unit={unit} />
+            <BalanceWords unit={unit} />
+          </>
+        }
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, paddingStart: 14 },
+  line: { minHeight: 64 },
+});

@@ -1,0 +1,38 @@
+import { STATUSES, searchFor } from '@sullam/ledger';
+import { useMemo } from 'react';
+import { isListed } from '../../../entities/unit/hooks';
+
+const FILTERS = {
+  all: isListed,
+  ...Object.fromEntries(
+    STATUSES.map((status) => [status, (unit) => unit.status === status && isListed(unit)]),
+  ),
+  archived: (unit) => unit.archived,
+};
+
+// The units behind the dashboard's figures. Each has a pill only while it is chosen.
+const FIGURES = {
+  owing: (unit) => unit.balance < 0,
+  ahead: (unit) => unit.balance > 0,
+  uncollected: (unit) => unit.collected < unit.expected,
+};
+
+/** The units that pass the search and the filter, and how many each filter would show. */
+export function useUnitFilter(units, filter, search) {
+  return useMemo(() => {
+    const matches = searchFor(search);
+    const found = units.filter((unit) =>
+      matches(unit.label, unit.ownerName, search.length > 3 && unit.phone),
+    );
+    const tests = {
+      all: FILTERS.all,
+      ...(FIGURES[filter] && { [filter]: FIGURES[filter] }),
+      ...FILTERS,
+    };
+    const counts = Object.entries(tests).map(([name, test]) => [name, found.filter(test).length]);
+    return {
+      shown: found.filter(tests[filter] ?? isListed),
+      counts: counts.filter(([name, count]) => count > 0 || name === 'all' || name === filter),
+    };
+  }, [units, filter, search]);
+}

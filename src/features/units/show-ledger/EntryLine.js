@@ -1,0 +1,51 @@
+import { entryNote, entryTitle } from '../../../entities/entry/wording';
+import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
+import { useFormat } from '../../../shared/i18n';
+import { Line, Money, Text } from '../../../shared/ui';
+
+const LOOK = {
+  charge: { icon: 'calendar-month-outline', tone: 'blue' },
+  payment: { icon: 'cash-check', tone: 'green' },
+  waiver: { icon: 'hand-heart-outline', tone: 'purple' },
+  refund: { icon: 'cash-refund', tone: 'orange' },
+  opening: { icon: 'book-open-outline', tone: 'grey' },
+  earlier: { icon: 'history', tone: 'grey' },
+};
+
+export function EntryLine({ entry, onPress }) {
+  const f = useFormat();
+  const struck = Boolean(entry.voidReason) || isDead(entry);
+  const isUnsettled = entry.type === 'payment' && !['confirmed', 'voided'].includes(entry.status);
+  const after =
+    entry.balance === null
+      ? f.t('ledger.notDueYet')
+      : entry.balance === 0
+        ? f.t('ledger.settled')
+        : f.balance(entry.balance);
+  const end = (
+    <>
+      <Money
+        bare
+        value={entry.amount}
+        struck={struck}
+        tone={struck ? 'muted' : entry.effect > 0 ? 'green' : 'text'}
+      />
+      {Boolean(entry.effect) && (
+        <Text variant="small" tone="muted" align="end">
+          {after}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <Line
+      {...LOOK[entry.type]}
+      struck={struck}
+      title={entryTitle(f, entry)}
+      caption={f.facts(f.day(entry.date), entryNote(f, entry))}
+      below={isUnsettled && <PaymentChip payment={entry} />}
+      end={end}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { useViewer } from '../entities/building/hooks';
+import { DashboardScreen } from '../screens/DashboardScreen';
+import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { UnitsScreen } from '../screens/UnitsScreen';
+import { useFormat } from '../shared/i18n';
+import { radius, themed } from '../shared/theme';
+import { Icon, Tap, Text } from '../shared/ui';
+
+const Tab = createBottomTabNavigator();
+
+export const TABS = {
+  Dashboard: { component: DashboardScreen, icon: 'home-variant' },
+  Units: { component: UnitsScreen, icon: 'office-building', needs: 'seesOtherUnits' },
+  Preferences: { component: PreferencesScreen, icon: 'cog' },
+};
+
+function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const { t } = useFormat();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name, params }, index) => {
+        const shown = index === state.index;
+        const tone = shown ? 'primary' : 'muted';
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={shown}
+            onPress={() => navigation.navigate(name, params)}
+            style={styles.tab}
+          >
+            <View style={[styles.halo, shown && styles.shown]}>
+              <Icon name={TABS[name].icon + (shown ? '' : '-outline')} tone={tone} />
+            </View>
+            <Text
+              variant="small"
+              weight={shown ? 'semibold' : 'regular'}
+              tone={tone}
+              lines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(`home.tab.${name}`)}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+export function Tabs() {
+  const viewer = useViewer();
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {Object.entries(TABS).map(([name, { component, needs }]) =>
+        !needs || viewer[needs] ? (
+          <Tab.Screen key={name} name={name} component={component} />
+        ) : null,
+      )}
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, alignItems: 'center', minHeight: 60 },
+  halo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 54,
+    height: 28,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
+  shown: { backgroundColor: colors.tint },
+}));

@@ -1,0 +1,21 @@
+import { kebabCase } from 'es-toolkit';
+import { Platform } from 'react-native';
+import { LINKED_SCREENS } from './screens';
+import { TABS } from './Tabs';
+
+// Under /app, so that no screen's address is also one of the API's.
+const addresses = (names) =>
+  Object.fromEntries(names.map((name) => [name, `app/${kebabCase(name)}`]));
+
+/** Gives each screen an address in a browser, for reloading and for its back button. */
+export const linking = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      ...addresses([...LINKED_SCREENS, 'SignIn', 'Welcome', 'OwnPreferences']),
+      Tabs: { screens: addresses(Object.keys(TABS)) },
+    },
+  },
+};

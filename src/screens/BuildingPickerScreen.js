@@ -1,0 +1,64 @@
+import { enterBuilding, useBuilding, useBuildings } from '../entities/building/hooks';
+import { BuildingCard } from '../features/buildings/pick-building/BuildingCard';
+import { useFormat } from '../shared/i18n';
+import { Blank, Button, Columns, List, Loaded, Screen } from '../shared/ui';
+
+export function BuildingPickerScreen({ navigation }) {
+  const { t } = useFormat();
+  const open = useBuilding();
+  const choose = (building) =>
+    building.id === open?.id ? navigation.popTo('Tabs') : enterBuilding(building);
+  const ways = [
+    <Button
+      key="create"
+      icon="plus"
+      title={t('building.create')}
+      onPress={() => navigation.navigate('BuildingSetup')}
+    />,
+  ];
+  return (
+    <Screen
+      personal
+      title={t('building.yours')}
+      actions={[
+        !open && {
+          icon: 'cog-outline',
+          label: t('preferences.title'),
+          onPress: () => navigation.navigate('OwnPreferences'),
+        },
+      ]}
+    >
+      <Loaded query={useBuildings()}>
+        {(buildings) => (
+          <List
+            gap="sm"
+            items={buildings}
+            footer={
+              buildings.length > 0 && (
+                <Columns least={160} gap="sm">
+                  {ways}
+                </Columns>
+              )
+            }
+            empty={
+              <Blank
+                icon="office-building-plus-outline"
+                title={t('building.none')}
+                message={t('building.noneHint')}
+              >
+                {ways}
+              </Blank>
+            }
+            renderItem={(building) => (
+              <BuildingCard
+                building={building}
+                isOpen={building.id === open?.id}
+                onPress={() => choose(building)}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { WithUnits } from '../entities/unit/WithUnits';
+import { DuesForm } from '../features/dues/generate-dues/DuesForm';
+import { useDuesDraft } from '../features/dues/generate-dues/hooks';
+import { useFormat } from '../shared/i18n';
+import { useRefusedEntry } from '../shared/outbox/hooks';
+import { Loaded, Screen } from '../shared/ui';
+
+export function DuesScreen({ route }) {
+  const { t } = useFormat();
+  const { period, entryId } = route.params ?? {};
+  const refused = useRefusedEntry(entryId);
+  return (
+    <Screen title={t('dues.title')}>
+      <Loaded query={useDuesDraft()}>
+        {({ choices }) => (
+          <WithUnits>
+            {(units) => <DuesForm units={units} start={refused?.body ?? { ...choices, period }} />}
+          </WithUnits>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useUnit } from '../entities/unit/hooks';
+import { UnitForm } from '../features/units/edit-unit/UnitForm';
+import { useFormat } from '../shared/i18n';
+import { Loaded, Screen } from '../shared/ui';
+
+export function EditUnitScreen({ route }) {
+  return (
+    <Screen title={useFormat().t('units.edit')}>
+      <Loaded query={useUnit(route.params.unitId)}>{(unit) => <UnitForm unit={unit} />}</Loaded>
+    </Screen>
+  );
+}
