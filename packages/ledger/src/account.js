@@ -1,13 +1,14 @@
 import { fill, fundsOf, netOf } from './allocation.js';
-import { addMonths, firstDayOf, periodOf, periodRuns, periodsIn } from './days.js';
+import { addMonths, firstDayOf, monthsBetween, periodOf, periodsBetween } from './days.js';
 import { minor, sumOf } from './money.js';
 
 // An account is a unit's history condensed so that its standing can be read on any day from
 // `asOf` on, at a cost that does not grow with the years:
 //   funds    what is left for `recent` after the folded charges; negative when some are unpaid
 //   oldDebt  the unpaid part of the opening debt
-//   owed     runs of periods with an unpaid folded charge; `owedSince` is the first due date
-//   cut      the due date of the last folded charge
+//   owed     [from, to, left, monthly part of it] for runs of periods with the same unpaid amount
+//            in folded charges; `owedSince` is the first of their due dates
+//   cut      the due date of the last folded charge; `paidTo` is the last one's period paid into
 //   recent   [dueDate, period, net amount, counts as the month's dues] for the other charges
 //   usual    the period and amount of the newest dues charge
 
@@ -24,13 +25,63 @@ const toRow = (charge) => [charge.dueDate, charge.period, netOf(charge), isMonth
 /** The balance once every charge, due or not, is counted. */
 export const finalBalanceOf = ({ funds, recent }) => minor(funds - sumOf(recent, (row) => row[2]));
 
+function addDebt(debts, period, left, monthly) {
+  const debt = debts.get(period) ?? { left: 0, monthly: 0 };
+  debts.set(period, { left: debt.left + left, monthly: debt.monthly + monthly });
+}
+
+function foldedDebts({ owed = [] }, first = '', last = '9999') {
+  const debts = new Map();
+  for (const [from, to, left, monthly] of owed) {
+    if (to < first || from > last) continue;
+    for (const period of periodsBetween(from < first ? first : from, to > last ? last : to))
+      debts.set(period, { left, monthly });
+  }
+  return debts;
+}
+
+function runsOf(debts) {
+  const runs = [];
+  for (const period of [...debts.keys()].sort()) {
+    const { left, monthly } = debts.get(period);
+    const run = runs[runs.length - 1];
+    if (run && monthsBetween(run[1], period) === 1 && run[2] === left && run[3] === monthly)
+      run[1] = period;
+    else runs.push([period, period, left, monthly]);
+  }
+  return runs;
+}
+
+const paidOn = (rows, funds) =>
+  fill(
+    rows.map((row) => ({ amount: row[2] })),
+    funds,
+  );
+
+/**
+ * What is unpaid: `months` maps each period from `first` to `last` to `{ left, monthly }`, and
+ * `earlier` is all that comes before them.
+ */
+export function unpaidIn(account, first, last) {
+  const months = foldedDebts(account, first, last);
+  let earlier = account.oldDebt ?? 0;
+  for (const [from, to, left] of account.owed ?? []) {
+    if (from < first)
+      earlier += left * (to < first ? monthsBetween(from, to) + 1 : monthsBetween(from, first));
+  }
+  const paid = paidOn(account.recent, account.funds);
+  account.recent.forEach(([, period, amount, monthly], i) => {
+    const left = amount - paid[i];
+    if (period < first) earlier += left;
+    else if (left > 0 && period <= last) addDebt(months, period, left, monthly * left);
+  });
+  return { months, earlier };
+}
+
 function condense(account, charges, today) {
   const rows = [...account.recent, ...charges.map(toRow)];
   rows.sort(([a], [b]) => (a < b ? -1 : Number(a > b)));
-  const paid = fill(
-    rows.map((row) => ({ amount: row[2] })),
-    account.funds,
-  );
+  const paid = paidOn(rows, account.funds);
 
   const month = periodOf(today);
   const lastDue = rows.findLast(([dueDate]) => dueDate <= today);
@@ -38,21 +89,22 @@ function condense(account, charges, today) {
   const ageFrom = firstDayOf(addMonths(month, -OLDEST_AGE_MONTHS));
 
   const next = { ...account, asOf: today };
-  const newlyOwed = [];
+  let debts;
   let count = 0;
-  for (const [dueDate, period, amount] of rows) {
-    const unpaid = paid[count] < amount;
+  for (const [dueDate, period, amount, monthly] of rows) {
+    const unpaid = amount - paid[count];
     if (dueDate >= latestFrom || period >= month || (unpaid && dueDate >= ageFrom)) break;
     if (unpaid) {
-      newlyOwed.push(period);
+      debts ??= foldedDebts(account);
+      addDebt(debts, period, unpaid, monthly * unpaid);
       next.owedSince ??= dueDate;
     }
+    if (paid[count] > 0) next.paidTo = period;
     next.funds -= amount;
     next.cut = dueDate;
     count += 1;
   }
-  if (newlyOwed.length > 0)
-    next.owed = periodRuns([...periodsIn(account.owed ?? []), ...newlyOwed]);
+  if (debts) next.owed = runsOf(debts);
   for (const { kind, period, amount } of charges) {
     if (kind === 'dues' && !(next.usual?.[0] > period)) next.usual = [period, amount];
   }

@@ -11,7 +11,13 @@ const zoneFormats = new Map();
 function formatFor(timeZone) {
   const key = timeZone.toLowerCase();
   if (!zoneFormats.has(key)) {
-    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' };
+    const fields = {
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      hourCycle: 'h23',
+    };
     zoneFormats.set(key, new Intl.DateTimeFormat('en-US', { timeZone, ...fields }));
   }
   return zoneFormats.get(key);
@@ -25,9 +31,13 @@ export function isTimeZone(name) {
   }
 }
 
+const clockIn = (timeZone, now) => formatFor(timeZone).format(now).match(/\d+/g);
+
+export const hourIn = (timeZone, now) => Number(clockIn(timeZone, now)[3]);
+
 /** The calendar day in `timeZone` at the instant `now`, in milliseconds. */
 export function dayIn(timeZone, now) {
-  const [month, day, year] = formatFor(timeZone).format(now).match(/\d+/g);
+  const [month, day, year] = clockIn(timeZone, now);
   return `${year}-${month}-${day}`;
 }
 
@@ -52,6 +62,17 @@ export const lastDayOf = (period) => addDays(firstDayOf(addMonths(period, 1)), -
 /** Day `dueDay` of the period, or its last day when the month is shorter. */
 export const dueDateIn = (period, dueDay) =>
   `${period}-${two(Math.min(dueDay, dayOfMonth(lastDayOf(period))))}`;
+
+/** The same day of the month, `count` months on, clamped in a shorter month. */
+export const monthsAfter = (day, count) => dueDateIn(addMonths(day, count), dayOfMonth(day));
+
+/** The first and last day of a year (`YYYY`) or a month. */
+export const spanOf = (period) =>
+  period.length === 4
+    ? [`${period}-01-01`, `${period}-12-31`]
+    : [firstDayOf(period), lastDayOf(period)];
+
+export const periodsOfYear = (year) => periodsBetween(`${year}-01`, `${year}-12`);
 
 /** Every period from `from` to `to`, both included. */
 export const periodsBetween = (from, to) =>

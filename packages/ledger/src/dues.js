@@ -1,5 +1,6 @@
 import { addMonths, dayOfMonth, periodOf } from './days.js';
-import { billableUnits } from './split.js';
+import { sumOf } from './money.js';
+import { billableUnits, previewOf } from './split.js';
 
 /** Opening figures taken mid-month already hold that month's dues. */
 export const firstDuesPeriod = (openedOn) =>
@@ -36,4 +37,25 @@ export function choicesOf(
     splitMode,
     customAmounts,
   };
+}
+
+/** The units that were added after these choices were made. */
+export function undecidedUnits(units, choices) {
+  const decided = new Set([...choices.unitIds, ...choices.leftOut]);
+  return billableUnits(units).filter((unit) => !decided.has(unit.id));
+}
+
+/** The choices once new units have been billed these shares by hand. */
+export function choicesWith(choices, shares) {
+  const added = previewOf(shares);
+  const wider = { ...choices, unitIds: [...choices.unitIds, ...Object.keys(added)] };
+  if (choices.splitMode === 'custom') {
+    return {
+      ...wider,
+      total: choices.total + sumOf(shares),
+      customAmounts: { ...choices.customAmounts, ...added },
+    };
+  }
+  const unusual = previewOf(shares.filter(({ amount }) => amount !== choices.amountPerUnit));
+  return choices.splitMode ? wider : { ...wider, overrides: { ...choices.overrides, ...unusual } };
 }

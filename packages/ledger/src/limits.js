@@ -8,5 +8,6 @@ export const LIMITS = Object.freeze({
   note: 2000,
   page: 200,
   monthsAtOnce: 24,
+  backCharges: 50_000,
   weight: 10 ** 9,
 });

@@ -10,13 +10,18 @@ export const foldText = (text) =>
     .replace(/[ٱةىیک]/g, (letter) => SAME_LETTER[letter])
     .toLowerCase();
 
+export const searchWords = (query) => foldText(query).split(/\s+/).filter(Boolean);
+
+/** What the words are looked for in. Spaces go, so that «عبدالله» finds «عبد الله». */
+export const searchText = (...texts) =>
+  foldText(texts.filter(Boolean).join('|')).replace(/\s/g, '');
+
 /** Returns a test that passes when every word of `query` is somewhere in the given texts. */
 export function searchFor(query) {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = searchWords(query);
   if (words.length === 0) return () => true;
   return (...texts) => {
-    // Spaces go, so that «عبدالله» finds «عبد الله».
-    const haystack = foldText(texts.filter(Boolean).join('|')).replace(/\s/g, '');
+    const haystack = searchText(...texts);
     return words.every((word) => haystack.includes(word));
   };
 }

@@ -55,6 +55,15 @@ export function splitAmong(units, plan) {
   return billed.map(({ id }, i) => ({ unitId: id, amount: amounts[i], weight: weights[i] }));
 }
 
+/** A split expense's shares for a new total, from its saved weights. A voided share stays void. */
+export function reshare(shares, total) {
+  const amounts = splitByWeights(
+    total,
+    shares.map(({ weight }) => weight),
+  );
+  return shares.map((share, i) => ({ ...share, amount: share.voided ? 0 : amounts[i] }));
+}
+
 /** The `previewed` field of a request: what each charged unit was shown to pay. */
 export const previewOf = (shares) =>
   Object.fromEntries(shares.filter((s) => s.amount > 0).map((s) => [s.unitId, s.amount]));

@@ -1,14 +1,12 @@
 import { OLDEST_AGE_MONTHS } from './account.js';
-import { addMonths, dayOfMonth, dueDateIn, monthsBetween, periodOf } from './days.js';
+import { monthsAfter, monthsBetween, periodOf } from './days.js';
 
 export const STATUSES = ['behind', 'partial', 'upcoming', 'paid', 'credit'];
 
 /** The days that every unit's standing is judged against, worked out once for a building. */
 export function calendarOf(today, openedOn) {
   const month = periodOf(today);
-  const edges = [1, 3, OLDEST_AGE_MONTHS].map((months) =>
-    dueDateIn(addMonths(month, -months), dayOfMonth(today)),
-  );
+  const edges = [1, 3, OLDEST_AGE_MONTHS].map((months) => monthsAfter(today, -months));
   const ageOf = (day) => (day > edges[0] ? 0 : day > edges[1] ? 1 : day > edges[2] ? 2 : 3);
   return { today, month, openedOn, ageOf };
 }

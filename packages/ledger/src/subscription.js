@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from './days.js';
+import { addDays, daysBetween, monthsAfter } from './days.js';
 
 export const TRIAL_DAYS = 60;
 
@@ -17,3 +17,12 @@ export function subscriptionOf({ trialEndsAt, subscriptionExpiresAt }, today) {
     daysLeft: Math.max(trialDaysLeft, paidDaysLeft),
   };
 }
+
+/** The new last writable day. A purchase starts where the days already held run out. */
+export function extendedBy(months, building, today) {
+  const start = addDays(today, subscriptionOf(building, today).daysLeft);
+  return addDays(monthsAfter(start, months), -1);
+}
+
+/** Which of the warnings, 14, 7 and 1 days ahead, is the current one, if any. */
+export const warningFor = (daysLeft) => daysLeft > 0 && [1, 7, 14].find((days) => daysLeft <= days);

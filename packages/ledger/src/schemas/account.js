@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { parseIdentifier } from '../contact.js';
 import { compactDigits } from '../digits.js';
+import { TOPICS } from '../notices.js';
 import * as field from './fields.js';
 
 export const LANGUAGES = ['ar', 'en'];
@@ -27,5 +28,16 @@ export const codeCheckSchema = reachable(
 );
 
 export const profileSchema = z
-  .object({ displayName: field.name, locale: z.enum(LANGUAGES) })
+  .object({
+    displayName: field.name,
+    locale: z.enum(LANGUAGES),
+    mutedTopics: z.array(z.enum(TOPICS)).max(TOPICS.length),
+  })
   .partial();
+
+export const languageSchema = z.object({ locale: z.enum(LANGUAGES).default('ar') });
+
+export const purchaseSchema = z.object({
+  planId: field.name,
+  proof: z.string().min(1, 'required').max(100_000),
+});

@@ -9,13 +9,11 @@ export const duesSchema = z
     period: field.period,
     through: field.period.optional(),
     dueDate: field.day.optional(),
-    unitIds: field.unitIds.optional(),
-    previewed: field.amountsByUnit.optional(),
+    ...field.splitting,
     amountPerUnit: field.amount.optional(),
     overrides: field.amountsByUnit.optional(),
     total: field.amount.optional(),
     splitMode: field.splitMode.optional(),
-    customAmounts: field.amountsByUnit.optional(),
   })
   .refine(
     (body) => (body.amountPerUnit ? !body.total && !body.splitMode : body.total && body.splitMode),
@@ -27,11 +25,12 @@ export const duesSchema = z
     { path: ['through'], error: 'month_range' },
   );
 
+export const autoDuesSchema = z.object({ enabled: z.boolean() });
+
 export const duesDraftQuerySchema = z.object({ period: field.period.optional() });
 
 export const chargeQuerySchema = z.object({
   period: field.period.optional(),
-  kind: z.enum(['dues', 'recurring', 'expenseShare', 'collection']).optional(),
-  sourceId: field.id.optional(),
+  unitId: field.id.optional(),
   ...field.paging,
 });

@@ -64,6 +64,13 @@ export const perUnit = (item) =>
 export const unitIds = perUnit(id);
 export const amountsByUnit = z.record(id, amountOrZero);
 
+/** What every request that splits a total may add to its mode. */
+export const splitting = {
+  unitIds: unitIds.optional(),
+  customAmounts: amountsByUnit.optional(),
+  previewed: amountsByUnit.optional(),
+};
+
 /** Query fields of a paged list. */
 export const paging = {
   limit: z.coerce.number().int().min(1).max(LIMITS.page, 'page_too_large').default(50),

@@ -17,7 +17,19 @@ export const paymentSchema = z.object({
 
 export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSchema) });
 
+export const confirmationSchema = z.object({ amount: field.amount.optional() });
+
+export const nearbyQuerySchema = z.object({ date: field.day });
+
+export const receiptCheckSchema = z.object({
+  receiptNo: z.string().catch(''),
+  token: z.string().catch(''),
+});
+
+export const reminderSchema = z.object({ unitIds: field.unitIds.optional() });
+
 export const paymentQuerySchema = z.object({
+  receiptNo: z.string().max(40).optional(),
   unitId: field.id.optional(),
   status: z.enum(PAYMENT_STATUSES).optional(),
   ...field.paging,

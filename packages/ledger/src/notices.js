@@ -1,0 +1,15 @@
+/** Each kind of notification, and the switch in Settings that silences it. */
+export const TOPIC_OF = {
+  payment_pending: 'review',
+  payment_confirmed: 'payments',
+  payment_rejected: 'payments',
+  payment_voided: 'payments',
+  charge_raised: 'charges',
+  reminder: 'reminders',
+  auto_dues_billed: 'billing',
+  auto_dues_stopped: 'billing',
+  rule_paused: 'billing',
+  plan_ending: 'plan',
+};
+
+export const TOPICS = [...new Set(Object.values(TOPIC_OF))];

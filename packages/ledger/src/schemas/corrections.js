@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import * as field from './fields.js';
+
+export const reasonSchema = z.object({ reason: field.reason });
+
+export const waiverSchema = reasonSchema.extend({ id: field.id.optional(), amount: field.amount });
+
+export const refundSchema = waiverSchema.extend({ unitId: field.id, date: field.day });

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import * as field from './fields.js';
+
+export const CATEGORIES = [
+  'cleaning',
+  'electricity',
+  'water',
+  'elevator',
+  'repairs',
+  'security',
+  'other',
+];
+
+const details = z.object({
+  amount: field.amount,
+  date: field.day,
+  category: z.enum(CATEGORIES),
+  vendor: field.optionalName,
+  note: field.note,
+  receiptFileId: field.id.nullish(),
+});
+
+export const expenseSchema = details.extend({
+  id: field.id.optional(),
+  splitMode: field.splitMode.nullish(),
+  dueDate: field.day.optional(),
+  ...field.splitting,
+});
+
+/** `version` is the one that the editor saw, so that a later edit never overwrites unseen. */
+export const expenseChangeSchema = details.partial().extend({ version: z.int32() });
+
+export const incomeSchema = z.object({
+  id: field.id.optional(),
+  amount: field.amount,
+  date: field.day,
+  source: field.name,
+  note: field.note,
+});
+
+export const bookQuerySchema = z.object({
+  period: field.period.optional(),
+  withVoided: z.stringbool().optional(),
+  ...field.paging,
+});
+
+export const expenseQuerySchema = bookQuerySchema.extend({
+  category: z.enum(CATEGORIES).optional(),
+  search: field.name.optional(),
+});

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { FREQUENCIES } from '../recurrence.js';
+import * as field from './fields.js';
+
+const namedSplit = z.object({
+  id: field.id.optional(),
+  name: field.name,
+  total: field.amount,
+  splitMode: field.splitMode,
+  ...field.splitting,
+});
+
+export const ruleSchema = namedSplit
+  .extend({
+    frequency: z.enum(FREQUENCIES),
+    startDate: field.day,
+    endDate: field.day.nullish(),
+    active: z.boolean().optional(),
+  })
+  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
+    path: ['endDate'],
+    error: 'ends_before_start',
+  });
+
+export const ruleChangeSchema = namedSplit
+  .omit({ id: true })
+  .extend({ endDate: field.day.nullish() });
+
+export const collectionSchema = namedSplit.extend({
+  dueDate: field.day,
+  instalments: z
+    .int('not_whole')
+    .min(1, 'month_range')
+    .max(LIMITS.monthsAtOnce, 'month_range')
+    .default(1),
+});
