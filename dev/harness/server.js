@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pino from 'pino';
 import { listen } from '../../server/src/listen.js';
+import { folderFiles } from '../../server/src/parts/files.js';
 import { openStore } from '../../server/src/store/index.js';
+import { fakeBillingChecker } from '../stand-ins/billing-checker.js';
 import { apiClient, signIn } from './client.js';
 import { movableClock } from './clock.js';
 import { query, scratchDatabase } from './database.js';
@@ -19,6 +21,8 @@ export async function serveLocally({ settings, ...given }) {
     settings: { port: 0, host: '127.0.0.1', authSecret: randomUUID(), trustProxy: 0, ...settings },
     logger: quietLogger,
     clock: movableClock(),
+    files: await folderFiles(settings),
+    billing: fakeBillingChecker,
     mailer: sender,
     sms: sender,
     ...given,

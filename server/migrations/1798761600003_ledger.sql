@@ -29,7 +29,10 @@ CREATE TABLE charges (
   FOREIGN KEY (unit_id, building_id) REFERENCES units (id, building_id) ON DELETE CASCADE
 );
 CREATE INDEX ON charges (unit_id, due_date, seq);
-CREATE INDEX ON charges (building_id, period);
+CREATE INDEX ON charges (building_id, period) INCLUDE (unit_id, kind, name, amount, waived)
+  WHERE void_reason IS NULL;
+CREATE INDEX ON charges (building_id, due_date) INCLUDE (unit_id, amount, waived)
+  WHERE void_reason IS NULL;
 CREATE UNIQUE INDEX dues_once ON charges (building_id, period, unit_id)
   WHERE kind = 'dues' AND void_reason IS NULL;
 
@@ -74,7 +77,7 @@ CREATE TABLE payments (
 );
 CREATE INDEX ON payments (unit_id, date, seq) INCLUDE (status, amount);
 CREATE INDEX ON payments (building_id, date, seq);
-CREATE INDEX ON payments (building_id, date, seq) WHERE status = 'pending';
+CREATE INDEX ON payments (building_id, status, date, seq) INCLUDE (unit_id, amount);
 
 CREATE TABLE refunds (
   id uuid PRIMARY KEY,
@@ -99,6 +102,8 @@ CREATE TABLE expenses (
   category text NOT NULL,
   vendor text,
   note text,
+  -- The vendor and note in the spelling that search compares.
+  search_text text NOT NULL,
   receipt_file_id uuid,
   split_mode text,
   -- The shares' due date and each unit's weight, so that an edit never re-reads the units.

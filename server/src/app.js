@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { waitingRoom } from './features/notifications/waiting-room.js';
 import { ROUTES } from './routes.js';
 import { answerError } from './shared/answer-error.js';
 import { mountRoute } from './shared/mount-route.js';
@@ -17,7 +18,8 @@ const WEB_APP_POLICY = {
 };
 
 /** `parts` is `{ store, files, mailer, sms, billing, clock, logger, settings }`. */
-export function buildApp(parts) {
+export function buildApp(parts, stopping = new AbortController().signal) {
+  const waitFor = waitingRoom(parts.store, stopping);
   const app = express();
   app.set('trust proxy', parts.settings.trustProxy);
   app.set('etag', false);
@@ -26,7 +28,7 @@ export function buildApp(parts) {
   // Any origin may call: the session is a bearer token, never a cookie.
   app.use(cors({ exposedHeaders: ['Date'], maxAge: 7200 }));
 
-  for (const route of ROUTES) mountRoute(app, route, parts);
+  for (const route of ROUTES) mountRoute(app, route, { ...parts, waitFor });
   if (parts.settings.webDir) app.use(express.static(parts.settings.webDir));
 
   app.use(() => refuse('not_found'));

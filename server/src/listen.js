@@ -8,7 +8,7 @@ const SWEEP_MS = 50;
 /** Serves the API. `stop` lets the requests in hand finish, for up to ten seconds. */
 export async function listen(parts) {
   const stopping = new AbortController();
-  const server = createServer(buildApp({ ...parts, stopping: stopping.signal }));
+  const server = createServer(buildApp(parts, stopping.signal));
   await once(server.listen(parts.settings.port, parts.settings.host), 'listening');
 
   async function stop() {

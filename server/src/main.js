@@ -1,7 +1,10 @@
 import { once } from 'es-toolkit';
 import pino from 'pino';
+import { repeatJobs, runJobs } from './jobs/index.js';
 import { listen } from './listen.js';
+import { noStoreBilling } from './parts/billing.js';
 import { systemClock } from './parts/clock.js';
+import { folderFiles } from './parts/files.js';
 import { smtpMailer } from './parts/mailer.js';
 import { gatewaySms } from './parts/sms.js';
 import { readSettings } from './settings.js';
@@ -21,15 +24,19 @@ async function start() {
     settings,
     logger,
     store,
+    files: await folderFiles(settings).catch(blame('FILES_DIR')),
+    billing: noStoreBilling,
     mailer: smtpMailer(settings),
     sms: gatewaySms(settings),
     clock: systemClock,
   };
+  await runJobs(parts);
+  const stopJobs = repeatJobs(parts);
   const server = await listen(parts).catch(blame('HOST or PORT'));
   logger.info({ port: server.port }, 'listening');
 
   const stop = once(async () => {
-    await server.stop();
+    await Promise.all([server.stop(), stopJobs()]);
     await store.close();
     logger.info('stopped');
   });

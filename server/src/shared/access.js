@@ -6,6 +6,7 @@ import { found, refuse } from './refusals.js';
 const MEMBER_RULES = {
   member: () => true,
   admin: (viewer) => viewer.isAdmin,
+  expenses: (viewer) => viewer.seesExpenses,
   reports: (viewer) => viewer.seesReports,
   unit: (viewer, params) => found(viewer.opens(params.unitId)),
 };

@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import express from 'express';
 import { ACCESS_RULES, admit } from './access.js';
 import { idempotentWrite } from './idempotent-write.js';
@@ -16,7 +17,7 @@ export function addressOf({ on }) {
  * Mounts one declared route:
  *   on, summary    the address, and a line for the API reference
  *   access         one of ACCESS_RULES
- *   body, query    the schemas of its input
+ *   body, query    the schemas of its input, with `params` for path parts that are no ids
  *   run(ctx)       the service; its result is the answer, or goes to `send(res, result, ctx)`
  *   before(parts)  middleware to run once the caller is admitted
  *   status         201 for a create
@@ -45,7 +46,9 @@ export function mountRoute(app, route, parts) {
 
   async function answer(req, res) {
     const { ctx } = res.locals;
-    ctx.query = parseInput(route.query, req.query);
+    Object.assign(ctx.params, parseInput(route.params, ctx.params));
+    // `?period=` with no value filters nothing.
+    ctx.query = route.query && parseInput(route.query, pickBy(req.query, Boolean));
     ctx.body = parseInput(route.body, req.body);
     const result = await run(req, ctx);
     if (route.send) await route.send(res, result, ctx);

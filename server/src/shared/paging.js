@@ -6,9 +6,10 @@ const count = z.coerce.number().int().min(0);
 const CURSOR_PARTS = { seq: count, date: field.day, period: field.period };
 
 export const NEWEST_FIRST = { order: ['date', 'seq'], descending: true };
+export const LATEST_FIRST = { order: ['seq'], descending: true };
 
 /** A cursor is the sort values of the last row that the caller has. */
-export function readCursor(after, order) {
+function readCursor(after, order) {
   if (after === undefined) return undefined;
   const cursor = z.tuple(order.map((key) => CURSOR_PARTS[key])).safeParse(after.split('_'));
   return cursor.data ?? refuse('invalid_input', { fields: { after: 'invalid' } });

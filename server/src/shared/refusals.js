@@ -12,14 +12,33 @@ export const REFUSALS = {
   too_many_units: [400, 'A building holds at most 2,000 units.'],
   day_in_future: [400, "The date is after the building's today."],
   before_opening: [400, 'The date is before the opening figures, which already include it.'],
+  before_move_in: [400, 'The range ends before you moved in.'],
   no_units_chosen: [400, 'There is no unit to charge.'],
   nothing_to_weigh: [400, 'The chosen units have no area or shares to split by.'],
   custom_mismatch: [400, 'The custom amounts do not add up to the total.'],
   total_too_large: [400, 'A total would pass the largest amount that can be kept exactly.'],
+  waiver_too_large: [400, 'A waiver cannot exceed what is left of its charge.'],
+  refund_too_large: [400, "A refund cannot exceed the unit's credit."],
+  too_many_back_charges: [400, 'A past start may create at most 50,000 charges.'],
+  proof_required: [400, 'Attach a photo of the transfer.'],
+  not_a_photo: [400, 'Send one JPEG, PNG or WebP image as the field "file".'],
+  billing_unavailable: [400, 'This server has no store to check purchases with.'],
+  purchase_invalid: [400, 'The store does not confirm this purchase.'],
   signed_out: [401, 'Sign in first.'],
   building_read_only: [402, 'The building is read-only until its subscription is renewed.'],
   forbidden: [403, 'Your role may not do this.'],
   not_found: [404, 'Not found.'],
+  file_not_yours: [404, 'Only your own upload can be attached.'],
+  invite_invalid: [404, 'There is no such invite code.'],
+  invite_used: [409, 'This code has already been used.'],
+  invite_other_role: [409, 'You are already in this building with another role.'],
+  last_admin: [409, 'The last admin needs a successor first.'],
+  already_voided: [409, 'This has already been voided.'],
+  payment_moved_on: [409, 'The payment is no longer in a state that allows this.'],
+  edit_conflict: [409, 'Someone else has edited this. `details.current` is their version.'],
+  rule_stopped: [409, 'The rule has been stopped.'],
+  no_dues_to_repeat: [409, 'Generate one month of dues first.'],
+  purchase_used: [409, 'This purchase has been used for another building.'],
   already_exists: [409, 'An entry with this id already exists.'],
   idempotency_conflict: [409, 'This key was used for another request.'],
   contact_taken: [409, 'This email or phone belongs to another account.'],
@@ -27,10 +46,14 @@ export const REFUSALS = {
   currency_locked: [409, 'The currency cannot change once there are figures in it.'],
   entries_before_opening: [409, 'There are entries dated before the opening day.'],
   units_changed: [409, 'The units have changed since the preview.'],
+  invite_expired: [410, 'This code has expired.'],
+  purchase_expired: [410, 'This purchase has run out.'],
+  photo_too_large: [413, 'A photo holds at most 10 MB and 50 megapixels.'],
   request_too_large: [413, 'A request holds at most 3 MB.'],
   locked_out: [429, 'Too many wrong codes. Try again in 15 minutes.'],
   too_many_requests: [429, 'Too many requests. Try again later.'],
   server_error: [500, 'The server failed. It is safe to retry.'],
+  storage_unavailable: [503, "The server's file storage is full or cannot be used."],
   delivery_failed: [503, 'The code could not be sent. Try again.'],
 };
 
@@ -40,3 +63,10 @@ export function refuse(code, details) {
 }
 
 export const found = (row) => row || refuse('not_found');
+
+/** Gives the code of the rule that refused `work`, or null. Any other error is thrown on. */
+export const refusalIn = (work) =>
+  work().then(
+    () => null,
+    (error) => (error instanceof RuleError ? error.code : Promise.reject(error)),
+  );

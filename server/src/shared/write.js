@@ -1,5 +1,6 @@
 import { dayIn, subscriptionOf } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
+import { deliverNotices } from '../features/notifications/deliver.js';
 import { found } from './refusals.js';
 
 const KEPT = ['fundBalance', 'pendingCount', 'billedRuns', 'receiptCount', 'revision'];
@@ -7,32 +8,48 @@ const KEPT = ['fundBalance', 'pendingCount', 'billedRuns', 'receiptCount', 'revi
 export const isExpired = ({ building, today }) =>
   subscriptionOf(building, today).subscriptionStatus === 'expired';
 
-/** Runs `work` in one transaction. */
-export function inTransaction(ctx, work) {
-  return ctx.store.transaction((store) => work({ ...ctx, store }));
+/** Runs `work` in one transaction. What it hands to `afterCommit` starts only if that succeeds. */
+export async function inTransaction(ctx, work) {
+  const followUps = [];
+  const afterCommit = (followUp) => followUps.push(followUp);
+  const wake = (topics) => afterCommit(() => ctx.store.signals.send(topics));
+  const result = await ctx.store.transaction((store) => work({ ...ctx, store, afterCommit, wake }));
+  for (const followUp of followUps) followUp();
+  return result;
 }
 
 /**
  * The one way to change a building, inside a transaction. Its row is locked first, so writes
- * queue and cannot deadlock. `work` calls `log` for each thing that it does, and moves the kept
- * totals on `building`; both are saved with its rows.
+ * queue and cannot deadlock. `work` calls `log` for each thing that it does and `notify` for
+ * those who should hear of it, and moves the kept totals on `building`. All is saved together.
  */
-export async function withBuilding(ctx, buildingId, work) {
-  const { store, clock, user } = ctx;
+export async function withBuilding(outer, buildingId, work) {
+  const { store, clock, user } = outer;
   const building = found(await store.buildings.lock({ id: buildingId }));
   const now = new Date(clock.now());
   const activity = [];
-  const log = (action, { reason = null, ...details } = {}) =>
-    activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details });
+  const notices = [];
+  const ctx = {
+    ...outer,
+    building,
+    now,
+    today: dayIn(building.timeZone, now),
+    log: (action, { reason = null, ...details } = {}) =>
+      activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details }),
+    notify: (kind, notice) => notices.push({ kind, ...notice }),
+  };
 
-  building.revision += 1;
-  const result = await work({ ...ctx, building, now, today: dayIn(building.timeZone, now), log });
+  const result = await work(ctx);
+  const saving = [];
   if (activity.length > 0) {
-    await Promise.all([
+    building.revision += 1;
+    ctx.wake([buildingId]);
+    saving.push(
       store.activity.insertMany(activity),
       store.buildings.update({ id: buildingId }, pick(building, KEPT)),
-    ]);
+    );
   }
+  await Promise.all([...saving, deliverNotices(ctx, notices)]);
   return result;
 }
 

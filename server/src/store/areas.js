@@ -1,26 +1,44 @@
 import { authStore } from '../features/auth/store.js';
 import { buildingStore } from '../features/buildings/store.js';
+import { notebookStore } from '../features/notebook/store.js';
+import { notificationStore } from '../features/notifications/store.js';
 import { unitLedgerStore } from '../features/unit-ledger/store.js';
 import { unitStore } from '../features/units/store.js';
 import { tableOn } from './table.js';
 
-const AREAS = [authStore, buildingStore, unitStore, unitLedgerStore];
+const AREAS = [
+  authStore,
+  buildingStore,
+  notebookStore,
+  notificationStore,
+  unitStore,
+  unitLedgerStore,
+];
 
 export const TABLES = {
   activity: 'activity',
   buildings: 'buildings',
   charges: 'charges',
+  collections: 'collections',
+  devices: 'devices',
   duesRuns: 'dues_runs',
   expenses: 'expenses',
+  files: 'files',
   idempotencyKeys: 'idempotency_keys',
   incomes: 'incomes',
+  invites: 'invites',
   memberships: 'memberships',
+  notifications: 'notifications',
   payments: 'payments',
+  purchases: 'purchases',
   rateLimits: 'rate_limits',
+  recurringCharges: 'recurring_charges',
   refunds: 'refunds',
+  reminders: 'reminders',
   sessions: 'sessions',
   signInCodes: 'sign_in_codes',
   units: 'units',
+  updates: 'updates',
   users: 'users',
   waivers: 'waivers',
 };

@@ -3,6 +3,7 @@ import { areasOn } from './areas.js';
 import { migrate } from './migrate.js';
 import { openPool } from './pool.js';
 import { queriesOn } from './queries.js';
+import { signalsOn } from './signals.js';
 
 /** The PostgreSQL store: every area's storage, and the transactions that services ask for. */
 export function openStore(databaseUrl, logger) {
@@ -32,6 +33,7 @@ export function openStore(databaseUrl, logger) {
     transaction: (work) => within('BEGIN', work),
     /** Several reads that must agree with each other. */
     snapshot: (work) => within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work),
+    signals: signalsOn(pool, databaseUrl),
     ping: () => pool.query('SELECT 1'),
     migrate: () => migrate(pool),
     close: () => pool.end(),

@@ -2,6 +2,7 @@ import { RuleError } from '@sullam/ledger';
 import { camelCase, memoize } from 'es-toolkit';
 
 const UNIQUE_VIOLATION = '23505';
+const TRANSACTION_ABORTED = '25P02';
 
 let statementCount = 0;
 // Named statements are planned once for each connection.
@@ -20,13 +21,18 @@ function toObjects({ fields, rows }) {
 
 /** Runs SQL on a pool or on one client, and gives rows with camelCase keys. */
 export function queriesOn(connection) {
+  let cause;
   async function rows(text, values) {
     try {
       return toObjects(
         await connection.query({ name: nameOf(text), text, values, rowMode: 'array' }),
       );
     } catch (error) {
-      throw error.code === UNIQUE_VIOLATION ? new RuleError('already_exists') : error;
+      // Statements sent together all fail once one has. Each reports the cause, not the aftermath.
+      if (error.code !== TRANSACTION_ABORTED) {
+        cause = error.code === UNIQUE_VIOLATION ? new RuleError('already_exists') : error;
+      }
+      throw cause ?? error;
     }
   }
   return { rows, row: async (text, values) => (await rows(text, values))[0] };

@@ -1,6 +1,13 @@
 import { isPlainObject, mapKeys, memoize } from 'es-toolkit';
 
-const OPERATORS = { lt: '<', lte: '<=', gt: '>', gte: '>=' };
+const TESTS = {
+  lt: (name, value) => `${name} < ${value}`,
+  lte: (name, value) => `${name} <= ${value}`,
+  gt: (name, value) => `${name} > ${value}`,
+  gte: (name, value) => `${name} >= ${value}`,
+  endsWith: (name, value) => `right(${name}, length(${value})) = ${value}`,
+  holdsAll: (name, value) => `0 < ALL (SELECT strpos(${name}, unnest(${value}::text[])))`,
+};
 
 const column = memoize((key) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 const columns = (keys) => keys.map((key) => column(key)).join(', ');
@@ -13,7 +20,7 @@ function condition([key, value], bind) {
   if (Array.isArray(value)) return `${column(key)} = ANY(${bind(value)})`;
   if (!isPlainObject(value)) return `${column(key)} = ${bind(value)}`;
   if (value.isSet) return `${column(key)} IS NOT NULL`;
-  return defined(value).map(([name, bound]) => `${column(key)} ${OPERATORS[name]} ${bind(bound)}`);
+  return defined(value).map(([name, bound]) => TESTS[name](column(key), bind(bound)));
 }
 
 function whereSql(where, bind) {
@@ -33,7 +40,7 @@ function pageSql({ order, descending, after, limit }, bind) {
 
 /**
  * Plain storage for one table. A filter maps a field to a value, null, a list, `{ isSet: true }`
- * or bounds such as `{ gte, lt }`, and `anyOf` lists filters of which one must hold. Field names
+ * or tests such as `{ gte, lt }`, and `anyOf` lists filters of which one must hold. Field names
  * come from our code; values are always bound.
  */
 export function tableOn(db, name) {
@@ -55,6 +62,15 @@ export function tableOn(db, name) {
   return {
     find,
     findOne: async (where, options) => (await find(where, { ...options, limit: 1 }))[0],
+    /** The `count` of matching rows and the sum `of` each field, for each value of `by`. */
+    sums(where, { by = [], of = ['amount'] } = {}) {
+      const totals = of.map((key) => `coalesce(sum(${column(key)}), 0) AS ${column(key)}`);
+      const list = [columns(by), 'count(*)', ...totals].filter(Boolean);
+      return run(
+        (bind) =>
+          `SELECT ${list} FROM ${name} WHERE ${whereSql(where, bind)} GROUP BY ${columns(by) || '()'}`,
+      );
+    },
     /** Reads a row and holds it against other writers until the transaction ends. */
     lock: async (where) => (await run((bind) => `${select(where, {}, bind)} FOR NO KEY UPDATE`))[0],
     insert: async (row) => (await run((bind) => `${insert(row, bind)} RETURNING *`))[0],

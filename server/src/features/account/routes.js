@@ -1,4 +1,5 @@
 import { profileSchema } from '@sullam/ledger';
+import { deleteAccount } from './deletion.js';
 import { changeProfile, showProfile } from './service.js';
 
 export const accountRoutes = [
@@ -9,5 +10,12 @@ export const accountRoutes = [
     access: 'user',
     body: profileSchema,
     run: changeProfile,
+  },
+  {
+    on: 'DELETE /me',
+    summary:
+      'Erases the account and keeps the ledgers. A building with no other member is closed; in any other, a last admin needs a successor first.',
+    access: 'user',
+    run: deleteAccount,
   },
 ];

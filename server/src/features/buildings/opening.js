@@ -30,11 +30,9 @@ export async function checkOpeningFits(ctx, field) {
 
 /** Minor units mean something else in another currency, so any figure at all locks it. */
 export async function checkCurrencyFree(ctx) {
-  const { charges, payments, expenses, incomes } = ctx.store;
+  const tables = ['duesRuns', 'collections', 'recurringCharges', 'payments', 'expenses', 'incomes'];
   const where = { buildingId: ctx.building.id };
-  const rows = await Promise.all(
-    [charges, payments, expenses, incomes].map((table) => table.findOne(where)),
-  );
+  const rows = await Promise.all(tables.map((table) => ctx.store[table].findOne(where)));
   if (rows.some(Boolean) || (await hasOpeningFigures(ctx)))
     refuse('currency_locked', { field: 'currency' });
 }

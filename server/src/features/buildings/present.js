@@ -18,7 +18,7 @@ const FOR_EVERY_MEMBER = [
   'subscriptionExpiresAt',
   'planId',
 ];
-const FOR_ADMINS = ['createdBy', 'subscriptionOwnerId', 'pendingCount'];
+const FOR_ADMINS = ['createdBy', 'subscriptionOwnerId', 'pendingCount', 'autoDuesFrom'];
 
 export function presentBuilding({ building, membership, now }) {
   const viewer = viewerOf(membership, building);

@@ -1,9 +1,11 @@
-import { matchesPreview, splitAmong } from '@sullam/ledger';
+import { matchesPreview, periodOf, splitAmong, sumOf } from '@sullam/ledger';
+import { groupBy } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import { given } from '../../shared/changes.js';
 import { pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { checkAfterOpening } from '../buildings/opening.js';
+import { scheduleReminders } from '../reminders/schedule.js';
 import { addToAccounts } from '../totals/service.js';
 import { checkUnitIds, ownRows } from '../units/lookup.js';
 
@@ -13,6 +15,26 @@ export function sharesFor(units, plan) {
   const shares = splitAmong(units, plan);
   if (plan.previewed && !matchesPreview(shares, plan.previewed)) refuse('units_changed');
   return shares;
+}
+
+/** One notice for each unit, however many months were billed together. */
+function announceCharges(ctx, units, charges) {
+  const byUnit = groupBy(charges, (charge) => charge.unitId);
+  for (const { id: unitId, label } of units.filter(({ id }) => byUnit[id])) {
+    const [{ kind, name, period, dueDate }] = byUnit[unitId];
+    const details = {
+      unitId,
+      label,
+      amount: sumOf(byUnit[unitId]),
+      day: dueDate,
+      charge: { kind, name, period, through: byUnit[unitId].at(-1).period },
+    };
+    ctx.notify('charge_raised', {
+      unitId,
+      details,
+      allows: (viewer) => period >= periodOf(viewer.seesFrom(unitId)),
+    });
+  }
 }
 
 /**
@@ -43,16 +65,18 @@ export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, 
   await checkAfterOpening(ctx, firstDue, 'dueDate');
   await ctx.store.charges.insertMany(charges);
   await addToAccounts(ctx, units, charges);
+  await scheduleReminders(ctx, charges);
+  announceCharges(ctx, units, charges);
   return charges;
 }
 
 export function listCharges(ctx) {
   const { store, building, query } = ctx;
-  const { period, kind, sourceId } = query;
+  const { period, unitId } = query;
   const where = {
     buildingId: building.id,
     voidReason: null,
-    ...given({ period, kind, sourceId, anyOf: ownRows(ctx, 'dueDate') }),
+    ...given({ period, unitId, anyOf: ownRows(ctx, 'dueDate') }),
   };
   return pageOf(
     (options) => store.charges.find(where, options),

@@ -1,5 +1,6 @@
 import { periodOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
+import { latestExpenses } from '../expenses/reading.js';
 import { allUnits } from '../units/lookup.js';
 import { ownUnits, standingsOf } from '../units/standings.js';
 
@@ -24,14 +25,16 @@ async function figuresOf(ctx) {
 }
 
 export async function showDashboard(ctx) {
-  const [{ expected, collected, ...figures }, myUnits] = await Promise.all([
+  const [{ expected, collected, ...figures }, myUnits, latest] = await Promise.all([
     figuresOf(ctx),
     ownUnits(ctx),
+    latestExpenses(ctx),
   ]);
   return {
     fundBalance: ctx.building.fundBalance,
     ...figures,
     month: { period: periodOf(ctx.today), expected, collected },
+    latestExpenses: latest,
     myUnits,
   };
 }

@@ -1,19 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import {
   choicesOf,
+  choicesWith,
   dueDateIn,
   periodRuns,
   periodsBetween,
   periodsIn,
   previewOf,
   sumOf,
+  undecidedUnits,
 } from '@sullam/ledger';
+import { refuse } from '../../shared/refusals.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
+import { voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
 
-const FOR_BILLING = ['id', 'areaM2', 'shares', 'archived', 'account'];
+const FOR_BILLING = ['id', 'label', 'areaM2', 'shares', 'archived', 'account'];
 
-const duesOf = ({ store, building }, period) =>
+export const duesOf = ({ store, building }, period) =>
   store.charges.find(
     { buildingId: building.id, period, kind: 'dues', voidReason: null },
     { fields: ['unitId', 'amount'] },
@@ -32,7 +36,19 @@ export async function showDuesDraft(ctx) {
   return { choices: run?.choices ?? null, billed: previewOf(billed) };
 }
 
-async function billMonth(ctx, plan, { id = randomUUID(), period, dueDate }) {
+/** A new unit that is added to the latest billed month is billed with the rest from then on. */
+async function enrol(ctx, units, charges) {
+  const run = await lastRun(ctx);
+  if (run?.period !== charges[0].period) return;
+  const isNew = new Set(undecidedUnits(units, run.choices).map(({ id }) => id));
+  const choices = choicesWith(
+    run.choices,
+    charges.filter(({ unitId }) => isNew.has(unitId)),
+  );
+  await ctx.store.duesRuns.update({ id: run.id }, { choices });
+}
+
+export async function billMonth(ctx, plan, { id = randomUUID(), period, dueDate, choices: kept }) {
   const { store, building } = ctx;
   const [units, existing] = await Promise.all([allUnits(ctx, FOR_BILLING), duesOf(ctx, period)]);
   const billed = previewOf(existing);
@@ -42,7 +58,8 @@ async function billMonth(ctx, plan, { id = randomUUID(), period, dueDate }) {
   const charges = await raiseCharges(ctx, units, { kind: 'dues', sourceId: id }, drafts);
 
   if (charges.length > 0) {
-    const choices = existing.length === 0 ? choicesOf(units, plan) : null;
+    const choices = existing.length === 0 ? (kept ?? choicesOf(units, plan)) : null;
+    if (!choices) await enrol(ctx, units, charges);
     await store.duesRuns.insertMany([{ id, buildingId: building.id, period, dueDate, choices }]);
     building.billedRuns = periodRuns([...periodsIn(building.billedRuns), period]);
     ctx.log('dues.generated', { period, count: charges.length, amount: sumOf(charges) });
@@ -62,4 +79,23 @@ export async function generateDues(ctx, plan) {
     skipped: sumOf(results, (r) => r.skipped),
     dueDate,
   };
+}
+
+export async function voidDues(ctx) {
+  const {
+    store,
+    building,
+    params: { period },
+    body: { reason },
+  } = ctx;
+  const billed = periodsIn(building.billedRuns);
+  if (!billed.includes(period)) refuse('already_voided');
+  await store.duesRuns.update(
+    { buildingId: building.id, period, voidReason: null },
+    { voidReason: reason },
+  );
+  const charges = await voidCharges(ctx, { kind: 'dues', period }, reason);
+  building.billedRuns = periodRuns(billed.filter((other) => other !== period));
+  ctx.log('dues.voided', { period, amount: sumOf(charges), reason });
+  return { voided: charges.length };
 }

@@ -14,8 +14,8 @@ import { historiesOf, moveFund } from '../totals/service.js';
 const TOKEN_BYTES = 16;
 
 /**
- * Confirms payments: numbers them, freezes what each receipt says, and moves the fund and the
- * units' accounts. It gives the confirmed rows for the caller to save.
+ * Confirms payments: numbers them, freezes what each receipt says, and moves the fund. It gives
+ * the confirmed `payments` and the units' new `accounts` for the caller to save.
  */
 export async function issueReceipts(ctx, payments) {
   const { store, building, user, today } = ctx;
@@ -53,6 +53,5 @@ export async function issueReceipts(ctx, payments) {
     accounts.push({ id: history.id, account });
   }
   found(confirmed.length === payments.length);
-  await store.saveAccounts(accounts);
-  return confirmed;
+  return { payments: confirmed, accounts };
 }

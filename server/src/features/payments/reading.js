@@ -1,5 +1,6 @@
+import { DUPLICATE_DAYS, addDays, receiptSuffix } from '@sullam/ledger';
 import { given } from '../../shared/changes.js';
-import { NEWEST_FIRST, mapPage, pageOf } from '../../shared/paging.js';
+import { NEWEST_FIRST, mapPage, pageOf, wholeList } from '../../shared/paging.js';
 import { found } from '../../shared/refusals.js';
 import { ownRows } from '../units/lookup.js';
 
@@ -27,10 +28,22 @@ export async function listPayments(ctx) {
     recordedBy: user.id,
     unitId: ctx.membership.unitIds,
   });
+  const receiptNo = query.receiptNo && { endsWith: receiptSuffix(query.receiptNo) ?? '?' };
   const where = {
     buildingId: building.id,
-    ...given({ status: query.status, unitId: query.unitId, anyOf }),
+    ...given({ status: query.status, unitId: query.unitId, receiptNo, anyOf }),
   };
   const page = await pageOf((options) => store.payments.find(where, options), NEWEST_FIRST, query);
   return mapPage(page, (payment) => presentPayment(ctx, payment));
+}
+
+export async function listNearbyPayments({ store, building, query }) {
+  const date = {
+    gte: addDays(query.date, -DUPLICATE_DAYS),
+    lte: addDays(query.date, DUPLICATE_DAYS),
+  };
+  const where = { buildingId: building.id, status: ['confirmed', 'pending'], date };
+  return wholeList(
+    await store.payments.find(where, { fields: ['id', 'unitId', 'amount', 'date'] }),
+  );
 }

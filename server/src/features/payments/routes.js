@@ -1,19 +1,29 @@
-import { paymentBatchSchema, paymentQuerySchema, paymentSchema } from '@sullam/ledger';
-import { listPayments, showPayment } from './reading.js';
+import {
+  confirmationSchema,
+  nearbyQuerySchema,
+  paymentBatchSchema,
+  paymentQuerySchema,
+  paymentSchema,
+  reasonSchema,
+} from '@sullam/ledger';
+import { listNearbyPayments, listPayments, showPayment } from './reading.js';
+import { confirmPayment, rejectPayment, voidPayment, withdrawPayment } from './review.js';
 import { recordPayment, recordPayments } from './service.js';
 
 export const paymentRoutes = [
   {
     on: 'GET B/payments',
-    summary: 'Lists the payments that the caller may see, newest first.',
+    summary:
+      'Lists the payments that the caller may see, newest first. `receiptNo` may be the count alone.',
     access: 'member',
     query: paymentQuerySchema,
     run: listPayments,
   },
   {
     on: 'POST B/payments',
-    summary: 'Records a payment, confirmed at once with its receipt number.',
-    access: 'admin',
+    summary:
+      "Records a payment, and gives it. An admin's is confirmed at once; anyone else's needs its photo, and is pending.",
+    access: 'member',
     body: paymentSchema,
     status: 201,
     run: recordPayment,
@@ -27,9 +37,43 @@ export const paymentRoutes = [
     run: recordPayments,
   },
   {
+    on: 'GET B/payments/nearby',
+    summary: 'Lists the live payments within three days of `date`, to check for a duplicate.',
+    access: 'admin',
+    query: nearbyQuerySchema,
+    run: listNearbyPayments,
+  },
+  {
     on: 'GET B/payments/:paymentId',
-    summary: 'Gives the payment.',
+    summary: 'Gives the payment, with its frozen `receipt` and the `verifyUrl` for its QR.',
     access: 'member',
     run: showPayment,
+  },
+  {
+    on: 'POST B/payments/:paymentId/confirm',
+    summary: 'Confirms a pending payment, for `amount` if another sum arrived, and gives it.',
+    access: 'admin',
+    body: confirmationSchema,
+    run: confirmPayment,
+  },
+  {
+    on: 'POST B/payments/:paymentId/reject',
+    summary: 'Rejects a pending payment, and gives it.',
+    access: 'admin',
+    body: reasonSchema,
+    run: rejectPayment,
+  },
+  {
+    on: 'POST B/payments/:paymentId/void',
+    summary: 'Voids a confirmed payment, which keeps its receipt number, and gives it.',
+    access: 'admin',
+    body: reasonSchema,
+    run: voidPayment,
+  },
+  {
+    on: 'POST B/payments/:paymentId/withdraw',
+    summary: "Takes back one's own pending payment, and gives it.",
+    access: 'member',
+    run: withdrawPayment,
   },
 ];

@@ -1,6 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import { wholeList } from '../../shared/paging.js';
+import { found, refuse } from '../../shared/refusals.js';
 import { checkCashDay } from '../buildings/opening.js';
+import { attachFile } from '../files/service.js';
+import { refreshAccounts } from '../totals/service.js';
+import { findUnit } from '../units/lookup.js';
+import { announce } from './announce.js';
 import { issueReceipts } from './issue-receipts.js';
 import { presentPayment } from './reading.js';
 
@@ -11,10 +16,12 @@ const BLANK = {
   rejectReason: null,
   voidReason: null,
 };
+const THE_ADMINS = {};
 
 async function draftsOf(ctx, entries) {
   for (const day of new Set(entries.map((entry) => entry.date))) await checkCashDay(ctx, day);
-  return entries.map(({ id = randomUUID(), ...entry }) => ({
+  for (const { proofFileId } of entries) await attachFile(ctx, proofFileId, 'proofFileId');
+  return entries.map(({ id = timeOrderedId(), ...entry }) => ({
     ...BLANK,
     ...entry,
     id,
@@ -24,15 +31,32 @@ async function draftsOf(ctx, entries) {
 }
 
 async function recordConfirmed(ctx, entries) {
-  const payments = await issueReceipts(ctx, await draftsOf(ctx, entries));
-  await ctx.store.payments.insertMany(payments);
-  for (const { id, amount, receiptNo, receipt } of payments) {
-    ctx.log('payment.recorded', { paymentId: id, label: receipt.unitLabel, amount, receiptNo });
-  }
+  const { payments, accounts } = await issueReceipts(ctx, await draftsOf(ctx, entries));
+  await Promise.all([ctx.store.payments.insertMany(payments), ctx.store.saveAccounts(accounts)]);
+  for (const payment of payments)
+    announce(ctx, 'payment.recorded', payment, { kind: 'payment_confirmed' });
   return payments.map((payment) => presentPayment(ctx, payment));
 }
 
-export const recordPayment = async (ctx) => (await recordConfirmed(ctx, [ctx.body]))[0];
+async function submitForReview(ctx) {
+  const { store, viewer, user, body } = ctx;
+  found(viewer.holds(body.unitId));
+  if (!body.proofFileId) refuse('proof_required', { field: 'proofFileId' });
+  const [draft] = await draftsOf(ctx, [body]);
+  const payment = await store.payments.insert({
+    ...draft,
+    status: 'pending',
+    payerName: draft.payerName ?? (user.displayName || null),
+  });
+  ctx.building.pendingCount += 1;
+  await refreshAccounts(ctx, [body.unitId]);
+  const { label } = await findUnit(ctx, body.unitId);
+  announce(ctx, 'payment.submitted', payment, { kind: 'payment_pending', to: THE_ADMINS, label });
+  return presentPayment(ctx, payment);
+}
+
+export const recordPayment = async (ctx) =>
+  ctx.viewer.isAdmin ? (await recordConfirmed(ctx, [ctx.body]))[0] : submitForReview(ctx);
 
 export const recordPayments = async (ctx) =>
   wholeList(await recordConfirmed(ctx, ctx.body.payments));

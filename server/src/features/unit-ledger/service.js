@@ -1,5 +1,6 @@
 import { finalBalanceOf, openCharges, periodRuns } from '@sullam/ledger';
 import { NEWEST_FIRST, pageOf } from '../../shared/paging.js';
+import { refuse } from '../../shared/refusals.js';
 import { findUnit } from '../units/lookup.js';
 
 const scopeOf = ({ params: { unitId }, viewer, user }) => ({
@@ -52,6 +53,9 @@ export function listEntries(ctx) {
 export async function showStatement(ctx) {
   const { from } = ctx.query;
   const to = ctx.query.to < ctx.today ? ctx.query.to : ctx.today;
+  const movedIn = ctx.viewer.seesFrom(ctx.params.unitId);
+  if (to < movedIn) refuse('before_move_in', { field: 'to', day: movedIn });
+  if (from > to) refuse('day_in_future', { field: 'from' });
   const entries = (await entriesWithBalances(ctx, {})).filter((entry) => entry.effect !== 0);
   // An opening balance counts in every period, so it is never a line of its own.
   const isBefore = (entry) => entry.type === 'opening' || entry.date < from;

@@ -1,10 +1,10 @@
 import { found } from '../../shared/refusals.js';
+import { findRow } from '../../shared/rows.js';
 
 export const allUnits = ({ store, building }, fields) =>
   store.units.find({ buildingId: building.id }, { order: ['position'], fields });
 
-export const findUnit = async ({ store, building }, id) =>
-  found(await store.units.findOne({ id, buildingId: building.id }));
+export const findUnit = (ctx, id) => findRow(ctx, 'units', id);
 
 /** Refuses a request that names a unit of another building anywhere in it. */
 export function checkUnitIds(

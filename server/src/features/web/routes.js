@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { found } from '../../shared/refusals.js';
 
+const APP_ID = 'app.sullam.accounts';
+
 const hasWebBuild = ({ webDir }) => Boolean(webDir) && existsSync(join(webDir, 'index.html'));
 
 const webApp = {
@@ -13,4 +15,35 @@ const webApp = {
 export const webRoutes = [
   { ...webApp, on: 'GET /', summary: 'The web app, when it has been built.' },
   { ...webApp, on: 'GET /app/:screen', summary: 'The web app, at one of its screens.' },
+  {
+    ...webApp,
+    on: 'GET /join/:code',
+    summary: "An invite's link: the web app, with the code filled in.",
+  },
+  {
+    on: 'GET /.well-known/apple-app-site-association',
+    summary: 'Lets invite links open the iPhone app.',
+    access: 'public',
+    run: ({ settings: { appleTeamId } }) => ({
+      applinks: {
+        details: appleTeamId
+          ? [{ appIDs: [`${appleTeamId}.${APP_ID}`], components: [{ '/': '/join/*' }] }]
+          : [],
+      },
+    }),
+  },
+  {
+    on: 'GET /.well-known/assetlinks.json',
+    summary: 'Lets invite links open the Android app.',
+    access: 'public',
+    run: ({ settings }) =>
+      (settings.androidFingerprints?.split(',') ?? []).map((fingerprint) => ({
+        relation: ['delegate_permission/common.handle_all_urls'],
+        target: {
+          namespace: 'android_app',
+          package_name: APP_ID,
+          sha256_cert_fingerprints: [fingerprint.trim()],
+        },
+      })),
+  },
 ];

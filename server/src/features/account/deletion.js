@@ -1,0 +1,26 @@
+import { withBuilding } from '../../shared/write.js';
+import { saveBuilding } from '../buildings/service.js';
+import { dropMember } from '../members/service.js';
+
+const PERSONAL_TABLES = ['devices', 'sessions', 'notifications', 'idempotencyKeys'];
+
+async function leaveOrClose(ctx, membership) {
+  const { store, building, now } = ctx;
+  const where = { buildingId: building.id };
+  if ((await store.memberships.find(where)).length > 1) return dropMember(ctx, membership.id);
+  await Promise.all([store.memberships.remove(where), store.invites.remove(where)]);
+  return saveBuilding(ctx, { closedAt: now }, 'building.closed');
+}
+
+/** The user's row stays, emptied, because the ledger's rows point at it. */
+export async function deleteAccount(ctx) {
+  const { store, user } = ctx;
+  const where = { userId: user.id };
+  // One order for everyone, so that two people leaving the same buildings cannot deadlock.
+  for (const membership of await store.memberships.find(where, { order: ['buildingId'] })) {
+    await withBuilding(ctx, membership.buildingId, (inner) => leaveOrClose(inner, membership));
+  }
+  for (const table of PERSONAL_TABLES) await store[table].remove(where);
+  await store.users.update({ id: user.id }, { displayName: '', email: null, phone: null });
+  return {};
+}

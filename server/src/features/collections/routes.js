@@ -1,0 +1,34 @@
+import { collectionSchema, reasonSchema } from '@sullam/ledger';
+import { listCollections, raiseCollection, showCollection, voidCollection } from './service.js';
+
+export const collectionRoutes = [
+  {
+    on: 'GET B/collections',
+    summary: 'Lists the one-off collections, whole.',
+    access: 'admin',
+    run: listCollections,
+  },
+  {
+    on: 'POST B/collections',
+    summary:
+      'Charges units for a repair, at once or in monthly instalments, and gives the collection.',
+    access: 'admin',
+    body: collectionSchema,
+    status: 201,
+    run: raiseCollection,
+  },
+  {
+    on: 'GET B/collections/:collectionId',
+    summary: 'Gives the collection, with `expected`, `collected` and the units that are `unpaid`.',
+    access: 'admin',
+    snapshot: true,
+    run: showCollection,
+  },
+  {
+    on: 'POST B/collections/:collectionId/void',
+    summary: 'Voids a collection and its charges, and gives it.',
+    access: 'admin',
+    body: reasonSchema,
+    run: voidCollection,
+  },
+];

@@ -1,0 +1,48 @@
+import {
+  expenseChangeSchema,
+  expenseQuerySchema,
+  expenseSchema,
+  reasonSchema,
+} from '@sullam/ledger';
+import { listExpenses, showExpense } from './reading.js';
+import { changeExpense, recordExpense, voidExpense } from './service.js';
+
+export const expenseRoutes = [
+  {
+    on: 'GET B/expenses',
+    summary: 'Lists expenses, newest first, with the `total` of all that match.',
+    access: 'member',
+    query: expenseQuerySchema,
+    run: listExpenses,
+  },
+  {
+    on: 'POST B/expenses',
+    summary:
+      'Records an expense, and gives it. With `splitMode`, the units are charged their shares.',
+    access: 'admin',
+    body: expenseSchema,
+    status: 201,
+    run: recordExpense,
+  },
+  {
+    on: 'GET B/expenses/:expenseId',
+    summary: 'Gives the expense, and to an admin its `shares`.',
+    access: 'expenses',
+    run: showExpense,
+  },
+  {
+    on: 'PATCH B/expenses/:expenseId',
+    summary:
+      'Changes an expense, and gives it. A new amount replaces its shares from the saved weights.',
+    access: 'admin',
+    body: expenseChangeSchema,
+    run: changeExpense,
+  },
+  {
+    on: 'POST B/expenses/:expenseId/void',
+    summary: 'Voids an expense and its shares, and gives it.',
+    access: 'admin',
+    body: reasonSchema,
+    run: voidExpense,
+  },
+];

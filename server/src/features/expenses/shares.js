@@ -1,0 +1,66 @@
+import { netOf, periodOf, previewOf, reshare } from '@sullam/ledger';
+import { raiseCharges, sharesFor } from '../charges/service.js';
+import { addWaiver, voidCharges } from '../corrections/charges.js';
+import { allUnits } from '../units/lookup.js';
+
+/** Stands where a person's reason would, on shares that an edit replaced. The app words it. */
+const REPLACED = '#replaced';
+
+export const chargesOf = ({ id, split }) => ({
+  sourceId: id,
+  kind: 'expenseShare',
+  period: periodOf(split.dueDate),
+});
+
+async function raiseShares(ctx, expense) {
+  const { dueDate, shares } = expense.split;
+  const drafts = shares.map(({ unitId, amount }) => ({
+    unitId,
+    amount,
+    dueDate,
+    period: periodOf(dueDate),
+  }));
+  // A share is named by its category alone, which a member may see even with expenses hidden.
+  return raiseCharges(
+    ctx,
+    await allUnits(ctx),
+    { ...chargesOf(expense), name: expense.category },
+    drafts,
+  );
+}
+
+/** Charges a new expense to the units, and gives the `split` to keep with it. */
+export async function splitExpense(ctx, { id, category, amount, dueDate = ctx.today, ...plan }) {
+  const split = { dueDate, shares: sharesFor(await allUnits(ctx), { ...plan, total: amount }) };
+  await raiseShares(ctx, { id, category, split });
+  return split;
+}
+
+/** The saved shares, with those marked whose charge an admin has since voided. */
+export async function sharesOf({ store, building }, expense) {
+  if (!expense.split) return [];
+  const live = previewOf(
+    await store.charges.find({ ...chargesOf(expense), buildingId: building.id, voidReason: null }),
+  );
+  return expense.split.shares.map((share) => ({
+    ...share,
+    voided: Boolean(share.voided || (share.amount > 0 && !live[share.unitId])),
+  }));
+}
+
+/** Replaces the shares for a new amount. What was waived stays waived, as far as it still fits. */
+export async function resplitExpense(ctx, expense, amount) {
+  const split = { ...expense.split, shares: reshare(await sharesOf(ctx, expense), amount) };
+  const old = await voidCharges(ctx, chargesOf(expense), REPLACED);
+  const charges = await raiseShares(ctx, { ...expense, split });
+  const waivers = await ctx.store.waivers.find(
+    { chargeId: old.map(({ id }) => id), voidReason: REPLACED },
+    { order: ['seq'] },
+  );
+  for (const { unitId, reason, amount: waived } of waivers) {
+    const charge = charges.find((one) => one.unitId === unitId);
+    if (charge && netOf(charge) > 0)
+      await addWaiver(ctx, charge, { reason, amount: Math.min(waived, netOf(charge)) });
+  }
+  return split;
+}

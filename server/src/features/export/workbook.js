@@ -1,0 +1,113 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { chunk } from 'es-toolkit';
+import { WORDING, decimalText } from '../../wording/index.js';
+import { allUnits } from '../units/lookup.js';
+import { presentUnits } from '../units/standings.js';
+
+const UNITS_AT_ONCE = 10;
+
+const SHEETS = {
+  fund: ['name', 'currency', 'openedOn', 'openingFund', 'fundBalance'],
+  units: ['label', 'ownerName', 'phone', 'areaM2', 'shares', 'openingBalance', 'balance'],
+  charges: ['label', 'period', 'dueDate', 'kind', 'name', 'amount', 'voidedAmount', 'voidReason'],
+  payments: [
+    'label',
+    'date',
+    'receiptNo',
+    'method',
+    'status',
+    'payerName',
+    'note',
+    'amount',
+    'voidedAmount',
+    'voidReason',
+    'rejectReason',
+  ],
+  waivers: ['label', 'date', 'reason', 'amount', 'voidedAmount', 'voidReason'],
+  refunds: ['label', 'date', 'reason', 'amount', 'voidedAmount', 'voidReason'],
+  expenses: ['date', 'category', 'vendor', 'note', 'amount', 'voidedAmount', 'voidReason'],
+  incomes: ['date', 'source', 'note', 'amount', 'voidedAmount', 'voidReason'],
+};
+const DERIVED = ['label', 'voidedAmount'];
+const MONEY = /amount|balance|fund$/i;
+const DAY = /^(date|dueDate|openedOn)$/;
+const TERM = /^(kind|method|status|category)$/;
+
+function cellReader(column, { decimals }, { terms }) {
+  if (MONEY.test(column)) return (value) => Number(decimalText(value, decimals));
+  if (DAY.test(column)) return (value) => new Date(value);
+  // Text is written as a text cell, so nothing that a user typed is ever a formula.
+  return (value, row) =>
+    TERM.test(column) || (column === 'name' && row.kind === 'expenseShare') ? terms[value] : value;
+}
+
+/** An amount that counts nowhere moves to its own column, so that summing "Amount" is right. */
+function counted(row) {
+  const counts = !row.voidReason && (!row.status || row.status === 'confirmed');
+  return counts ? row : { ...row, amount: null, voidedAmount: row.amount };
+}
+
+async function* batchesOf(ctx, name, units) {
+  const { store, building } = ctx;
+  const fields = SHEETS[name].filter((column) => !DERIVED.includes(column));
+  const order = [name === 'charges' ? 'dueDate' : 'date', 'seq'];
+  if (name === 'fund') yield await store.buildings.find({ id: building.id });
+  else if (name === 'units') yield units;
+  else if (!SHEETS[name].includes('label'))
+    yield (await store[name].find({ buildingId: building.id }, { fields, order })).map(counted);
+  else {
+    const rowsOf = async ({ id, label }) =>
+      (await store[name].find({ unitId: id }, { fields, order })).map((row) =>
+        counted({ ...row, label }),
+      );
+    for (const some of chunk(units, UNITS_AT_ONCE))
+      yield (await Promise.all(some.map(rowsOf))).flat();
+  }
+}
+
+/** Rows are read and zipped a few units at a time, so only the finished file is ever held whole. */
+export async function writeWorkbook(ctx) {
+  const { building, query } = ctx;
+  const wording = WORDING[query.locale];
+  // Loaded on first use: it is large, and most days nobody exports.
+  const { default: Excel } = await import('exceljs');
+  const stream = new PassThrough();
+  const bytes = buffer(stream);
+  const book = new Excel.stream.xlsx.WorkbookWriter({
+    stream,
+    useStyles: true,
+    useSharedStrings: true,
+  });
+  const units = await presentUnits(ctx, await allUnits(ctx));
+  const formatOf = (column) =>
+    MONEY.test(column)
+      ? `#,##${decimalText(0, building.decimals)}`
+      : DAY.test(column)
+        ? 'yyyy-mm-dd'
+        : undefined;
+
+  for (const [name, columns] of Object.entries(SHEETS)) {
+    const sheet = book.addWorksheet(wording.sheets[name], {
+      views: [{ state: 'frozen', ySplit: 1, rightToLeft: query.locale === 'ar' }],
+    });
+    sheet.columns = columns.map((column) => ({
+      header: wording.columns[column],
+      width: 20,
+      style: { numFmt: formatOf(column) },
+    }));
+    sheet.getRow(1).font = { bold: true };
+    const readers = columns.map((column) => cellReader(column, building, wording));
+    for await (const rows of batchesOf(ctx, name, units)) {
+      for (const row of rows)
+        sheet
+          .addRow(
+            columns.map((column, i) => (row[column] == null ? null : readers[i](row[column], row))),
+          )
+          .commit();
+    }
+    sheet.commit();
+  }
+  await book.commit();
+  return bytes;
+}

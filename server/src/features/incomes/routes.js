@@ -1,0 +1,27 @@
+import { bookQuerySchema, incomeSchema, reasonSchema } from '@sullam/ledger';
+import { listIncomes, recordIncome, voidIncome } from './service.js';
+
+export const incomeRoutes = [
+  {
+    on: 'GET B/incomes',
+    summary: 'Lists income that belongs to no unit, newest first, with its `total`.',
+    access: 'member',
+    query: bookQuerySchema,
+    run: listIncomes,
+  },
+  {
+    on: 'POST B/incomes',
+    summary: 'Records other income, and gives it.',
+    access: 'admin',
+    body: incomeSchema,
+    status: 201,
+    run: recordIncome,
+  },
+  {
+    on: 'POST B/incomes/:incomeId/void',
+    summary: 'Voids other income, and gives it.',
+    access: 'admin',
+    body: reasonSchema,
+    run: voidIncome,
+  },
+];

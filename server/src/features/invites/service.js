@@ -1,0 +1,83 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { DAY_MS, INVITE_ALPHABET, INVITE_DAYS, INVITE_LENGTH, billableUnits } from '@sullam/ledger';
+import { wholeList } from '../../shared/paging.js';
+import { refuse } from '../../shared/refusals.js';
+import { findRow } from '../../shared/rows.js';
+import { allUnits, checkUnitIds } from '../units/lookup.js';
+
+const newCode = () =>
+  Array.from(
+    { length: INVITE_LENGTH },
+    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
+  ).join('');
+
+const expiryFrom = (now) => new Date(now.getTime() + INVITE_DAYS * DAY_MS);
+
+const present = ({ settings, now }, { seq, ...invite }) => ({
+  ...invite,
+  link: `${settings.publicUrl}/join/${invite.code}`,
+  expired: invite.expiresAt <= now,
+});
+
+const unusedInvites = ({ store, building }) =>
+  store.invites.find({ buildingId: building.id, usedBy: null }, { order: ['seq'] });
+
+export const listInvites = async (ctx) =>
+  wholeList((await unusedInvites(ctx)).map((invite) => present(ctx, invite)));
+
+async function issue(ctx, drafts) {
+  const { role, movedInOn = ctx.today } = ctx.body;
+  if (movedInOn > ctx.today) refuse('day_in_future', { field: 'movedInOn' });
+  const invites = drafts.map(({ id = randomUUID(), unitIds }) => ({
+    id,
+    buildingId: ctx.building.id,
+    code: newCode(),
+    role,
+    unitIds: [...new Set(unitIds)],
+    movedInOn: role === 'resident' ? movedInOn : null,
+    expiresAt: expiryFrom(ctx.now),
+    usedBy: null,
+  }));
+  await ctx.store.invites.insertMany(invites);
+  if (invites.length > 0) ctx.log('invite.created', { role, count: invites.length });
+  return invites.map((invite) => present(ctx, invite));
+}
+
+export async function createInvite(ctx) {
+  checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
+  return (await issue(ctx, [ctx.body]))[0];
+}
+
+export async function inviteEveryUnit(ctx) {
+  const members = await ctx.store.memberships.find({ buildingId: ctx.building.id });
+  const open = (await unusedInvites(ctx)).filter(({ expiresAt }) => expiresAt > ctx.now);
+  const covered = new Set([...members, ...open].flatMap(({ unitIds }) => unitIds));
+  const units = billableUnits(await allUnits(ctx, ['id', 'archived'])).filter(
+    ({ id }) => !covered.has(id),
+  );
+  return wholeList(
+    await issue(
+      ctx,
+      units.map(({ id }) => ({ unitIds: [id] })),
+    ),
+  );
+}
+
+async function findUnused(ctx) {
+  const invite = await findRow(ctx, 'invites', ctx.params.inviteId);
+  return invite.usedBy ? refuse('invite_used') : invite;
+}
+
+export async function renewInvite(ctx) {
+  const invite = { ...(await findUnused(ctx)), expiresAt: expiryFrom(ctx.now) };
+  await ctx.store.invites.update({ id: invite.id }, { expiresAt: invite.expiresAt });
+  ctx.log('invite.renewed', { role: invite.role });
+  return present(ctx, invite);
+}
+
+export async function revokeInvite(ctx) {
+  const { id, role } = await findUnused(ctx);
+  await ctx.store.invites.remove({ id });
+  ctx.log('invite.revoked', { role });
+  return {};
+}

@@ -1,0 +1,74 @@
+import { difference, keyBy, pick } from 'es-toolkit';
+import { changesTo } from '../../shared/changes.js';
+import { wholeList } from '../../shared/paging.js';
+import { refuse } from '../../shared/refusals.js';
+import { findRow } from '../../shared/rows.js';
+import { allUnits, checkUnitIds } from '../units/lookup.js';
+
+const CONTACT = ['displayName', 'email', 'phone'];
+
+export async function listMembers({ store, building }) {
+  const members = await store.memberships.find(
+    { buildingId: building.id },
+    { order: ['role', 'createdAt'] },
+  );
+  const users = await store.users.find(
+    { id: members.map(({ userId }) => userId) },
+    { fields: ['id', ...CONTACT] },
+  );
+  const byId = keyBy(users, ({ id }) => id);
+  return wholeList(members.map((member) => ({ ...member, ...pick(byId[member.userId], CONTACT) })));
+}
+
+async function stepDown({ store, building }, member) {
+  if (member.role !== 'admin') return;
+  const where = { buildingId: building.id, role: 'admin' };
+  if ((await store.memberships.find(where)).length === 1) refuse('last_admin');
+  // They have seen the open admin codes, and must not come back in with one.
+  await store.invites.remove({ ...where, usedBy: null });
+}
+
+/** What they were told of the building may be more than they may now see. */
+const forgetNotices = ({ store }, { userId, buildingId }) =>
+  store.notifications.remove({ userId, buildingId });
+
+function moveInsOf({ today, body }, member, { role, unitIds }) {
+  if (role !== 'resident') return {};
+  const known = { ...(member.role === 'resident' && member.moveIns), ...body.moveIns };
+  const moveIns = Object.fromEntries(unitIds.map((id) => [id, id in known ? known[id] : today]));
+  return Object.values(moveIns).some((day) => day > today) ? refuse('day_in_future') : moveIns;
+}
+
+export async function changeMember(ctx) {
+  const member = await findRow(ctx, 'memberships', ctx.params.membershipId);
+  checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
+  const next = {
+    role: ctx.body.role ?? member.role,
+    unitIds: [...new Set(ctx.body.unitIds ?? member.unitIds)],
+  };
+  const changes = changesTo(member, { ...next, moveIns: moveInsOf(ctx, member, next) });
+  if (!changes) return member;
+
+  const { role, moveIns } = changes.after;
+  if (role) await stepDown(ctx, member);
+  if (role || moveIns || difference(member.unitIds, next.unitIds).length > 0)
+    await forgetNotices(ctx, member);
+  await ctx.store.memberships.update({ id: member.id }, changes.after);
+  ctx.log('member.changed', { userId: member.userId, ...changes });
+  return { ...member, ...changes.after };
+}
+
+export async function dropMember(ctx, membershipId) {
+  const member = await findRow(ctx, 'memberships', membershipId);
+  await stepDown(ctx, member);
+  await forgetNotices(ctx, member);
+  await ctx.store.memberships.remove({ id: member.id });
+  ctx.log(member.userId === ctx.user.id ? 'member.left' : 'member.removed', {
+    userId: member.userId,
+  });
+  return {};
+}
+
+export const removeMember = (ctx) => dropMember(ctx, ctx.params.membershipId);
+
+export const leaveBuilding = (ctx) => dropMember(ctx, ctx.membership.id);

@@ -1,0 +1,23 @@
+import { changesTo } from '../../shared/changes.js';
+import { refuse } from '../../shared/refusals.js';
+import { isExpired } from '../../shared/write.js';
+import { saveBuilding } from '../buildings/service.js';
+
+export async function setVisibility(ctx) {
+  const {
+    building,
+    params: { role },
+    body,
+  } = ctx;
+  const changes = changesTo(building.visibility[role], body);
+  // A read-only building may still hide more.
+  if (changes && isExpired(ctx) && Object.values(changes.after).includes(true))
+    refuse('building_read_only');
+  await saveBuilding(
+    ctx,
+    { visibility: { ...building.visibility, [role]: body } },
+    'visibility.changed',
+    { role, ...changes },
+  );
+  return body;
+}

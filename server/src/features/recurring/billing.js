@@ -1,0 +1,46 @@
+import { datesDue, periodOf, splitAmong, sumOf } from '@sullam/ledger';
+import { refusalIn } from '../../shared/refusals.js';
+import { raiseCharges } from '../charges/service.js';
+import { billAutoDues } from '../dues/automatic.js';
+import { allUnits } from '../units/lookup.js';
+
+/** Bills each date that has come. The next date moves on in the same transaction, and never back. */
+export async function billRule(ctx, rule) {
+  const { due, next } = datesDue(rule, rule.nextDate, ctx.today);
+  if (due.length > 0) {
+    const units = await allUnits(ctx);
+    const shares = splitAmong(units, rule);
+    const drafts = due.flatMap((dueDate) =>
+      shares.map(({ unitId, amount }) => ({ unitId, amount, dueDate, period: periodOf(dueDate) })),
+    );
+    const charges = await raiseCharges(
+      ctx,
+      units,
+      { kind: 'recurring', sourceId: rule.id, name: rule.name },
+      drafts,
+    );
+    ctx.log('rule.billed', { ruleId: rule.id, name: rule.name, amount: sumOf(charges) });
+  }
+  await ctx.store.recurringCharges.update(
+    { id: rule.id },
+    { nextDate: next, state: next ? 'active' : 'stopped', pauseCause: null },
+  );
+}
+
+/** Bills all that the building's rules and automatic dues have come to by today. */
+export async function billWhatIsDue(ctx) {
+  const { store, building, today } = ctx;
+  await billAutoDues(ctx);
+  const rules = await store.recurringCharges.find(
+    { buildingId: building.id, state: 'active', nextDate: { lte: today } },
+    { order: ['seq'] },
+  );
+  for (const rule of rules) {
+    const cause = await refusalIn(() => billRule(ctx, rule));
+    if (!cause) continue;
+    const details = { ruleId: rule.id, name: rule.name, cause };
+    await store.recurringCharges.update({ id: rule.id }, { state: 'paused', pauseCause: cause });
+    ctx.log('rule.paused', details);
+    ctx.notify('rule_paused', { details });
+  }
+}

@@ -1,0 +1,60 @@
+import { ruleChangeSchema, ruleSchema } from '@sullam/ledger';
+import {
+  changeRule,
+  createRule,
+  listRules,
+  pauseRule,
+  resumeRule,
+  showRule,
+  stopRule,
+} from './service.js';
+
+const RULE = 'B/recurring-charges/:ruleId';
+
+export const recurringRoutes = [
+  {
+    on: 'GET B/recurring-charges',
+    summary: 'Lists the rules, whole, each with its `state` and `nextDate`.',
+    access: 'admin',
+    run: listRules,
+  },
+  {
+    on: 'POST B/recurring-charges',
+    summary: 'Saves a rule, creates the charges of a past start, and gives the rule.',
+    access: 'admin',
+    body: ruleSchema,
+    status: 201,
+    run: createRule,
+  },
+  {
+    on: `GET ${RULE}`,
+    summary: 'Gives the rule, with the `history` of what it has billed.',
+    access: 'admin',
+    run: showRule,
+  },
+  {
+    on: `PUT ${RULE}`,
+    summary: 'Changes the rule for future periods, and gives it.',
+    access: 'admin',
+    body: ruleChangeSchema,
+    run: changeRule,
+  },
+  {
+    on: `POST ${RULE}/pause`,
+    summary: 'Pauses the rule. Periods that pass meanwhile are skipped.',
+    access: 'admin',
+    run: pauseRule,
+  },
+  {
+    on: `POST ${RULE}/resume`,
+    summary: 'Resumes the rule. One that paused itself catches up.',
+    access: 'admin',
+    run: resumeRule,
+  },
+  {
+    on: `POST ${RULE}/stop`,
+    summary: 'Stops the rule for good. Its charges stay.',
+    access: 'admin',
+    run: stopRule,
+  },
+];

@@ -1,0 +1,13 @@
+import { reminderSchema } from '@sullam/ledger';
+import { remindNow } from './service.js';
+
+export const reminderRoutes = [
+  {
+    on: 'POST B/reminders',
+    summary:
+      'Reminds these units, or all that owe. Gives the ids of those `reminded`, and of those `unreached` because no member would hear.',
+    access: 'admin',
+    body: reminderSchema,
+    run: remindNow,
+  },
+];

@@ -1,0 +1,14 @@
+import { reportPeriodSchema } from '@sullam/ledger';
+import { showReport } from './service.js';
+
+export const reportRoutes = [
+  {
+    on: 'GET B/reports/:period',
+    summary:
+      'For `YYYY` or `YYYY-MM`, gives `openingBalance, income, otherIncome, expenses, refunds, closingBalance, totalArrears, totalCredit, byCategory, byMonth, arrears, asOf`.',
+    access: 'reports',
+    params: reportPeriodSchema,
+    snapshot: true,
+    run: showReport,
+  },
+];

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { runJobs } from '../src/jobs/index.js';
+import { testServer, times } from './support.js';
+
+const server = testServer();
+const kindsOf = async (member) => (await member.inbox()).map(({ kind }) => kind).reverse();
+
+test('each person hears of what concerns them, unless they have switched it off', async () => {
+  const b = await server.building();
+  const [resident, owner, neighbour] = [
+    await b.admit('resident', ['B']),
+    await b.admit('owner', ['B']),
+    await b.admit('owner', ['C']),
+  ];
+  await neighbour.person.patch('/me', { mutedTopics: ['charges'] });
+  await b.bill('2027-05', 500);
+  await b.post(`/payments/${(await resident.transfer('B', 500)).id}/reject`, { reason: 'Blurred' });
+  await b.post(`/payments/${(await b.pay('B', 9, { date: '2027-05-01' })).id}/void`, {
+    reason: 'Slip',
+  });
+  assert.deepEqual(await Promise.all([b, resident, owner, neighbour].map(kindsOf)), [
+    ['payment_pending'],
+    ['charge_raised', 'payment_rejected'],
+    ['charge_raised', 'payment_confirmed', 'payment_voided'],
+    [],
+  ]);
+
+  const { cursor, unread } = await owner.person.get('/notifications');
+  await owner.person.post('/notifications/read', { through: cursor });
+  assert.deepEqual([unread, (await owner.person.get('/notifications')).unread], [3, 0]);
+});
+
+test('held requests take no pooled connection, and wake on a change to the watched building', async () => {
+  const b = await server.building();
+  const { person } = await b.admit('resident', ['B']);
+  const { cursor, revision } = await person.get(`/notifications?watch=${b.id}`);
+  const held = times(40, () =>
+    person.get(`/notifications?since=${cursor}&wait=50&watch=${b.id}&revision=${revision}`),
+  );
+  await b.get('/dashboard');
+  await b.spend(5);
+  for (const answer of await held)
+    assert.deepEqual([answer.items, answer.revision], [[], revision + 1]);
+});
+
+test('reminders go out in the daytime, on the due date and a week later, once each', async () => {
+  const b = await server.building();
+  const [late, waiting, paid] = [
+    await b.admit('owner', ['A']),
+    await b.admit('owner', ['B']),
+    await b.admit('owner', ['C']),
+  ];
+  await b.bill('2027-06', 500);
+  await Promise.all([waiting.transfer('B', 500), b.pay('C', 500)]);
+  const remindersOf = async (member) =>
+    (await kindsOf(member)).filter((kind) => kind === 'reminder').length;
+
+  const counts = [];
+  for (const moment of [
+    '2027-05-31',
+    '2027-06-01T02:00:00Z',
+    '2027-06-01',
+    '2027-06-02',
+    '2027-06-08',
+    '2027-06-15',
+  ]) {
+    server.clock.moveTo(moment);
+    await times(2, () => runJobs(server.parts));
+    counts.push(await remindersOf(late));
+  }
+  assert.deepEqual(
+    [counts, await remindersOf(waiting), await remindersOf(paid)],
+    [[0, 0, 1, 1, 2, 2], 0, 0],
+  );
+  assert.equal(
+    server.sent.filter(
+      ({ to, subject }) => to === late.person.user.email && subject.includes('تذكير'),
+    ).length,
+    2,
+  );
+  assert.deepEqual(await b.post('/reminders'), { reminded: [b.ids.A], unreached: [b.ids.D] });
+});
+
+test('a device token ends with its session', async () => {
+  const person = await server.signIn('Sami');
+  const stored = async () =>
+    (await server.sql('SELECT 1 FROM devices WHERE user_id = $1', [person.user.id])).length;
+  await times(2, () => person.put('/devices', { token: 'phone-1', platform: 'ios' }));
+  assert.equal(await stored(), 1);
+  await person.post('/auth/sign-out');
+  assert.equal(await stored(), 0);
+});

@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sumOf } from '@sullam/ledger';
+import { runJobs } from '../src/jobs/index.js';
+import { testServer, times } from './support.js';
+
+const server = testServer();
+const TERMS = { name: 'Lift', total: 1000, splitMode: 'equal' };
+
+async function jobsOn(day) {
+  server.clock.moveTo(day);
+  await times(2, () => runJobs(server.parts));
+}
+
+async function ruleFrom(today, terms) {
+  server.clock.moveTo(today);
+  const b = await server.building();
+  await b.subscribe();
+  const { id } = await b.post('/recurring-charges', {
+    ...TERMS,
+    frequency: 'monthly',
+    startDate: today,
+    ...terms?.(b),
+  });
+  const at = `/recurring-charges/${id}`;
+  const history = async (key = 'dueDate') =>
+    (await b.get(at)).history.map((run) => run[key]).reverse();
+  return { b, at, history };
+}
+
+test('a rule from 31 January charges on 28 February and 31 March, once, also after downtime', async () => {
+  const { history } = await ruleFrom('2027-01-31');
+  await jobsOn('2027-04-29');
+  assert.deepEqual(
+    [await history(), await history('count')],
+    [
+      ['2027-01-31', '2027-02-28', '2027-03-31'],
+      [4, 4, 4],
+    ],
+  );
+});
+
+test('a rule saved in June that starts in July charges July once, and stops at its end', async () => {
+  const { b, at, history } = await ruleFrom('2027-06-15', () => ({
+    startDate: '2027-07-01',
+    endDate: '2027-07-31',
+  }));
+  await jobsOn('2027-06-30');
+  assert.deepEqual(await history(), []);
+  await jobsOn('2027-08-02');
+  assert.deepEqual([await history(), (await b.get(at)).state], [['2027-07-01'], 'stopped']);
+});
+
+test('a yearly rule from 29 February comes back to it in a leap year', async () => {
+  const { history } = await ruleFrom('2027-03-01', () => ({
+    frequency: 'yearly',
+    startDate: '2024-02-29',
+  }));
+  await jobsOn('2028-02-29');
+  assert.deepEqual(await history(), [
+    '2024-02-29',
+    '2025-02-28',
+    '2026-02-28',
+    '2027-02-28',
+    '2028-02-29',
+  ]);
+});
+
+test('a voided charge does not come back, and an archived unit leaves the total whole', async () => {
+  const { b, at, history } = await ruleFrom('2027-05-01');
+  await b.post(`/charges/${(await b.chargeOf('A', '2027-05')).id}/void`, { reason: 'Agreed' });
+  await b.patch(`/units/${b.ids.D}`, { archived: true });
+  await b.post(`${at}/pause`);
+  await b.post(`${at}/resume`);
+  await jobsOn('2027-06-01');
+  assert.deepEqual(
+    [await history('amount'), await b.balances()],
+    [[750, 1000], { A: -334, B: -583, C: -583, D: -250 }],
+  );
+});
+
+test('an edit is for future periods only, and a pause skips the periods that pass', async () => {
+  const { b, at, history } = await ruleFrom('2027-05-01');
+  server.clock.moveTo('2027-06-01');
+  await b.put(at, { ...TERMS, total: 2000 });
+  await b.post(`${at}/pause`);
+  await jobsOn('2027-07-15');
+  await b.post(`${at}/resume`);
+  await jobsOn('2027-08-01');
+  assert.deepEqual(await history('amount'), [1000, 1000, 2000]);
+});
+
+test('a split that has become impossible pauses, tells the admins, and catches up when mended', async () => {
+  const { b, at, history } = await ruleFrom('2027-05-01', ({ ids }) => ({
+    splitMode: 'custom',
+    customAmounts: { [ids.A]: 600, [ids.B]: 400 },
+  }));
+  await b.patch(`/units/${b.ids.B}`, { archived: true });
+  await jobsOn('2027-06-05');
+  assert.deepEqual(
+    (await b.inbox()).map(({ kind, details }) => [kind, details.cause]),
+    [['rule_paused', 'custom_mismatch']],
+  );
+  assert.equal(await b.refusal('POST', `${at}/resume`), '400 custom_mismatch');
+  await b.put(at, TERMS);
+  await b.post(`${at}/resume`);
+  assert.deepEqual(await history(), ['2027-05-01', '2027-06-01']);
+});
+
+test('automatic dues repeat the last run, name new units, and skip a voided month', async () => {
+  const b = await server.building();
+  await b.subscribe();
+  assert.equal(
+    await b.refusal('PUT', '/dues/automatic', { enabled: true }),
+    '409 no_dues_to_repeat',
+  );
+  await b.bill('2027-05', 500, { overrides: { [b.ids.D]: 800 } });
+  await b.put('/dues/automatic', { enabled: true });
+  await b.post('/units', { label: 'E' });
+  await b.bill('2027-07', 9999);
+  await b.post('/dues/2027-07/void', { reason: 'A free month' });
+
+  await jobsOn('2027-06-01');
+  assert.deepEqual(
+    (await b.inbox()).map(({ details }) => details),
+    [{ period: '2027-06', amount: 2300, leftOut: ['E'], count: 1 }],
+  );
+  await b.bill('2027-06', 300);
+  await jobsOn('2027-08-01');
+  assert.deepEqual(await b.balances(), { A: -1500, B: -1500, C: -1500, D: -2400, E: -600 });
+});
+
+test("a collection's instalments add up to each share, and the shares to the total", async () => {
+  const b = await server.building();
+  const { id } = await b.post('/collections', {
+    name: 'Roof',
+    total: 100_003,
+    splitMode: 'area',
+    dueDate: '2027-05-31',
+    instalments: 7,
+  });
+  const { items } = await b.get('/charges');
+  const shareOf = (label) => sumOf(items.filter(({ unitId }) => unitId === b.ids[label]));
+  assert.deepEqual([...'ABCD'].map(shareOf), [33_335, 33_334, 16_667, 16_667]);
+  assert.deepEqual([items[4].dueDate, items[4].name], ['2027-06-30', 'Roof']);
+  await b.pay('C', 20_000);
+  const { collected, unpaid } = await b.get(`/collections/${id}`);
+  assert.deepEqual([collected, unpaid.length], [16_667, 3]);
+  await b.post(`/collections/${id}/void`, { reason: 'Called off' });
+  assert.deepEqual((await b.get('/charges')).items, []);
+});
