@@ -4,18 +4,21 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Routes } from './src/navigation/Routes';
 import { useStartUp } from './src/navigation/start-up';
 import { queryClient } from './src/shared/api/query-client';
+import { BillingContext } from './src/shared/billing';
 import { LocaleProvider } from './src/shared/i18n/LocaleProvider';
 import { LookProvider } from './src/shared/theme/LookProvider';
 
-export function App({ apiUrl }) {
-  if (!useStartUp(apiUrl)) return null;
+export function App({ billing, push }) {
+  if (!useStartUp()) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <LocaleProvider>
             <LookProvider>
-              <Routes />
+              <BillingContext value={billing}>
+                <Routes push={push} />
+              </BillingContext>
             </LookProvider>
           </LocaleProvider>
         </QueryClientProvider>

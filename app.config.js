@@ -6,6 +6,16 @@ const permissions = require('./src/assets/native/en.json').ios;
 
 const server = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '');
 
+const certificate = process.env.UPDATES_CERTIFICATE;
+
+const signedUpdates = () => ({
+  url: `${server.href.replace(/\/+$/, '')}/updates/manifest`,
+  // The app checks by itself, at launch and on each return.
+  checkAutomatically: 'ON_ERROR_RECOVERY',
+  codeSigningCertificate: certificate,
+  codeSigningMetadata: { keyid: 'main', alg: 'rsa-v1_5-sha256' },
+});
+
 module.exports = ({ projectRoot }) => {
   // The dev project reuses this file, and finds its server through Expo's host instead.
   if (!server && projectRoot === __dirname) {
@@ -18,6 +28,9 @@ module.exports = ({ projectRoot }) => {
     slug: 'sullam',
     scheme: 'sullam',
     version,
+    // Raise it when native code changes: an update reaches only builds with the same one.
+    runtimeVersion: '1',
+    updates: server && certificate ? signedUpdates() : { enabled: false },
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     primaryColor: BLUE,

@@ -1,6 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { setServerAddress } from './src/shared/api/client';
+import { noStoreBilling } from './src/shared/billing';
+import { heldRequestPush } from './src/shared/push/held-request';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+setServerAddress(process.env.EXPO_PUBLIC_API_URL);
 
-registerRootComponent(() => <App apiUrl={apiUrl} />);
+registerRootComponent(() => <App billing={noStoreBilling} push={heldRequestPush} />);

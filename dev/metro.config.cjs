@@ -1,4 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { dirname } = require('node:path');
+const release = require('../metro.config.js');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [dirname(__dirname)];
+config.resolver.assetExts = release.resolver.assetExts;
+
+module.exports = config;

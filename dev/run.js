@@ -10,7 +10,7 @@ import { seedDemo } from './demo/index.js';
 import { LOGINS } from './demo/logins.js';
 import { DATABASE_URL, ensureDevDatabase } from './harness/database.js';
 import { serveLocally } from './harness/server.js';
-import { DEV_DIR, EXPO_CLI, EXPO_ENV } from './harness/web-build.js';
+import { DEV_DIR, expoCommand } from './harness/web-build.js';
 import { memoryStore } from './memory-store/index.js';
 import { fakeBillingChecker } from './stand-ins/billing-checker.js';
 import { logSender } from './stand-ins/log-sender.js';
@@ -64,12 +64,12 @@ async function startApi() {
 }
 
 function startApp() {
-  const env = { ...EXPO_ENV, EXPO_PUBLIC_DEV_API_PORT: port };
-  const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--port', appPort], {
-    cwd: DEV_DIR,
-    env,
-    stdio: 'inherit',
-  });
+  const expo = spawn(
+    ...expoCommand(['start', '--port', appPort], {
+      env: { EXPO_PUBLIC_DEV_API_PORT: port },
+      stdio: 'inherit',
+    }),
+  );
   expo.on('exit', (code) => process.exit(code ?? 0));
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
 }

@@ -20,9 +20,10 @@ export const PHONE = {
 };
 
 /** A browser's storage as it is after this person has signed in and opened the building. */
-export function signedInState(url, { person, building = null, ...preferences }) {
+export function signedInState(url, { person, building = null, push = 'shipped', ...preferences }) {
   const stored = (state) => JSON.stringify({ version: 1, state });
   const values = {
+    push,
     preferences: stored(preferences),
     ...(person && {
       'sullam.token': person.token,

@@ -1,17 +1,31 @@
 import { execFileSync } from 'node:child_process';
+import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 export const DEV_DIR = fileURLToPath(new URL('..', import.meta.url));
 export const WEB_DIR = `${DEV_DIR}dist`;
-export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
-export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** The arguments to `spawn` or `execFile` that run Expo on the dev project. */
+export function expoCommand(args, { env, ...options }) {
+  // Expo refuses a public folder that is a link, so the dev project gets a copy.
+  cpSync(`${DEV_DIR}../public`, `${DEV_DIR}public`, { recursive: true });
+  return [
+    process.execPath,
+    [EXPO_CLI, ...args],
+    {
+      cwd: DEV_DIR,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+      ...options,
+    },
+  ];
+}
 
 /** Exports the app with its stand-ins for a browser, as the tests and the benchmark load it. */
 export function buildWebApp() {
-  execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
-    cwd: DEV_DIR,
-    env: EXPO_ENV,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  execFileSync(
+    ...expoCommand(['export', '--platform', 'web'], { stdio: ['ignore', 'ignore', 'inherit'] }),
+  );
 }

@@ -42,6 +42,11 @@ export function phoneOn(page) {
     async sees(...texts) {
       for (const words of texts) await expect(text(words).first()).toBeVisible();
     },
+    /** Waits until the screen is drawn and nothing on it is loading. */
+    async settled() {
+      await page.getByRole('heading').first().waitFor();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+    },
     seesNo: (words) => expect(text(words)).toHaveCount(0),
     /** The button that starts with `name` also says all of these. */
     async reads(name, ...texts) {

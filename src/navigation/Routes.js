@@ -8,9 +8,12 @@ import { useFormat } from '../shared/i18n';
 import { useSession } from '../shared/session';
 import { useColors } from '../shared/theme';
 import { PromptHost } from '../shared/ui/PromptHost';
+import { ScreenGuard } from '../shared/ui/ScreenGuard';
 import { ToastHost } from '../shared/ui/ToastHost';
+import { Errands } from './Errands';
 import { KeepBuildingCurrent, KeepUserCurrent } from './keep-current';
-import { linking } from './linking';
+import { linkingFrom } from './linking';
+import { Listener } from './Listener';
 import { screensFor } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -20,11 +23,14 @@ function themeOf({ scheme, page, card, primary }) {
   return { ...base, colors: { ...base.colors, background: page, card, primary } };
 }
 
-export function Routes() {
+export function Routes({ push }) {
   const { t, direction } = useFormat();
   const { user, building } = useSession();
   const colors = useColors();
   const theme = useMemo(() => themeOf(colors), [colors]);
+  const screens = screensFor({ user, building });
+  const [home] = Object.keys(screens);
+  const linking = useMemo(() => linkingFrom(home), [home]);
   return (
     <NavigationContainer
       theme={theme}
@@ -35,10 +41,10 @@ export function Routes() {
       <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
       <BuildingContext value={building}>
         <Portal.Host>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenLayout={ScreenGuard} screenOptions={{ headerShown: false }}>
             {/* Another building, or another role in it, starts from its own dashboard. */}
             <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
-              {Object.entries(screensFor({ user, building })).map(([name, component]) => (
+              {Object.entries(screens).map(([name, component]) => (
                 <Stack.Screen key={name} name={name} component={component} />
               ))}
             </Stack.Group>
@@ -48,6 +54,8 @@ export function Routes() {
       </BuildingContext>
       <ToastHost />
       {user && <KeepUserCurrent />}
+      {Boolean(user?.displayName) && <Errands building={building} screens={screens} />}
+      {Boolean(user?.displayName) && <Listener push={push} />}
       {building && <KeepBuildingCurrent key={building.id} building={building} />}
     </NavigationContainer>
   );

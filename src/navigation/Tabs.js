@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { useViewer } from '../entities/building/hooks';
 import { DashboardScreen } from '../screens/DashboardScreen';
+import { ExpenseBookScreen } from '../screens/ExpenseBookScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { ReportsScreen } from '../screens/ReportsScreen';
 import { UnitsScreen } from '../screens/UnitsScreen';
 import { useFormat } from '../shared/i18n';
 import { radius, themed } from '../shared/theme';
@@ -13,6 +15,8 @@ const Tab = createBottomTabNavigator();
 export const TABS = {
   Dashboard: { component: DashboardScreen, icon: 'home-variant' },
   Units: { component: UnitsScreen, icon: 'office-building', needs: 'seesOtherUnits' },
+  Expenses: { component: ExpenseBookScreen, icon: 'wallet', needs: 'seesExpenses' },
+  Reports: { component: ReportsScreen, icon: 'chart-box', needs: 'seesReports' },
   Preferences: { component: PreferencesScreen, icon: 'cog' },
 };
 

@@ -8,14 +8,14 @@ const addresses = (names) =>
   Object.fromEntries(names.map((name) => [name, `app/${kebabCase(name)}`]));
 
 /** Gives each screen an address in a browser, for reloading and for its back button. */
-export const linking = {
+export const linkingFrom = (initialRouteName) => ({
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {
-    initialRouteName: 'Tabs',
+    initialRouteName,
     screens: {
       ...addresses([...LINKED_SCREENS, 'SignIn', 'Welcome', 'OwnPreferences']),
       Tabs: { screens: addresses(Object.keys(TABS)) },
     },
   },
-};
+});

@@ -1,34 +1,88 @@
+import { AccountScreen } from '../screens/AccountScreen';
+import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddUnitsScreen } from '../screens/AddUnitsScreen';
 import { BuildingDetailsScreen } from '../screens/BuildingDetailsScreen';
 import { BuildingPickerScreen } from '../screens/BuildingPickerScreen';
 import { BuildingSetupScreen } from '../screens/BuildingSetupScreen';
+import { CheckReceiptScreen } from '../screens/CheckReceiptScreen';
+import { CollectionScreen } from '../screens/CollectionScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DuesHistoryScreen } from '../screens/DuesHistoryScreen';
+import { DuesMonthScreen } from '../screens/DuesMonthScreen';
 import { DuesScreen } from '../screens/DuesScreen';
+import { EditExpenseScreen } from '../screens/EditExpenseScreen';
+import { EditRuleScreen } from '../screens/EditRuleScreen';
 import { EditUnitScreen } from '../screens/EditUnitScreen';
+import { ExpenseScreen } from '../screens/ExpenseScreen';
+import { InboxScreen } from '../screens/InboxScreen';
+import { InviteScreen } from '../screens/InviteScreen';
+import { JoinScreen } from '../screens/JoinScreen';
+import { MemberScreen } from '../screens/MemberScreen';
+import { MembersScreen } from '../screens/MembersScreen';
+import { NewCollectionScreen } from '../screens/NewCollectionScreen';
+import { NoticePreferencesScreen } from '../screens/NoticePreferencesScreen';
+import { OutboxScreen } from '../screens/OutboxScreen';
+import { PaymentBookScreen } from '../screens/PaymentBookScreen';
+import { PaymentReviewScreen } from '../screens/PaymentReviewScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { ReceiptScreen } from '../screens/ReceiptScreen';
+import { RecordExpenseScreen } from '../screens/RecordExpenseScreen';
+import { RecordIncomeScreen } from '../screens/RecordIncomeScreen';
 import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
+import { RecurringScreen } from '../screens/RecurringScreen';
+import { RuleScreen } from '../screens/RuleScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { SubscriptionScreen } from '../screens/SubscriptionScreen';
 import { UnitDirectoryScreen } from '../screens/UnitDirectoryScreen';
 import { UnitScreen } from '../screens/UnitScreen';
+import { VisibilityScreen } from '../screens/VisibilityScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { Tabs } from './Tabs';
 
 const FOR_USERS = {
   BuildingPicker: BuildingPickerScreen,
+  Account: AccountScreen,
   BuildingSetup: BuildingSetupScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Inbox: InboxScreen,
+  Join: JoinScreen,
+  NoticePreferences: NoticePreferencesScreen,
+  Outbox: OutboxScreen,
 };
 
 const FOR_MEMBERS = {
   Tabs,
+  CheckReceipt: CheckReceiptScreen,
+  Expense: ExpenseScreen,
+  PaymentBook: PaymentBookScreen,
+  Receipt: ReceiptScreen,
+  RecordPayment: RecordPaymentScreen,
   Unit: UnitScreen,
 };
 
 const FOR_ADMINS = {
+  Activity: ActivityScreen,
   AddUnits: AddUnitsScreen,
   BuildingDetails: BuildingDetailsScreen,
+  Collection: CollectionScreen,
+  DuesHistory: DuesHistoryScreen,
+  DuesMonth: DuesMonthScreen,
   Dues: DuesScreen,
+  EditExpense: EditExpenseScreen,
+  EditRule: EditRuleScreen,
   EditUnit: EditUnitScreen,
-  RecordPayment: RecordPaymentScreen,
+  Invite: InviteScreen,
+  Member: MemberScreen,
+  Members: MembersScreen,
+  NewCollection: NewCollectionScreen,
+  PaymentReview: PaymentReviewScreen,
+  RecordExpense: RecordExpenseScreen,
+  RecordIncome: RecordIncomeScreen,
+  Recurring: RecurringScreen,
+  Rule: RuleScreen,
+  Subscription: SubscriptionScreen,
   UnitDirectory: UnitDirectoryScreen,
+  Visibility: VisibilityScreen,
 };
 
 export const LINKED_SCREENS = Object.keys({ ...FOR_USERS, ...FOR_MEMBERS, ...FOR_ADMINS });

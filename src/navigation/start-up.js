@@ -1,18 +1,26 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { readInviteCode } from '@sullam/ledger';
 import { focusManager } from '@tanstack/react-query';
 import { once } from 'es-toolkit';
 import { loadAsync } from 'expo-font';
+import { Image } from 'expo-image';
+import { addEventListener as addLinkListener, getInitialURL } from 'expo-linking';
 import { addNetworkStateListener } from 'expo-network';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { http } from '../shared/api/client';
+import { fetchAppUpdate } from '../features/account/update-app/UpdateOffer';
 import { setOnline, useConnection } from '../shared/api/connection';
 import { forgetAllReads, refreshAll, restoreReads } from '../shared/api/query-client';
 import { flushOutbox, openOutbox } from '../shared/outbox';
+import { sweepPhotos } from '../shared/outbox/sweep-photos';
+import { tray } from '../shared/push/tray';
 import { restoreSession, useSession } from '../shared/session';
+import { goWhenReady } from '../shared/session/errand';
 import { usePreferences } from '../shared/session/preferences';
+import { forgetSharedFiles } from '../shared/share/file';
 import { FONT_FILES } from '../shared/theme/font-files';
+import { followBrowser } from './browser';
 
 preventAutoHideAsync();
 
@@ -21,44 +29,64 @@ function catchUp() {
   refreshAll();
 }
 
+function followLink(url) {
+  if (url?.includes('/join/')) goWhenReady({ route: ['Join', { code: readInviteCode(url) }] });
+}
+
 function followDevice() {
+  addLinkListener('url', ({ url }) => followLink(url));
   addNetworkStateListener(({ isConnected }) => (isConnected ? catchUp() : setOnline(false)));
   useConnection.subscribe(({ online }, before) => online && !before.online && catchUp());
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') flushOutbox();
+    if (state === 'active') Promise.all([flushOutbox(), fetchAppUpdate()]);
   });
 }
+
+const forgetFigures = () =>
+  Promise.allSettled(
+    [
+      forgetAllReads,
+      forgetSharedFiles,
+      Image.clearMemoryCache,
+      Image.clearDiskCache,
+      tray.clear,
+      () => sweepPhotos(0),
+    ].map(async (forget) => forget()),
+  );
 
 function followSession() {
   openOutbox(useSession.getState());
   useSession.subscribe((session, before) => {
     if (session.token === before.token) return;
     openOutbox(session);
-    forgetAllReads();
+    forgetFigures();
   });
 }
 
-const startUp = once(async (apiUrl) => {
-  http.defaults.baseURL = apiUrl;
-  // One part that cannot be read must not keep the app from opening.
+// One part that cannot be read must not keep the app from opening.
+export const restoreSaved = once(() =>
+  Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreReads()]),
+);
+
+const startUp = once(async () => {
   await Promise.allSettled([
     loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }),
-    usePreferences.persist.rehydrate(),
-    restoreSession(),
-    restoreReads(),
+    restoreSaved(),
   ]);
+  followLink(await getInitialURL());
   followSession();
   followDevice();
+  Promise.allSettled([followBrowser(), sweepPhotos(), fetchAppUpdate()]);
 });
 
 /** Says when the fonts and everything saved on the device have been read. */
-export function useStartUp(apiUrl) {
+export function useStartUp() {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    startUp(apiUrl)
+    startUp()
       .then(() => setReady(true))
       .then(hideAsync);
-  }, [apiUrl]);
+  }, []);
   return ready;
 }

@@ -1,4 +1,4 @@
-import { enterBuilding, useBuilding, useBuildings } from '../entities/building/hooks';
+import { useBuilding, useBuildings, useEnterBuilding } from '../entities/building/hooks';
 import { BuildingCard } from '../features/buildings/pick-building/BuildingCard';
 import { useFormat } from '../shared/i18n';
 import { Blank, Button, Columns, List, Loaded, Screen } from '../shared/ui';
@@ -6,14 +6,20 @@ import { Blank, Button, Columns, List, Loaded, Screen } from '../shared/ui';
 export function BuildingPickerScreen({ navigation }) {
   const { t } = useFormat();
   const open = useBuilding();
-  const choose = (building) =>
-    building.id === open?.id ? navigation.popTo('Tabs') : enterBuilding(building);
+  const choose = useEnterBuilding();
   const ways = [
     <Button
       key="create"
       icon="plus"
       title={t('building.create')}
       onPress={() => navigation.navigate('BuildingSetup')}
+    />,
+    <Button
+      key="join"
+      look="tinted"
+      icon="ticket-confirmation-outline"
+      title={t('invites.joinWithCode')}
+      onPress={() => navigation.navigate('Join')}
     />,
   ];
   return (

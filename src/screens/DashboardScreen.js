@@ -1,17 +1,76 @@
-import { useDashboard } from '../entities/building/hooks';
+import { useDashboard, useViewer } from '../entities/building/hooks';
+import { HowToPay } from '../entities/building/HowToPay';
+import { useInbox } from '../entities/notice';
+import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
 import { AdminTiles } from '../features/buildings/show-dashboard/AdminTiles';
+import { BalanceBanner } from '../features/buildings/show-dashboard/BalanceBanner';
+import {
+  FundCard,
+  LatestExpenses,
+  OwnUnits,
+  Shortcuts,
+} from '../features/buildings/show-dashboard/cards';
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
-import { BannerCap, Frame, Loaded, Page, StatusStrips } from '../shared/ui';
+import { LatestEntries } from '../features/units/show-ledger/UnitLedger';
+import { useFormat } from '../shared/i18n';
+import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from '../shared/ui';
 
-export function DashboardScreen() {
+export function DashboardScreen({ navigation: { navigate } }) {
+  const f = useFormat();
   const query = useDashboard();
+  const { isAdmin, seesExpenses } = useViewer();
+  const count = useInbox().data?.unread ?? 0;
+  const bell = (
+    <IconButton
+      icon="bell-outline"
+      tone="onBanner"
+      count={count}
+      label={f.t('notices.bell', { number: count })}
+      onPress={() => navigate('Inbox')}
+    />
+  );
+  const figures =
+    query.data &&
+    (isAdmin ? (
+      <FundFigures dashboard={query.data} />
+    ) : (
+      <BalanceBanner units={query.data.myUnits} />
+    ));
+
+  const account = ({ id: unitId, label }, _, all) => (
+    <LatestEntries
+      key={unitId}
+      unitId={unitId}
+      title={all.length > 1 ? f.unit(label) : f.t('home.myAccount')}
+      aside={
+        <Button
+          look="plain"
+          title={f.t('ledger.statement')}
+          onPress={() => navigate('Unit', { unitId })}
+        />
+      }
+    />
+  );
   return (
     <Frame tab>
       <BannerCap />
-      <Page top={<HomeBanner>{query.data && <FundFigures dashboard={query.data} />}</HomeBanner>}>
-        <Loaded query={query}>{(dashboard) => <MonthCard dashboard={dashboard} />}</Loaded>
-        <AdminTiles />
+      <Page top={<HomeBanner bell={bell}>{figures}</HomeBanner>}>
+        <UpdateOffer />
+        <Loaded query={query}>
+          {(dashboard) => (
+            <>
+              {!isAdmin && dashboard.myUnits.map(account)}
+              {!isAdmin && <FundCard dashboard={dashboard} />}
+              {!isAdmin && <HowToPay />}
+              {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
+              {isAdmin && <AdminTiles />}
+              {seesExpenses && <LatestExpenses dashboard={dashboard} />}
+              {isAdmin && <OwnUnits units={dashboard.myUnits} />}
+              <Shortcuts />
+            </>
+          )}
+        </Loaded>
       </Page>
       <StatusStrips />
     </Frame>

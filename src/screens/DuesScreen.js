@@ -5,12 +5,21 @@ import { useFormat } from '../shared/i18n';
 import { useRefusedEntry } from '../shared/outbox/hooks';
 import { Loaded, Screen } from '../shared/ui';
 
-export function DuesScreen({ route }) {
+export function DuesScreen({ navigation, route }) {
   const { t } = useFormat();
   const { period, entryId } = route.params ?? {};
   const refused = useRefusedEntry(entryId);
   return (
-    <Screen title={t('dues.title')}>
+    <Screen
+      title={t('dues.title')}
+      actions={[
+        {
+          icon: 'history',
+          label: t('dues.history'),
+          onPress: () => navigation.navigate('DuesHistory'),
+        },
+      ]}
+    >
       <Loaded query={useDuesDraft()}>
         {({ choices }) => (
           <WithUnits>

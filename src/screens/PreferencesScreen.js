@@ -1,43 +1,76 @@
+import Constants from 'expo-constants';
 import { useBuilding } from '../entities/building/hooks';
-import { NameSheet } from '../features/account/change-name/NameForm';
 import { AppearanceCard } from '../features/account/set-appearance/AppearanceCard';
 import { useSignOut } from '../features/account/sign-out/hooks';
+import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
+import { useLeaveBuilding } from '../features/members/leave-building/hooks';
 import { useFormat } from '../shared/i18n';
 import { useUser } from '../shared/session';
-import { Button, Line, Page, RowsCard, Screen, useSheet } from '../shared/ui';
+import { Button, Caption, LinksCard, Page, Screen } from '../shared/ui';
 
-export function PreferencesScreen({ navigation }) {
-  const { t, text, code } = useFormat();
+function adminLinks(
+  { t, day },
+  { subscriptionStatus, trialDaysLeft: count, subscriptionExpiresAt: ends },
+) {
+  return [
+    { opens: 'BuildingDetails', icon: 'office-building-cog-outline', title: t('building.details') },
+    { opens: 'UnitDirectory', icon: 'home-edit-outline', title: t('units.directory') },
+    {
+      opens: 'Members',
+      icon: 'account-multiple-outline',
+      tone: 'teal',
+      title: t('members.andInvites'),
+    },
+    { opens: 'Activity', icon: 'history', tone: 'purple', title: t('activity.title') },
+    {
+      opens: 'Subscription',
+      icon: 'star-outline',
+      tone: 'orange',
+      title: t('plan.title'),
+      caption: t(`plan.status.${subscriptionStatus}`, { count, day: ends && day(ends) }),
+    },
+  ];
+}
+
+export function PreferencesScreen() {
+  const f = useFormat();
+  const { t } = f;
   const user = useUser();
   const building = useBuilding();
-  const [sheet, show] = useSheet();
+  const signOut = useSignOut();
+  const leave = {
+    icon: 'exit-run',
+    tone: 'red',
+    title: t('members.leave'),
+    onPress: useLeaveBuilding(),
+  };
+  const own = [
+    {
+      opens: 'Account',
+      icon: 'account-outline',
+      title: f.text(user?.displayName),
+      caption: t('account.title'),
+    },
+    { opens: 'NoticePreferences', icon: 'bell-outline', tone: 'orange', title: t('notices.title') },
+    { opens: 'Outbox', icon: 'cloud-sync-outline', tone: 'purple', title: t('outbox.title') },
+  ];
   return (
     <Screen tab={Boolean(building)} title={t('preferences.title')}>
       <Page>
-        <RowsCard>
-          <Line
-            icon="account-outline"
-            title={text(user.displayName)}
-            caption={code(user.email ?? user.phone)}
-            onPress={() => show(NameSheet)}
-          />
-          {building && (
-            <Line
-              icon="office-building-cog-outline"
-              title={t('building.details')}
-              onPress={() => navigation.navigate('BuildingDetails')}
-            />
-          )}
-        </RowsCard>
+        <UpdateOffer />
+        <LinksCard links={own} />
         <AppearanceCard />
-        <Button
-          look="outline"
-          icon="logout"
-          title={t('preferences.signOut')}
-          onPress={useSignOut()}
-        />
+        {building && (
+          <LinksCard
+            title={f.text(building.name)}
+            links={[...(building.role === 'admin' ? adminLinks(f, building) : []), leave]}
+          />
+        )}
+        <Button look="outline" icon="logout" title={t('preferences.signOut')} onPress={signOut} />
+        <Caption align="center">
+          {t('preferences.version', { version: f.code(Constants.expoConfig.version) })}
+        </Caption>
       </Page>
-      {sheet}
     </Screen>
   );
 }

@@ -1,17 +1,20 @@
+import { pick } from 'es-toolkit';
+import { usePayment } from '../entities/payment/hooks';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { PaymentForm } from '../features/payments/record-payment/PaymentForm';
 import { useFormat } from '../shared/i18n';
 import { useRefusedEntry } from '../shared/outbox/hooks';
 import { Screen } from '../shared/ui';
 
+const RESENT = ['unitId', 'amount', 'date', 'method', 'payerName', 'note', 'proofFileId'];
+
 export function RecordPaymentScreen({ route }) {
-  const { unitId = null, entryId } = route.params ?? {};
-  const refused = useRefusedEntry(entryId);
+  const { unitId = null, entryId, resendId } = route.params ?? {};
+  const rejected = usePayment(resendId).data ?? {};
+  const start = useRefusedEntry(entryId)?.body ?? { unitId, ...pick(rejected, RESENT) };
   return (
     <Screen title={useFormat().t('payments.record')}>
-      <WithUnits>
-        {(units) => <PaymentForm units={units} start={refused?.body ?? { unitId }} />}
-      </WithUnits>
+      <WithUnits>{(units) => <PaymentForm units={units} start={start} />}</WithUnits>
     </Screen>
   );
 }

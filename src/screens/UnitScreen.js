@@ -1,38 +1,81 @@
+import { useViewer } from '../entities/building/hooks';
 import { useUnit } from '../entities/unit/hooks';
+import { UnitMembers } from '../features/members/manage-members/UnitMembers';
+import { RemindSheet } from '../features/members/send-reminders/RemindSheets';
+import { EntrySheet, RefundSheet } from '../features/units/correct-entry/sheets';
+import { StatementSheet } from '../features/units/print-statement/StatementSheet';
 import { StandingCard } from '../features/units/show-ledger/StandingCard';
 import { UnitLedger } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
-import { Button, Footer, Loaded, Screen } from '../shared/ui';
+import { Button, Footer, Loaded, Pill, PillRow, Screen, useSheet } from '../shared/ui';
 
 export function UnitScreen({ navigation, route }) {
-  const f = useFormat();
+  const { t, unit: nameOf } = useFormat();
   const { unitId } = route.params;
+  const { isAdmin } = useViewer();
   const query = useUnit(unitId);
-  const edit = {
+  const unit = query.data;
+  const [sheet, show] = useSheet();
+  const edit = isAdmin && {
     icon: 'pencil-outline',
-    label: f.t('units.edit'),
+    label: t('units.edit'),
     writes: true,
     onPress: () => navigation.navigate('EditUnit', { unitId }),
   };
   return (
-    <Screen title={query.data ? f.unit(query.data.label) : f.t('units.unit')} actions={[edit]}>
+    <Screen title={unit ? nameOf(unit.label) : t('units.unit')} actions={[edit]}>
       <Loaded query={query}>
-        {(unit) => (
+        {() => (
           <>
-            <UnitLedger unitId={unitId}>
+            <UnitLedger
+              unitId={unitId}
+              onCorrect={isAdmin && ((entry) => show(EntrySheet, { entry, unit, show }))}
+            >
               <StandingCard unit={unit} />
+              <PillRow>
+                <Pill
+                  icon="file-document-outline"
+                  title={t('ledger.statement')}
+                  onPress={() => show(StatementSheet, { unit })}
+                />
+                {isAdmin && unit.balance < 0 && (
+                  <Pill
+                    icon="bell-ring-outline"
+                    title={t('reminders.remind')}
+                    onPress={() => show(RemindSheet, { unitId })}
+                  />
+                )}
+                {isAdmin && unit.balance > 0 && (
+                  <Pill
+                    writes
+                    icon="cash-refund"
+                    title={t('corrections.refund')}
+                    onPress={() => show(RefundSheet, { unit })}
+                  />
+                )}
+                {isAdmin && (
+                  <Pill
+                    writes
+                    icon="account-plus-outline"
+                    title={t('invites.invite')}
+                    onPress={() => navigation.navigate('Invite', { unitId })}
+                  />
+                )}
+              </PillRow>
+              {isAdmin && <UnitMembers unitId={unitId} />}
             </UnitLedger>
             <Footer>
               <Button
                 writes
                 icon="cash-plus"
-                title={f.t('payments.record')}
+                title={t(isAdmin ? 'payments.record' : 'payments.iHavePaid')}
                 onPress={() => navigation.navigate('RecordPayment', { unitId })}
               />
             </Footer>
           </>
         )}
       </Loaded>
+      {sheet}
     </Screen>
   );
 }

@@ -1,40 +1,93 @@
-import { NoUnits } from '../entities/unit/WithUnits';
-import { useUnits } from '../entities/unit/hooks';
+import { useViewer } from '../entities/building/hooks';
+import { DocumentSheet } from '../entities/document/DocumentSheet';
+import { WithUnits } from '../entities/unit/WithUnits';
+import { RemindAllButton } from '../features/members/send-reminders/RemindSheets';
+import { CollectManySheet, CollectSheet } from '../features/payments/record-payment/CollectSheets';
 import { UnitList } from '../features/units/browse-units/UnitList';
+import { notebookDocument } from '../features/units/keep-notebook/document';
+import { useNotebook } from '../features/units/keep-notebook/hooks';
+import { NotebookGrid } from '../features/units/keep-notebook/NotebookGrid';
 import { useFormat } from '../shared/i18n';
-import { Loaded, Screen, useSearch } from '../shared/ui';
+import { setPreference, usePreferences } from '../shared/session/preferences';
+import { Loaded, Screen, Segments, useSearch, useSheet } from '../shared/ui';
 
 export function UnitsScreen({ navigation, route }) {
   const { t } = useFormat();
+  const { isAdmin } = useViewer();
   const search = useSearch(t('units.search'));
-  const onFilter = (filter) => navigation.setParams({ filter });
+  const [sheet, show] = useSheet();
+  const filter = route.params?.filter ?? 'all';
+  // A figure on the dashboard opens its units as a list, whichever view was last used.
+  const inNotebook =
+    usePreferences((state) => state.unitsView) === 'notebook' && filter === 'all' && isAdmin;
+  const notebook = useNotebook(inNotebook);
+
+  const onFilter = (next) => navigation.setParams({ filter: next });
   const onClear = () => {
     search.clear();
     onFilter('all');
   };
-  const add = {
-    icon: 'plus',
-    label: t('units.add'),
-    writes: true,
-    onPress: () => navigation.navigate('AddUnits'),
+  const onView = (view) => {
+    setPreference('unitsView', view);
+    if (filter !== 'all') onFilter('all');
   };
+  const views = [
+    { value: 'list', title: t('units.list') },
+    { value: 'notebook', title: t('notebook.title') },
+  ];
+  const action = inNotebook
+    ? {
+        icon: 'printer-outline',
+        label: t('notebook.print'),
+        onPress: () =>
+          show(DocumentSheet, {
+            title: t('notebook.print'),
+            document: notebookDocument(notebook.year),
+          }),
+      }
+    : {
+        icon: 'plus',
+        label: t('units.add'),
+        writes: true,
+        onPress: () => navigation.navigate('AddUnits'),
+      };
+  const below =
+    search.box ||
+    (isAdmin && (
+      <Segments options={views} value={inNotebook ? 'notebook' : 'list'} onChange={onView} />
+    ));
+
   return (
-    <Screen tab title={t('units.title')} actions={[search.action, add]} below={search.box}>
-      <Loaded query={useUnits()}>
+    <Screen tab title={t('units.title')} actions={[search.action, isAdmin && action]} below={below}>
+      <WithUnits>
         {(units) =>
-          units.length === 0 ? (
-            <NoUnits />
+          inNotebook ? (
+            <Loaded query={notebook.query}>
+              {(year) => (
+                <NotebookGrid
+                  notebook={notebook}
+                  year={year}
+                  units={units}
+                  search={search.text}
+                  onClear={onClear}
+                  OneSheet={CollectSheet}
+                  ManySheet={CollectManySheet}
+                />
+              )}
+            </Loaded>
           ) : (
             <UnitList
               units={units}
-              filter={route.params?.filter ?? 'all'}
+              filter={filter}
               search={search.text}
               onFilter={onFilter}
               onClear={onClear}
+              chase={<RemindAllButton />}
             />
           )
         }
-      </Loaded>
+      </WithUnits>
+      {sheet}
     </Screen>
   );
 }

@@ -55,6 +55,9 @@ export function splitAmong(units, plan) {
   return billed.map(({ id }, i) => ({ unitId: id, amount: amounts[i], weight: weights[i] }));
 }
 
+/** Stands where a person's reason would, on shares that an edit replaced. */
+export const REPLACED = '#replaced';
+
 /** A split expense's shares for a new total, from its saved weights. A voided share stays void. */
 export function reshare(shares, total) {
   const amounts = splitByWeights(

@@ -107,7 +107,8 @@ export function standingOf(account, calendar) {
 }
 
 /** What would bring a unit to "paid": its debt, and this month's charges that are not due yet. */
-export const amountToSettle = ({ balance, ahead }) => Math.max(0, ahead - balance);
+export const amountToSettle = ({ balance, ahead }, onItsWay = 0) =>
+  Math.max(0, ahead - balance - onItsWay);
 
 /** A building's figures. Arrears and credit are summed apart: units never offset each other. */
 export function totalsOf(standings) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   nextDuesPeriod,
   periodOf,
@@ -32,11 +33,21 @@ export const useBuildings = () => useItems(paths.buildings);
 
 export const useDashboard = () => useRead(usePaths().dashboard);
 
-/** Opens a building as the server has just described it. */
+/** Opens a building as the server last described it, and reads it afresh. */
 export function enterBuilding(building) {
-  queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building);
+  queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building, { updatedAt: 1 });
   queryClient.invalidateQueries({ queryKey: [paths.buildings] });
   openBuilding(building);
+}
+
+/** Gives a function that goes to a building's dashboard, from any screen. */
+export function useEnterBuilding() {
+  const navigation = useNavigation();
+  const open = useBuilding();
+  return (building) =>
+    building.id === open?.id
+      ? navigation.popTo('Tabs', { screen: 'Dashboard' })
+      : enterBuilding(building);
 }
 
 export const isUnbilled = ({ billedRuns, openedOn }, period) =>

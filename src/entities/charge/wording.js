@@ -1,7 +1,13 @@
-/** What a charge is called, wherever it is listed. */
-export function chargeTitle(f, { kind, name, period }) {
+import { periodsBetween } from '@sullam/ledger';
+
+/** What a charge is called, wherever it is listed. It may stand for several `periods`. */
+export function chargeTitle(
+  f,
+  { kind, name, period, through = period },
+  periods = period && periodsBetween(period, through),
+) {
   const values = {
-    month: period && f.month(period),
+    month: period && f.months(periods),
     name: kind === 'expenseShare' ? f.t(`expenses.category.${name}`) : f.text(name),
   };
   return f.t(`ledger.charge.${kind}`, values);
@@ -15,7 +21,11 @@ export function coverageWords(f, { covers, advance }) {
     groups.set(key, [...(groups.get(key) ?? []), cover]);
   }
   const whole = [...groups.values()].map((group) =>
-    chargeTitle({ ...f, month: () => f.months(group.map(({ period }) => period)) }, group[0]),
+    chargeTitle(
+      f,
+      group[0],
+      group.map(({ period }) => period),
+    ),
   );
   const partial = covers
     .filter(({ settled }) => !settled)

@@ -1,4 +1,4 @@
-import { periodsIn } from '@sullam/ledger';
+import { REPLACED, periodsIn } from '@sullam/ledger';
 import { chargeTitle } from '../charge/wording';
 
 /** A row of a unit's ledger, in words. */
@@ -9,10 +9,9 @@ export function entryNote(f, { receiptNo, reason, voidReason, unpaidRuns }) {
   const unpaid =
     unpaidRuns?.length > 0 &&
     f.t('ledger.stillUnpaid', { months: f.months(periodsIn(unpaidRuns)) });
-  return f.facts(
-    f.code(receiptNo),
-    f.text(reason),
-    voidReason && f.t('ledger.voidedFor', { reason: f.text(voidReason) }),
-    unpaid,
-  );
+  const voided =
+    voidReason === REPLACED
+      ? f.t('ledger.replaced')
+      : f.t('ledger.voidedFor', { reason: f.text(voidReason) });
+  return f.facts(f.code(receiptNo), f.text(reason), voidReason && voided, unpaid);
 }

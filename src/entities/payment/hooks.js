@@ -1,7 +1,24 @@
 import { useMemo } from 'react';
+import { fromLists, useItems, useRead } from '../../shared/api/reads';
 import { useWaiting } from '../../shared/outbox/hooks';
+import { toast } from '../../shared/ui';
+import { usePaths, useViewer } from '../building/hooks';
 
 const KINDS = ['payment', 'payments'];
+const MOVES = ['confirm', 'reject', 'withdraw', 'void'];
+
+export const PENDING = { status: 'pending' };
+
+export function usePayment(id) {
+  const { payments } = usePaths();
+  return useRead(payments(id), {}, fromLists(payments(), id));
+}
+
+/** Gives a test for a payment that has a decision on its way, and so must not be given another. */
+export function useIsMoving(query) {
+  const moves = useWaiting(MOVES, query);
+  return ({ id }) => moves.some(({ path }) => path.includes(id));
+}
 
 /** Payments in the outbox that `query` has not read yet, and their total for each unit. */
 export function useWaitingPayments(query) {
@@ -15,3 +32,14 @@ export function useWaitingPayments(query) {
     return { payments: payments.reverse(), byUnit };
   }, [entries]);
 }
+
+/** The payments around a day, saved or still in the outbox, to check a new one against. */
+export function useNearbyPayments(date) {
+  const query = useItems(usePaths().payments('nearby'), { date }, { enabled: useViewer().isAdmin });
+  return [...useWaitingPayments(query).payments, ...(query.data ?? [])];
+}
+
+export const announceReceipt = ({ id, receiptNo }) =>
+  toast((f) => f.t('payments.recorded', { number: f.code(receiptNo) }), {
+    opens: ['Receipt', { paymentId: id }],
+  });

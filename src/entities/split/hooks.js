@@ -40,7 +40,7 @@ function stateOf(units, { splitMode, unitIds, leftOut, overrides, customAmounts 
   };
 }
 
-/** The live preview of splitting `amount`. `plan` and `previewed` go into the request as they are. */
+/** The live preview of splitting `amount`. Its `request` is what the server is sent. */
 export function useSplit(allUnits, amount, start) {
   const units = useMemo(() => billableUnits(allUnits), [allUnits]);
   const [state, setState] = useState(() => stateOf(units, start));
@@ -63,6 +63,7 @@ export function useSplit(allUnits, amount, start) {
     ...outcome,
     units,
     plan,
+    request: { ...plan, previewed: outcome.previewed },
     amount,
     setAmount,
     // A custom split starts from the amounts on screen.

@@ -1,7 +1,7 @@
 import { unitListTotals } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
-import { CardSlice, Line, Notice } from '../../shared/ui';
-import { UnitBadge } from '../unit/parts';
+import { CardSlice, Notice } from '../../shared/ui';
+import { UnitLine } from '../unit/parts';
 import { weightsOf } from '../unit/status';
 
 export function DraftLine({ unit, place, action, ...props }) {
@@ -13,12 +13,7 @@ export function DraftLine({ unit, place, action, ...props }) {
   );
   return (
     <CardSlice {...place} action={action}>
-      <Line
-        lead={<UnitBadge label={unit.label} />}
-        title={f.text(unit.ownerName) || f.unit(unit.label)}
-        caption={caption}
-        {...props}
-      />
+      <UnitLine unit={unit} caption={caption} {...props} />
     </CardSlice>
   );
 }

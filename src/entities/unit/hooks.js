@@ -1,8 +1,14 @@
+import { keyBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useItems, useRead } from '../../shared/api/reads';
 import { useBuilding, usePaths } from '../building/hooks';
 
 export const useUnits = () => useItems(usePaths().units());
+
+export function useUnitsById() {
+  const { data } = useUnits();
+  return useMemo(() => keyBy(data ?? [], ({ id }) => id), [data]);
+}
 
 /** One unit. Its row in the list stands in while the details load, and when offline. */
 export function useUnit(unitId) {

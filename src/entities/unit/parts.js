@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { useFormat } from '../../shared/i18n';
 import { radius, themed } from '../../shared/theme';
-import { Chip, SelectField, Text } from '../../shared/ui';
+import { Chip, Line, SelectField, Text } from '../../shared/ui';
 import { lookOf, titleOf } from './status';
 
 const SHORT_LABEL = 4;
 
-export function UnitBadge({ label }) {
+function UnitBadge({ label }) {
   return (
     <View style={useStyles().badge}>
       <Text
@@ -18,6 +18,18 @@ export function UnitBadge({ label }) {
         {useFormat().label(label)}
       </Text>
     </View>
+  );
+}
+
+/** A unit in a list: its label, then its owner or, without one, its name. */
+export function UnitLine({ unit: { label = '', ownerName } = {}, ...props }) {
+  const f = useFormat();
+  return (
+    <Line
+      lead={<UnitBadge label={label} />}
+      title={f.text(ownerName) || f.unit(label)}
+      {...props}
+    />
   );
 }
 

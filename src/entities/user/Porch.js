@@ -33,7 +33,7 @@ export function Porch({ title, message, children }) {
           </Text>
         </Row>
       </Tap>
-      <Stack align="center" gap="xs">
+      <Stack align="center">
         <Mark size={56} color={useColors().onBanner} />
         <Heading variant="display" tone="onBanner" aria-level={1}>
           {t('common.appName')}

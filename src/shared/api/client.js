@@ -9,6 +9,10 @@ const TIMEOUT_MS = 15_000;
 // No default content type: with one, axios would turn an upload's FormData into JSON.
 export const http = axios.create({ timeout: TIMEOUT_MS });
 
+export function setServerAddress(address) {
+  http.defaults.baseURL = address.replace(/\/+$/, '');
+}
+
 /** One request. Takes axios's options, and `key` for a write; throws a Failure. */
 export async function request({ key, token = useSession.getState().token, ...options }) {
   const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };

@@ -51,10 +51,14 @@ export async function refreshBuilding(building) {
     .every((query) => !query.state.isInvalidated);
 }
 
-export function forgetBuilding(building) {
-  queryClient.removeQueries(readsOf(building));
+export function forgetBuilding(building, type = 'all') {
+  queryClient.removeQueries({ ...readsOf(building), type });
   return cacheShelf.clear(building.id);
 }
+
+/** Drops the building's reads that are not on screen, and fetches the rest again. */
+export const forgetUnseen = (building) =>
+  forgetBuilding(building, 'inactive').then(() => refreshBuilding(building));
 
 export function forgetAllReads() {
   queryClient.clear();

@@ -1,5 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { get } from './client';
+import { isRefusal } from './failure';
+import { queryClient } from './query-client';
 
 /** A read is known by its path and parameters, so that a building's reads share a prefix. */
 export const readOf = (path, params = {}) => ({
@@ -26,3 +28,38 @@ export const useItems = (path, params, options) =>
 /** A list that comes in pages. `data` is the items loaded so far. */
 export const usePages = (path, params, options) =>
   useInfiniteQuery({ ...pagesOf(path, params), select: allItems, ...options });
+
+/** A read as it is now, with all its pages. With no connection: the cached one, and its age. */
+export async function loadNow(read) {
+  const fresh = { ...read, staleTime: 0 };
+  try {
+    return {
+      data: await (read.getNextPageParam
+        ? queryClient.fetchInfiniteQuery({ ...fresh, pages: Infinity })
+        : queryClient.fetchQuery(fresh)),
+    };
+  } catch (failure) {
+    const { data, dataUpdatedAt } = queryClient.getQueryState(read.queryKey) ?? {};
+    if (isRefusal(failure) || !data || data.pages?.at(-1).next) throw failure;
+    return { data, cachedAt: dataUpdatedAt };
+  }
+}
+
+/** Options that start one row's read from the newest cached list at `path` that holds it. */
+export function fromLists(path, id, complete = (row) => row) {
+  const lists = () =>
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey: [path] })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const find = () =>
+    lists()
+      .flatMap(({ state }) => (state.data?.pages ? allItems(state.data) : []))
+      .find((row) => row.id === id);
+  // Dated at the start of time, so that it is fetched at once wherever there is a connection.
+  return {
+    enabled: Boolean(id),
+    initialData: () => find() && complete(find()),
+    initialDataUpdatedAt: 1,
+  };
+}

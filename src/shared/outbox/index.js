@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Failure } from '../api/failure';
 import { newId } from '../api/new-id';
 import { refreshBuilding } from '../api/query-client';
+import { photoShelf } from '../photos/shelf';
 import { useSession } from '../session';
 import { durable } from '../storage/durable';
 import { toast } from '../ui/toast';
@@ -18,12 +19,22 @@ export const useOutbox = create(() => ({ entries: [] }));
 const watchers = new Map();
 let queue = null;
 
+async function removeWithPhotos(from, entries) {
+  await from.remove(entries);
+  await Promise.all(
+    entries.filter(({ photoId }) => photoId).map(({ photoId }) => photoShelf.drop(photoId)),
+  );
+}
+
 async function clearSent(entries) {
   const own = queue;
   const sent = entries.filter((entry) => entry.sentAt);
   for (const id of uniq(sent.map((entry) => entry.building.id))) {
     if (await refreshBuilding({ id }))
-      await own.remove(sent.filter((entry) => entry.building.id === id));
+      await removeWithPhotos(
+        own,
+        sent.filter((entry) => entry.building.id === id),
+      );
   }
 }
 
@@ -60,7 +71,7 @@ export const flushOutbox = () => queue?.flush();
 export const retryEntry = (entry) => queue.add({ ...entry, key: newId() });
 
 export async function discardEntry(entry) {
-  await queue.remove([entry]);
+  await removeWithPhotos(queue, [entry]);
   flushOutbox();
 }
 
@@ -83,8 +94,8 @@ function watch(id, onSent) {
 }
 
 /**
- * The one path of every ledger write. `write` is `{ id, kind, method, path, body, about, edit }`:
- * `about` fills in its line in the outbox, and `edit` is the screen that can correct it.
+ * The one path of every ledger write. `write` is `{ id, kind, method, path, body, photoId, about,
+ * edit }`: `about` fills in its line in the outbox, and `edit` is the screen that can correct it.
  *
  * It is stored first. Then it waits a moment for the server: a refusal in that time is thrown for
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.

@@ -16,12 +16,13 @@ export function Line({
   end,
   struck,
   lines = 2,
+  dense,
   style,
   ...props
 }) {
   const Frame = props.onPress ? Tap : View;
   return (
-    <Frame {...props} style={[styles.line, style]}>
+    <Frame {...props} style={[styles.line, dense && styles.dense, style]}>
       {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}
       <Stack grow gap="none" align="flex-start">
         <Text
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.sm,
   },
+  dense: { minHeight: 44, paddingVertical: 4 },
   fit: { maxWidth: '100%' },
   end: { maxWidth: '48%' },
   fact: { paddingVertical: 10 },

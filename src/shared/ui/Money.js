@@ -15,12 +15,12 @@ export function Money({ value, bare, variant = 'strong', ...props }) {
   const mark = (text) =>
     !bare && <NativeText style={[small, { fontFamily: fonts.regular }]}>{text}</NativeText>;
   return (
-    <Text variant={fitted} {...props}>
+    <Text variant={fitted} weight="bold" {...props}>
       {value < 0 && t('common.deficit', { amount: '' })}
       {language === 'en' && mark(`${symbol} `)}
       {whole}
       {fraction !== '' && <NativeText style={small}>{fraction}</NativeText>}
-      {language === 'ar' && mark(` ${symbol}`)}
+      {language === 'ar' && mark(` \u00a0${symbol}`)}
     </Text>
   );
 }

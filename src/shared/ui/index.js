@@ -12,6 +12,7 @@ export { Icon, IconDisc } from './Icon';
 export { Columns, Row, Stack } from './layout';
 export { useFinish } from './leave';
 export { Fact, Line } from './Line';
+export { LinksCard } from './LinksCard';
 export { MenuSheet } from './MenuSheet';
 export { Money } from './Money';
 export { MonthRail } from './MonthRail';

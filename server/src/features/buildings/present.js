@@ -17,6 +17,7 @@ const FOR_EVERY_MEMBER = [
   'trialEndsAt',
   'subscriptionExpiresAt',
   'planId',
+  'revision',
 ];
 const FOR_ADMINS = ['createdBy', 'subscriptionOwnerId', 'pendingCount', 'autoDuesFrom'];
 

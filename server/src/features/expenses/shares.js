@@ -1,10 +1,7 @@
-import { netOf, periodOf, previewOf, reshare } from '@sullam/ledger';
+import { REPLACED, netOf, periodOf, previewOf, reshare } from '@sullam/ledger';
 import { raiseCharges, sharesFor } from '../charges/service.js';
 import { addWaiver, voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
-
-/** Stands where a person's reason would, on shares that an edit replaced. The app words it. */
-const REPLACED = '#replaced';
 
 export const chargesOf = ({ id, split }) => ({
   sourceId: id,

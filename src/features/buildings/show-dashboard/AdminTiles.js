@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBilling } from '../../../entities/building/hooks';
+import { useBilling, useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Tile, Tiles } from '../../../shared/ui';
 
@@ -18,12 +18,27 @@ export function AdminTiles() {
         onPress={() => navigate('RecordPayment')}
       />
       <Tile
+        tone="orange"
+        icon="clock-check-outline"
+        title={t('payments.review')}
+        caption={t('payments.toReview', { count: useBuilding().pendingCount })}
+        onPress={() => navigate('PaymentReview')}
+      />
+      <Tile
         writes
         tone="blue"
         icon="calendar-plus"
         title={t('dues.ofMonth', { month: monthName(next) })}
         caption={t('home.readyToGenerate')}
         onPress={() => navigate('Dues')}
+      />
+      <Tile
+        writes
+        tone="purple"
+        icon="receipt-text-plus-outline"
+        title={t('expenses.new')}
+        caption={t('home.withPhoto')}
+        onPress={() => navigate('RecordExpense')}
       />
     </Tiles>
   );

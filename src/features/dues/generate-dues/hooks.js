@@ -54,7 +54,7 @@ export function useDuesForm(units, start) {
       const through = periods.length > 1 ? periods.at(-1) : undefined;
       await generateDues(
         paths,
-        { id, period, through, dueDate, ...split.plan, previewed: split.previewed },
+        { id, period, through, dueDate, ...split.request },
         split.total * periods.length,
       );
       finish();

@@ -1,9 +1,11 @@
 import { PAYMENT_METHODS, coverage } from '@sullam/ledger';
+import { useViewer } from '../../../entities/building/hooks';
 import { coverageWords } from '../../../entities/charge/wording';
-import { useFirstDay } from '../../../entities/unit/hooks';
+import { CashDayField } from '../../../entities/unit/CashDayField';
 import { useFormat } from '../../../shared/i18n';
-import { useToday } from '../../../shared/session/today';
-import { AmountField, Bound, Choices, DayField, Notice, Row } from '../../../shared/ui';
+import { AmountField, Bound, Choices, Notice, Row, TextField } from '../../../shared/ui';
+
+const MONTHS_AHEAD = [1, 3, 6, 12];
 
 function Covers({ unit, amount, waiting }) {
   const f = useFormat();
@@ -21,10 +23,29 @@ function Covers({ unit, amount, waiting }) {
   );
 }
 
+export function HowAndWhen({ form }) {
+  const { t } = useFormat();
+  const { isAdmin } = useViewer();
+  const methods = PAYMENT_METHODS.map((value) => ({ value, title: t(`payments.method.${value}`) }));
+  const date = <Bound form={form} name="date" as={CashDayField} asPill={isAdmin} />;
+  if (!isAdmin) return date;
+  return (
+    <Row spread wrap gap="none">
+      <Bound form={form} name="method" as={Choices} options={methods} />
+      {date}
+    </Row>
+  );
+}
+
 export function PaymentFields({ payment }) {
   const { t, money } = useFormat();
   const { form, unit } = payment;
-  const methods = PAYMENT_METHODS.map((value) => ({ value, title: t(`payments.method.${value}`) }));
+  const ahead =
+    unit?.usual > 0 &&
+    MONTHS_AHEAD.map((count) => ({
+      value: payment.aheadBy(count),
+      title: t('payments.months', { count }),
+    }));
   return (
     <>
       <Bound form={form} name="amount" as={AmountField} size="large" label={t('common.amount')} />
@@ -32,18 +53,31 @@ export function PaymentFields({ payment }) {
       {unit?.pending > 0 && (
         <Notice tone="orange">{t('units.caption.pending', { amount: money(unit.pending) })}</Notice>
       )}
-      <Row spread wrap gap="none">
-        <Bound form={form} name="method" as={Choices} options={methods} />
-        <Bound
-          form={form}
-          name="date"
-          as={DayField}
-          asPill
-          label={t('common.date')}
-          min={useFirstDay()}
-          max={useToday()}
+      {ahead && (
+        <Choices
+          label={t('payments.payAhead')}
+          options={ahead}
+          value={payment.amount}
+          onChange={payment.choose}
         />
-      </Row>
+      )}
+      <HowAndWhen form={form} />
+    </>
+  );
+}
+
+export function PayerAndNote({ payment: { form, unit } }) {
+  const { t } = useFormat();
+  return (
+    <>
+      <Bound
+        form={form}
+        name="payerName"
+        as={TextField}
+        label={t('payments.payer')}
+        placeholder={(useViewer().isAdmin && unit?.ownerName) || ''}
+      />
+      <Bound form={form} name="note" as={TextField} label={t('common.note')} />
     </>
   );
 }

@@ -1,17 +1,34 @@
+import { HowToPay } from '../../../entities/building/HowToPay';
+import { useViewer } from '../../../entities/building/hooks';
 import { isListed } from '../../../entities/unit/hooks';
 import { UnitField } from '../../../entities/unit/parts';
 import { useFormat } from '../../../shared/i18n';
-import { Bound, Button, Card, Footer, Page, TextField, useFinish } from '../../../shared/ui';
+import { PhotoField } from '../../../shared/photos/PhotoField';
+import { Bound, Button, Card, Footer, Page, useFinish } from '../../../shared/ui';
 import { usePaymentForm } from './hooks';
-import { PaymentFields } from './PaymentFields';
+import { PayerAndNote, PaymentFields } from './PaymentFields';
 
+/** An admin records a payment here, and an owner or resident sends one in with its photo. */
 export function PaymentForm({ units, start }) {
   const { t } = useFormat();
   const finish = useFinish();
-  const payment = usePaymentForm(start);
+  const { isAdmin, opens } = useViewer();
+  const choices = units.filter(
+    (unit) => opens(unit.id) && (isListed(unit) || unit.id === start.unitId),
+  );
+  const unitId = choices.length === 1 ? choices[0].id : start.unitId;
+  const payment = usePaymentForm({ ...start, unitId });
   const { form } = payment;
   const record = form.submit(
     async (values) => (await payment.record(values)) !== false && finish(),
+  );
+  const photo = (
+    <Bound
+      form={form}
+      name="proofFileId"
+      as={PhotoField}
+      label={t(isAdmin ? 'photos.photo' : 'payments.proof')}
+    />
   );
   return (
     <>
@@ -21,25 +38,25 @@ export function PaymentForm({ units, start }) {
             form={form}
             name="unitId"
             as={UnitField}
-            units={units.filter((unit) => isListed(unit) || unit.id === start.unitId)}
-            startOpen={!start.unitId}
+            units={choices}
+            startOpen={!unitId}
             onChange={payment.onUnit}
           />
+          {!isAdmin && photo}
           <PaymentFields payment={payment} />
         </Card>
         <Card title={t('common.optional')}>
-          <Bound
-            form={form}
-            name="payerName"
-            as={TextField}
-            label={t('payments.payer')}
-            placeholder={payment.unit?.ownerName ?? ''}
-          />
-          <Bound form={form} name="note" as={TextField} label={t('common.note')} />
+          <PayerAndNote payment={payment} />
+          {isAdmin && photo}
         </Card>
+        {!isAdmin && <HowToPay />}
       </Page>
       <Footer dirty={form.dirty}>
-        <Button writes title={t('payments.recordThis')} onPress={record} />
+        <Button
+          writes
+          title={t(isAdmin ? 'payments.recordThis' : 'payments.submit')}
+          onPress={record}
+        />
       </Footer>
     </>
   );

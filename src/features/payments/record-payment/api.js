@@ -1,18 +1,37 @@
+import { sumOf } from '@sullam/ledger';
 import { save } from '../../../shared/outbox';
 import { toast } from '../../../shared/ui';
+import { announceReceipt } from '../../../entities/payment/hooks';
 
-const announce = ({ receiptNo }) =>
-  toast((f) => f.t('payments.recorded', { number: f.code(receiptNo) }));
-
-/** It never waits for the server: the next neighbour is already at the door. */
+// Neither waits for the server: the next neighbour is already at the door.
 export const recordPayment = (paths, payment, unit) =>
   save(
     {
       kind: 'payment',
       path: paths.payments(),
       body: payment,
+      photoId: payment.proofFileId,
       about: { label: unit.label, amount: payment.amount },
       edit: 'RecordPayment',
     },
-    { patience: 0, onSent: announce },
+    {
+      patience: 0,
+      onSent: (saved) =>
+        saved.receiptNo ? announceReceipt(saved) : toast((f) => f.t('payments.submitted')),
+    },
+  );
+
+export const recordPayments = (paths, id, payments) =>
+  save(
+    {
+      id,
+      kind: 'payments',
+      path: paths.payments('batch'),
+      body: { payments },
+      about: { count: payments.length, amount: sumOf(payments) },
+    },
+    {
+      patience: 0,
+      onSent: () => toast((f) => f.t('payments.recordedMany'), { opens: ['PaymentBook'] }),
+    },
   );

@@ -1,46 +1,102 @@
-import { amountToSettle, paymentSchema } from '@sullam/ledger';
+import { amountToSettle, isUnusuallyLarge, likelyDuplicate, paymentSchema } from '@sullam/ledger';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { usePaths } from '../../../entities/building/hooks';
-import { useWaitingPayments } from '../../../entities/payment/hooks';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { useNearbyPayments, useWaitingPayments } from '../../../entities/payment/hooks';
 import { useUnit, useUnits } from '../../../entities/unit/hooks';
 import { newId } from '../../../shared/api/new-id';
+import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { useLedgerForm } from '../../../shared/ui';
+import { confirm, useLedgerForm } from '../../../shared/ui';
 import { recordPayment } from './api';
+
+const withProof = paymentSchema.refine((payment) => payment.proofFileId, {
+  path: ['proofFileId'],
+  error: 'proof_required',
+});
+
+/** Gives a check that asks before recording payments like ones already made around `date`. */
+export function useDuplicateCheck(date) {
+  const f = useFormat();
+  const nearby = useNearbyPayments(date);
+  return (payments, labelOf) => {
+    const twins = payments.map((payment) => likelyDuplicate(payment, nearby)).filter(Boolean);
+    const describe = (twin) =>
+      f.t('payments.twin', {
+        unit: f.unit(labelOf(twin.unitId)),
+        amount: f.money(twin.amount),
+        day: f.day(twin.date),
+      });
+    return (
+      twins.length === 0 ||
+      confirm({
+        title: f.t('payments.twinTitle'),
+        message: twins.map(describe).join('\n'),
+        action: f.t('payments.recordAnyway'),
+      })
+    );
+  };
+}
 
 /** `start` may hold any of a payment's fields. The amount defaults to what the unit owes. */
 export function usePaymentForm(start) {
+  const { t, money } = useFormat();
   const paths = usePaths();
   const today = useToday();
+  const { isAdmin } = useViewer();
   const units = useUnits();
-  const waiting = useWaitingPayments(units);
+  const waiting = useWaitingPayments(units).byUnit;
+  const listed = (unitId) => units.data.find(({ id }) => id === unitId);
+  const owedBy = (unit) => amountToSettle(unit, waiting[unit.id]);
+  const suggestFor = (unit) => (unit && (owedBy(unit) || unit.usual)) || null;
 
-  function owedBy(unitId) {
-    const unit = units.data.find(({ id }) => id === unitId);
-    return unit
-      ? Math.max(0, amountToSettle(unit) - (waiting.byUnit[unitId] ?? 0)) || unit.usual || null
-      : null;
-  }
-
-  const form = useLedgerForm(paymentSchema, () => ({
+  const form = useLedgerForm(isAdmin ? paymentSchema : withProof, () => ({
     id: newId(),
-    amount: owedBy(start.unitId),
     date: today,
-    method: 'cash',
+    method: isAdmin ? 'cash' : 'transfer',
     payerName: null,
     note: null,
     proofFileId: null,
     ...start,
+    amount: start.amount || suggestFor(listed(start.unitId)),
   }));
-  const [unitId, amount] = useWatch({ control: form.control, name: ['unitId', 'amount'] });
+  const [unitId, amount, date] = useWatch({
+    control: form.control,
+    name: ['unitId', 'amount', 'date'],
+  });
   const unit = useUnit(unitId).data;
+  const isNoDuplicate = useDuplicateCheck(date);
+  const [chosen, setChosen] = useState(null);
+
+  async function record(payment) {
+    const doubt = {
+      title: t('payments.largeTitle', { amount: money(payment.amount) }),
+      message: t('payments.large', { usual: money(unit.usual) }),
+      action: t('payments.recordAnyway'),
+    };
+    // A year ahead, chosen by its pill, is no slip of the finger.
+    if (
+      payment.amount !== chosen &&
+      isUnusuallyLarge(payment.amount, unit) &&
+      !(await confirm(doubt))
+    )
+      return false;
+    return (
+      (await isNoDuplicate([payment], () => unit.label)) && recordPayment(paths, payment, unit)
+    );
+  }
 
   return {
     form,
     unit,
     amount,
-    waiting: waiting.byUnit[unitId] ?? 0,
-    onUnit: (id) => form.setValue('amount', owedBy(id)),
-    record: (payment) => recordPayment(paths, payment, unit),
+    record,
+    waiting: waiting[unitId] ?? 0,
+    onUnit: (id) => form.setValue('amount', suggestFor(listed(id))),
+    aheadBy: (months) => owedBy(unit) + months * unit.usual,
+    choose(value) {
+      setChosen(value);
+      form.setValue('amount', value, { shouldValidate: true });
+    },
   };
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { BalanceWords, StatusChip, UnitBadge } from '../../../entities/unit/parts';
+import { BalanceWords, StatusChip, UnitLine } from '../../../entities/unit/parts';
 import { captionOf, lookOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
-import { Card, Line, WaitingChip } from '../../../shared/ui';
+import { Card, WaitingChip } from '../../../shared/ui';
 
 export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
   const f = useFormat();
@@ -15,11 +15,10 @@ export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
       style={styles.card}
       onPress={opens ? () => navigate('Unit', { unitId: unit.id }) : undefined}
     >
-      <Line
+      <UnitLine
         lines={1}
         style={styles.line}
-        lead={<UnitBadge label={unit.label} />}
-        title={f.text(unit.ownerName) || f.unit(unit.label)}
+        unit={unit}
         caption={captionOf(f, unit)}
         below={waiting > 0 && <WaitingChip amount={waiting} />}
         end={

@@ -1,26 +1,55 @@
+import { useMemo, useState } from 'react';
 import { useViewer } from '../../../entities/building/hooks';
 import { useWaitingPayments } from '../../../entities/payment/hooks';
 import { useUnits } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Filters, List, NoMatches } from '../../../shared/ui';
+import { ArrearsByAge } from './ArrearsByAge';
 import { useUnitFilter } from './hooks';
 import { UnitCard } from './UnitCard';
 
-export function UnitList({ units, filter, search, onFilter, onClear }) {
+const byAmount = (a, b) => a.balance - b.balance;
+const ORDERS = {
+  amount: byAmount,
+  age: (a, b) => (a.since > b.since) - (a.since < b.since) || byAmount(a, b),
+};
+
+/** `chase` is drawn with the arrears, as the next thing to do about them. */
+export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
   const { t, number } = useFormat();
   const viewer = useViewer();
   const waiting = useWaitingPayments(useUnits()).byUnit;
   const { shown, counts } = useUnitFilter(units, filter, search);
+  const [age, setAge] = useState(null);
+  const [order, setOrder] = useState('amount');
+  const inArrears = viewer.isAdmin && ['behind', 'owing'].includes(filter) && shown.length > 0;
+  const items = useMemo(
+    () =>
+      inArrears
+        ? shown.filter((unit) => age === null || unit.ages[age] > 0).sort(ORDERS[order])
+        : shown,
+    [inArrears, shown, age, order],
+  );
+
   const options = counts.map(([value, count]) => ({
     value,
     title: `${t([`units.filter.${value}`, `units.status.${value}`])} ${number(count)}`,
   }));
+  const header = (
+    <>
+      <Filters options={options} value={filter} onChange={onFilter} />
+      {inArrears && (
+        <ArrearsByAge units={shown} age={age} onAge={setAge} order={order} onOrder={setOrder} />
+      )}
+      {inArrears && chase}
+    </>
+  );
   return (
     <List
       gap="sm"
-      header={<Filters options={options} value={filter} onChange={onFilter} />}
-      items={shown}
-      empty={<NoMatches onClear={onClear} />}
+      header={header}
+      items={items}
+      empty={<NoMatches onClear={inArrears ? () => setAge(null) : onClear} />}
       renderItem={(unit) => (
         <UnitCard unit={unit} waiting={waiting[unit.id]} opens={viewer.opens(unit.id)} />
       )}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { entryNote, entryTitle } from '../../../entities/entry/wording';
 import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
 import { useFormat } from '../../../shared/i18n';
@@ -12,7 +13,13 @@ const LOOK = {
   earlier: { icon: 'history', tone: 'grey' },
 };
 
-export function EntryLine({ entry, onPress }) {
+/** A payment opens its receipt. With `onCorrect`, the other live rows can be corrected. */
+export function EntryLine({ entry, onCorrect }) {
+  const { navigate } = useNavigation();
+  const isCorrectable = onCorrect && entry.seq > 0 && !entry.voidReason;
+  const correct = isCorrectable ? () => onCorrect(entry) : undefined;
+  const onPress =
+    entry.type === 'payment' ? () => navigate('Receipt', { paymentId: entry.id }) : correct;
   const f = useFormat();
   const struck = Boolean(entry.voidReason) || isDead(entry);
   const isUnsettled = entry.type === 'payment' && !['confirmed', 'voided'].includes(entry.status);

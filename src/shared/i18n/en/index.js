@@ -1,33 +1,59 @@
+import account from './account.json';
+import activity from './activity.json';
 import building from './building.json';
 import common from './common.json';
+import corrections from './corrections.json';
+import documents from './documents.json';
 import dues from './dues.json';
 import errors from './errors.json';
+import expenses from './expenses.json';
 import home from './home.json';
+import invites from './invites.json';
 import ledger from './ledger.json';
 import members from './members.json';
 import names from './names.json';
+import notebook from './notebook.json';
+import notices from './notices.json';
 import outbox from './outbox.json';
 import payments from './payments.json';
+import photos from './photos.json';
 import plan from './plan.json';
 import preferences from './preferences.json';
+import receipts from './receipts.json';
+import recurring from './recurring.json';
+import reminders from './reminders.json';
+import reports from './reports.json';
 import signIn from './signIn.json';
 import split from './split.json';
 import unitList from './unitList.json';
 import units from './units.json';
 
 export const en = {
+  account,
+  activity,
   building,
   common,
+  corrections,
+  documents,
   dues,
   errors,
+  expenses,
   home,
+  invites,
   ledger,
   members,
   names,
+  notebook,
+  notices,
   outbox,
   payments,
+  photos,
   plan,
   preferences,
+  receipts,
+  recurring,
+  reminders,
+  reports,
   signIn,
   split,
   unitList,

@@ -1,0 +1,78 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { seedDemo } from '../dev/demo/index.js';
+import { expect, test } from './support/test.js';
+import { tourOf, wordsIn } from './support/tour.js';
+
+// `SHOTS=1` walks every combination and saves the pictures in e2e/.shots, to look through.
+const LOOKS = process.env.SHOTS
+  ? ['ar', 'en'].flatMap((language) =>
+      ['light', 'dark'].flatMap((theme) => [390, 320].map((width) => [language, theme, width])),
+    )
+  : [
+      ['ar', 'light', 390],
+      ['en', 'dark', 320],
+    ];
+
+/** Runs in the page: what is too small to tap, runs off the side, or is a missing translation. */
+function flawsOnScreen() {
+  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const all = (selector) => [...document.querySelectorAll(selector)].filter(isShown);
+  const box = (element) => element.getBoundingClientRect();
+  const texts = all('#root [dir]').filter(
+    (element) => element.firstChild?.nodeType === Node.TEXT_NODE,
+  );
+  const named = (flaw) => (element) => `${flaw}: ${element.ariaLabel ?? element.textContent}`;
+  return [
+    ...all('button, select, [role=radio], [role=tab], [role=checkbox]')
+      .filter((one) => Math.min(box(one).width, box(one).height) < 43.5)
+      .map(named('small')),
+    ...texts
+      .filter(
+        (one) =>
+          !one.closest('[role=radiogroup]') &&
+          (box(one).left < -1 || box(one).right > innerWidth + 1),
+      )
+      .map(named('cut off')),
+    ...texts
+      .filter((one) => /^[a-z]+[A-Za-z]*\.[a-z][\w.]+$|\{\{|undefined|NaN/.test(one.textContent))
+      .map(named('untranslated')),
+  ];
+}
+
+for (const [language, theme, width] of LOOKS) {
+  test(`every screen is sound in ${language}, ${theme}, ${width} wide`, async ({
+    open,
+    server,
+  }) => {
+    test.setTimeout(900_000);
+    const phones = new Map();
+    for (const [name, who, address, steps] of await tourOf(
+      await seedDemo(server),
+      await server.signIn('Nour'),
+    )) {
+      if (!phones.has(who))
+        phones.set(
+          who,
+          await open(who, {
+            language,
+            theme,
+            push: 'fake',
+            device: { viewport: { width, height: width > 320 ? 844 : 640 } },
+          }),
+        );
+      const { page } = phones.get(who);
+      await page.goto(`/app/${address}`);
+
+      await steps?.(phones.get(who), wordsIn(language));
+      await phones.get(who).settled();
+      if (process.env.SHOTS)
+        await page.screenshot({ path: `e2e/.shots/${language}-${theme}-${width}/${name}.png` });
+
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const serious = violations
+        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+        .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+      expect.soft([...serious, ...(await page.evaluate(flawsOnScreen))], name).toEqual([]);
+    }
+  });
+}

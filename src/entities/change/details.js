@@ -1,0 +1,25 @@
+import { chargeTitle } from '../charge/wording';
+
+const WORDS = {
+  amount: (f, amount) => f.money(amount),
+  category: (f, category) => f.t(`expenses.category.${category}`),
+  cause: (f, code) => f.error({ code }),
+  charge: chargeTitle,
+  count: (f, count) => count,
+  day: (f, day) => f.day(day),
+  label: (f, label) => f.unit(label),
+  leftOut: (f, labels) => f.list(labels.map(f.unit)),
+  name: (f, name) => f.text(name),
+  period: (f, period) => f.month(period),
+  reason: (f, reason) => f.text(reason),
+  receiptNo: (f, number) => f.code(number),
+  role: (f, role) => f.t(`members.role.${role}`),
+};
+
+/** The details of a logged action, a notification or a queued write, each put into words. */
+export const detailWords = (f, details = {}) =>
+  Object.fromEntries(
+    Object.entries(WORDS)
+      .filter(([name]) => details[name] != null)
+      .map(([name, word]) => [name, word(f, details[name])]),
+  );

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormat } from '../../shared/i18n';
+import { UploadProgress } from '../../shared/photos/Photo';
+import { Bar, Icon, Line, Money, Row, Stack, Text, WaitingChip } from '../../shared/ui';
+import { CATEGORY_LOOK } from './categories';
+
+/** A row of the book: an expense, or with its own icon and title, other income. */
+export function BookLine({ row, caption, amountTone = 'text', ...props }) {
+  const f = useFormat();
+  const struck = Boolean(row.voidReason);
+  const end = (
+    <Row gap="xs">
+      {row.receiptFileId && <Icon name="paperclip" size={16} tone="muted" />}
+      <Money value={row.amount} struck={struck} tone={struck ? 'muted' : amountTone} />
+    </Row>
+  );
+  const waiting = row.waiting && (
+    <>
+      <WaitingChip />
+      <UploadProgress id={row.receiptFileId} />
+    </>
+  );
+  return (
+    <Line
+      {...props}
+      struck={struck}
+      caption={f.facts(
+        f.day(row.date),
+        caption,
+        struck && f.t('ledger.voidedFor', { reason: f.text(row.voidReason) }),
+      )}
+      below={waiting}
+      end={end}
+    />
+  );
+}
+
+export function ExpenseLine({ expense }) {
+  const { t, text } = useFormat();
+  const { navigate } = useNavigation();
+  const { id, vendor, waiting } = expense;
+  const category = t(`expenses.category.${expense.category}`);
+  const open = () => (waiting ? navigate('Outbox') : navigate('Expense', { expenseId: id }));
+  return (
+    <BookLine
+      {...CATEGORY_LOOK[expense.category]}
+      row={expense}
+      title={text(vendor) || category}
+      caption={vendor && category}
+      onPress={open}
+    />
+  );
+}
+
+/** A report's `byCategory`, largest first. */
+export function CategoryBars({ categories }) {
+  const { t } = useFormat();
+  return categories.map(({ category, amount }) => (
+    <Stack key={category} gap="xxs">
+      <Row spread>
+        <Text>{t(`expenses.category.${category}`)}</Text>
+        <Money bare value={amount} />
+      </Row>
+      <Bar value={amount} of={categories[0].amount} tone={CATEGORY_LOOK[category].tone} />
+    </Stack>
+  ));
+}

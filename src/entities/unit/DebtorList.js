@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useFormat } from '../../shared/i18n';
+import { Bar, Caption, Card, CardSlice, Heading, List, Money, Notice } from '../../shared/ui';
+import { useUnitsById } from './hooks';
+import { UnitLine } from './parts';
+
+export function Progress({ collected, expected }) {
+  const f = useFormat();
+  return (
+    <>
+      <Bar value={collected} of={expected} />
+      <Caption>
+        {f.t('home.collectedOf', { collected: f.amount(collected), expected: f.money(expected) })}
+      </Caption>
+    </>
+  );
+}
+
+/** How much of a month's dues or a collection has come in, and which units it is waiting for. */
+export function DebtorList({
+  billing: { collected, expected, voidReason, unpaid, unbilled = [] },
+}) {
+  const units = useUnitsById();
+  const f = useFormat();
+  const { navigate } = useNavigation();
+  const rows = voidReason ? [] : [...unpaid, ...unbilled.map((unitId) => ({ unitId }))];
+  const header = voidReason ? (
+    <Notice tone="red">{f.t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
+  ) : (
+    <>
+      <Card gap="xs">
+        <Caption>{f.t('dues.collected')}</Caption>
+        <Money value={collected} variant="display" />
+        <Progress collected={collected} expected={expected} />
+      </Card>
+      {rows.length > 0 ? (
+        <Heading>{f.t('dues.missing')}</Heading>
+      ) : (
+        <Notice tone="green">{f.t('dues.allPaid')}</Notice>
+      )}
+    </>
+  );
+  function line({ unitId, amount }, place) {
+    const end = amount ? (
+      <Money bare value={amount} tone="red" />
+    ) : (
+      <Caption>{f.t('notebook.state.none')}</Caption>
+    );
+    return (
+      <CardSlice {...place}>
+        <UnitLine unit={units[unitId]} end={end} onPress={() => navigate('Unit', { unitId })} />
+      </CardSlice>
+    );
+  }
+  return <List header={header} items={rows} keyOf={(row) => row.unitId} renderItem={line} />;
+}

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { periodOf } from '@sullam/ledger';
+import { useDashboard, usePaths, useViewer } from '../../../entities/building/hooks';
+import { useWithWaiting } from '../../../entities/expense/hooks';
+import { CategoryBars, ExpenseLine } from '../../../entities/expense/parts';
+import { BalanceWords, StatusChip, UnitLine } from '../../../entities/unit/parts';
+import { captionOf } from '../../../entities/unit/status';
+import { useRead } from '../../../shared/api/reads';
+import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
+import {
+  Button,
+  Caption,
+  Card,
+  Fact,
+  Line,
+  LinksCard,
+  Money,
+  RowsCard,
+  Stack,
+} from '../../../shared/ui';
+
+const LATEST = 5;
+
+/** The building's figures for an owner or resident, as far as they may see them. */
+export function FundCard({ dashboard: { fundBalance, totalArrears, totalCredit } }) {
+  const { t, money, month } = useFormat();
+  const { seesReports, seesExpenses } = useViewer();
+  const period = periodOf(useToday());
+  const report = useRead(usePaths().reports(period), {}, { enabled: seesReports }).data;
+  const categories = (seesReports && seesExpenses && report?.byCategory) || [];
+  return (
+    <Card
+      gap="sm"
+      title={t('home.buildingFund')}
+      aside={<Money value={fundBalance} variant="heading" />}
+    >
+      {categories.length > 0 && (
+        <Caption>{t('expenses.totalOf.expense', { month: month(period) })}</Caption>
+      )}
+      <CategoryBars categories={categories} />
+      {totalArrears !== null && (
+        <Stack gap="none">
+          <Fact name={t('home.arrears')}>{money(totalArrears)}</Fact>
+          <Fact name={t('home.credit')}>{money(totalCredit)}</Fact>
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+export function LatestExpenses({ dashboard }) {
+  const { t } = useFormat();
+  const { navigate } = useNavigation();
+  const expenses = useWithWaiting('expense', dashboard.latestExpenses, useDashboard()).slice(
+    0,
+    LATEST,
+  );
+  return (
+    <RowsCard
+      title={t('home.latestExpenses')}
+      aside={
+        <Button look="plain" title={t('common.showAll')} onPress={() => navigate('Expenses')} />
+      }
+    >
+      {expenses.map((expense) => (
+        <ExpenseLine key={expense.id} expense={expense} />
+      ))}
+      {expenses.length === 0 && (
+        <Line
+          icon="receipt-text-outline"
+          tone="grey"
+          title={t('reports.noExpenses')}
+          caption={t('expenses.noneHint.expense')}
+        />
+      )}
+    </RowsCard>
+  );
+}
+
+/** The units that an admin holds. */
+export function OwnUnits({ units }) {
+  const f = useFormat();
+  const { navigate } = useNavigation();
+  const end = (unit) =>
+    unit.balance === 0 ? <StatusChip unit={unit} /> : <BalanceWords unit={unit} />;
+  return (
+    units.length > 0 && (
+      <RowsCard title={f.t('home.myAccount')}>
+        {units.map((unit) => (
+          <UnitLine
+            key={unit.id}
+            unit={unit}
+            caption={captionOf(f, unit)}
+            end={end(unit)}
+            onPress={() => navigate('Unit', { unitId: unit.id })}
+          />
+        ))}
+      </RowsCard>
+    )
+  );
+}
+
+export function Shortcuts() {
+  const { t } = useFormat();
+  const forAdmins = [
+    { opens: 'DuesHistory', icon: 'history', tone: 'blue', title: t('dues.history') },
+    {
+      opens: 'Recurring',
+      icon: 'calendar-sync-outline',
+      tone: 'purple',
+      title: t('recurring.title'),
+      caption: t('recurring.hint'),
+    },
+    {
+      opens: 'Members',
+      icon: 'account-multiple-outline',
+      tone: 'teal',
+      title: t('members.andInvites'),
+    },
+  ];
+  const links = [
+    { opens: 'PaymentBook', icon: 'cash-multiple', tone: 'green', title: t('payments.book') },
+    ...(useViewer().isAdmin ? forAdmins : []),
+    { opens: 'CheckReceipt', icon: 'qrcode-scan', tone: 'grey', title: t('receipts.check') },
+  ];
+  return <LinksCard links={links} />;
+}

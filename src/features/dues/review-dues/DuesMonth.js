@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { usePaths } from '../../../entities/building/hooks';
+import { useVoid } from '../../../entities/correction/hooks';
+import { DebtorList } from '../../../entities/unit/DebtorList';
+import { useRead } from '../../../shared/api/reads';
+import { useFormat } from '../../../shared/i18n';
+import { Button, Footer, Loaded } from '../../../shared/ui';
+
+export function DuesMonth({ period }) {
+  const { t } = useFormat();
+  const { navigate } = useNavigation();
+  const path = usePaths().dues(period);
+  const voidIt = useVoid();
+  return (
+    <Loaded query={useRead(path)}>
+      {(month) => (
+        <>
+          <DebtorList billing={month} />
+          <Footer>
+            {month.unbilled.length > 0 && (
+              <Button
+                writes
+                title={t(month.voidReason ? 'dues.generateAgain' : 'dues.billMissing')}
+                onPress={() => navigate('Dues', { period })}
+              />
+            )}
+            {!month.voidReason && (
+              <Button
+                writes
+                look="danger"
+                icon="cancel"
+                title={t('corrections.void.dues')}
+                onPress={() => voidIt('dues', path, { period })}
+              />
+            )}
+          </Footer>
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,61 @@
+import { LIMITS, collectionSchema, monthsAfter } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { usePaths } from '../../../entities/building/hooks';
+import { useFirstDay } from '../../../entities/unit/hooks';
+import { newId } from '../../../shared/api/new-id';
+import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
+import { Bound, Columns, DayField, Notice, NumberField, useLedgerForm } from '../../../shared/ui';
+import { raiseCollection } from './api';
+import { NamedSplitForm } from './NamedSplitForm';
+
+export function CollectionForm({ units, start = {} }) {
+  const { t, day } = useFormat();
+  const paths = usePaths();
+  const today = useToday();
+  const form = useLedgerForm(collectionSchema, () => {
+    const blank = {
+      id: newId(),
+      name: '',
+      total: null,
+      splitMode: 'equal',
+      dueDate: today,
+      instalments: 1,
+    };
+    return { ...blank, ...pick(start, Object.keys(blank)) };
+  });
+  const [dueDate, count] = useWatch({ control: form.control, name: ['dueDate', 'instalments'] });
+  const isSpread = Number.isInteger(count) && count > 1 && count <= LIMITS.monthsAtOnce;
+  return (
+    <NamedSplitForm
+      form={form}
+      units={units}
+      start={start}
+      example={t('recurring.collectionExample')}
+      onSave={(collection) => raiseCollection(paths, collection)}
+    >
+      <Columns>
+        <Bound
+          form={form}
+          name="instalments"
+          as={NumberField}
+          label={t('recurring.instalments')}
+          inputMode="numeric"
+        />
+        <Bound
+          form={form}
+          name="dueDate"
+          as={DayField}
+          label={t('dues.dueDate')}
+          min={useFirstDay()}
+        />
+      </Columns>
+      {isSpread && (
+        <Notice>
+          {t('recurring.spread', { from: day(dueDate), to: day(monthsAfter(dueDate, count - 1)) })}
+        </Notice>
+      )}
+    </NamedSplitForm>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useBuilding } from '../../../entities/building/hooks';
+import { useFormat } from '../../../shared/i18n';
+import { Scanner } from '../../../shared/scan/Scanner';
+import { Blank, Button, Fact, Notice, RowsCard } from '../../../shared/ui';
+import { checkReceipt } from './api';
+
+const LOOK = {
+  valid: { icon: 'check-decagram-outline', tone: 'green' },
+  voided: { icon: 'cancel', tone: 'orange' },
+  invalid: { icon: 'close-circle-outline', tone: 'red' },
+  unchecked: { icon: 'cloud-off-outline', tone: 'grey' },
+};
+
+function ServerFacts({ check }) {
+  const f = useFormat().with({ building: check });
+  return (
+    <>
+      {check.buildingId !== useBuilding().id && (
+        <Notice tone="red">{f.t('receipts.otherBuilding')}</Notice>
+      )}
+      <RowsCard>
+        <Fact name={f.t('receipts.number')}>{f.code(check.receiptNo)}</Fact>
+        <Fact name={f.t('common.amount')}>{f.money(check.amount)}</Fact>
+        <Fact name={f.t('units.unit')}>{f.unit(check.unitLabel)}</Fact>
+        <Fact name={f.t('common.date')}>{f.date(check.date, 'd MMMM y')}</Fact>
+      </RowsCard>
+    </>
+  );
+}
+
+export function ReceiptChecker() {
+  const { t } = useFormat();
+  const [check, setCheck] = useState(null);
+  if (!check) return <Scanner onScan={async (scanned) => setCheck(await checkReceipt(scanned))} />;
+  return (
+    <Blank
+      {...LOOK[check.result]}
+      title={t(`receipts.result.${check.result}`)}
+      message={t(`receipts.resultHint.${check.result}`)}
+    >
+      {check.receiptNo && <ServerFacts check={check} />}
+      <Button
+        look="tinted"
+        icon="qrcode-scan"
+        title={t('receipts.scanAgain')}
+        onPress={() => setCheck(null)}
+      />
+    </Blank>
+  );
+}

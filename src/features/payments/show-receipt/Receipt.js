@@ -1,0 +1,75 @@
+import { useBuilding } from '../../../entities/building/hooks';
+import { DocumentButtons } from '../../../entities/document/DocumentSheet';
+import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
+import { useUnitsById } from '../../../entities/unit/hooks';
+import { useFormat } from '../../../shared/i18n';
+import { Photo, UploadProgress } from '../../../shared/photos/Photo';
+import { Qr } from '../../../shared/scan/Qr';
+import { openWhatsApp } from '../../../shared/share/text';
+import {
+  Button,
+  Caption,
+  Card,
+  Fact,
+  Footer,
+  Money,
+  Notice,
+  Page,
+  RowsCard,
+  Stack,
+} from '../../../shared/ui';
+import { receiptDocument } from './document';
+import { amountInWords, factsOf, receiptMessage } from './wording';
+
+/** A payment in any state, which is a receipt once it is confirmed. The children act on it. */
+export function Receipt({ payment, children }) {
+  const f = useFormat();
+  const { t } = f;
+  const unit = useUnitsById()[payment.unitId];
+  const facts = factsOf(f, payment, { label: unit?.label, buildingName: useBuilding().name });
+  const { amount, receiptNo, proofFileId, rejectReason, voidReason } = payment;
+  return (
+    <>
+      <Page>
+        {payment.waiting && !receiptNo && <Notice>{t('receipts.numberOnSync')}</Notice>}
+        {rejectReason && (
+          <Notice tone="red">{t('payments.rejectedFor', { reason: f.text(rejectReason) })}</Notice>
+        )}
+        {voidReason && (
+          <Notice tone="red">{t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
+        )}
+        <Card>
+          <Stack align="center" gap="xxs">
+            <PaymentChip payment={payment} />
+            <Money value={amount} variant="display" struck={isDead(payment)} />
+            <Caption align="center">{amountInWords(f, amount)}</Caption>
+            <UploadProgress id={proofFileId} />
+            {receiptNo && <Qr value={payment.verifyUrl} />}
+          </Stack>
+        </Card>
+        <RowsCard>
+          {facts.map(([name, value]) => (
+            <Fact key={name} name={name}>
+              {value}
+            </Fact>
+          ))}
+        </RowsCard>
+        {proofFileId && <Photo id={proofFileId} width="100%" height={180} />}
+        {payment.status === 'confirmed' && (
+          <Button
+            look="confirm"
+            icon="whatsapp"
+            title={t('receipts.asMessage')}
+            onPress={() => openWhatsApp(receiptMessage(f, payment), unit?.phone)}
+          />
+        )}
+        {!payment.waiting && children}
+      </Page>
+      {receiptNo && (
+        <Footer>
+          <DocumentButtons document={receiptDocument(payment.id)} />
+        </Footer>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { readOf } from '../../../shared/api/reads';
+import { figures, paragraph, table, whole } from '../../../shared/print/blocks';
+import { qrCode } from '../../../shared/print/drawings';
+import { markup } from '../../../shared/print/html';
+import { amountInWords, factsOf } from './wording';
+
+const TICKET_HEIGHT = 48;
+
+export const receiptDocument =
+  (paymentId) =>
+  async ({ f, paths, load }) => {
+    const { t } = f;
+    const payment = await load(readOf(paths.payments(paymentId)));
+    const amount = markup`<div><span class="muted">${t('common.amount')}</span><strong>${f.money(payment.amount)}</strong>${amountInWords(f, payment.amount)}</div>`;
+    return {
+      title: t('receipts.title'),
+      period: f.code(payment.receiptNo),
+      blocks: [
+        payment.voidReason &&
+          figures([
+            {
+              name: t('receipts.result.voided'),
+              value: t('ledger.voidedFor', { reason: f.text(payment.voidReason) }),
+              tone: 'red',
+            },
+          ]),
+        whole(
+          TICKET_HEIGHT,
+          markup`<div class="ticket">${amount}${await qrCode(payment.verifyUrl)}</div>`,
+        ),
+        table({
+          columns: [{ width: 28, align: 'muted' }, { width: 72 }],
+          rows: factsOf(f, payment, {}),
+        }),
+        paragraph(t('receipts.scanToCheck')),
+      ],
+    };
+  };

@@ -1,0 +1,28 @@
+import { useIsMoving, usePayment, useWaitingPayments } from '../entities/payment/hooks';
+import { PaymentActions } from '../features/payments/review-payment/PaymentActions';
+import { Receipt } from '../features/payments/show-receipt/Receipt';
+import { useFormat } from '../shared/i18n';
+import { Loaded, Screen } from '../shared/ui';
+
+export function ReceiptScreen({ route }) {
+  const { t } = useFormat();
+  const { paymentId } = route.params;
+  const query = usePayment(paymentId);
+  const queued = useWaitingPayments(query).payments.find(({ id }) => id === paymentId);
+  const isMoving = useIsMoving(query);
+  return (
+    <Screen title={t(query.data?.receiptNo ? 'receipts.title' : 'ledger.type.payment')}>
+      {queued && !query.data ? (
+        <Receipt payment={queued} />
+      ) : (
+        <Loaded query={query}>
+          {(payment) => (
+            <Receipt payment={{ ...payment, waiting: isMoving(payment) }}>
+              <PaymentActions payment={payment} />
+            </Receipt>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { VisibilityCard } from '../features/members/set-visibility/VisibilityCard';
+import { useFormat } from '../shared/i18n';
+import { Notice, Page, Screen } from '../shared/ui';
+
+export function VisibilityScreen() {
+  const { t } = useFormat();
+  return (
+    <Screen title={t('members.visibility')}>
+      <Page>
+        <Notice>{t('members.alwaysSeen')}</Notice>
+        <VisibilityCard role="owner" />
+        <VisibilityCard role="resident" />
+      </Page>
+    </Screen>
+  );
+}

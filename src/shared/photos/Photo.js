@@ -1,0 +1,108 @@
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { http } from '../api/client';
+import { useOnline } from '../api/connection';
+import { paths } from '../api/paths';
+import { useFormat } from '../i18n';
+import { useSession } from '../session';
+import { radius, space, themed } from '../theme';
+import { Bar, Icon, IconButton, Tap } from '../ui';
+import { photoShelf } from './shelf';
+import { useUploads } from './upload';
+import { Zoom } from './Zoom';
+
+/** The photo on this device while it waits to go up, and the server's after that. */
+function useSource(id) {
+  const token = useSession((state) => state.token);
+  const online = useOnline();
+  const [found, setFound] = useState({});
+  useEffect(() => {
+    const remote = {
+      uri: `${http.defaults.baseURL}${paths.files}/${id}`,
+      headers: { Authorization: `Bearer ${token}` },
+    };
+    photoShelf.open(id).then((kept) => setFound({ [id]: kept ? { uri: kept.uri } : remote }));
+  }, [id, token, online]);
+  return found[id];
+}
+
+function Picture({ id, fit }) {
+  return (
+    <Image
+      alt=""
+      source={useSource(id)}
+      recyclingKey={id}
+      contentFit={fit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function Viewer({ id, onClose }) {
+  const styles = useStyles();
+  const { t } = useFormat();
+  return (
+    <Modal aria-label={t('photos.photo')} animationType="fade" onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.viewer}>
+        <Zoom>
+          <Picture id={id} fit="contain" />
+        </Zoom>
+        <View style={[styles.close, { top: useSafeAreaInsets().top + space.sm }]}>
+          <IconButton icon="close" tone="onBanner" label={t('common.close')} onPress={onClose} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+export function UploadProgress({ id }) {
+  const progress = useUploads((uploads) => uploads[id]);
+  return (
+    progress !== undefined && (
+      <View style={fullWidth}>
+        <Bar value={progress} of={1} tone="purple" />
+      </View>
+    )
+  );
+}
+
+/** A thumbnail that opens full screen. */
+export function Photo({ id, width = 88, height = 110 }) {
+  const styles = useStyles();
+  const { t } = useFormat();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Tap
+        label={t('photos.view')}
+        onPress={() => setOpen(true)}
+        style={[styles.thumbnail, { width, height }]}
+      >
+        <Icon name="image-outline" tone="muted" />
+        <Picture id={id} fit="cover" />
+      </Tap>
+      {open && <Viewer id={id} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const fullWidth = { alignSelf: 'stretch', paddingTop: 4 };
+
+const useStyles = themed((colors) => ({
+  thumbnail: {
+    alignItems: 'center',
+    borderRadius: radius.sm,
+    backgroundColor: colors.well,
+    overflow: 'hidden',
+  },
+  viewer: { flex: 1, backgroundColor: colors.ink, overflow: 'hidden' },
+  close: {
+    position: 'absolute',
+    end: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.ink,
+  },
+}));

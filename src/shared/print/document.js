@@ -1,0 +1,59 @@
+import { MARK } from './drawings';
+import { markup, trusted } from './html';
+import { linesOf } from './measure';
+import { styleOf } from './style';
+
+// Shorter than A4, since iOS draws a millimetre a little larger than other systems do.
+const PORTRAIT = { width: 174, height: 277, margin: 11, gap: 5 };
+const LANDSCAPE = { width: 256, height: 195, margin: 10, gap: 4 };
+const FOOTER_HEIGHT = 13;
+
+/** Deals the blocks' rows onto pages. iOS would not repeat a table's head by itself. */
+function paginate(blocks, room, { width, gap }) {
+  const pages = [[]];
+  let left = room;
+  for (const { rows, head = 0, wrap = (html) => html } of blocks
+    .filter(Boolean)
+    .map((block) => block(width))) {
+    let part = null;
+    for (const row of rows) {
+      if (row.height + (part ? 0 : head + gap) > left && pages.at(-1).length > 0) {
+        pages.push([]);
+        left = room;
+        part = null;
+      }
+      if (!part) {
+        part = { wrap, rows: [] };
+        pages.at(-1).push(part);
+        left -= head + gap;
+      }
+      part.rows.push(row.html);
+      left -= row.height;
+    }
+  }
+  return pages.map((parts) =>
+    parts.map(({ wrap, rows }) => markup`<section>${wrap(rows)}</section>`),
+  );
+}
+
+/** The one A4 design of every PDF, as a whole HTML page. `stamp` says when it was made. */
+export function renderDocument(
+  { f, fonts, building, stamp },
+  { title, period, landscape = false, blocks },
+  fileName,
+) {
+  const page = landscape ? LANDSCAPE : PORTRAIT;
+  const headLines = Math.max(
+    ...[building.name, title].map((text) => linesOf(text, (page.width - 21) / 2, 5)),
+  );
+  const room = page.height - page.margin - (8 * headLines + 9) - FOOTER_HEIGHT;
+  const header = markup`<header>${MARK}
+    <div><b>${f.text(building.name)}</b><span class="muted">${f.facts(f.t('common.appName'), f.t('common.tagline'))}</span></div>
+    <div class="end"><b>${title}</b>${period}</div></header>`;
+  const pages = paginate(blocks, room, page).map(
+    (sections, index, all) => markup`<div class="page">${header}<main>${sections}</main>
+      <footer><span>${stamp}</span><span>${f.t('documents.page', { number: index + 1, total: all.length })}</span></footer></div>`,
+  );
+  return String(markup`<!doctype html><html lang="${f.language}" dir="${f.direction}"><head><meta charset="utf-8">
+    <title>${fileName.replace(/\.pdf$/, '')}</title><style>${trusted(styleOf({ fonts, landscape, page }))}</style></head><body>${pages}</body></html>`);
+}

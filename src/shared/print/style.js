@@ -1,0 +1,56 @@
+import { light } from '../theme/tokens';
+import { DENSE_TEXT, TEXT } from './measure';
+
+const { text, muted, border, outline, primary, tint, well, track, tones } = light;
+
+const face = ([weight, base64]) =>
+  `@font-face { font-family: Plex; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}) }`;
+const toneRule = ([name, tone]) => `.${name} { background: ${tone.fill}; color: ${tone.text} }`;
+const cellRule = ({ size, line, padding, gutter }) =>
+  `font-size: ${size}mm; line-height: ${line}mm; padding: ${padding}mm ${gutter}mm`;
+
+export const styleOf = ({ fonts, landscape, page }) => `
+${Object.entries(fonts).map(face).join('\n')}
+@page { size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: 0 }
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { font: ${TEXT.size}mm/${TEXT.line}mm Plex; color: ${text}; overflow-wrap: anywhere }
+.page { display: flex; flex-direction: column; min-height: ${page.height}mm; padding: ${page.margin}mm ${page.margin}mm 0 }
+.page + .page { break-before: page; page-break-before: always }
+header { display: flex; align-items: center; gap: 4mm; padding-bottom: 3mm; border-bottom: 0.5mm solid ${primary} }
+header svg { flex: none; width: 13mm; height: 13mm }
+header div { flex: 1 }
+header b { display: block; font-size: 5mm; line-height: 8mm }
+header .end b { color: ${primary} }
+main { flex: 1 }
+section { padding-top: ${page.gap}mm }
+footer { display: flex; justify-content: space-between; gap: 6mm; padding-top: 2mm; font-size: 2.8mm; color: ${muted} }
+h2 { font-size: 4mm; line-height: 7mm }
+h2 small { margin-inline-start: 5mm; font-size: 3mm; font-weight: 400 }
+h2 i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-inline-end: 1.4mm; border-radius: 0.6mm }
+table { width: 100%; table-layout: fixed; border-collapse: collapse }
+tr { break-inside: avoid }
+td { ${cellRule(TEXT)}; border-bottom: 0.25mm solid ${border} }
+.dense td { ${cellRule(DENSE_TEXT)}; border: 0.25mm solid ${outline} }
+thead td { background: ${well}; font-weight: 700 }
+.total td { background: ${tint}; font-weight: 700 }
+.end { text-align: end }
+.center { text-align: center }
+.muted { color: ${muted} }
+${Object.entries(tones).map(toneRule).join('\n')}
+.figures, .pair { display: flex; gap: 3mm }
+.figures div { flex: 1; padding: 3mm 3.5mm; border-radius: 3mm }
+.figures b { display: block; font-size: 4.6mm; line-height: 7mm }
+.bar, .bar i { display: block; height: 2.4mm; border-radius: 2mm; background: ${track} }
+.tick { display: block; height: 3.4mm; margin: auto; fill: none; stroke: currentColor; stroke-width: 2 }
+.chart { display: flex; padding-top: 2mm; font-size: 2.7mm; text-align: center; color: ${muted} }
+.chart div { flex: 1 }
+.chart p { display: flex; align-items: flex-end; justify-content: center; gap: 0.8mm; height: 28mm; border-bottom: 0.25mm solid ${outline} }
+.chart i { width: 4mm; border-radius: 1mm 1mm 0 0 }
+.ticket { display: flex; align-items: center; gap: 5mm; padding: 5mm; border: 0.3mm dashed ${muted}; border-radius: 3mm }
+.pair .ticket { width: calc(50% - 1.5mm) }
+.ticket > div { flex: 1 }
+.ticket svg { flex: none; width: 34mm }
+.pair .ticket svg { width: 22mm }
+.ticket strong { display: block; font-size: 9mm; line-height: 15mm; color: ${primary} }
+.pair .ticket strong { font-size: 6.4mm; line-height: 11mm }
+`;

@@ -1,0 +1,2 @@
+/** A phone decodes QR codes itself, and needs nothing loaded. */
+export async function prepareDecoder() {}
