@@ -29,11 +29,7 @@ test('a list is checked, mended and remapped before it is saved', async ({ open,
   await phone.tap('Add units');
   await phone.tap('Paste or import a list');
 
-  const choosing = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose a CSV file');
-  await (
-    await choosing
-  ).setFiles({ name: 'old.csv', mimeType: 'text/csv', buffer: Buffer.from([0xd4, 0xde, 0xc9]) });
+  await phone.attach('Choose a CSV file', 'old.csv', Buffer.from([0xd4, 0xde, 0xc9]));
   await phone.sees('Save it as “CSV UTF-8”');
 
   await phone.type('Paste the rows here', 'Flat\tLeft over\n1\t1.500\n2\t20');
@@ -41,7 +37,7 @@ test('a list is checked, mended and remapped before it is saved', async ({ open,
   await phone.sees('Line 2, “1.500”');
   await expect(phone.control('Add 1 unit')).toBeDisabled();
   await phone.type('Paste the rows here', 'Flat\tLeft over\n1\t1500\n2\t20');
-  await phone.sees('2 units · Debts EGP 1,520');
+  await phone.sees('2 units · Opening debts EGP 1,520');
   await phone.tap('Add 2 units');
   await phone.tap('Save');
   await phone.reads('1', 'Includes an old balance', 'Owes 1,500');

@@ -10,11 +10,11 @@ test('a wrong code, a dead network and an ended session each say what to do', as
   await phone.tap('Send code');
   await phone.sees('Check the email address or phone number.');
 
-  await phone.page.context().setOffline(true);
+  await phone.setOffline(true);
   await phone.type('Email or phone', b.person.user.email);
   await phone.tap('Send code');
   await phone.sees('the server cannot be reached');
-  await phone.page.context().setOffline(false);
+  await phone.setOffline(false);
   await phone.tap('Try again');
   await phone.type('Code', 'abcdef');
   await phone.sees('That code is not right.');

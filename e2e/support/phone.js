@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
+import { withoutMarks } from '@sullam/ledger';
 import { escapeRegExp } from 'es-toolkit';
+import { slipPhoto } from '../../dev/harness/photo.js';
 
 const MARKS = '[\\u2066-\\u2069]*';
 const pattern = (text) =>
@@ -34,6 +36,36 @@ export function phoneOn(page) {
       await phone.tap(label);
       await phone.type('Search', option);
       await phone.choose(option);
+    },
+    async pickDay(label, day) {
+      await phone.tap(label);
+      await phone.tap(day);
+    },
+    async attach(button, name, buffer) {
+      const choosing = page.waitForEvent('filechooser');
+      await phone.tap(button);
+      await (
+        await choosing
+      ).setFiles({ name, buffer, mimeType: name.endsWith('csv') ? 'text/csv' : 'image/jpeg' });
+    },
+    attachPhoto: async () =>
+      phone
+        .attach('Library', 'slip.jpg', await slipPhoto(2400))
+        .then(() => control('View photo').waitFor()),
+    async newTab() {
+      const tab = await page.context().newPage();
+      await tab.goto('/');
+      return phoneOn(tab);
+    },
+    setOffline: (offline) => page.context().setOffline(offline),
+    /** Taps a button that opens WhatsApp, and gives the address without going there. */
+    async whatsAppFrom(name) {
+      await page.evaluate(
+        () => (window.open = (address) => (window.opened = address)) && delete window.opened,
+      );
+      await phone.tap(name);
+      const address = await (await page.waitForFunction(() => window.opened)).jsonValue();
+      return withoutMarks(decodeURIComponent(address)).replaceAll('\u00a0', ' ');
     },
     async giveReason(reason, action) {
       await phone.type('Reason', reason);

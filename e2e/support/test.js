@@ -21,7 +21,7 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await use(async ({ person, building } = {}, { at = '/', device, ...preferences } = {}) => {
-      const storageState = signedInState(server.url, {
+      const storageState = await signedInState(server, {
         person,
         building,
         language: 'en',

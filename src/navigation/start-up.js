@@ -66,7 +66,12 @@ function followSession() {
 
 // One part that cannot be read must not keep the app from opening.
 export const restoreSaved = once(() =>
-  Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreReads()]),
+  Promise.allSettled([
+    usePreferences.persist.rehydrate(),
+    useConnection.persist.rehydrate(),
+    restoreSession(),
+    restoreReads(),
+  ]),
 );
 
 const startUp = once(async () => {

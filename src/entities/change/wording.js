@@ -1,6 +1,5 @@
 const MONEY = ['amount', 'total', 'openingFund', 'openingBalance'];
 const DAYS = ['date', 'openedOn', 'endDate'];
-const TERMS = { category: 'expenses.category', role: 'members.role', splitMode: 'split.mode' };
 
 /** One field's value in words. Lists and photos are only said to be there. */
 export function valueWords(f, name, value) {
@@ -8,7 +7,12 @@ export function valueWords(f, name, value) {
   if (name === 'openingBalance') return f.balance(value, f.money);
   if (MONEY.includes(name)) return f.money(value);
   if (DAYS.includes(name)) return f.day(value);
-  if (TERMS[name]) return f.t(`${TERMS[name]}.${value}`);
+  const term = {
+    category: `expenses.category.${value}`,
+    role: `members.role.${value}`,
+    splitMode: `split.mode.${value}`,
+  }[name];
+  if (term) return f.t(term);
   if (Array.isArray(value)) return f.t('units.count', { count: value.length });
   if (typeof value === 'boolean') return f.t(value ? 'common.yes' : 'common.no');
   if (typeof value === 'object' || name === 'receiptFileId') return f.t('activity.present');

@@ -1,10 +1,11 @@
+import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { fromLists, useItems, useRead } from '../../shared/api/reads';
 import { useWaiting } from '../../shared/outbox/hooks';
 import { toast } from '../../shared/ui';
 import { usePaths, useViewer } from '../building/hooks';
 
-const KINDS = ['payment', 'payments'];
+const KINDS = ['payment', 'payments', 'confirm'];
 const MOVES = ['confirm', 'reject', 'withdraw', 'void'];
 
 export const PENDING = { status: 'pending' };
@@ -20,15 +21,17 @@ export function useIsMoving(query) {
   return ({ id }) => moves.some(({ path }) => path.includes(id));
 }
 
-/** Payments in the outbox that `query` has not read yet, and their total for each unit. */
+/** The outbox's new payments that `query` lacks, and all the money on its way for each unit. */
 export function useWaitingPayments(query) {
   const entries = useWaiting(KINDS, query);
   return useMemo(() => {
-    const payments = entries
+    const [confirmations, recorded] = partition(entries, ({ kind }) => kind === 'confirm');
+    const payments = recorded
       .flatMap(({ body }) => body.payments ?? body)
       .map((payment) => ({ ...payment, waiting: true }));
     const byUnit = {};
-    for (const { unitId, amount } of payments) byUnit[unitId] = (byUnit[unitId] ?? 0) + amount;
+    for (const { unitId, amount } of [...payments, ...confirmations.map(({ about }) => about)])
+      byUnit[unitId] = (byUnit[unitId] ?? 0) + amount;
     return { payments: payments.reverse(), byUnit };
   }, [entries]);
 }

@@ -1,10 +1,17 @@
 import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { savedAs } from '../storage/durable';
 
 // Anything less is only the rounding of the Date header and the time on the wire.
 const NOTICEABLE_SKEW_MS = 30_000;
 
 /** Whether the server answered last time, and how far its clock is from this device's. */
-export const useConnection = create(() => ({ online: true, skew: 0 }));
+export const useConnection = create(
+  persist(() => ({ online: true, skew: 0 }), {
+    ...savedAs('clock'),
+    partialize: ({ skew }) => ({ skew }),
+  }),
+);
 
 export const useOnline = () => useConnection((state) => state.online);
 

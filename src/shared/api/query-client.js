@@ -36,8 +36,7 @@ export async function restoreReads() {
 
 export const refreshAll = () => queryClient.invalidateQueries();
 
-/** Fetches again what a write to the building may have changed. Says whether it all arrived. */
-export async function refreshBuilding(building) {
+async function fetchAgain(building) {
   const ofBuilding = readsOf(building).predicate;
   const changed = {
     predicate: (query) => ofBuilding(query) || query.queryKey[0] === paths.buildings,
@@ -49,6 +48,18 @@ export async function refreshBuilding(building) {
     .getQueryCache()
     .findAll({ ...changed, type: 'active' })
     .every((query) => !query.state.isInvalidated);
+}
+
+const newestRefresh = {};
+
+/** Fetches again what a write to the building may have changed. Says whether it all arrived. */
+export function refreshBuilding(building) {
+  // One that a later refresh has cut short ends when that one does.
+  const refresh = fetchAgain(building).then((arrived) =>
+    newestRefresh[building.id] === refresh ? arrived : newestRefresh[building.id],
+  );
+  newestRefresh[building.id] = refresh;
+  return refresh;
 }
 
 export function forgetBuilding(building, type = 'all') {

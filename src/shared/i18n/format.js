@@ -15,6 +15,9 @@ import { parseISO } from 'date-fns/parseISO';
 const DATE_LOCALES = { ar, en: enGB };
 const ISOLATED_OR_DIGITS = /[\u2066\u2068][^\u2069]*\u2069|(\d+)/g;
 
+/** Drawn smaller wherever they stand, since «٫» and «٬» look alike. */
+export const ARABIC_DECIMALS = /(٫[٠-٩]+)/g;
+
 /** Users' own text keeps its own direction inside a sentence. */
 const text = (value) => (value ? `\u2068${value}\u2069` : '');
 

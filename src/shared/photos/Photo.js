@@ -82,7 +82,7 @@ export function Photo({ id, width = 88, height = 110 }) {
         style={[styles.thumbnail, { width, height }]}
       >
         <Icon name="image-outline" tone="muted" />
-        <Picture id={id} fit="cover" />
+        <Picture id={id} fit={typeof width === 'number' ? 'cover' : 'contain'} />
       </Tap>
       {open && <Viewer id={id} onClose={() => setOpen(false)} />}
     </>

@@ -1,6 +1,6 @@
 import { MARK } from './drawings';
 import { markup, trusted } from './html';
-import { linesOf } from './measure';
+import { TEXT, linesOf } from './measure';
 import { styleOf } from './style';
 
 // Shorter than A4, since iOS draws a millimetre a little larger than other systems do.
@@ -43,11 +43,12 @@ export function renderDocument(
   fileName,
 ) {
   const page = landscape ? LANDSCAPE : PORTRAIT;
-  const headLines = Math.max(
-    ...[building.name, title].map((text) => linesOf(text, (page.width - 21) / 2, 5)),
-  );
-  const room = page.height - page.margin - (8 * headLines + 9) - FOOTER_HEIGHT;
-  const header = markup`<header>${MARK}
+  const linesAt = (size) =>
+    Math.max(...[building.name, title].map((text) => linesOf(text, (page.width - 21) / 2, size)));
+  const isLong = linesAt(5) > 2;
+  const headHeight = 9 + (isLong ? TEXT.line * linesAt(TEXT.size) : 8 * linesAt(5));
+  const room = page.height - page.margin - headHeight - FOOTER_HEIGHT;
+  const header = markup`<header class="${isLong && 'long'}">${MARK}
     <div><b>${f.text(building.name)}</b><span class="muted">${f.facts(f.t('common.appName'), f.t('common.tagline'))}</span></div>
     <div class="end"><b>${title}</b>${period}</div></header>`;
   const pages = paginate(blocks, room, page).map(

@@ -1,11 +1,14 @@
 import { escape } from 'es-toolkit';
+import { ARABIC_DECIMALS } from '../i18n/format';
 
 class Markup extends String {}
 
 function inserted(value) {
   if (Array.isArray(value)) return value.map(inserted).join('');
   if (value instanceof Markup) return String(value);
-  return value || value === 0 ? escape(String(value)) : '';
+  return value || value === 0
+    ? escape(String(value)).replace(ARABIC_DECIMALS, '<small>$1</small>')
+    : '';
 }
 
 /** Markup that this app or a library made. Never a user's text. */

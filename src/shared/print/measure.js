@@ -7,11 +7,8 @@ export const DENSE_TEXT = { size: 2.7, line: 4.2, padding: 0.9, gutter: 0.7 };
 
 function emsOf(letter) {
   if (/[ .,٬٫()ilj]/.test(letter)) return 0.33;
-  return /[\d٠-٩a-kn-vx-z\u0621-\u064a-]/.test(letter)
-    ? 0.61
-    : /[A-LN-VX-Z]/.test(letter)
-      ? 0.72
-      : 1;
+  if (/[a-kn-vx-z\u0621-\u064a-]/.test(letter)) return 0.56;
+  return /[\d٠-٩]/.test(letter) ? 0.61 : /[A-LN-VX-Z]/.test(letter) ? 0.72 : 1;
 }
 
 /** How many lines the text takes in a box of this width. */

@@ -20,6 +20,7 @@ header { display: flex; align-items: center; gap: 4mm; padding-bottom: 3mm; bord
 header svg { flex: none; width: 13mm; height: 13mm }
 header div { flex: 1 }
 header b { display: block; font-size: 5mm; line-height: 8mm }
+header.long b { font-size: inherit; line-height: inherit }
 header .end b { color: ${primary} }
 main { flex: 1 }
 section { padding-top: ${page.gap}mm }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../i18n';
 import { DeniedNotice } from '../photos/DeniedNotice';
 import { radius, themed } from '../theme';
-import { Button, Caption } from '../ui';
+import { Blank, Button, Caption } from '../ui';
 import { toastFailure } from '../ui/toast';
 import { prepareDecoder } from './decoder';
 
@@ -32,10 +32,10 @@ export function Scanner({ onScan }) {
 
   if (permission?.granted === false) {
     return (
-      <>
+      <Blank icon="camera-off-outline" tone="grey" title={t('photos.noCamera')}>
         <DeniedNotice source="camera" />
         <Button look="tinted" title={t('common.retry')} onPress={ask} />
-      </>
+      </Blank>
     );
   }
   return (

@@ -17,6 +17,7 @@ export function Line({
   struck,
   lines = 2,
   dense,
+  sentence,
   style,
   ...props
 }) {
@@ -26,8 +27,8 @@ export function Line({
       {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}
       <Stack grow gap="none" align="flex-start">
         <Text
-          variant="strong"
-          lines={lines}
+          variant={sentence ? 'body' : 'strong'}
+          lines={sentence ? undefined : lines}
           struck={struck}
           tone={struck ? 'muted' : 'text'}
           style={styles.fit}

@@ -1,12 +1,11 @@
 import { Text as NativeText } from 'react-native';
 import { useFormat } from '../i18n';
 import { fonts } from '../theme';
-import { Text } from './Text';
+import { SMALLER, Text } from './Text';
 
-const SMALLER = { display: 18, title: 14, heading: 12, strong: 12, label: 11 };
 const LONGEST_DISPLAY = 11;
 
-/** An amount with its decimals drawn smaller, since «٫» and «٬» look alike. */
+/** An amount, with its decimals and currency drawn smaller than its whole part. */
 export function Money({ value, bare, variant = 'strong', ...props }) {
   const { parts, symbol, language, t } = useFormat();
   const { whole, fraction } = parts(value);

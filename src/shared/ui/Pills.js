@@ -92,7 +92,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: 36,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     borderRadius: 18,
     borderWidth: 1,
   },
@@ -100,7 +100,7 @@ const useStyles = themed((colors) => ({
   chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
   filter: { borderColor: colors.track, backgroundColor: colors.track },
   filtering: { borderColor: colors.primary, backgroundColor: colors.primary },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   slider: { flexGrow: 0, marginHorizontal: -space.lg },
   slide: { gap: space.xs, paddingHorizontal: space.lg },
   segments: {

@@ -1,8 +1,36 @@
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../i18n';
+import { ARABIC_DECIMALS } from '../i18n/format';
 import { fonts, inkOf, useColors } from '../theme';
 
+/** The size of decimals and currency marks in each variant. */
+export const SMALLER = {
+  display: 18,
+  title: 14,
+  heading: 12,
+  body: 12,
+  strong: 12,
+  label: 11,
+  caption: 10,
+  small: 9.5,
+};
+
+function withSmallDecimals(content, variant) {
+  if (typeof content !== 'string' || !content.includes('٫')) return content;
+  const small = { fontSize: SMALLER[variant] };
+  return content.split(ARABIC_DECIMALS).map((part, index) =>
+    index % 2 ? (
+      <NativeText key={index} style={small}>
+        {part}
+      </NativeText>
+    ) : (
+      part
+    ),
+  );
+}
+
 export function Text({
+  children,
   variant = 'body',
   tone = 'text',
   weight,
@@ -32,7 +60,9 @@ export function Text({
         { color },
         style,
       ]}
-    />
+    >
+      {withSmallDecimals(children, variant)}
+    </NativeText>
   );
 }
 

@@ -25,7 +25,7 @@ export function Inbox({ query, buildings }) {
     return (
       <CardSlice {...place}>
         <Line
-          lines={0}
+          sentence
           icon={icon}
           tone={tone}
           title={body}

@@ -44,7 +44,7 @@ function ActivityLine({ row }) {
   const why = reason && f.t('activity.because', { reason: f.text(reason) });
   return (
     <Line
-      lines={0}
+      sentence
       lead={<IconDisc name={name} tone={tone} />}
       title={f.t(`activity.did.${action}`, { ...detailWords(f, details), ...people })}
       caption={[...changes, why].filter(Boolean).join('\n')}

@@ -6,6 +6,9 @@ import { figures, table } from '../../../shared/print/blocks';
 import { bar, columnChart } from '../../../shared/print/drawings';
 import { SERIES, TERMS, isYear } from './terms';
 
+// A row is never cut, so a note that could outgrow a page runs on in rows of its own.
+const NOTE_PARTS = /[^]{1,400}(?:\s|$)|[^]{1,400}/gu;
+
 const amountColumn = (f, width) => ({
   title: f.t('reports.amountIn', { symbol: f.symbol }),
   width,
@@ -92,12 +95,16 @@ function expenseTable(f, { pages }, total) {
       { title: t('reports.details'), width: 46 },
       amountColumn(f, 20),
     ],
-    rows: expenses.map(({ date, category, vendor, note, amount }) => [
-      f.date(date, 'd MMMM'),
-      t(`expenses.category.${category}`),
-      f.facts(f.text(vendor), f.text(note)),
-      f.amount(amount),
-    ]),
+    rows: expenses.flatMap(({ date, category, vendor, note, amount }) => {
+      const [start, ...rest] = (note?.match(NOTE_PARTS) ?? []).map(f.text);
+      const first = [
+        f.date(date, 'd MMMM'),
+        t(`expenses.category.${category}`),
+        f.facts(f.text(vendor), start),
+        f.amount(amount),
+      ];
+      return [first, ...rest.map((part) => ['', '', part, ''])];
+    }),
     totals: [[t('common.total'), '', '', f.amount(total)]],
   });
 }

@@ -1,8 +1,12 @@
+import { chunk, range } from 'es-toolkit';
 import { readOf } from '../../../shared/api/reads';
 import { paragraph, table } from '../../../shared/print/blocks';
 import { tick } from '../../../shared/print/drawings';
 import { linesOf } from './hooks';
 import { earlierTotal } from './margins';
+
+const LABEL_WIDTH = 17;
+const LONGEST_IN_TWELVE = 9;
 
 function cellOf(f, state, left) {
   const marks = {
@@ -16,40 +20,56 @@ function cellOf(f, state, left) {
     : { text: f.amount(left), tone: state === 'owed' ? 'red' : 'orange' };
 }
 
-/** The year's grid on landscape pages. */
+function gridOf(f, lines, { months, rows }, shown) {
+  const figure = (title) => ({
+    title,
+    width: (100 - LABEL_WIDTH) / (shown.length + 1),
+    align: 'center',
+  });
+  const totals = shown.map((month) => months[month]);
+  return table({
+    dense: true,
+    columns: [
+      { title: f.t('units.unit'), width: LABEL_WIDTH },
+      figure(f.t('notebook.earlier')),
+      ...totals.map(({ period }) => figure(f.shortMonth(period))),
+    ],
+    rows: lines.map(({ unit, row }) => [
+      f.facts(f.label(unit.label), f.text(unit.ownerName)),
+      cellOf(f, row.earlier > 0 ? 'owed' : 'none', row.earlier),
+      ...shown.map((month) => cellOf(f, row.states[month], row.left[month])),
+    ]),
+    totals: [
+      [f.t('dues.collected'), '', ...totals.map(({ collected }) => f.amount(collected))],
+      [
+        f.t('notebook.state.owed'),
+        f.amount(earlierTotal(rows)),
+        ...totals.map(({ collected, expected }) => f.amount(expected - collected)),
+      ],
+    ],
+  });
+}
+
+/** The year's grid on landscape pages: in two halves, if its figures are too long for twelve. */
 export const notebookDocument =
   (year) =>
   async ({ f, paths, load }) => {
-    const [{ items }, { months, rows }] = await Promise.all([
+    const [{ items }, notebook] = await Promise.all([
       load(readOf(paths.units())),
       load(readOf(paths.notebook(year))),
     ]);
-    const figure = (title) => ({ title, width: 6.4, align: 'center' });
-    const grid = table({
-      dense: true,
-      columns: [
-        { title: f.t('units.unit'), width: 16.8 },
-        figure(f.t('notebook.earlier')),
-        ...months.map(({ period }) => figure(f.shortMonth(period))),
-      ],
-      rows: linesOf(items, rows).map(({ unit, row }) => [
-        f.facts(f.label(unit.label), f.text(unit.ownerName)),
-        cellOf(f, row.earlier > 0 ? 'owed' : 'none', row.earlier),
-        ...row.states.map((state, month) => cellOf(f, state, row.left[month])),
-      ]),
-      totals: [
-        [f.t('dues.collected'), '', ...months.map(({ collected }) => f.amount(collected))],
-        [
-          f.t('notebook.state.owed'),
-          f.amount(earlierTotal(rows)),
-          ...months.map(({ collected, expected }) => f.amount(expected - collected)),
-        ],
-      ],
-    });
+    const largest = [
+      earlierTotal(notebook.rows),
+      ...notebook.months.map(({ expected }) => expected),
+    ];
+    const fitsWhole = largest.every((amount) => f.amount(amount).length <= LONGEST_IN_TWELVE);
+    const grids = chunk(range(12), fitsWhole ? 12 : 6).map((shown) =>
+      gridOf(f, linesOf(items, notebook.rows), notebook, shown),
+    );
     return {
       title: f.t('notebook.title'),
       period: f.digits(year),
       landscape: true,
-      blocks: [grid, paragraph(f.t('notebook.printedKey'))],
+      blocks: [...grids, paragraph(f.t('notebook.printedKey'))],
     };
   };
