@@ -20,9 +20,14 @@ export const PHONE = {
 };
 
 /** A browser's storage as it is after this person has signed in and opened the building. */
-export function signedInState(url, { person, building = null, push = 'shipped', ...preferences }) {
+export async function signedInState(
+  { url, clock },
+  { person, building: opened, push = 'shipped', ...preferences },
+) {
   const stored = (state) => JSON.stringify({ version: 1, state });
+  const building = opened ? await person.in(opened).get('') : null;
   const values = {
+    clock: stored({ skew: clock.now() - Date.now() }),
     push,
     preferences: stored(preferences),
     ...(person && {

@@ -48,7 +48,11 @@ export function apiClient(baseUrl, token) {
 export const codeIn = (message) => /\d{6}/.exec(message.text)[0];
 
 /** Signs in as the app does, reading the code from the messages that the server has sent. */
-export async function signIn({ url, sent }, identifier, displayName) {
+export async function signIn(
+  { url, sent },
+  displayName,
+  identifier = `${randomUUID()}@example.com`,
+) {
   const visitor = apiClient(url);
   await visitor.post('/auth/request', { identifier });
   const code = codeIn(sent.findLast(({ to }) => to === identifier));

@@ -37,8 +37,7 @@ export async function serveLocally({ settings, ...given }) {
     stop,
     clock: parts.clock,
     visitor: apiClient(url),
-    signIn: (name, identifier = `${randomUUID()}@example.com`) =>
-      signIn({ url, sent }, identifier, name),
+    signIn: (...who) => signIn({ url, sent }, ...who),
   };
 }
 

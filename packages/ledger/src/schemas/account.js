@@ -31,7 +31,7 @@ export const profileSchema = z
   .object({
     displayName: field.name,
     locale: z.enum(LANGUAGES),
-    mutedTopics: z.array(z.enum(TOPICS)).max(TOPICS.length),
+    mutedTopics: field.bounded(z.array(z.enum(TOPICS)), 'invalid'),
   })
   .partial();
 

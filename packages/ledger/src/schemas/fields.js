@@ -11,6 +11,7 @@ z.config({ customError: (issue) => (issue.input == null ? 'required' : 'invalid'
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const isObject = (value) => typeof value === 'object' && value !== null;
 const inRange = (value) => value >= FIRST_DAY && value <= LAST_DAY;
 
 const text = (max, tooLong) =>
@@ -54,15 +55,18 @@ export const period = z
 export const country = z.enum(COUNTRIES);
 export const splitMode = z.enum(SPLIT_MODES);
 
-/** The length is checked first, so that an oversized list is refused without reading it. */
-export const perUnit = (item) =>
+/** The size is checked first, so that an oversized list or map is refused without reading it. */
+export const bounded = (schema, message = 'too_many_units') =>
   z.preprocess((value, ctx) => {
-    if (value?.length > LIMITS.units) ctx.addIssue({ code: 'custom', message: 'too_many_units' });
+    const size = Array.isArray(value) ? value.length : isObject(value) && Object.keys(value).length;
+    if (size > LIMITS.units) ctx.addIssue({ code: 'custom', message });
     return value;
-  }, z.array(item));
+  }, schema);
+
+export const perUnit = (item) => bounded(z.array(item));
 
 export const unitIds = perUnit(id);
-export const amountsByUnit = z.record(id, amountOrZero);
+export const amountsByUnit = bounded(z.record(id, amountOrZero));
 
 /** What every request that splits a total may add to its mode. */
 export const splitting = {

@@ -24,7 +24,11 @@ export const inviteAllSchema = unitRoleSchema.extend({ movedInOn: field.day.null
 export const redeemSchema = z.object({ code: z.string().max(2000) });
 
 export const membershipChangeSchema = z
-  .object({ role, unitIds: field.unitIds, moveIns: z.record(field.id, field.day.nullable()) })
+  .object({
+    role,
+    unitIds: field.unitIds,
+    moveIns: field.bounded(z.record(field.id, field.day.nullable())),
+  })
   .partial();
 
 export const visibilitySchema = z.object({

@@ -1,0 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { productionSite } from '../../dev/harness/production.js';
+
+const PATIENCE_MS = 240_000;
+
+export async function siteFor(t) {
+  const site = await productionSite();
+  t.after(site.remove);
+  return site;
+}
+
+export async function until(isSo) {
+  for (const deadline = Date.now() + PATIENCE_MS; !(await isSo()); await sleep(20)) {
+    if (Date.now() > deadline) throw new Error(`Never came true: ${isSo}`);
+  }
+}
