@@ -1,0 +1,65 @@
+import { withoutMarks } from '@sullam/ledger';
+import { amountInWords } from '../../features/payments/show-receipt/wording';
+import { createFormat } from './format';
+import { i18n } from './i18next';
+
+const formatOf = (language, building = { currency: 'EGP', decimals: 2 }) =>
+  createFormat({
+    translate: i18n.getFixedT(language),
+    language,
+    arabicDigits: language === 'ar',
+    building,
+    year: '2027',
+  });
+const [ar, en] = [formatOf('ar'), formatOf('en')];
+
+test('Arabic says «عليه» and «له», never a minus sign', () => {
+  expect([ar.balance(-125050), ar.balance(300), ar.money(-100)]).toEqual([
+    'عليه ١٬٢٥٠٫٥٠',
+    'له ٣',
+    'عجز ١\u00a0ج.م',
+  ]);
+});
+
+test('all six Arabic plural forms are in use', () => {
+  const counted = [0, 1, 2, 3, 11, 100].map((count) => ar.t('units.caption.covers', { count }));
+  expect(counted).toEqual([
+    'مدفوع مقدمًا',
+    'يغطي شهرًا',
+    'يغطي شهرين',
+    'يغطي ٣ أشهر',
+    'يغطي ١١ شهرًا',
+    'يغطي ١٠٠ شهر',
+  ]);
+});
+
+test("labels follow the reader's digits, and codes keep their own", () => {
+  expect(['12', 'C4', 'محل 2'].map(ar.unit).map(withoutMarks)).toEqual([
+    'شقة ١٢',
+    'وحدة C4',
+    'محل ٢',
+  ]);
+  expect(withoutMarks(ar.t('payments.recorded', { number: ar.code('B-2027-0042') }))).toContain(
+    'B-2027-0042',
+  );
+});
+
+test('a name that looks like a placeholder stays text', () => {
+  const values = { actor: en.text('{{amount}} $t(common.save) $&'), amount: '5', label: 'A' };
+  expect(withoutMarks(en.t('activity.did.payment.recorded', values))).toBe(
+    '{{amount}} $t(common.save) $& recorded 5 from A.',
+  );
+});
+
+test('months run together, and only other years are named', () => {
+  expect(en.months(['2026-11', '2026-12', '2027-01', '2027-02', '2027-05'])).toBe(
+    'November 2026 to February and May',
+  );
+});
+
+test('amounts are written out as on a cheque', () => {
+  expect(amountInWords(ar, 200000)).toBe('فقط ألفا جنيه مصري لا غير');
+  expect(amountInWords(formatOf('en', { currency: 'KWD', decimals: 3 }), 21050)).toBe(
+    'Twenty-one and 50/1000 (Kuwaiti Dinar)',
+  );
+});
