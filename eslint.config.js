@@ -66,7 +66,10 @@ module.exports = [
     rules: {
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_', varsIgnorePattern: '^_$' },
+      ],
       'prefer-const': 'error',
     },
   },
