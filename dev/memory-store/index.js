@@ -19,7 +19,9 @@ export function memoryStore() {
   function transaction(work) {
     const turn = lastTurn.then(async () => {
       const draft = { ...committed };
-      const result = await work(areasIn(draft));
+      const last = [];
+      const result = await work(areasIn(draft), (statement) => last.push(statement));
+      for (const statement of last) await statement();
       committed = draft;
       return result;
     });

@@ -110,7 +110,7 @@ export function joinsOver(tables) {
     unitHistories: async (ids) =>
       Promise.all((await units.find({ id: ids }, { order: ['position'] })).map(historyOf)),
     saveAccounts: (accounts) =>
-      Promise.all(accounts.map(({ id, account }) => units.update({ id }, { account }))),
+      Promise.all(accounts.map(({ id, ...kept }) => units.update({ id }, kept))),
     unitEntries: (scope, options) => entriesOf(tables, scope, options),
     effectSince: async (scope, cursor) => (await effectOf(scope)) - (await effectOf(scope, cursor)),
     async firstEntryDay(buildingId) {

@@ -24,7 +24,10 @@ CREATE TABLE buildings (
   -- Kept totals: written with the rows that they sum, and rebuilt by a recount.
   fund_balance bigint NOT NULL,
   pending_count integer NOT NULL,
-  billed_runs text[][] NOT NULL
+  billed_runs text[][] NOT NULL,
+  -- The units' kept standings hold from the first day up to, but not on, the second.
+  standings_from date NOT NULL,
+  standings_until date NOT NULL
 ) WITH (fillfactor = 50);
 
 CREATE TABLE units (
@@ -38,8 +41,9 @@ CREATE TABLE units (
   phone text,
   opening_balance bigint NOT NULL,
   archived boolean NOT NULL,
-  -- Kept total: the unit's condensed history.
+  -- Kept totals: the unit's condensed history, and what it came to when last worked out.
   account json NOT NULL,
+  standing json NOT NULL,
   UNIQUE (id, building_id),
   UNIQUE (building_id, position)
 ) WITH (fillfactor = 45);

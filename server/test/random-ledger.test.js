@@ -4,6 +4,7 @@ import { DAY_MS, addDays, addMonths, lastDayOf } from '@sullam/ledger';
 import { sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { COMMANDS } from '../src/admin/commands.js';
+import { standingsJob } from '../src/jobs/standings.js';
 import { createModel } from './model.js';
 import { testServer } from './support.js';
 
@@ -33,6 +34,7 @@ const voiding =
 
 const STEPS = {
   wait: (b, model, { days }) => server.clock.advance(days * DAY_MS),
+  jobs: () => standingsJob(server.parts),
   async bill(b, model, { amount, months, days }) {
     const period = addMonths(b.today(), months);
     const day = addDays(`${period}-01`, days % 40);
@@ -141,7 +143,7 @@ async function compare(b, model, { unit, pick }) {
 }
 
 const step = fc.record({
-  name: fc.constantFrom(...Object.keys(STEPS), 'wait', 'bill', 'pay', 'pay', 'pay'),
+  name: fc.constantFrom(...Object.keys(STEPS), 'wait', 'jobs', 'bill', 'pay', 'pay', 'pay'),
   unit: fc.constantFrom(...UNITS),
   amount: fc.constantFrom(1, 200, 300, 500, 500, 1500),
   months: fc.integer({ min: -9, max: 2 }),

@@ -9,7 +9,7 @@ import { minor, sumOf } from './money.js';
 //   owed     [from, to, left, monthly part of it] for runs of periods with the same unpaid amount
 //            in folded charges; `owedSince` is the first of their due dates
 //   cut      the due date of the last folded charge; `paidTo` is the last one's period paid into
-//   recent   [dueDate, period, net amount, counts as the month's dues] for the other charges
+//   recent   [dueDate, period, net amount, kind, name] for the other charges
 //   usual    the period and amount of the newest dues charge
 
 /** Unpaid charges older than this are all one age, so they can be folded. */
@@ -18,14 +18,15 @@ export const OLDEST_AGE_MONTHS = 6;
 const MONTHLY_KINDS = new Set(['dues', 'recurring']);
 
 /** Whether a charge is part of a month's "collected against expected". */
-export const isMonthly = (charge) => MONTHLY_KINDS.has(charge.kind);
+export const isMonthly = (kind) => MONTHLY_KINDS.has(kind);
 
-const toRow = (charge) => [charge.dueDate, charge.period, netOf(charge), isMonthly(charge) ? 1 : 0];
+const toRow = (charge) => [charge.dueDate, charge.period, netOf(charge), charge.kind, charge.name];
 
 /** The balance once every charge, due or not, is counted. */
 export const finalBalanceOf = ({ funds, recent }) => minor(funds - sumOf(recent, (row) => row[2]));
 
-function addDebt(debts, period, left, monthly) {
+function addDebt(debts, period, left, kind) {
+  const monthly = isMonthly(kind) ? left : 0;
   const debt = debts.get(period) ?? { left: 0, monthly: 0 };
   debts.set(period, { left: debt.left + left, monthly: debt.monthly + monthly });
 }
@@ -70,10 +71,10 @@ export function unpaidIn(account, first, last) {
       earlier += left * (to < first ? monthsBetween(from, to) + 1 : monthsBetween(from, first));
   }
   const paid = paidOn(account.recent, account.funds);
-  account.recent.forEach(([, period, amount, monthly], i) => {
+  account.recent.forEach(([, period, amount, kind], i) => {
     const left = amount - paid[i];
     if (period < first) earlier += left;
-    else if (left > 0 && period <= last) addDebt(months, period, left, monthly * left);
+    else if (left > 0 && period <= last) addDebt(months, period, left, kind);
   });
   return { months, earlier };
 }
@@ -91,12 +92,12 @@ function condense(account, charges, today) {
   const next = { ...account, asOf: today };
   let debts;
   let count = 0;
-  for (const [dueDate, period, amount, monthly] of rows) {
+  for (const [dueDate, period, amount, kind] of rows) {
     const unpaid = amount - paid[count];
     if (dueDate >= latestFrom || period >= month || (unpaid && dueDate >= ageFrom)) break;
     if (unpaid) {
       debts ??= foldedDebts(account);
-      addDebt(debts, period, unpaid, monthly * unpaid);
+      addDebt(debts, period, unpaid, kind);
       next.owedSince ??= dueDate;
     }
     if (paid[count] > 0) next.paidTo = period;
@@ -106,7 +107,7 @@ function condense(account, charges, today) {
   }
   if (debts) next.owed = runsOf(debts);
   for (const { kind, period, amount } of charges) {
-    if (kind === 'dues' && !(next.usual?.[0] > period)) next.usual = [period, amount];
+    if (kind === 'dues' && !(next.usual?.[0] >= period)) next.usual = [period, amount];
   }
   next.recent = rows.slice(count);
   // Refuses a total too large to stay exact now, while it can still be rolled back.
@@ -117,7 +118,7 @@ function condense(account, charges, today) {
 /** `history` is `{ openingBalance, paid, refunded, pending, charges }`, live charges in due order. */
 export function buildAccount(history, today) {
   const funds = fundsOf(history);
-  const account = { funds, recent: [] };
+  const account = { ...history.folded, funds, recent: [] };
   if (funds < 0) account.oldDebt = -funds;
   if (history.pending > 0) account.pending = history.pending;
   return condense(account, history.charges, today);
@@ -127,4 +128,17 @@ export function buildAccount(history, today) {
 export function extendAccount(account, charges, today) {
   const fits = today >= account.asOf && !charges.some(({ dueDate }) => dueDate < account.cut);
   return fits ? condense(account, charges, today) : null;
+}
+
+/** An account as a short history that a payment can be put to, or null if folded debt is left. */
+export function recentHistoryOf({ funds, pending = 0, recent, asOf, ...folded }, today) {
+  if (funds < 0 || today < asOf) return null;
+  const charges = recent.map(([dueDate, period, amount, kind, name]) => ({
+    dueDate,
+    period,
+    amount,
+    kind,
+    name,
+  }));
+  return { openingBalance: funds, paid: 0, refunded: 0, pending, charges, folded };
 }

@@ -24,10 +24,12 @@ export const fundsOf = ({ openingBalance, paid, refunded }) =>
 export function openCharges(history) {
   const funds = fundsOf(history);
   const paid = fill(history.charges, funds);
-  const open = history.charges
-    .map((charge, i) => ({ ...charge, left: netOf(charge) - paid[i] }))
-    .filter((charge) => charge.left > 0);
-  return funds < 0 ? [{ kind: 'opening', period: null, name: null, left: -funds }, ...open] : open;
+  const open = funds < 0 ? [{ kind: 'opening', period: null, name: null, left: -funds }] : [];
+  history.charges.forEach((charge, i) => {
+    const left = netOf(charge) - paid[i];
+    if (left > 0) open.push({ ...charge, left });
+  });
+  return open;
 }
 
 /** What a payment of `amount` does to the open charges, and how much of it is left as `advance`. */

@@ -6,11 +6,11 @@ export const LAST_DAY = '2199-12-31';
 
 const two = (number) => String(number).padStart(2, '0');
 const monthIndex = (period) => Number(period.slice(0, 4)) * 12 + Number(period.slice(5, 7)) - 1;
-const zoneFormats = new Map();
+const zones = new Map();
 
-function formatFor(timeZone) {
+function zoneOf(timeZone) {
   const key = timeZone.toLowerCase();
-  if (!zoneFormats.has(key)) {
+  if (!zones.has(key)) {
     const fields = {
       year: 'numeric',
       month: '2-digit',
@@ -18,20 +18,27 @@ function formatFor(timeZone) {
       hour: '2-digit',
       hourCycle: 'h23',
     };
-    zoneFormats.set(key, new Intl.DateTimeFormat('en-US', { timeZone, ...fields }));
+    zones.set(key, { clock: new Intl.DateTimeFormat('en-US', { timeZone, ...fields }) });
   }
-  return zoneFormats.get(key);
+  return zones.get(key);
 }
 
 export function isTimeZone(name) {
   try {
-    return Boolean(formatFor(name));
+    return Boolean(zoneOf(name));
   } catch {
     return false;
   }
 }
 
-const clockIn = (timeZone, now) => formatFor(timeZone).format(now).match(/\d+/g);
+/** Intl is slow, and every request asks, so each zone's last answer serves for its minute. */
+function clockIn(timeZone, now) {
+  const zone = zoneOf(timeZone);
+  const minute = Math.floor(now / 60_000);
+  if (zone.minute !== minute)
+    Object.assign(zone, { minute, parts: zone.clock.format(now).match(/\d+/g) });
+  return zone.parts;
+}
 
 export const hourIn = (timeZone, now) => Number(clockIn(timeZone, now)[3]);
 

@@ -1,5 +1,13 @@
-import { OLDEST_AGE_MONTHS } from './account.js';
-import { monthsAfter, monthsBetween, periodOf } from './days.js';
+import { OLDEST_AGE_MONTHS, isMonthly } from './account.js';
+import {
+  addMonths,
+  dayOfMonth,
+  dueDateIn,
+  firstDayOf,
+  monthsAfter,
+  monthsBetween,
+  periodOf,
+} from './days.js';
 
 export const STATUSES = ['behind', 'partial', 'upcoming', 'paid', 'credit'];
 
@@ -29,10 +37,10 @@ function tally(account, { today, month, openedOn, ageOf }) {
 
   let left = Math.max(0, funds);
   let latestMonth = null;
-  for (const [dueDate, period, amount, monthly] of account.recent) {
+  for (const [dueDate, period, amount, kind] of account.recent) {
     const paid = Math.min(amount, left);
     left -= paid;
-    if (monthly && period === month) {
+    if (period === month && isMonthly(kind)) {
       sums.expected += amount;
       sums.collected += paid;
     }
@@ -104,6 +112,18 @@ export function standingOf(account, calendar) {
     expected: sums.expected,
     collected: sums.collected,
   };
+}
+
+/**
+ * The first later day on which the standing may differ with no new entry. Charges fall due and
+ * grow older on their own day of the month, and everything else turns with the month.
+ */
+export function nextChangeOf({ recent, oldDebt }, { today, month, openedOn }) {
+  const dates = [...recent.map(([dueDate]) => dueDate), ...(oldDebt ? [openedOn] : [])];
+  const coming = dates
+    .filter((date) => dayOfMonth(date) > dayOfMonth(today))
+    .map((date) => dueDateIn(month, dayOfMonth(date)));
+  return coming.filter((day) => day > today).sort()[0] ?? firstDayOf(addMonths(month, 1));
 }
 
 /** What would bring a unit to "paid": its debt, and this month's charges that are not due yet. */

@@ -8,6 +8,7 @@ import {
   calendarOf,
   coverage,
   extendAccount,
+  nextChangeOf,
   openCharges,
   periodOf,
   standingOf,
@@ -15,6 +16,7 @@ import {
   totalsOf,
 } from './index.js';
 
+const OPENED_ON = '2025-12-30';
 const dues = (dueDate, amount = 500) => ({
   kind: 'dues',
   period: periodOf(dueDate),
@@ -28,7 +30,7 @@ const history = (charges, paid, more) => ({
   paid,
   ...more,
 });
-const on = (day, account) => standingOf(account, calendarOf(day, '2026-01-01'));
+const on = (day, account) => standingOf(account, calendarOf(day, OPENED_ON));
 const seen = (given) => on('2027-05-10', buildAccount(given, '2027-05-10'));
 const [april, may, lateMay] = ['2027-04-01', '2027-05-01', '2027-05-25'].map((day) => dues(day));
 const period = '2027-05';
@@ -144,6 +146,9 @@ test('an account kept from an earlier day reads like one with nothing folded', (
         const day = dayAt(at + later);
         const standing = on(day, kept ?? buildAccount(all, dayAt(at)));
         assert.deepEqual(standing, on(day, buildAccount(all, '2020-01-01')));
+        const whole = buildAccount(all, day);
+        const lastSameDay = addDays(nextChangeOf(whole, calendarOf(day, OPENED_ON)), -1);
+        assert.deepEqual([lastSameDay >= day, on(lastSameDay, whole)], [true, standing]);
         const due = sumOf(all.charges.filter(({ dueDate }) => dueDate <= day));
         assert.equal(standing.balance, sums.openingBalance + sums.paid - due);
       },

@@ -2,12 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { billingJob } from './billing.js';
 import { planWarningsJob } from './plan-warnings.js';
 import { remindersJob } from './reminders.js';
+import { standingsJob } from './standings.js';
 import { tidyingJob } from './tidying.js';
 
 const EVERY_MS = 60_000;
 const ROUNDS_BETWEEN_TIDYING = 60;
 // Billing comes first, so that a charge due today is reminded of today.
-const EVERY_ROUND = [billingJob, remindersJob, planWarningsJob];
+const EVERY_ROUND = [billingJob, standingsJob, remindersJob, planWarningsJob];
 
 /** Each job is safe to run at any time, and in several processes at once. */
 export async function runJobs(parts, jobs = [...EVERY_ROUND, tidyingJob]) {

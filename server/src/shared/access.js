@@ -23,15 +23,16 @@ function readParams(params) {
 }
 
 /** Decides whether the request may use the route, and gives what is known about its caller. */
-export async function admit(access, req, { store, now }) {
+export async function admit({ access, isWrite }, req, ctx) {
   const params = readParams(req.params);
+  // A write reads the whole building again under its lock, so here a brief one will do.
   const caller =
-    access === 'public' ? {} : await findCaller(store, req.get('authorization'), params.id, now);
+    access === 'public' ? {} : await findCaller(ctx, req.get('authorization'), params.id, isWrite);
   found(!Object.values(params).includes(null));
   if (!MEMBER_RULES[access]) return { ...caller, params };
 
   const building = found(caller.building);
   const viewer = viewerOf(caller.membership, building);
   if (!MEMBER_RULES[access](viewer, params)) refuse('forbidden');
-  return { ...caller, params, viewer, today: dayIn(building.timeZone, now) };
+  return Object.assign(caller, { params, viewer, today: dayIn(building.timeZone, ctx.now) });
 }

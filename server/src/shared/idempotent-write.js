@@ -16,19 +16,24 @@ export function idempotentWrite(route, req, outer) {
   const upload = req.file && digest(req.file.buffer);
   const fingerprint = digest(JSON.stringify([route.on, outer.params, outer.body, upload]));
 
-  async function once(ctx) {
-    const first = await ctx.store.idempotencyKeys.findOne(claim);
+  async function once(ctx, first) {
     if (first)
       return first.fingerprint === fingerprint ? first.answer : refuse('idempotency_conflict');
     if (ctx.building && !route.whenExpired && isExpired(ctx)) refuse('building_read_only');
 
     const answer = await route.run(ctx);
     const buildingId = ctx.building?.id ?? null;
-    await ctx.store.idempotencyKeys.insertMany([{ ...claim, buildingId, fingerprint, answer }]);
+    ctx.withCommit(() =>
+      ctx.store.idempotencyKeys.insertMany([{ ...claim, buildingId, fingerprint, answer }]),
+    );
     return answer;
   }
 
-  return inTransaction(outer, (ctx) =>
-    ctx.building ? withBuilding(ctx, ctx.building.id, once) : withUser(ctx, once),
-  );
+  return inTransaction(outer, async (ctx) => {
+    const work = async (locked) => once(locked, await lookUp);
+    const writing = ctx.building ? withBuilding(ctx, ctx.building.id, work) : withUser(ctx, work);
+    // Sent right behind the lock: the database runs it once the lock is held, with no extra trip.
+    const lookUp = ctx.store.idempotencyKeys.findOne(claim);
+    return (await Promise.all([writing, lookUp]))[0];
+  });
 }

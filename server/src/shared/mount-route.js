@@ -30,10 +30,10 @@ export function mountRoute(app, route, parts) {
   const isWrite = method !== 'get' && !path.startsWith('/auth/');
 
   async function identify(req, res, next) {
-    const ctx = { ...parts, now: new Date(parts.clock.now()) };
+    const ctx = { now: new Date(parts.clock.now()), ...parts };
     // Phones set their idea of "today" by this, whatever their own clock says.
     res.setHeader('Date', ctx.now.toUTCString()).setHeader('Cache-Control', 'no-store');
-    res.locals.ctx = Object.assign(ctx, await admit(route.access, req, ctx));
+    res.locals.ctx = Object.assign(ctx, await admit({ access: route.access, isWrite }, req, ctx));
     next();
   }
 

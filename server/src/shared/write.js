@@ -1,9 +1,17 @@
 import { dayIn, subscriptionOf } from '@sullam/ledger';
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { deliverNotices } from '../features/notifications/deliver.js';
 import { found } from './refusals.js';
 
-const KEPT = ['fundBalance', 'pendingCount', 'billedRuns', 'receiptCount', 'revision'];
+const KEPT = [
+  'fundBalance',
+  'pendingCount',
+  'billedRuns',
+  'standingsFrom',
+  'standingsUntil',
+  'receiptCount',
+  'revision',
+];
 
 export const isExpired = ({ building, today }) =>
   subscriptionOf(building, today).subscriptionStatus === 'expired';
@@ -13,7 +21,9 @@ export async function inTransaction(ctx, work) {
   const followUps = [];
   const afterCommit = (followUp) => followUps.push(followUp);
   const wake = (topics) => afterCommit(() => ctx.store.signals.send(topics));
-  const result = await ctx.store.transaction((store) => work({ ...ctx, store, afterCommit, wake }));
+  const result = await ctx.store.transaction((store, withCommit) =>
+    work({ ...ctx, store, withCommit, afterCommit, wake }),
+  );
   for (const followUp of followUps) followUp();
   return result;
 }
@@ -39,17 +49,17 @@ export async function withBuilding(outer, buildingId, work) {
     notify: (kind, notice) => notices.push({ kind, ...notice }),
   };
 
+  const before = pick(building, KEPT);
   const result = await work(ctx);
-  const saving = [];
   if (activity.length > 0) {
     building.revision += 1;
     ctx.wake([buildingId]);
-    saving.push(
-      store.activity.insertMany(activity),
-      store.buildings.update({ id: buildingId }, pick(building, KEPT)),
-    );
   }
-  await Promise.all([...saving, deliverNotices(ctx, notices)]);
+  const kept = pick(building, KEPT);
+  if (!isEqual(kept, before))
+    ctx.withCommit(() => store.buildings.update({ id: buildingId }, kept));
+  ctx.withCommit(() => store.activity.insertMany(activity));
+  await deliverNotices(ctx, notices);
   return result;
 }
 

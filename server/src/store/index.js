@@ -12,13 +12,18 @@ export function openStore(databaseUrl, logger) {
 
   async function within(begin, work) {
     const client = await pool.connect();
+    const last = [];
     let broken;
     try {
       // BEGIN travels with the first statements. Both must settle before the client is reused.
-      const outcomes = await Promise.allSettled([client.query(begin), work(areasOf(client))]);
+      const outcomes = await Promise.allSettled([
+        client.query(begin),
+        work(areasOf(client), (statement) => last.push(statement)),
+      ]);
       const failed = outcomes.find(({ status }) => status === 'rejected');
       if (failed) throw failed.reason;
-      await client.query('COMMIT');
+      // If one of these fails, PostgreSQL turns the COMMIT behind it into a rollback.
+      await Promise.all([...last.map((statement) => statement()), client.query('COMMIT')]);
       return outcomes[1].value;
     } catch (error) {
       await client.query('ROLLBACK').catch((lost) => (broken = lost));
@@ -30,6 +35,7 @@ export function openStore(databaseUrl, logger) {
 
   return {
     ...areasOf(pool),
+    /** `work(store, withCommit)`. A single statement handed to `withCommit` is sent with COMMIT. */
     transaction: (work) => within('BEGIN', work),
     /** Several reads that must agree with each other. */
     snapshot: (work) => within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work),

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { minor } from '@sullam/ledger';
 import pg from 'pg';
@@ -11,11 +12,19 @@ pg.types.setTypeParser(DATE, (text) => text);
 // Like psql, sign in as the system user when the address names nobody.
 pg.defaults.user ??= userInfo().username;
 
+/** Sends the statements of one turn of the event loop in one write, where pg makes one for each. */
+class BatchingSocket extends Socket {
+  uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function openPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 15_000,
     pipeline: true,
+    stream: () => new BatchingSocket(),
   });
   // Without a listener, a dropped connection would end the process.
   const note = (error) => logger.warn({ cause: error.message }, 'database connection lost');

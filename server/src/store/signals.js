@@ -1,7 +1,8 @@
-import { chunk } from 'es-toolkit';
+import { chunk, delay } from 'es-toolkit';
 import pg from 'pg';
 
 const CHANNEL = 'sullam';
+const GATHER_MS = 20;
 const RECONNECT_MS = 500;
 // A payload holds 8,000 bytes, and a topic is a UUID.
 const TOPICS_A_SIGNAL = 200;
@@ -26,6 +27,7 @@ export function signalsOn(pool, databaseUrl) {
       await pool
         .query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])
         .catch(() => {});
+      await delay(GATHER_MS);
     }
     sending = false;
   }

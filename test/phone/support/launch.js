@@ -46,4 +46,4 @@ export async function launch(language = 'en') {
   await screen.findByText(language === 'en' ? 'Latest expenses' : 'آخر المصروفات');
 }
 
-export const tap = async (text) => fireEvent.press((await screen.findAllByText(text)).at(-1));
+export const tap = async (text) => void fireEvent.press((await screen.findAllByText(text)).at(-1));

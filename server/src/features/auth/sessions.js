@@ -16,10 +16,10 @@ export async function openSession({ store, now }, userId) {
 }
 
 /** The token's user and, if they belong to it, the building and their membership. */
-export async function findCaller(store, authorization, buildingId, now) {
+export async function findCaller({ store, now }, authorization, buildingId, brief) {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1] ?? refuse('signed_out');
   const tokenHash = digest(token);
-  const caller = await store.callerOf(tokenHash, buildingId ?? null);
+  const caller = await store.callerOf(tokenHash, buildingId ?? null, brief);
   if (!caller || caller.expiresAt <= now) refuse('signed_out');
   const expiresAt = expiryFrom(now);
   if (expiresAt - caller.expiresAt > RENEW_EVERY_MS)

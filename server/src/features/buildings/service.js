@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_VISIBILITY,
+  LAST_DAY,
   dayIn,
   decimalsOf,
   firstDayOf,
@@ -11,7 +12,7 @@ import { changesTo } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
-import { moveFund } from '../totals/service.js';
+import { moveFund, renewStandings } from '../totals/service.js';
 import { insertUnits } from '../units/service.js';
 import { checkCurrencyFree, checkOpeningFits } from './opening.js';
 import { presentBuilding } from './present.js';
@@ -52,6 +53,8 @@ export async function createBuilding(ctx) {
     trialEndsAt: trialEndFrom(today),
     fundBalance: openingFund,
     billedRuns: [],
+    standingsFrom: today,
+    standingsUntil: LAST_DAY,
     pendingCount: 0,
     receiptCount: 0,
     revision: 0,
@@ -83,7 +86,7 @@ export async function saveBuilding(ctx, patch, action, logged) {
 
 export async function changeBuilding(ctx) {
   const { reason, ...patch } = ctx.body;
-  const { currency, openingFund, openedOn } = changesTo(ctx.building, patch)?.after ?? {};
+  const { currency, openingFund, openedOn, timeZone } = changesTo(ctx.building, patch)?.after ?? {};
   checkOpenedOn(openedOn, ctx.today);
   if (currency) {
     await checkCurrencyFree(ctx);
@@ -92,5 +95,7 @@ export async function changeBuilding(ctx) {
   if (openingFund !== undefined) moveFund(ctx, openingFund - ctx.building.openingFund);
   await saveBuilding(ctx, patch, 'building.changed', { reason });
   if (openingFund || openedOn) await checkOpeningFits(ctx, 'openedOn');
+  if (openedOn || timeZone)
+    await renewStandings({ ...ctx, today: dayIn(ctx.building.timeZone, ctx.now) });
   return presentBuilding(ctx);
 }

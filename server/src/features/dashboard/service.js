@@ -2,7 +2,7 @@ import { periodOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
 import { latestExpenses } from '../expenses/reading.js';
 import { allUnits } from '../units/lookup.js';
-import { ownUnits, standingsOf } from '../units/standings.js';
+import { ownUnits, standingsOf, withStandingField } from '../units/standings.js';
 
 const WITHHELD = {
   totalArrears: null,
@@ -15,7 +15,7 @@ const WITHHELD = {
 async function figuresOf(ctx) {
   const { viewer } = ctx;
   if (!viewer.seesReports) return WITHHELD;
-  const units = await allUnits(ctx, ['id', 'archived', 'account']);
+  const units = await allUnits(ctx, withStandingField(ctx, ['id', 'archived']));
   if (!viewer.seesTotals(units)) return WITHHELD;
 
   const standings = await standingsOf(ctx, units);

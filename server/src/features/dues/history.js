@@ -32,7 +32,7 @@ async function monthsOf(ctx, first, last) {
 
   const months = Object.entries(groupBy(runs, (run) => run.period)).map(([period, own]) => {
     const expected = sumOf(
-      billed.filter((sum) => sum.period === period && isMonthly(sum)),
+      billed.filter((sum) => sum.period === period && isMonthly(sum.kind)),
       netOf,
     );
     const unpaid = debts

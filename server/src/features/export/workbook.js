@@ -1,11 +1,9 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { chunk } from 'es-toolkit';
+
 import { WORDING, decimalText } from '../../wording/index.js';
 import { allUnits } from '../units/lookup.js';
 import { presentUnits } from '../units/standings.js';
-
-const UNITS_AT_ONCE = 10;
 
 const SHEETS = {
   fund: ['name', 'currency', 'openedOn', 'openingFund', 'fundBalance'],
@@ -61,12 +59,11 @@ async function* batchesOf(ctx, name, units) {
       (await store[name].find({ unitId: id }, { fields, order })).map((row) =>
         counted({ ...row, label }),
       );
-    for (const some of chunk(units, UNITS_AT_ONCE))
-      yield (await Promise.all(some.map(rowsOf))).flat();
+    for (const unit of units) yield await rowsOf(unit);
   }
 }
 
-/** Rows are read and zipped a few units at a time, so only the finished file is ever held whole. */
+/** Rows are read and zipped a unit at a time, so only the finished file is ever held whole. */
 export async function writeWorkbook(ctx) {
   const { building, query } = ctx;
   const wording = WORDING[query.locale];
@@ -77,7 +74,6 @@ export async function writeWorkbook(ctx) {
   const book = new Excel.stream.xlsx.WorkbookWriter({
     stream,
     useStyles: true,
-    useSharedStrings: true,
   });
   const units = await presentUnits(ctx, await allUnits(ctx));
   const formatOf = (column) =>

@@ -1,37 +1,50 @@
 import { randomBytes } from 'node:crypto';
 import {
   buildAccount,
-  calendarOf,
   coverage,
   openCharges,
   receiptNumber,
-  standingOf,
+  recentHistoryOf,
 } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { found } from '../../shared/refusals.js';
-import { historiesOf, moveFund } from '../totals/service.js';
+import { historiesOf, moveFund, withStandings } from '../totals/service.js';
 
 const TOKEN_BYTES = 16;
+
+/** Only a unit with old debt needs its years of rows read. */
+async function* historiesToPay({ store, building, today }, unitIds) {
+  const fields = ['id', 'label', 'ownerName', 'account'];
+  const indebted = [];
+  for (const unit of await store.units.find(
+    { id: unitIds, buildingId: building.id },
+    { order: ['position'], fields },
+  )) {
+    const recent = recentHistoryOf(unit.account, today);
+    if (recent) yield Object.assign(recent, unit);
+    else indebted.push(unit.id);
+  }
+  yield* historiesOf(store, indebted);
+}
 
 /**
  * Confirms payments: numbers them, freezes what each receipt says, and moves the fund. It gives
  * the confirmed `payments` and the units' new `accounts` for the caller to save.
  */
-export async function issueReceipts(ctx, payments) {
-  const { store, building, user, today } = ctx;
-  const calendar = calendarOf(today, building.openedOn);
+export async function issueReceipts(ctx, payments, { wasPending = 0 } = {}) {
+  const { building, user, today } = ctx;
+
   const byUnit = groupBy(payments, (payment) => payment.unitId);
   const confirmed = [];
   const accounts = [];
 
-  for await (const history of historiesOf(store, Object.keys(byUnit))) {
-    found(history.buildingId === building.id);
-    let account;
+  for await (const history of historiesToPay(ctx, Object.keys(byUnit))) {
+    let kept;
     for (const payment of byUnit[history.id]) {
       const covered = coverage(openCharges(history), payment.amount);
       history.paid += payment.amount;
-      if (payment.status === 'pending') history.pending -= payment.amount;
-      account = buildAccount(history, today);
+      history.pending -= wasPending;
+      [kept] = withStandings(ctx, [{ id: history.id, account: buildAccount(history, today) }]);
       moveFund(ctx, payment.amount);
       building.receiptCount += 1;
       confirmed.push({
@@ -46,11 +59,11 @@ export async function issueReceipts(ctx, payments) {
           unitLabel: history.label,
           payerName: payment.payerName ?? history.ownerName,
           confirmedBy: user.displayName,
-          balanceAfter: standingOf(account, calendar).balance,
+          balanceAfter: kept.standing.balance,
         },
       });
     }
-    accounts.push({ id: history.id, account });
+    accounts.push(kept);
   }
   found(confirmed.length === payments.length);
   return { payments: confirmed, accounts };

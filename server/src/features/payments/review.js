@@ -26,11 +26,11 @@ export async function confirmPayment(ctx) {
   const { store, body } = ctx;
   const pending = await takeFrom(ctx, 'pending');
   const correction = changesTo(pending, body);
-  if (correction) await store.payments.update({ id: pending.id }, body);
+
   const {
     payments: [payment],
     accounts,
-  } = await issueReceipts(ctx, [{ ...pending, ...body }]);
+  } = await issueReceipts(ctx, [{ ...pending, ...body }], { wasPending: pending.amount });
   await Promise.all([
     store.payments.update({ id: pending.id }, changesTo(pending, payment).after),
     store.saveAccounts(accounts),

@@ -1,9 +1,10 @@
-import { calendarOf, finalBalanceOf, periodRuns, standingOf, unpaidIn } from '@sullam/ledger';
+import { finalBalanceOf, periodRuns, unpaidIn } from '@sullam/ledger';
 import { isEqual, keyBy } from 'es-toolkit';
 import { changesTo } from '../../shared/changes.js';
 import { cashSums, netCash } from '../reports/movements.js';
 import { allUnits } from '../units/lookup.js';
-import { rebuiltAccounts } from './service.js';
+import { standingsOf } from '../units/standings.js';
+import { rebuiltAccounts, withStandings } from './service.js';
 
 async function recountWaived({ store, building }) {
   const live = { buildingId: building.id, voidReason: null };
@@ -21,19 +22,23 @@ async function recountWaived({ store, building }) {
 }
 
 async function recountUnits(ctx) {
-  const calendar = calendarOf(ctx.today, ctx.building.openedOn);
+  const units = await allUnits(ctx);
+  const standings = await standingsOf(ctx, units);
+  const rebuilt = withStandings(
+    ctx,
+    await rebuiltAccounts(
+      ctx,
+      units.map(({ id }) => id),
+    ),
+  );
   // Accounts kept on different days fold differently, so they are compared by what they say.
-  const reading = (account) => [
-    standingOf(account, calendar),
+  const reading = ({ account }, standing) => [
+    standing,
     finalBalanceOf(account),
     unpaidIn(account, '', '9999'),
   ];
-  const units = await allUnits(ctx, ['id', 'label', 'account']);
-  const rebuilt = await rebuiltAccounts(
-    ctx,
-    units.map(({ id }) => id),
-  );
-  const isWrong = (_, i) => !isEqual(reading(units[i].account), reading(rebuilt[i].account));
+  const isWrong = (_, i) =>
+    !isEqual(reading(units[i], standings[i]), reading(rebuilt[i], rebuilt[i].standing));
   await ctx.store.saveAccounts(rebuilt.filter(isWrong));
   return units.filter(isWrong).map(({ label }) => `unit ${label}`);
 }

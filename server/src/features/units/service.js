@@ -4,7 +4,7 @@ import { changesTo } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { checkOpeningFits } from '../buildings/opening.js';
-import { refreshAccounts } from '../totals/service.js';
+import { refreshAccounts, withStandings } from '../totals/service.js';
 import { allUnits, findUnit } from './lookup.js';
 import { presentUnits } from './standings.js';
 
@@ -28,7 +28,7 @@ export async function insertUnits(ctx, given) {
   if (existing.length + given.length > LIMITS.units) refuse('too_many_units');
   checkLabels([...existing, ...given]);
 
-  const units = given.map(({ id = randomUUID(), openingBalance = 0, ...unit }, index) => ({
+  const drafts = given.map(({ id = randomUUID(), openingBalance = 0, ...unit }, index) => ({
     id,
     buildingId: building.id,
     position: existing.length + index,
@@ -41,6 +41,7 @@ export async function insertUnits(ctx, given) {
     archived: false,
     account: buildAccount({ openingBalance, paid: 0, refunded: 0, charges: [] }, today),
   }));
+  const units = withStandings(ctx, drafts);
   await store.units.insertMany(units);
   if (units.some((unit) => unit.openingBalance)) await checkOpeningFits(ctx, 'openingBalance');
   return units;

@@ -1,6 +1,7 @@
 import { calendarOf, openCharges, standingOf } from '@sullam/ledger';
+import { keyBy } from 'es-toolkit';
 import { wholeList } from '../../shared/paging.js';
-import { rebuiltAccounts } from '../totals/service.js';
+import { extendedAccounts, standingsHold } from '../totals/service.js';
 import { allUnits, findUnit } from './lookup.js';
 
 const LISTED = [
@@ -12,23 +13,28 @@ const LISTED = [
   'phone',
   'openingBalance',
   'archived',
-  'account',
+];
+
+/** These fields, and the one that `standingsOf` will need today. */
+export const withStandingField = (ctx, fields) => [
+  ...fields,
+  standingsHold(ctx) ? 'standing' : 'account',
 ];
 
 /** Today's standing of each unit, in the same order. */
 export async function standingsOf(ctx, units) {
-  // A move to a more western time zone can put today before the day an account was kept on.
-  const ahead = units.filter(({ account }) => account.asOf > ctx.today).map(({ id }) => id);
-  const rebuilt = new Map(
-    (await rebuiltAccounts(ctx, ahead)).map(({ id, account }) => [id, account]),
-  );
+  if (standingsHold(ctx)) return units.map((unit) => unit.standing);
+  const current = keyBy(await extendedAccounts(ctx, units), ({ id }) => id);
   const calendar = calendarOf(ctx.today, ctx.building.openedOn);
-  return units.map((unit) => standingOf(rebuilt.get(unit.id) ?? unit.account, calendar));
+  return units.map(({ id }) => standingOf(current[id].account, calendar));
 }
 
 function presentUnit(viewer, unit, standing) {
   const { id, label } = unit;
-  if (!viewer.opens(id)) return { id, label, balance: standing.balance, status: standing.status };
+  // Named one by one, which is markedly faster than spreading, for 2,000 units.
+  const { balance, status, caption, ahead, pending, usual, since, ages, expected, collected } =
+    standing;
+  if (!viewer.opens(id)) return { id, label, balance, status };
   return {
     id,
     label,
@@ -38,7 +44,16 @@ function presentUnit(viewer, unit, standing) {
     archived: unit.archived,
     phone: viewer.isAdmin ? unit.phone : null,
     openingBalance: viewer.isAdmin ? unit.openingBalance : null,
-    ...standing,
+    balance,
+    status,
+    caption,
+    ahead,
+    pending,
+    usual,
+    since,
+    ages,
+    expected,
+    collected,
   };
 }
 
@@ -52,13 +67,16 @@ export async function ownUnits(ctx) {
   if (unitIds.length === 0) return [];
   return presentUnits(
     ctx,
-    await ctx.store.units.find({ id: unitIds }, { order: ['position'], fields: LISTED }),
+    await ctx.store.units.find(
+      { id: unitIds },
+      { order: ['position'], fields: withStandingField(ctx, LISTED) },
+    ),
   );
 }
 
 export async function listUnits(ctx) {
   if (!ctx.viewer.seesOtherUnits) return wholeList(await ownUnits(ctx));
-  return wholeList(await presentUnits(ctx, await allUnits(ctx, LISTED)));
+  return wholeList(await presentUnits(ctx, await allUnits(ctx, withStandingField(ctx, LISTED))));
 }
 
 export async function showUnit(ctx) {

@@ -12,7 +12,7 @@ export const unitStore = (db) => ({
   /** Each unit's sums, and its live charges by due date, then by creation. */
   async unitHistories(unitIds) {
     const rows = await db.rows(
-      `SELECT u.id, u.building_id, u.label, u.owner_name, u.opening_balance, p.paid, p.pending,
+      `SELECT u.id, u.label, u.owner_name, u.opening_balance, p.paid, p.pending,
          (SELECT coalesce(sum(amount), 0) FROM refunds
           WHERE unit_id = u.id AND void_reason IS NULL) AS refunded,
          (SELECT json_agg(json_build_array(due_date, period, kind, name, amount, waived,
@@ -29,10 +29,11 @@ export const unitStore = (db) => ({
     return rows.map((row) => ({ ...row, charges: (row.charges ?? []).map(toCharge) }));
   },
 
-  saveAccounts: (accounts) =>
+  saveAccounts: (units) =>
     db.rows(
-      `UPDATE units SET account = kept.account
-       FROM unnest($1::uuid[], $2::json[]) AS kept(id, account) WHERE units.id = kept.id`,
-      [accounts.map(({ id }) => id), accounts.map(({ account }) => account)],
+      `UPDATE units SET account = kept.account, standing = kept.standing
+       FROM unnest($1::uuid[], $2::json[], $3::json[]) AS kept(id, account, standing)
+       WHERE units.id = kept.id`,
+      ['id', 'account', 'standing'].map((name) => units.map((unit) => unit[name])),
     ),
 });
