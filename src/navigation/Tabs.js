@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../entities/building/hooks';
 import { DashboardScreen } from '../screens/DashboardScreen';
@@ -11,6 +12,7 @@ import { radius, themed } from '../shared/theme';
 import { Icon, Tap, Text } from '../shared/ui';
 
 const Tab = createBottomTabNavigator();
+const PRELOAD_EVERY_MS = 250;
 
 export const TABS = {
   Dashboard: { component: DashboardScreen, icon: 'home-variant' },
@@ -20,7 +22,22 @@ export const TABS = {
   Preferences: { component: PreferencesScreen, icon: 'cog' },
 };
 
+/** Draws the other tabs one by one soon after the first, so that each then opens at once. */
+function usePreloadedTabs(navigation) {
+  useEffect(() => {
+    function preload(name) {
+      const { index, routeNames } = navigation.getState();
+      if (routeNames.includes(name) && routeNames[index] !== name) navigation.preload(name);
+    }
+    const timers = Object.keys(TABS).map((name, place) =>
+      setTimeout(preload, (place + 1) * PRELOAD_EVERY_MS, name),
+    );
+    return () => timers.forEach((timer) => clearTimeout(timer));
+  }, [navigation]);
+}
+
 function TabBar({ state, navigation, insets }) {
+  usePreloadedTabs(navigation);
   const styles = useStyles();
   const { t } = useFormat();
   return (

@@ -1,21 +1,18 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../session';
 import { useOutbox } from './index';
 
-const NONE = [];
-
 /** The open building's writes of these kinds that the read in `query` does not hold yet. */
 export function useWaiting(kinds, query) {
-  const entries = useOutbox((state) => state.entries);
   const buildingId = useSession((state) => state.building?.id);
-  const readAt = query.dataUpdatedAt;
-  return useMemo(() => {
-    const waiting = entries.filter(
-      ({ kind, building, refusal, sentAt }) =>
-        kinds.includes(kind) && building.id === buildingId && !refusal && !(sentAt < readAt),
-    );
-    return waiting.length > 0 ? waiting : NONE;
-  }, [entries, kinds, buildingId, readAt]);
+  // The read's time is looked at last, so that a screen with nothing waiting does not follow it.
+  const isWaiting = ({ kind, building, refusal, sentAt }) =>
+    kinds.includes(kind) &&
+    building.id === buildingId &&
+    !refusal &&
+    !(sentAt < query.dataUpdatedAt);
+  return useOutbox(useShallow(({ entries }) => entries.filter(isWaiting)));
 }
 
 /** The refused entry that a form was opened to correct, as it was then. */

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { delay, uniq } from 'es-toolkit';
 import { create } from 'zustand';
 import { Failure } from '../api/failure';
@@ -39,7 +40,8 @@ async function clearSent(entries) {
 }
 
 const on = {
-  change: (entries) => useOutbox.setState({ entries }),
+  // Entries that have not changed keep their identity, so their screens are not drawn again.
+  change: (entries) => useOutbox.setState((state) => replaceEqualDeep(state, { entries })),
   sent(entry, answer) {
     watchers.get(entry.id)?.sent(answer);
     watchers.delete(entry.id);

@@ -70,13 +70,14 @@ export function createQueue({ shelf, deliver, on, retryAfter = backoff }) {
     flush,
     /** Resolves once the entry is stored. A refused entry with the same id is replaced in place. */
     async add(entry) {
-      const same = (await shelf.read()).find(({ id }) => id === entry.id);
+      const stored = await shelf.read();
+      const same = stored.find(({ id }) => id === entry.id);
       if (!same || same.refusal) {
-        const order = same?.order ?? Math.max(Date.now(), (entries.at(-1)?.order ?? 0) + 1);
+        const order = same?.order ?? Math.max(Date.now(), (stored.at(-1)?.order ?? 0) + 1);
         await shelf.put({ ...entry, order, refusal: undefined });
       }
-      await reload();
-      flush();
+      // The form closes first, or it would be drawn again just to show its own entry.
+      setTimeout(() => reload().finally(flush));
     },
     async remove(gone) {
       await Promise.all(gone.map(shelf.remove));

@@ -4,6 +4,9 @@ import { useReadOnly } from '../session';
 import { TOUCH } from '../theme';
 import { toastFailure } from './toast';
 
+// Work that ends sooner needs no spinner, and would only make one flash.
+const QUICK_MS = 150;
+
 /** While `onPress` is at work, further taps are ignored. If it fails, the reason is shown. */
 function useOneAtATime(onPress) {
   const working = useRef(false);
@@ -13,8 +16,9 @@ function useOneAtATime(onPress) {
     const work = onPress();
     if (!work?.then) return;
     working.current = true;
-    setBusy(true);
+    const spinner = setTimeout(setBusy, QUICK_MS, true);
     await work.then(null, toastFailure);
+    clearTimeout(spinner);
     working.current = false;
     setBusy(false);
   }

@@ -14,9 +14,9 @@ import { HowAndWhen, PayerAndNote, PaymentFields } from './PaymentFields';
 
 const togetherSchema = paymentSchema.pick({ id: true, date: true, method: true });
 
-export function CollectSheet({ unit, amount, onClose }) {
+export function CollectSheet({ unit, owed, onClose }) {
   const f = useFormat();
-  const payment = usePaymentForm({ unitId: unit.id, amount });
+  const payment = usePaymentForm({ unitId: unit.id }, owed);
   const [detailed, setDetailed] = useState(false);
   return (
     <FormSheet

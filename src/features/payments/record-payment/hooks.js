@@ -38,8 +38,8 @@ export function useDuplicateCheck(date) {
   };
 }
 
-/** `start` may hold any of a payment's fields. The amount defaults to what the unit owes. */
-export function usePaymentForm(start) {
+/** `start` may hold any of a payment's fields. The amount defaults to `owed`, or to all it owes. */
+export function usePaymentForm(start, owed = 0) {
   const { t, money } = useFormat();
   const paths = usePaths();
   const today = useToday();
@@ -58,7 +58,10 @@ export function usePaymentForm(start) {
     note: null,
     proofFileId: null,
     ...start,
-    amount: start.amount || suggestFor(listed(start.unitId)),
+    amount:
+      start.amount ||
+      Math.max(0, owed - (waiting[start.unitId] ?? 0)) ||
+      suggestFor(listed(start.unitId)),
   }));
   const [unitId, amount, date] = useWatch({
     control: form.control,

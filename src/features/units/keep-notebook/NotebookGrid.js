@@ -1,4 +1,4 @@
-import { amountToSettle, periodOf, sumOf } from '@sullam/ledger';
+import { amountToSettle, owedThrough, sumOf } from '@sullam/ledger';
 import { xor } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,11 +6,10 @@ import { useBilling } from '../../../entities/building/hooks';
 import { useWaitingPayments } from '../../../entities/payment/hooks';
 import { TotalBar } from '../../../entities/split/TotalBar';
 import { useFormat } from '../../../shared/i18n';
-import { useToday } from '../../../shared/session/today';
 import { space } from '../../../shared/theme';
 import { Card, Footer, List, NoMatches, Notice, Stepper, useSheet } from '../../../shared/ui';
-import { stillOwed, useNotebookPage } from './hooks';
-import { Legend, Margin, MonthSheet, earlierTotal } from './margins';
+import { useNotebookPage } from './hooks';
+import { Legend, MonthNames, MonthTotals } from './margins';
 import { NotebookLine } from './NotebookLine';
 
 const toOnePayment =
@@ -20,7 +19,6 @@ const toOnePayment =
 /** `OneSheet` and `ManySheet` are the sheets that collect from one unit and from several. */
 export function NotebookGrid({ notebook, year, units, search, onClear, OneSheet, ManySheet }) {
   const f = useFormat();
-  const thisMonth = periodOf(useToday());
   const waiting = useWaitingPayments(notebook.query).byUnit;
   const waitingDues = useBilling().waiting;
   const { all, lines, months, hasEarlier, turn } = useNotebookPage(notebook, year, units, search);
@@ -36,21 +34,10 @@ export function NotebookGrid({ notebook, year, units, search, onClear, OneSheet,
   }, [months, hasEarlier, notebook.year, f]);
   const onSelect = useCallback((unitId) => setSelected((ids) => xor(ids, [unitId])), []);
   const onCell = useCallback(
-    ({ unit, row }, month, queued) =>
-      show(OneSheet, { unit, month, amount: stillOwed(row, month, queued) }),
+    ({ unit, row }, month) => show(OneSheet, { unit, month, owed: owedThrough(row, month) }),
     [show, OneSheet],
   );
 
-  const head = ({ month, title }) => ({
-    text: title,
-    tone: year.months[month]?.period === thisMonth ? 'primary' : 'muted',
-    onPress: month >= 0 ? () => show(MonthSheet, { month: year.months[month] }) : undefined,
-  });
-  const sumsOf = (month) =>
-    year.months[month] ?? { expected: earlierTotal(year.rows), collected: 0 };
-  const figure = (amount, tone) => ({ text: amount > 0 ? f.amount(amount) : '', tone });
-  const paid = ({ month }) => figure(sumsOf(month).collected, 'green');
-  const left = ({ month }) => figure(sumsOf(month).expected - sumsOf(month).collected, 'red');
   const [from, to] = [months[0], months.at(-1)].map((month) =>
     f.monthName(year.months[month].period),
   );
@@ -74,7 +61,7 @@ export function NotebookGrid({ notebook, year, units, search, onClear, OneSheet,
             {f.facts(f.t('dues.ofMonth', { month: f.months(waitingDues) }), f.t('outbox.waiting'))}
           </Notice>
         )}
-        <Margin corner={f.t('units.unit')} columns={columns} cell={head} />
+        <MonthNames columns={columns} year={year} />
         <List
           items={lines}
           contentContainerStyle={styles.lines}
@@ -93,8 +80,7 @@ export function NotebookGrid({ notebook, year, units, search, onClear, OneSheet,
             />
           )}
         />
-        <Margin foot corner={f.t('notebook.paidIn')} columns={columns} cell={paid} />
-        <Margin corner={f.t('notebook.left')} columns={columns} cell={left} />
+        <MonthTotals columns={columns} year={year} />
       </Card>
       {selected.length > 0 && (
         <Footer>

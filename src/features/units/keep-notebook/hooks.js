@@ -1,4 +1,4 @@
-import { addMonths, owedThrough, periodOf, searchFor } from '@sullam/ledger';
+import { addMonths, periodOf, searchFor } from '@sullam/ledger';
 import { range } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -62,7 +62,3 @@ export function useNotebookPage({ anchor, setAnchor }, { rows, months: totals },
     turn: (step) => setAnchor(addMonths(anchor, step * count)),
   };
 }
-
-/** What is still to collect through a month (-1 for "earlier"), after payments in the outbox. */
-export const stillOwed = (row, month, waiting = 0) =>
-  Math.max(0, owedThrough(row, month) - waiting);

@@ -1,15 +1,17 @@
-import { sumOf } from '@sullam/ledger';
+import { periodOf, sumOf } from '@sullam/ledger';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { chargeTitle } from '../../../entities/charge/wording';
 import { Progress } from '../../../entities/unit/DebtorList';
 import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
 import { themed } from '../../../shared/theme';
-import { Caption, Columns, Fact, Row, Sheet, Stack, Tap, Text } from '../../../shared/ui';
+import { Caption, Columns, Fact, Row, Sheet, Stack, Tap, Text, useSheet } from '../../../shared/ui';
 import { CELL_LOOK, Cell } from './Cell';
 import { LABEL_WIDTH } from './hooks';
 
 /** The row of month names, or of their totals. `cell(column)` gives `{ text, tone, onPress }`. */
-export function Margin({ corner, columns, cell, foot }) {
+function Margin({ corner, columns, cell, foot }) {
   const styles = useStyles();
   return (
     <View style={[styles.margin, foot && styles.foot]}>
@@ -40,7 +42,7 @@ export function Margin({ corner, columns, cell, foot }) {
 export const earlierTotal = (rows) => sumOf(rows, (row) => row.earlier);
 
 /** What one month's column is made of, by name. */
-export function MonthSheet({ month, onClose }) {
+function MonthSheet({ month, onClose }) {
   const f = useFormat();
   return (
     <Sheet title={f.month(month.period)} onClose={onClose}>
@@ -60,7 +62,39 @@ export function MonthSheet({ month, onClose }) {
   );
 }
 
-export function Legend() {
+export const MonthNames = memo(function MonthNames({ columns, year }) {
+  const { t } = useFormat();
+  const thisMonth = periodOf(useToday());
+  const [sheet, show] = useSheet();
+  const name = ({ month, title }) => ({
+    text: title,
+    tone: year.months[month]?.period === thisMonth ? 'primary' : 'muted',
+    onPress: month >= 0 ? () => show(MonthSheet, { month: year.months[month] }) : undefined,
+  });
+  return (
+    <>
+      <Margin corner={t('units.unit')} columns={columns} cell={name} />
+      {sheet}
+    </>
+  );
+});
+
+export const MonthTotals = memo(function MonthTotals({ columns, year }) {
+  const { t, amount } = useFormat();
+  const sumsOf = (month) =>
+    year.months[month] ?? { expected: earlierTotal(year.rows), collected: 0 };
+  const figure = (value, tone) => ({ text: value > 0 ? amount(value) : '', tone });
+  const paid = ({ month }) => figure(sumsOf(month).collected, 'green');
+  const left = ({ month }) => figure(sumsOf(month).expected - sumsOf(month).collected, 'red');
+  return (
+    <>
+      <Margin foot corner={t('notebook.paidIn')} columns={columns} cell={paid} />
+      <Margin corner={t('notebook.left')} columns={columns} cell={left} />
+    </>
+  );
+});
+
+export const Legend = memo(function Legend() {
   const styles = useStyles();
   const { t, currency } = useFormat();
   return (
@@ -78,7 +112,7 @@ export function Legend() {
       <Caption>{t('notebook.hint')}</Caption>
     </Stack>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   margin: { flexDirection: 'row', alignItems: 'center' },
