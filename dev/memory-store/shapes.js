@@ -21,6 +21,7 @@ export const SHAPES = {
   duesRuns: shape('id', 'voidReason'),
   expenses: shape('id', 'vendor note receiptFileId splitMode voidReason'),
   files: shape('id', 'buildingId'),
+  formerAdmins: shape('seq'),
   idempotencyKeys: shape('key+userId'),
   incomes: shape('id', 'note voidReason'),
   invites: shape('id code'),

@@ -10,3 +10,11 @@ CREATE TABLE invites (
   used_by uuid REFERENCES users
 );
 CREATE INDEX ON invites (building_id, seq);
+
+-- A former admin has seen the codes that were open in their time, and may not join with those.
+CREATE TABLE former_admins (
+  building_id uuid NOT NULL REFERENCES buildings ON DELETE CASCADE,
+  user_id uuid NOT NULL,
+  last_invite_seq bigint NOT NULL,
+  PRIMARY KEY (building_id, user_id, last_invite_seq)
+);

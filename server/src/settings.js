@@ -12,8 +12,8 @@ const whole = (most) => z.coerce.number('must be a whole number').int().min(0).m
 
 const SETTINGS = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  PORT: whole(65535).default(4000),
-  HOST: z.string().default('127.0.0.1'),
+  PORT: z.string().pipe(whole(65535)),
+  HOST: z.string(),
   PUBLIC_URL: address('https|http').transform((url) => url.replace(/\/+$/, '')),
   AUTH_SECRET: z.string().min(16, 'must have at least 16 characters'),
   SMTP_URL: address('smtp|smtps'),

@@ -137,7 +137,7 @@ test('a unit id from another building is refused in every request body', async (
     for (const name of Object.keys(intrusions).filter((key) => route.body?.shape[key])) {
       assert.equal(
         await b.person.refusal(...aimAt(route, { b, params }), {
-          ...base,
+          ...(name === 'overrides' ? { period: '2027-05', amountPerUnit: 5 } : base),
           [name]: intrusions[name],
         }),
         '404 not_found',

@@ -122,3 +122,14 @@ test('an amount is never rounded, and never read from text', async () => {
     assert.equal(await b.refusal('POST', '/payments', b.payment('A', amount)), '400 invalid_input');
   }
 });
+
+test('a body is read whatever type it is sent as', async () => {
+  const b = await server.building();
+  const { body } = await b.call(
+    'PATCH',
+    `/units/${b.ids.A}`,
+    { archived: true },
+    { 'Content-Type': 'application/x-www-form-urlencoded' },
+  );
+  assert.equal(body.archived, true);
+});

@@ -84,3 +84,12 @@ test('a recount finds and mends totals that were changed behind the ledger', asy
   assert.match((await COMMANDS.recount.run(server.parts, b.id))[0], /"unit A","fundBalance"/);
   assert.deepEqual([(await b.balances()).A, (await b.get('')).fundBalance], [-200, 300]);
 });
+
+test('a refund cannot be dated before the credit was there', async () => {
+  const b = await server.building();
+  await b.pay('A', 500);
+  assert.equal(
+    await b.refusal('POST', '/refunds', b.payment('A', 500, { date: '2027-05-09', ...because })),
+    '400 refund_too_large',
+  );
+});

@@ -16,11 +16,15 @@ test('a new amount replaces the shares from the saved weights, and keeps the cor
   await b.post(`/charges/${(await b.chargeOf('D', '2027-05')).id}/void`, because);
   await b.patch(`/expenses/${id}`, { amount: 1200, version: 1 });
   assert.deepEqual(await b.balances(), { A: -400, B: -250, C: -200, D: 0 });
-  await b.patch(`/expenses/${id}`, { amount: 300, category: 'water', version: 2 });
-  assert.deepEqual(await b.balances(), { A: -100, B: 0, C: -50, D: 0 });
+  assert.equal(
+    await b.refusal('PATCH', `/expenses/${id}`, { amount: 300, version: 2 }),
+    '409 waiver_exceeds_share',
+  );
+  await b.patch(`/expenses/${id}`, { amount: 450, category: 'water', version: 2 });
+  assert.deepEqual(await b.balances(), { A: -150, B: 0, C: -75, D: 0 });
   assert.deepEqual(
     [(await b.get('')).fundBalance, (await b.chargeOf('A', '2027-05')).name],
-    [-300, 'water'],
+    [-450, 'water'],
   );
 });
 

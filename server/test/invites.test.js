@@ -82,3 +82,31 @@ test('the last admin needs a successor, and cannot come back by an open code', a
   );
   assert.equal(await redeem(b.person, spare.code), '404 invite_invalid');
 });
+
+test("a removed admin's write that was already on its way is refused, and so are the codes they saw", async () => {
+  const b = await server.building();
+  const [removed, { code }] = [await b.admit('admin'), await b.invite('owner', ['A'])];
+  // The first write holds the building while the other two are admitted behind it.
+  await Promise.all([
+    b.bill('2027-05', 5, { through: '2029-04' }),
+    b.delete(`/members/${removed.building.membershipId}`),
+    removed.call('POST', '/invites', { role: 'admin' }),
+  ]);
+  assert.deepEqual(
+    (await b.get('/invites')).items.map(({ role }) => role),
+    ['owner'],
+  );
+  assert.equal(await redeem(removed.person, code), '404 invite_invalid');
+  assert.equal(await redeem(removed.person, (await b.invite('owner', ['A'])).code), OK);
+});
+
+test('a short list comes whole, or in pages when asked', async () => {
+  const b = await server.building();
+  await b.admit('admin');
+  const first = await b.get('/members?limit=1');
+  const second = await b.get(`/members?limit=1&after=${first.next}`);
+  assert.deepEqual(
+    { items: [...first.items, ...second.items], next: second.next },
+    await b.get('/members'),
+  );
+});

@@ -91,3 +91,18 @@ test('a device token ends with its session', async () => {
   await person.post('/auth/sign-out');
   assert.equal(await stored(), 0);
 });
+
+test('a paid charge sets off no reminder for a later one', async () => {
+  const b = await server.building();
+  const owner = await b.admit('owner', ['A']);
+  await b.bill('2027-05', 500, { dueDate: '2027-05-10' });
+  await Promise.all([b.pay('A', 500), b.spend(400, { splitMode: 'equal', dueDate: '2027-05-16' })]);
+  for (const day of ['2027-05-16', '2027-05-17']) {
+    server.clock.moveTo(day);
+    await runJobs(server.parts);
+  }
+  assert.deepEqual(
+    (await kindsOf(owner)).filter((kind) => kind === 'reminder'),
+    ['reminder'],
+  );
+});

@@ -149,3 +149,16 @@ test("a collection's instalments add up to each share, and the shares to the tot
   await b.post(`/collections/${id}/void`, { reason: 'Called off' });
   assert.deepEqual((await b.get('/charges')).items, []);
 });
+
+test('automatic dues complete a month that one unit was billed ahead for, at the price of its time', async () => {
+  const b = await server.building();
+  await b.bill('2027-05', 500);
+  await b.put('/dues/automatic', { enabled: true });
+  await b.bill('2027-06', 450, { unitIds: [b.ids.A], through: '2027-07' });
+  await b.post(`/charges/${(await b.chargeOf('A', '2027-07')).id}/void`, {
+    reason: 'A free month',
+  });
+  await b.bill('2028-01', 900);
+  await jobsOn('2027-07-01');
+  assert.deepEqual(await b.balances(), { A: -950, B: -1500, C: -1500, D: -1500 });
+});

@@ -15,6 +15,9 @@ test('totals are withheld where one or two hidden units would be given away', as
   assert.deepEqual(await totalsFor(['A']), [2000, 2000, 2000]);
   assert.deepEqual(await totalsFor(['A', 'B']), [null, null, null]);
   assert.deepEqual(await totalsFor(['A', 'B', 'C', 'D']), [2000, 2000, 2000]);
+  await b.pay('D', 500);
+  await b.patch(`/units/${b.ids.D}`, { archived: true });
+  assert.deepEqual(await totalsFor(['A']), [null, null, null]);
 });
 
 test('other units show as label, status and balance only', async () => {
@@ -65,4 +68,7 @@ test("rows before a resident's move-in fold into one line, and the balance is un
     ['earlier', 'charge'],
   );
   await assert.rejects(statement('2027-01-01', '2027-02-15'), /before_move_in/);
+  assert.deepEqual((await resident.get('/reports/2027-04')).arrears, []);
+  await b.post(`/payments/${own.id}/confirm`);
+  assert.equal((await statement('2027-05-01', '2027-05-31')).closingBalance, -1460);
 });

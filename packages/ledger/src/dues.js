@@ -1,6 +1,6 @@
 import { addMonths, dayOfMonth, periodOf } from './days.js';
 import { sumOf } from './money.js';
-import { billableUnits, previewOf } from './split.js';
+import { billableUnits, previewOf, splitAmong } from './split.js';
 
 /** Opening figures taken mid-month already hold that month's dues. */
 export const firstDuesPeriod = (openedOn) =>
@@ -39,23 +39,30 @@ export function choicesOf(
   };
 }
 
-/** The units that were added after these choices were made. */
-export function undecidedUnits(units, choices) {
-  const decided = new Set([...choices.unitIds, ...choices.leftOut]);
-  return billableUnits(units).filter((unit) => !decided.has(unit.id));
+/** The units that repeating these choices would not bill, though nobody chose to leave them out. */
+export function overlookedUnits(units, choices) {
+  const decided = new Set([
+    ...Object.keys(previewOf(splitAmong(units, choices))),
+    ...choices.leftOut,
+  ]);
+  const isFree = (id) => ({ ...choices.overrides, ...choices.customAmounts })[id] === 0;
+  return billableUnits(units).filter(({ id }) => !decided.has(id) && !isFree(id));
 }
 
-/** The choices once new units have been billed these shares by hand. */
+/** The choices once these units have been billed by hand, late or for a corrected amount. */
 export function choicesWith(choices, shares) {
-  const added = previewOf(shares);
-  const wider = { ...choices, unitIds: [...choices.unitIds, ...Object.keys(added)] };
+  const billed = previewOf(shares);
+  const wider = {
+    ...choices,
+    unitIds: [...new Set([...choices.unitIds, ...Object.keys(billed)])],
+    leftOut: choices.leftOut.filter((id) => !billed[id]),
+  };
   if (choices.splitMode === 'custom') {
-    return {
-      ...wider,
-      total: choices.total + sumOf(shares),
-      customAmounts: { ...choices.customAmounts, ...added },
-    };
+    const customAmounts = { ...choices.customAmounts, ...billed };
+    return { ...wider, customAmounts, total: sumOf(wider.unitIds, (id) => customAmounts[id] ?? 0) };
   }
-  const unusual = previewOf(shares.filter(({ amount }) => amount !== choices.amountPerUnit));
-  return choices.splitMode ? wider : { ...wider, overrides: { ...choices.overrides, ...unusual } };
+  const unusual = Object.entries({ ...choices.overrides, ...billed }).filter(
+    ([, amount]) => amount !== choices.amountPerUnit,
+  );
+  return choices.splitMode ? wider : { ...wider, overrides: Object.fromEntries(unusual) };
 }

@@ -55,8 +55,8 @@ export function splitAmong(units, plan) {
   return billed.map(({ id }, i) => ({ unitId: id, amount: amounts[i], weight: weights[i] }));
 }
 
-/** Stands where a person's reason would, on shares that an edit replaced. */
-export const REPLACED = '#replaced';
+/** Why a share was voided with its expense. The admin's own words might name a hidden vendor. */
+export const SHARE_REASONS = { replaced: '#replaced', expenseVoided: '#expenseVoided' };
 
 /** A split expense's shares for a new total, from its saved weights. A voided share stays void. */
 export function reshare(shares, total) {

@@ -1,4 +1,4 @@
-import { FIRST_DAY } from './days.js';
+import { FIRST_DAY, lastDayOf } from './days.js';
 
 export const ROLES = ['admin', 'owner', 'resident'];
 
@@ -6,6 +6,9 @@ const ROLE_DEFAULT = { showAllExpenses: true, showOtherUnits: false, showReports
 const EVERYTHING = { showAllExpenses: true, showOtherUnits: true, showReports: true };
 
 export const DEFAULT_VISIBILITY = { owner: ROLE_DEFAULT, resident: ROLE_DEFAULT };
+
+/** An archived unit stays in view, and in the totals, until its balance is settled. */
+export const isListed = (unit) => !unit.archived || unit.balance !== 0;
 
 /** What one member may see of one building. Every route, file and notification asks this. */
 export function viewerOf({ role, unitIds, moveIns }, { visibility }) {
@@ -24,6 +27,9 @@ export function viewerOf({ role, unitIds, moveIns }, { visibility }) {
     seesFrom,
     seesPayment: ({ unitId, date, recordedBy }, userId) =>
       isAdmin || (holds(unitId) && (recordedBy === userId || date >= seesFrom(unitId))),
+    /** The dues of the month that they moved in are theirs to hear of, whatever the due day. */
+    hearsOfCharge: ({ unitId, kind, period, dueDate }) =>
+      (kind === 'dues' ? lastDayOf(period) : dueDate) >= seesFrom(unitId),
     seesProof: ({ recordedBy }, userId) => isAdmin || recordedBy === userId,
     /** The unit's rows and details, beyond its label, status and balance. */
     opens: (unitId) => isAdmin || holds(unitId),
@@ -31,7 +37,7 @@ export function viewerOf({ role, unitIds, moveIns }, { visibility }) {
     seesTotals(units) {
       if (!toggles.showReports) return false;
       if (toggles.showOtherUnits) return true;
-      const hidden = units.filter((unit) => !holds(unit.id)).length;
+      const hidden = units.filter((unit) => isListed(unit) && !holds(unit.id)).length;
       return hidden === 0 || hidden > 2;
     },
   };

@@ -4,8 +4,9 @@ import { ACCESS_RULES, admit } from './access.js';
 import { idempotentWrite } from './idempotent-write.js';
 import { parseInput } from './parse-input.js';
 
-// 2,000 units with the longest Arabic names fit.
-const readJson = express.json({ limit: '3mb' });
+// 2,000 units with the longest Arabic names fit. A body is read whatever type it claims, so that
+// a script's forgotten header never turns it into an empty one.
+const readJson = express.json({ limit: '3mb', type: () => true });
 
 /** `'POST B/dues'` as `{ method, path }`, where `B` stands for one building. */
 export function addressOf({ on }) {

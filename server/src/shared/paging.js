@@ -26,3 +26,16 @@ export async function pageOf(find, sort, { limit, after }) {
 export const wholeList = (items) => ({ items, next: null });
 
 export const mapPage = (page, present) => ({ ...page, items: page.items.map(present) });
+
+/** The route parts of a list that is short enough to come whole, unless a `limit` is given. */
+export const shortList = (list) => ({
+  query: z.object({ limit: field.paging.limit.unwrap().optional(), after: count.default(0) }),
+  async run(ctx) {
+    const { items } = await list(ctx);
+    const { after, limit = items.length } = ctx.query;
+    return {
+      items: items.slice(after, after + limit),
+      next: after + limit < items.length ? String(after + limit) : null,
+    };
+  },
+});

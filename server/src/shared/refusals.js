@@ -36,6 +36,7 @@ export const REFUSALS = {
   already_voided: [409, 'This has already been voided.'],
   payment_moved_on: [409, 'The payment is no longer in a state that allows this.'],
   edit_conflict: [409, 'Someone else has edited this. `details.current` is their version.'],
+  waiver_exceeds_share: [409, "A unit's waiver is more than its new share. Void the waiver first."],
   rule_stopped: [409, 'The rule has been stopped.'],
   no_dues_to_repeat: [409, 'Generate one month of dues first.'],
   purchase_used: [409, 'This purchase has been used for another building.'],

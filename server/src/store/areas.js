@@ -24,6 +24,7 @@ export const TABLES = {
   duesRuns: 'dues_runs',
   expenses: 'expenses',
   files: 'files',
+  formerAdmins: 'former_admins',
   idempotencyKeys: 'idempotency_keys',
   incomes: 'incomes',
   invites: 'invites',

@@ -1,4 +1,4 @@
-import { REPLACED, periodsIn } from '@sullam/ledger';
+import { SHARE_REASONS, periodsIn } from '@sullam/ledger';
 import { chargeTitle } from '../charge/wording';
 
 /** A row of a unit's ledger, in words. */
@@ -9,9 +9,8 @@ export function entryNote(f, { receiptNo, reason, voidReason, unpaidRuns }) {
   const unpaid =
     unpaidRuns?.length > 0 &&
     f.t('ledger.stillUnpaid', { months: f.months(periodsIn(unpaidRuns)) });
-  const voided =
-    voidReason === REPLACED
-      ? f.t('ledger.replaced')
-      : f.t('ledger.voidedFor', { reason: f.text(voidReason) });
+  const voided = Object.values(SHARE_REASONS).includes(voidReason)
+    ? f.t(`ledger.share.${voidReason.slice(1)}`)
+    : f.t('ledger.voidedFor', { reason: f.text(voidReason) });
   return f.facts(f.code(receiptNo), f.text(reason), voidReason && voided, unpaid);
 }

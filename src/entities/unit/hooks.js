@@ -32,6 +32,3 @@ export function useFirstDay() {
   const { data: units } = useUnits();
   return openingFund || units?.some((unit) => unit.openingBalance) ? openedOn : undefined;
 }
-
-/** An archived unit stays in view until its balance is settled. */
-export const isListed = (unit) => !unit.archived || unit.balance !== 0;

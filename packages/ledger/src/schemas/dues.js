@@ -16,7 +16,10 @@ export const duesSchema = z
     splitMode: field.splitMode.optional(),
   })
   .refine(
-    (body) => (body.amountPerUnit ? !body.total && !body.splitMode : body.total && body.splitMode),
+    (body) =>
+      body.amountPerUnit
+        ? !body.total && !body.splitMode && !body.customAmounts
+        : body.total && body.splitMode && !body.overrides,
     { path: ['amountPerUnit'], error: 'amount_or_split' },
   )
   .refine(

@@ -70,9 +70,9 @@ export const amountsByUnit = bounded(z.record(id, amountOrZero));
 
 /** What every request that splits a total may add to its mode. */
 export const splitting = {
-  unitIds: unitIds.optional(),
-  customAmounts: amountsByUnit.optional(),
-  previewed: amountsByUnit.optional(),
+  unitIds: unitIds.nullish(),
+  customAmounts: amountsByUnit.nullish(),
+  previewed: amountsByUnit.nullish(),
 };
 
 /** Query fields of a paged list. */

@@ -30,7 +30,15 @@ export async function checkOpeningFits(ctx, field) {
 
 /** Minor units mean something else in another currency, so any figure at all locks it. */
 export async function checkCurrencyFree(ctx) {
-  const tables = ['duesRuns', 'collections', 'recurringCharges', 'payments', 'expenses', 'incomes'];
+  const tables = [
+    'duesRuns',
+    'collections',
+    'recurringCharges',
+    'payments',
+    'refunds',
+    'expenses',
+    'incomes',
+  ];
   const where = { buildingId: ctx.building.id };
   const rows = await Promise.all(tables.map((table) => ctx.store[table].findOne(where)));
   if (rows.some(Boolean) || (await hasOpeningFigures(ctx)))

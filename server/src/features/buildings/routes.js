@@ -1,13 +1,14 @@
 import { buildingChangeSchema, buildingSchema } from '@sullam/ledger';
+import { shortList } from '../../shared/paging.js';
 import { presentBuilding } from './present.js';
 import { changeBuilding, createBuilding, listBuildings } from './service.js';
 
 export const buildingRoutes = [
   {
     on: 'GET /buildings',
-    summary: "Lists the caller's buildings, whole.",
+    summary: "Lists the caller's buildings.",
     access: 'user',
-    run: listBuildings,
+    ...shortList(listBuildings),
   },
   {
     on: 'POST /buildings',

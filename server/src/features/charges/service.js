@@ -1,4 +1,4 @@
-import { matchesPreview, periodOf, splitAmong, sumOf } from '@sullam/ledger';
+import { LAST_DAY, matchesPreview, splitAmong, sumOf } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import { given } from '../../shared/changes.js';
@@ -32,7 +32,7 @@ function announceCharges(ctx, units, charges) {
     ctx.notify('charge_raised', {
       unitId,
       details,
-      allows: (viewer) => period >= periodOf(viewer.seesFrom(unitId)),
+      allows: (viewer) => viewer.hearsOfCharge({ unitId, kind, period, dueDate }),
     });
   }
 }
@@ -62,6 +62,8 @@ export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, 
     (day, { dueDate }) => (dueDate < day ? dueDate : day),
     charges[0].dueDate,
   );
+  if (charges.some(({ dueDate }) => dueDate > LAST_DAY))
+    refuse('invalid_input', { fields: { dueDate: 'day_out_of_range' } });
   await checkAfterOpening(ctx, firstDue, 'dueDate');
   await ctx.store.charges.insertMany(charges);
   await addToAccounts(ctx, units, charges);

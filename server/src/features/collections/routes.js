@@ -1,12 +1,13 @@
 import { collectionSchema, reasonSchema } from '@sullam/ledger';
+import { shortList } from '../../shared/paging.js';
 import { listCollections, raiseCollection, showCollection, voidCollection } from './service.js';
 
 export const collectionRoutes = [
   {
     on: 'GET B/collections',
-    summary: 'Lists the one-off collections, whole.',
+    summary: 'Lists the one-off collections.',
     access: 'admin',
-    run: listCollections,
+    ...shortList(listCollections),
   },
   {
     on: 'POST B/collections',

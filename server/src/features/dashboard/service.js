@@ -1,4 +1,4 @@
-import { periodOf, totalsOf } from '@sullam/ledger';
+import { isListed, periodOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
 import { latestExpenses } from '../expenses/reading.js';
 import { allUnits } from '../units/lookup.js';
@@ -16,10 +16,16 @@ async function figuresOf(ctx) {
   const { viewer } = ctx;
   if (!viewer.seesReports) return WITHHELD;
   const units = await allUnits(ctx, withStandingField(ctx, ['id', 'archived']));
-  if (!viewer.seesTotals(units)) return WITHHELD;
-
   const standings = await standingsOf(ctx, units);
-  const listed = standings.filter((standing, i) => !units[i].archived || standing.balance !== 0);
+  const listed = standings
+    .map(({ balance, status }, i) => ({
+      id: units[i].id,
+      archived: units[i].archived,
+      balance,
+      status,
+    }))
+    .filter(isListed);
+  if (!viewer.seesTotals(listed)) return WITHHELD;
   const statusCounts = viewer.seesOtherUnits ? countBy(listed, ({ status }) => status) : null;
   return { ...totalsOf(standings), statusCounts };
 }

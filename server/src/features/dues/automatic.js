@@ -1,12 +1,4 @@
-import {
-  addMonths,
-  dueDateIn,
-  periodOf,
-  periodsBetween,
-  splitAmong,
-  sumOf,
-  undecidedUnits,
-} from '@sullam/ledger';
+import { addMonths, dueDateIn, periodOf, periodsBetween, overlookedUnits } from '@sullam/ledger';
 import { refusalIn, refuse } from '../../shared/refusals.js';
 import { presentBuilding } from '../buildings/present.js';
 import { allUnits } from '../units/lookup.js';
@@ -19,17 +11,28 @@ async function setNextMonth({ store, building }, autoDuesFrom) {
   await store.buildings.update({ id: building.id }, { autoDuesFrom });
 }
 
-const choicesToRepeat = async (ctx) => (await lastRun(ctx))?.choices ?? refuse('no_dues_to_repeat');
+const choicesToRepeat = async (ctx, period) =>
+  (await lastRun(ctx, { lte: period }))?.choices ?? refuse('no_dues_to_repeat');
 
 async function repeatIn(ctx, period) {
   const { store, building } = ctx;
-  // Any run counts, so that a month which an admin voided is never billed again by the job.
-  if (await store.duesRuns.findOne({ buildingId: building.id, period }, { fields: ['id'] })) return;
-  const choices = await choicesToRepeat(ctx);
+  const runs = await store.duesRuns.find({ buildingId: building.id, period });
+  // A month that an admin has billed in full, or voided, is theirs.
+  if (runs.some((run) => run.choices || run.voidReason)) return;
+  const choices = await choicesToRepeat(ctx, period);
   const units = await allUnits(ctx, ['id', 'label', 'areaM2', 'shares', 'archived']);
-  await billMonth(ctx, choices, { period, dueDate: dueDateIn(period, building.dueDay), choices });
-  const leftOut = undecidedUnits(units, choices).map(({ label }) => label);
-  const amount = sumOf(splitAmong(units, choices));
+  const except = await store.charges.find({
+    unitId: runs.length > 0 ? choices.unitIds : [],
+    period,
+    kind: 'dues',
+  });
+  const { amount } = await billMonth(ctx, choices, {
+    period,
+    dueDate: dueDateIn(period, building.dueDay),
+    choices,
+    except,
+  });
+  const leftOut = overlookedUnits(units, choices).map(({ label }) => label);
   ctx.notify('auto_dues_billed', {
     details: { period, amount, leftOut: leftOut.slice(0, NAMED_AT_MOST), count: leftOut.length },
   });
@@ -52,9 +55,10 @@ export async function billAutoDues(ctx) {
 export async function switchAutoDues(ctx) {
   const { enabled } = ctx.body;
   if (enabled !== Boolean(ctx.building.autoDuesFrom)) {
-    if (enabled) await choicesToRepeat(ctx);
     // It starts next month: flipping a switch never bills anyone on the spot.
-    await setNextMonth(ctx, enabled ? addMonths(periodOf(ctx.today), 1) : null);
+    const from = enabled ? addMonths(ctx.today, 1) : null;
+    if (enabled) await choicesToRepeat(ctx, from);
+    await setNextMonth(ctx, from);
     ctx.log(enabled ? 'autoDues.on' : 'autoDues.off');
   }
   return presentBuilding(ctx);

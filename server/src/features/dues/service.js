@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
+  billableUnits,
   choicesOf,
   choicesWith,
   dueDateIn,
+  periodOf,
   periodRuns,
   periodsBetween,
   periodsIn,
   previewOf,
   sumOf,
-  undecidedUnits,
 } from '@sullam/ledger';
 import { refuse } from '../../shared/refusals.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
@@ -23,10 +24,10 @@ export const duesOf = ({ store, building }, period) =>
     { fields: ['unitId', 'amount'] },
   );
 
-/** The newest run that billed a whole month and still stands. */
-export const lastRun = ({ store, building }) =>
+/** The newest run that billed a whole month and still stands, among these periods or all. */
+export const lastRun = ({ store, building }, period = {}) =>
   store.duesRuns.findOne(
-    { buildingId: building.id, voidReason: null, choices: { isSet: true } },
+    { buildingId: building.id, period, voidReason: null, choices: { isSet: true } },
     { order: ['period', 'seq'], descending: true },
   );
 
@@ -36,35 +37,41 @@ export async function showDuesDraft(ctx) {
   return { choices: run?.choices ?? null, billed: previewOf(billed) };
 }
 
-/** A new unit that is added to the latest billed month is billed with the rest from then on. */
-async function enrol(ctx, units, charges) {
-  const run = await lastRun(ctx);
-  if (run?.period !== charges[0].period) return;
-  const isNew = new Set(undecidedUnits(units, run.choices).map(({ id }) => id));
-  const choices = choicesWith(
-    run.choices,
-    charges.filter(({ unitId }) => isNew.has(unitId)),
-  );
-  await ctx.store.duesRuns.update({ id: run.id }, { choices });
+/** Next month repeats what the latest month came to in the end. */
+async function enrol(ctx, charges) {
+  const run = await lastRun(ctx, charges[0].period);
+  if (run)
+    await ctx.store.duesRuns.update({ id: run.id }, { choices: choicesWith(run.choices, charges) });
 }
 
-export async function billMonth(ctx, plan, { id = randomUUID(), period, dueDate, choices: kept }) {
+export async function billMonth(
+  ctx,
+  plan,
+  { id = randomUUID(), period, dueDate, choices: kept, except = [] },
+) {
   const { store, building } = ctx;
   const [units, existing] = await Promise.all([allUnits(ctx, FOR_BILLING), duesOf(ctx, period)]);
-  const billed = previewOf(existing);
+  const billed = previewOf([...existing, ...except]);
   const shares = sharesFor(units, plan);
   const missing = shares.filter((share) => !billed[share.unitId]);
   const drafts = missing.map(({ unitId, amount }) => ({ unitId, amount, period, dueDate }));
   const charges = await raiseCharges(ctx, units, { kind: 'dues', sourceId: id }, drafts);
 
   if (charges.length > 0) {
-    const choices = existing.length === 0 ? (kept ?? choicesOf(units, plan)) : null;
-    if (!choices) await enrol(ctx, units, charges);
+    // A few units billed ahead of the rest say nothing about how the building is billed.
+    const isAdvance =
+      period > periodOf(ctx.today) && charges.length * 2 < billableUnits(units).length;
+    const choices = kept ?? (existing.length > 0 || isAdvance ? null : choicesOf(units, plan));
+    if (!choices) await enrol(ctx, charges);
     await store.duesRuns.insertMany([{ id, buildingId: building.id, period, dueDate, choices }]);
     building.billedRuns = periodRuns([...periodsIn(building.billedRuns), period]);
     ctx.log('dues.generated', { period, count: charges.length, amount: sumOf(charges) });
   }
-  return { created: charges.length, skipped: shares.length - missing.length };
+  return {
+    created: charges.length,
+    skipped: shares.length - missing.length,
+    amount: sumOf(charges),
+  };
 }
 
 export async function generateDues(ctx, plan) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { searchText } from '@sullam/ledger';
+import { SHARE_REASONS, searchText } from '@sullam/ledger';
 import { changesTo } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow, voidRow } from '../../shared/rows.js';
@@ -68,7 +68,7 @@ export async function changeExpense(ctx) {
 export async function voidExpense(ctx) {
   const { reason } = ctx.body;
   const expense = await voidRow(ctx, 'expenses', ctx.params.expenseId);
-  if (expense.split) await voidCharges(ctx, chargesOf(expense), reason);
+  if (expense.split) await voidCharges(ctx, chargesOf(expense), SHARE_REASONS.expenseVoided);
   moveFund(ctx, expense.amount);
   ctx.log('expense.voided', { ...logged(expense), reason });
   return presentExpense(ctx, expense);

@@ -1,7 +1,8 @@
-import { REPLACED, netOf, periodOf, previewOf, reshare } from '@sullam/ledger';
+import { SHARE_REASONS, netOf, periodOf, previewOf, reshare } from '@sullam/ledger';
+import { refuse } from '../../shared/refusals.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
 import { addWaiver, voidCharges } from '../corrections/charges.js';
-import { allUnits } from '../units/lookup.js';
+import { allUnits, findUnit } from '../units/lookup.js';
 
 export const chargesOf = ({ id, split }) => ({
   sourceId: id,
@@ -45,19 +46,23 @@ export async function sharesOf({ store, building }, expense) {
   }));
 }
 
-/** Replaces the shares for a new amount. What was waived stays waived, as far as it still fits. */
+/** Replaces the shares for a new amount. What was waived stays waived, so it must still fit. */
 export async function resplitExpense(ctx, expense, amount) {
   const split = { ...expense.split, shares: reshare(await sharesOf(ctx, expense), amount) };
-  const old = await voidCharges(ctx, chargesOf(expense), REPLACED);
+  const old = await voidCharges(ctx, chargesOf(expense), SHARE_REASONS.replaced);
   const charges = await raiseShares(ctx, { ...expense, split });
   const waivers = await ctx.store.waivers.find(
-    { chargeId: old.map(({ id }) => id), voidReason: REPLACED },
+    { chargeId: old.map(({ id }) => id), voidReason: SHARE_REASONS.replaced },
     { order: ['seq'] },
   );
   for (const { unitId, reason, amount: waived } of waivers) {
     const charge = charges.find((one) => one.unitId === unitId);
-    if (charge && netOf(charge) > 0)
-      await addWaiver(ctx, charge, { reason, amount: Math.min(waived, netOf(charge)) });
+    if (!charge || waived > netOf(charge))
+      refuse('waiver_exceeds_share', {
+        field: 'amount',
+        label: (await findUnit(ctx, unitId)).label,
+      });
+    await addWaiver(ctx, charge, { reason, amount: waived });
   }
   return split;
 }

@@ -12,8 +12,10 @@ async function findInvite({ store, body }) {
   );
 }
 
-async function join({ store, user, now }, { buildingId, role, unitIds, movedInOn }) {
+async function join({ store, user, now }, { buildingId, seq, role, unitIds, movedInOn }) {
   const who = { buildingId, userId: user.id };
+  if (await store.formerAdmins.findOne({ ...who, lastInviteSeq: { gte: seq } }))
+    refuse('invite_invalid');
   const held =
     (await store.memberships.findOne(who)) ??
     (await store.memberships.insert({

@@ -1,4 +1,5 @@
 import { inviteAllSchema, inviteSchema, redeemSchema } from '@sullam/ledger';
+import { shortList } from '../../shared/paging.js';
 import { byAddress, byUser, limiter } from '../../shared/rate-limit.js';
 import { redeemInvite } from './redeem.js';
 import {
@@ -12,9 +13,9 @@ import {
 export const inviteRoutes = [
   {
     on: 'GET B/invites',
-    summary: 'Lists the unused invites, whole.',
+    summary: 'Lists the unused invites.',
     access: 'admin',
-    run: listInvites,
+    ...shortList(listInvites),
   },
   {
     on: 'POST B/invites',

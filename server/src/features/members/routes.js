@@ -1,13 +1,14 @@
 import { membershipChangeSchema, unitRoleSchema, visibilitySchema } from '@sullam/ledger';
+import { shortList } from '../../shared/paging.js';
 import { changeMember, leaveBuilding, listMembers, removeMember } from './service.js';
 import { setVisibility } from './visibility.js';
 
 export const memberRoutes = [
   {
     on: 'GET B/members',
-    summary: 'Lists the members, whole, with their contact details.',
+    summary: 'Lists the members, with their contact details.',
     access: 'admin',
-    run: listMembers,
+    ...shortList(listMembers),
   },
   {
     on: 'PATCH B/members/:membershipId',

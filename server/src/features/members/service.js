@@ -1,6 +1,6 @@
 import { difference, keyBy, pick } from 'es-toolkit';
 import { changesTo } from '../../shared/changes.js';
-import { wholeList } from '../../shared/paging.js';
+import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
@@ -24,8 +24,15 @@ async function stepDown({ store, building }, member) {
   if (member.role !== 'admin') return;
   const where = { buildingId: building.id, role: 'admin' };
   if ((await store.memberships.find(where)).length === 1) refuse('last_admin');
-  // They have seen the open admin codes, and must not come back in with one.
+  // They have seen the open codes. Those for an admin go; the rest may be under people's doors.
   await store.invites.remove({ ...where, usedBy: null });
+  const last = await store.invites.findOne({ buildingId: building.id }, LATEST_FIRST);
+  if (last)
+    await store.formerAdmins.insertIfNew({
+      buildingId: building.id,
+      userId: member.userId,
+      lastInviteSeq: last.seq,
+    });
 }
 
 /** What they were told of the building may be more than they may now see. */

@@ -19,12 +19,14 @@ async function newest({ store, user, query }) {
   return { ...page, cursor: String(page.items[0]?.seq ?? 0), unread: unread.count };
 }
 
-async function newSince({ store, user, query: { since, limit } }) {
-  const items = await store.notifications.find(
-    { userId: user.id, seq: { gt: since } },
-    { order: ['seq'], limit, fields },
+async function newSince({ store, user, query }) {
+  const where = { userId: user.id, seq: { gt: query.since } };
+  const page = await pageOf(
+    (options) => store.notifications.find(where, { ...options, fields }),
+    { order: ['seq'] },
+    query,
   );
-  return { items, next: null, cursor: String(items.at(-1)?.seq ?? since) };
+  return { ...page, cursor: String(page.items.at(-1)?.seq ?? query.since) };
 }
 
 export function readInbox(ctx) {

@@ -1,4 +1,5 @@
 import { ruleChangeSchema, ruleSchema } from '@sullam/ledger';
+import { shortList } from '../../shared/paging.js';
 import {
   changeRule,
   createRule,
@@ -14,9 +15,9 @@ const RULE = 'B/recurring-charges/:ruleId';
 export const recurringRoutes = [
   {
     on: 'GET B/recurring-charges',
-    summary: 'Lists the rules, whole, each with its `state` and `nextDate`.',
+    summary: 'Lists the rules, each with its `state` and `nextDate`.',
     access: 'admin',
-    run: listRules,
+    ...shortList(listRules),
   },
   {
     on: 'POST B/recurring-charges',

@@ -1,5 +1,5 @@
-import { TOPIC_OF, addDays } from '@sullam/ledger';
-import { partition } from 'es-toolkit';
+import { TOPIC_OF, addDays, netOf } from '@sullam/ledger';
+import { groupBy, partition } from 'es-toolkit';
 import { WORDING, moneyText } from '../../wording/index.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 import { standingsOf } from '../units/standings.js';
@@ -16,13 +16,14 @@ async function sendMails({ mailer, logger }, mails) {
   }
 }
 
-async function remind(ctx, units) {
+async function remind(ctx, units, isDue = () => true) {
   const { store, building, settings } = ctx;
   const standings = await standingsOf(ctx, units);
   const owing = new Map();
   units.forEach(({ id, label }, i) => {
     const { balance, pending } = standings[i];
-    if (balance + pending < 0) owing.set(id, { unitId: id, label, amount: -balance });
+    if (balance + pending < 0 && isDue(id, standings[i]))
+      owing.set(id, { unitId: id, label, amount: -balance });
   });
   const members = await store.recipients(building.id, [...owing.keys()], false);
   const listening = members.filter(
@@ -78,7 +79,10 @@ export async function sendScheduledReminders(ctx, { silently }) {
   const dueDate = days.flatMap((day) => REMINDER_OFFSETS.map((offset) => addDays(day, -offset)));
   const charged = await store.charges.sums(
     { buildingId: building.id, dueDate, voidReason: null },
-    { by: ['unitId'] },
+    { by: ['unitId', 'dueDate'], of: ['amount', 'waived'] },
   );
-  await remind(ctx, await store.units.find({ id: charged.map(({ unitId }) => unitId) }));
+  const byUnit = groupBy(charged.filter(netOf), ({ unitId }) => unitId);
+  // Payments go to the oldest charge, so all those from the first unpaid one on are unpaid.
+  const isUnpaid = (id, { since }) => byUnit[id].some((charge) => charge.dueDate >= since);
+  await remind(ctx, await store.units.find({ id: Object.keys(byUnit) }), isUnpaid);
 }

@@ -19,7 +19,7 @@ export async function closingOn(ctx, day) {
   // The building is read again, so that its fund is from the same moment as the sums.
   const [{ openingFund, fundBalance }, units, cash, charges] = await Promise.all([
     store.buildings.findOne({ id: building.id }, { fields: ['openingFund', 'fundBalance'] }),
-    allUnits(ctx, ['id', 'label', 'ownerName', forward ? 'openingBalance' : 'account']),
+    allUnits(ctx, ['id', 'label', 'ownerName', 'archived', forward ? 'openingBalance' : 'account']),
     cashSums(ctx, days, (term) => BY_UNIT[term]),
     store.charges.sums(
       { buildingId: building.id, dueDate: days, voidReason: null },
@@ -39,10 +39,11 @@ export async function closingOn(ctx, day) {
   apply(charges, -1);
   return {
     fund: (forward ? openingFund : fundBalance) + direction * netCash(cash),
-    units: units.map(({ id, label, ownerName }) => ({
+    units: units.map(({ id, label, ownerName, archived }) => ({
       id,
       label,
       ownerName,
+      archived,
       balance: balances.get(id),
     })),
   };

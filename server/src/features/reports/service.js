@@ -3,9 +3,10 @@ import { mapValues } from 'es-toolkit';
 import { closingOn } from './closing.js';
 import { cashSums, netCash, sumsOfTerm } from './movements.js';
 
-function arrearsFor(viewer, units) {
+function arrearsFor(viewer, units, asOf) {
+  const wasTheirs = (id) => viewer.holds(id) && asOf >= viewer.seesFrom(id);
   return units
-    .filter(({ id, balance }) => balance < 0 && (viewer.seesOtherUnits || viewer.holds(id)))
+    .filter(({ id, balance }) => balance < 0 && (viewer.seesOtherUnits || wasTheirs(id)))
     .map(({ id, label, ownerName, balance }) => ({
       unitId: id,
       label,
@@ -46,6 +47,6 @@ export async function showReport(ctx) {
       period,
       ...termsIn(period),
     })),
-    arrears: arrearsFor(viewer, closing.units),
+    arrears: arrearsFor(viewer, closing.units, asOf),
   };
 }

@@ -1,4 +1,4 @@
-import { finalBalanceOf, openCharges, periodRuns } from '@sullam/ledger';
+import { finalBalanceOf, openCharges, periodRuns, sumOf } from '@sullam/ledger';
 import { NEWEST_FIRST, pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findUnit } from '../units/lookup.js';
@@ -9,9 +9,11 @@ const scopeOf = ({ params: { unitId }, viewer, user }) => ({
   recordedBy: user.id,
 });
 
+const lineFor = (balance) => ({ amount: Math.abs(balance), effect: balance, balance });
+
 /** The oldest line: the opening balance, or everything before a resident moved in, folded. */
 async function firstLine(ctx, unit, balance) {
-  const line = { id: unit.id, seq: 0, amount: Math.abs(balance), effect: balance, balance };
+  const line = { id: unit.id, seq: 0, ...lineFor(balance) };
   const movedIn = ctx.viewer.movedInOn(unit.id);
   if (!movedIn)
     return balance === 0 ? [] : [{ ...line, type: 'opening', date: ctx.building.openedOn }];
@@ -56,10 +58,17 @@ export async function showStatement(ctx) {
   const movedIn = ctx.viewer.seesFrom(ctx.params.unitId);
   if (to < movedIn) refuse('before_move_in', { field: 'to', day: movedIn });
   if (from > to) refuse('day_in_future', { field: 'from' });
-  const entries = (await entriesWithBalances(ctx, {})).filter((entry) => entry.effect !== 0);
+  const entries = (await entriesWithBalances(ctx, {})).filter(
+    (entry) => entry.effect !== 0 || entry.type === 'earlier',
+  );
   // An opening balance counts in every period, so it is never a line of its own.
   const isBefore = (entry) => entry.type === 'opening' || entry.date < from;
   const items = entries.filter((entry) => !isBefore(entry) && entry.date <= to).reverse();
+  if (items[0]?.type === 'earlier') {
+    // Their own payments from before the range have no line here, so they fold in as well.
+    const own = sumOf(entries.filter(isBefore), ({ effect }) => effect);
+    items[0] = { ...items[0], ...lineFor(items[0].balance + own) };
+  }
   const openingBalance = items[0]
     ? items[0].balance - items[0].effect
     : (entries.find(isBefore)?.balance ?? 0);

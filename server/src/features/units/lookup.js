@@ -7,13 +7,10 @@ export const allUnits = ({ store, building }, fields) =>
 export const findUnit = (ctx, id) => findRow(ctx, 'units', id);
 
 /** Refuses a request that names a unit of another building anywhere in it. */
-export function checkUnitIds(
-  units,
-  { unitIds = [], customAmounts, overrides, previewed, moveIns },
-) {
+export function checkUnitIds(units, { unitIds, customAmounts, overrides, previewed, moveIns }) {
   const known = new Set(units.map((unit) => unit.id));
   const keyed = Object.keys({ ...customAmounts, ...overrides, ...previewed, ...moveIns });
-  found([...unitIds, ...keyed].every((id) => known.has(id)));
+  found([...(unitIds ?? []), ...keyed].every((id) => known.has(id)));
 }
 
 /** Filters for the rows of a member's own units since they moved in. An admin needs none. */

@@ -6,7 +6,7 @@ import { refuse } from '../../shared/refusals.js';
 import { checkOpeningFits } from '../buildings/opening.js';
 import { refreshAccounts, withStandings } from '../totals/service.js';
 import { allUnits, findUnit } from './lookup.js';
-import { presentUnits } from './standings.js';
+import { presentOneUnit, presentUnits } from './standings.js';
 
 function storedPhone({ phone, label }, { country }) {
   return (
@@ -51,12 +51,13 @@ async function add(ctx, given) {
   const units = await insertUnits(ctx, given);
   if (units.length === 1) ctx.log('unit.added', { label: units[0].label });
   if (units.length > 1) ctx.log('units.added', { count: units.length });
-  return presentUnits(ctx, units);
+  return units;
 }
 
-export const addUnit = async (ctx) => (await add(ctx, [ctx.body]))[0];
+export const addUnit = async (ctx) => presentOneUnit(ctx, (await add(ctx, [ctx.body]))[0]);
 
-export const addUnits = async (ctx) => wholeList(await add(ctx, ctx.body.units));
+export const addUnits = async (ctx) =>
+  wholeList(await presentUnits(ctx, await add(ctx, ctx.body.units)));
 
 export async function changeUnit(ctx) {
   const { reason, ...patch } = ctx.body;
@@ -70,5 +71,5 @@ export async function changeUnit(ctx) {
     if (openingBalance !== undefined) await refreshAccounts(ctx, [id]);
     ctx.log('unit.changed', { unitId: id, label: unit.label, reason, ...changes });
   }
-  return (await presentUnits(ctx, [await findUnit(ctx, id)]))[0];
+  return presentOneUnit(ctx, await findUnit(ctx, id));
 }

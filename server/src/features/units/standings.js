@@ -62,6 +62,11 @@ export async function presentUnits(ctx, units) {
   return units.map((unit, i) => presentUnit(ctx.viewer, unit, standings[i]));
 }
 
+export const presentOneUnit = async (ctx, unit) => ({
+  ...(await presentUnits(ctx, [unit]))[0],
+  buildingId: ctx.building.id,
+});
+
 export async function ownUnits(ctx) {
   const { unitIds } = ctx.membership;
   if (unitIds.length === 0) return [];
@@ -80,7 +85,7 @@ export async function listUnits(ctx) {
 }
 
 export async function showUnit(ctx) {
-  const [unit] = await presentUnits(ctx, [await findUnit(ctx, ctx.params.unitId)]);
+  const unit = await presentOneUnit(ctx, await findUnit(ctx, ctx.params.unitId));
   if (!ctx.viewer.isAdmin) return { ...unit, open: [] };
   const [history] = await ctx.store.unitHistories([unit.id]);
   return { ...unit, open: openCharges(history) };

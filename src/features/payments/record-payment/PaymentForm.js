@@ -1,6 +1,6 @@
+import { isListed } from '@sullam/ledger';
 import { HowToPay } from '../../../entities/building/HowToPay';
 import { useViewer } from '../../../entities/building/hooks';
-import { isListed } from '../../../entities/unit/hooks';
 import { UnitField } from '../../../entities/unit/parts';
 import { useFormat } from '../../../shared/i18n';
 import { PhotoField } from '../../../shared/photos/PhotoField';

@@ -1,6 +1,5 @@
-import { STATUSES, searchFor } from '@sullam/ledger';
+import { STATUSES, searchFor, isListed } from '@sullam/ledger';
 import { useMemo } from 'react';
-import { isListed } from '../../../entities/unit/hooks';
 
 const FILTERS = {
   all: isListed,

@@ -1,9 +1,8 @@
-import { addMonths, periodOf, searchFor } from '@sullam/ledger';
+import { addMonths, periodOf, searchFor, isListed } from '@sullam/ledger';
 import { range } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePaths } from '../../../entities/building/hooks';
-import { isListed } from '../../../entities/unit/hooks';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
