@@ -180,3 +180,31 @@ test('a corrupt cache and a vanished photo neither stop the app nor block the qu
   await phone.sees('Everything is saved');
   expect((await b.get('/expenses')).items).toHaveLength(2);
 });
+
+test('a refused batch lists its payments and goes one by one, and a queued refund shows', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.bill('2027-05', 50000);
+  await b.pay('D', 90000);
+  const phone = await open(b, { at: '/app/units', unitsView: 'notebook' });
+  await goOffline(phone);
+  await phone.tap('Unit A', 'checkbox');
+  await phone.tap('Unit B', 'checkbox');
+  await phone.tap('Collect from 2 units');
+  await phone.tap('Record 2 payments');
+  server.clock.moveTo('2027-07-09');
+  await phone.setOffline(false);
+  await phone.tap('1 entry was not saved');
+  await phone.sees('Unit B · EGP 500', 'read-only');
+  await b.subscribe();
+  await phone.tap('One by one');
+  await expect.poll(b.balances).toMatchObject({ A: 0, B: 0 });
+
+  await phone.page.goto(`/app/unit?unitId=${b.ids.D}`);
+  await phone.tap('Refund credit');
+  await phone.setOffline(true);
+  await phone.giveReason('Asked for it', 'Save');
+  await phone.sees('9 July · Asked for it', 'Waiting to sync');
+});

@@ -23,7 +23,11 @@ test('a wrong code, a dead network and an ended session each say what to do', as
   await signInAs(phone, server, b.person.user.email);
   await phone.tap('Jasmine House');
   await phone.sees('Arrears');
+  await phone.tab('Units');
+  await phone.tab('Notebook');
+  await phone.tap('Unit A May');
+  const colleague = await b.admit('admin');
   await b.person.post('/auth/sign-out-all');
-  await phone.page.reload();
+  await colleague.spend(5);
   await expect(phone.control('Send code')).toBeVisible();
 });

@@ -19,7 +19,7 @@ const firstUnpaidCell = async (phone, t) => {
   await phone.tab(t('notebook.title'));
   await phone.page
     .getByRole('button', { name: t('notebook.state.owed') })
-    .nth(2)
+    .nth(1)
     .click();
 };
 

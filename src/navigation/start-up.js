@@ -4,7 +4,7 @@ import { focusManager } from '@tanstack/react-query';
 import { once } from 'es-toolkit';
 import { loadAsync } from 'expo-font';
 import { Image } from 'expo-image';
-import { addEventListener as addLinkListener, getInitialURL } from 'expo-linking';
+import { addEventListener as addLinkListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { addNetworkStateListener } from 'expo-network';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -30,6 +30,8 @@ function catchUp() {
 }
 
 function followLink(url) {
+  // Or it would be followed again after each reload, as on a change of language.
+  clearInitialURL();
   if (url?.includes('/join/')) goWhenReady({ route: ['Join', { code: readInviteCode(url) }] });
 }
 
@@ -79,7 +81,7 @@ const startUp = once(async () => {
     loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }),
     restoreSaved(),
   ]);
-  followLink(await getInitialURL());
+  followLink(getLinkingURL());
   followSession();
   followDevice();
   Promise.allSettled([followBrowser(), sweepPhotos(), fetchAppUpdate()]);

@@ -8,12 +8,8 @@ export function BuildingSetupScreen() {
   const [step, setStep] = useState('details');
   const onUnits = step === 'units';
   return (
-    <Screen
-      personal
-      title={t(onUnits ? 'building.itsUnits' : 'building.new')}
-      onBack={onUnits ? () => setStep('details') : undefined}
-    >
-      <SetupSteps step={step} onNext={() => setStep('units')} />
+    <Screen personal title={t(onUnits ? 'building.itsUnits' : 'building.new')}>
+      <SetupSteps step={step} onStep={setStep} />
     </Screen>
   );
 }

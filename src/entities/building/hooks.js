@@ -7,17 +7,16 @@ import {
   firstDuesPeriod,
   viewerOf,
 } from '@sullam/ledger';
-import { createContext, use } from 'react';
+import { use } from 'react';
 import { paths, pathsIn } from '../../shared/api/paths';
-import { queryClient } from '../../shared/api/query-client';
+import { BORROWED, queryClient } from '../../shared/api/query-client';
 import { readOf, useItems, useRead } from '../../shared/api/reads';
 import { useWaiting } from '../../shared/outbox/hooks';
 import { openBuilding } from '../../shared/session';
+import { BuildingContext } from '../../shared/session/building-context';
 import { useToday } from '../../shared/session/today';
 
 const DUES = ['dues'];
-
-export const BuildingContext = createContext(null);
 
 /** The building that this screen belongs to. */
 export const useBuilding = () => use(BuildingContext);
@@ -35,7 +34,9 @@ export const useDashboard = () => useRead(usePaths().dashboard);
 
 /** Opens a building as the server last described it, and reads it afresh. */
 export function enterBuilding(building) {
-  queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building, { updatedAt: 1 });
+  queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building, {
+    updatedAt: BORROWED,
+  });
   queryClient.invalidateQueries({ queryKey: [paths.buildings] });
   openBuilding(building);
 }

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
-import { fromLists, useItems, useRead } from '../../shared/api/reads';
+import { cachedItems, fromLists, useItems, useRead } from '../../shared/api/reads';
 import { useWaiting } from '../../shared/outbox/hooks';
 import { toast } from '../../shared/ui';
 import { usePaths, useViewer } from '../building/hooks';
@@ -38,8 +38,9 @@ export function useWaitingPayments(query) {
 
 /** The payments around a day, saved or still in the outbox, to check a new one against. */
 export function useNearbyPayments(date) {
-  const query = useItems(usePaths().payments('nearby'), { date }, { enabled: useViewer().isAdmin });
-  return [...useWaitingPayments(query).payments, ...(query.data ?? [])];
+  const path = usePaths().payments('nearby');
+  const query = useItems(path, { date }, { enabled: useViewer().isAdmin });
+  return [...useWaitingPayments(query).payments, ...(query.data ?? cachedItems(path))];
 }
 
 export const announceReceipt = ({ id, receiptNo }) =>

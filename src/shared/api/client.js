@@ -19,7 +19,8 @@ export async function request({ key, token = useSession.getState().token, ...opt
   try {
     const response = await http.request({ ...options, headers });
     // A hotspot's sign-in page answers 200 too, and must never pass for "saved".
-    if (typeof response.data !== 'object') throw new Error('Not our server');
+    if (typeof response.data !== 'object' || /html/.test(response.headers['content-type']))
+      throw new Error('Not our server');
     noteServerTime(response.headers.date);
     setOnline(true);
     return response.data;
@@ -33,18 +34,22 @@ export async function request({ key, token = useSession.getState().token, ...opt
 
 export const get = (url, params) => request({ url, params });
 
+const RETRY_WITHIN_MS = 5 * 60_000;
+
+// By address: the last write that got no answer.
 const unanswered = new Map();
 
 /** A write that needs the network now. Trying it again after a lost answer reuses its key. */
 export async function send(method, url, data) {
-  const same = JSON.stringify([method, url, data]);
-  if (!unanswered.has(same)) unanswered.set(same, newId());
+  const content = JSON.stringify([method, data]);
+  const last = unanswered.get(url);
+  const key =
+    last?.content === content && Date.now() - last.at < RETRY_WITHIN_MS ? last.key : newId();
+  unanswered.delete(url);
   try {
-    const answer = await request({ method, url, data, key: unanswered.get(same) });
-    unanswered.delete(same);
-    return answer;
+    return await request({ method, url, data, key });
   } catch (failure) {
-    if (isRefusal(failure)) unanswered.delete(same);
+    if (!isRefusal(failure)) unanswered.set(url, { content, key, at: Date.now() });
     throw failure;
   }
 }

@@ -8,7 +8,10 @@ export class Failure extends Error {
 
 /** An answer without our error body came from a proxy or a hotspot's sign-in page, not from us. */
 export function failureOf({ response }) {
-  const error = response?.data?.error;
+  const { data, headers } = response ?? {};
+  // A download's refusal comes as bytes, like the file that it asked for.
+  const isEncoded = data instanceof ArrayBuffer && /json/.test(headers['content-type']);
+  const error = (isEncoded ? JSON.parse(new TextDecoder().decode(data)) : data)?.error;
   if (error?.code) return new Failure({ ...error, status: response.status });
   if (response?.status === 413) return new Failure({ status: 413, code: 'request_too_large' });
   return new Failure({ status: 0, code: 'unreachable' });

@@ -1,10 +1,14 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
+import { minBy } from 'es-toolkit';
 import { cacheShelf } from '../storage/cache-shelf';
 import { paths, pathsIn } from './paths';
 
 // Raise it when an answer changes shape: older cached reads are then dropped.
 const CACHE_FORMAT = '1';
+
+/** The date of data taken from another read: so old that it is fetched as soon as it can be. */
+export const BORROWED = 1;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -20,14 +24,32 @@ export const queryClient = new QueryClient({
 
 const persister = createPersister({ storage: cacheShelf, buster: CACHE_FORMAT, maxAge: Infinity });
 
+const startedAt = new WeakMap();
+
 queryClient.getQueryCache().subscribe(({ action, query }) => {
+  if (action?.type === 'fetch') startedAt.set(query, Date.now());
   const isKept = queryClient.getQueryCache().get(query.queryHash) === query;
-  if (action?.type === 'success' && !action.manual && isKept) persister.persistQuery(query);
+  if (action?.type !== 'success' || action.manual || !isKept) return;
+  // A read is dated by when it began: it need not hold a write that landed while it was under way.
+  query.setState({ dataUpdatedAt: startedAt.get(query) });
+  persister.persistQuery(query);
 });
 
 const readsOf = (building) => ({
   predicate: ({ queryKey: [path] }) => path.startsWith(pathsIn(building).building),
 });
+
+export const watchReads = (notify) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(notify));
+
+/** When the oldest of the building's figures now in use was read. */
+export function oldestReadOf(building) {
+  const inUse = queryClient.getQueryCache().findAll({ ...readsOf(building), type: 'active' });
+  return minBy(
+    inUse.map(({ state }) => state.dataUpdatedAt).filter((time) => time > BORROWED),
+    Number,
+  );
+}
 
 export async function restoreReads() {
   await persister.restoreQueries(queryClient).catch(() => cacheShelf.clear());

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { get } from './client';
 import { isRefusal } from './failure';
-import { queryClient } from './query-client';
+import { BORROWED, queryClient } from './query-client';
 
 /** A read is known by its path and parameters, so that a building's reads share a prefix. */
 export const readOf = (path, params = {}) => ({
@@ -45,21 +45,21 @@ export async function loadNow(read) {
   }
 }
 
+/** The items of every cached list at `path`, those read last first. */
+export const cachedItems = (path) =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [path] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state: { data } }) => (data?.pages ? allItems(data) : (data?.items ?? [])));
+
 /** Options that start one row's read from the newest cached list at `path` that holds it. */
 export function fromLists(path, id, complete = (row) => row) {
-  const lists = () =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: [path] })
-      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const find = () =>
-    lists()
-      .flatMap(({ state }) => (state.data?.pages ? allItems(state.data) : []))
-      .find((row) => row.id === id);
-  // Dated at the start of time, so that it is fetched at once wherever there is a connection.
+  const find = () => cachedItems(path).find((row) => row.id === id);
+
   return {
     enabled: Boolean(id),
     initialData: () => find() && complete(find()),
-    initialDataUpdatedAt: 1,
+    initialDataUpdatedAt: BORROWED,
   };
 }

@@ -1,11 +1,11 @@
-import { COUNTRIES, CURRENCIES } from '@sullam/ledger';
+import { COUNTRIES, CURRENCIES, isTimeZone } from '@sullam/ledger';
 import { getCountryForTimezone } from 'countries-and-timezones';
 import { getCalendars, getLocales } from 'expo-localization';
 
 // Where Arabic is written with 1 2 3.
 const LATIN_DIGIT_REGIONS = ['AE', 'DZ', 'EH', 'LY', 'MA', 'TN'];
 
-export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
+export const deviceTimeZone = () => [getCalendars()[0].timeZone, 'UTC'].find(isTimeZone);
 
 /** The zone says where a phone is. Its language setting often says "United States". */
 export const deviceCountry = () =>

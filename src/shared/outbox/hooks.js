@@ -11,7 +11,7 @@ export function useWaiting(kinds, query) {
     kinds.includes(kind) &&
     building.id === buildingId &&
     !refusal &&
-    !(sentAt < query.dataUpdatedAt);
+    !(sentAt <= query.dataUpdatedAt);
   return useOutbox(useShallow(({ entries }) => entries.filter(isWaiting)));
 }
 

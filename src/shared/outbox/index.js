@@ -9,12 +9,13 @@ import { useSession } from '../session';
 import { durable } from '../storage/durable';
 import { toast } from '../ui/toast';
 import { delivererFor } from './deliver';
+import { sortOut } from './order';
 import { createQueue } from './queue';
 import { shelfOf } from './shelf';
 
 const PATIENCE_MS = 2000;
 
-export const useOutbox = create(() => ({ entries: [] }));
+export const useOutbox = create(() => ({ entries: [], stalled: false }));
 
 // By entry id: what to do with the answer, for as long as this run of the app lasts.
 const watchers = new Map();
@@ -41,7 +42,8 @@ async function clearSent(entries) {
 
 const on = {
   // Entries that have not changed keep their identity, so their screens are not drawn again.
-  change: (entries) => useOutbox.setState((state) => replaceEqualDeep(state, { entries })),
+  change: (entries) =>
+    useOutbox.setState((state) => replaceEqualDeep(state, { ...state, entries })),
   sent(entry, answer) {
     watchers.get(entry.id)?.sent(answer);
     watchers.delete(entry.id);
@@ -54,6 +56,7 @@ const on = {
     });
   },
   paused(entries) {
+    useOutbox.setState({ stalled: sortOut(entries).ready.length > 0 });
     for (const { id } of entries) watchers.get(id)?.settle({});
     clearSent(entries);
   },
@@ -71,6 +74,13 @@ export function openOutbox({ user, token }) {
 export const flushOutbox = () => queue?.flush();
 
 export const retryEntry = (entry) => queue.add({ ...entry, key: newId() });
+
+/** Replaces a refused batch with its `parts`, each of which is then sent, or refused, alone. */
+export async function splitEntry(entry) {
+  for (const part of entry.parts)
+    await retryEntry({ ...part, id: part.body.id, method: 'post', building: entry.building });
+  await discardEntry(entry);
+}
 
 export async function discardEntry(entry) {
   await removeWithPhotos(queue, [entry]);

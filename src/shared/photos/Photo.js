@@ -32,7 +32,7 @@ function useSource(id) {
 function Picture({ id, fit }) {
   return (
     <Image
-      alt=""
+      accessibilityLabel={useFormat().t('photos.photo')}
       source={useSource(id)}
       recyclingKey={id}
       contentFit={fit}
@@ -45,7 +45,7 @@ function Viewer({ id, onClose }) {
   const styles = useStyles();
   const { t } = useFormat();
   return (
-    <Modal aria-label={t('photos.photo')} animationType="fade" onRequestClose={onClose}>
+    <Modal aria-label={t('photos.photo')} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.viewer}>
         <Zoom>
           <Picture id={id} fit="contain" />

@@ -8,18 +8,19 @@ const CANCELLED = 'ERR_PRINT_INCOMPLETE';
 
 export const base64Of = (asset) => new File(asset.localUri).base64();
 
-async function toPdf({ html, landscape }) {
-  const { uri } = await printToFileAsync({
+// Android would otherwise follow the system's text size, and the rows would outgrow their pages.
+const toPdf = ({ html, landscape }, base64) =>
+  printToFileAsync({
     html,
+    base64,
+    textZoom: 100,
     ...(landscape ? { width: A4.height, height: A4.width } : A4),
   });
-  return uri;
-}
 
 export async function printPage(page) {
   try {
     await printAsync({
-      uri: await toPdf(page),
+      uri: (await toPdf(page)).uri,
       orientation: page.landscape ? 'landscape' : 'portrait',
     });
   } catch (error) {
@@ -28,7 +29,8 @@ export async function printPage(page) {
   }
 }
 
+// Written anew, since Expo Go may not move a file out of the printer's folder.
 export const sharePage = (page) =>
   shareFile(page.fileName, PDF, async (named) =>
-    new File(await toPdf(page)).move(named, { overwrite: true }),
+    named.write((await toPdf(page, true)).base64, { encoding: 'base64' }),
   );

@@ -1,4 +1,4 @@
-import { dayIn } from '@sullam/ledger';
+import { dayIn, isTimeZone } from '@sullam/ledger';
 import { useSyncExternalStore } from 'react';
 import { serverNow, useConnection } from '../api/connection';
 import { deviceTimeZone } from '../i18n/device';
@@ -18,6 +18,8 @@ function watchClock(notify) {
 /** Today in a time zone, by default the open building's, on the server's clock. */
 export function useToday(timeZone) {
   const buildingZone = useSession((state) => state.building?.timeZone);
-  const zone = timeZone ?? buildingZone ?? deviceTimeZone();
+  const wanted = timeZone ?? buildingZone;
+  // An older phone may not know the zone's name.
+  const zone = wanted && isTimeZone(wanted) ? wanted : deviceTimeZone();
   return useSyncExternalStore(watchClock, () => dayIn(zone, serverNow()));
 }

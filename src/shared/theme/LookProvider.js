@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View, useColorScheme } from 'react-native';
+import { Platform, StyleSheet, View, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
 import { useFormat } from '../i18n';
 import { usePreferences } from '../session/preferences';
@@ -33,7 +33,14 @@ export function LookProvider({ children }) {
   const paperTheme = useMemo(() => paperThemeOf(colors), [colors]);
   return (
     <ColorsContext value={colors}>
-      <View dir={direction} style={[styles.desk, { backgroundColor: colors.track }]}>
+      <View
+        dir={direction}
+        style={[
+          styles.desk,
+          Platform.select({ native: { direction } }),
+          { backgroundColor: colors.track },
+        ]}
+      >
         <View style={[styles.column, { backgroundColor: colors.page }]}>
           <PaperProvider theme={paperTheme}>{children}</PaperProvider>
         </View>

@@ -23,6 +23,17 @@ export function Labelled({ label, error, hint, children }) {
   );
 }
 
+/** In a sheet the new value arrives a frame late, and a phone would put the old text back. */
+function useTextAhead(value, onChange) {
+  const [state, setState] = useState({ value, text: value });
+  if (state.value !== value) setState({ value, text: value });
+  function type(text) {
+    setState({ value, text });
+    onChange(text);
+  }
+  return { value: state.text ?? '', onChangeText: type };
+}
+
 /** `size` is `large`, `compact` or `code`. `latin` keeps an email or phone left to right. */
 export function Input({
   label,
@@ -59,8 +70,7 @@ export function Input({
         aria-label={label}
         aria-invalid={Boolean(invalid)}
         dir={latin ? 'ltr' : direction}
-        value={value ?? ''}
-        onChangeText={onChange}
+        {...useTextAhead(value, onChange)}
         onFocus={() => focus(true)}
         onBlur={() => focus(false)}
         placeholderTextColor={useColors().muted}

@@ -25,7 +25,7 @@ export function Frame({ tab, children }) {
  * A titled screen. `actions` are icon buttons, `below` sits under the title, `tab` marks a tab's
  * screen, and `personal` one that is about the user and not the open building.
  */
-export function Screen({ title, actions = [], below, tab, personal, onBack, children }) {
+export function Screen({ title, actions = [], below, tab, personal, children }) {
   const styles = useStyles();
   const { t } = useFormat();
   const navigation = useNavigation();
@@ -35,11 +35,7 @@ export function Screen({ title, actions = [], below, tab, personal, onBack, chil
       <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
         <Row gap="none" style={styles.bar}>
           {canGoBack && (
-            <IconButton
-              icon="arrow-left"
-              label={t('common.back')}
-              onPress={onBack ?? navigation.goBack}
-            />
+            <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
           )}
           <Heading grow variant="title" aria-level={1} lines={1} style={!canGoBack && styles.lone}>
             {title}
@@ -61,8 +57,8 @@ export function Screen({ title, actions = [], below, tab, personal, onBack, chil
 }
 
 /** The bar that holds a screen's main action. While `dirty`, leaving the screen asks first. */
-export function Footer({ dirty = false, children }) {
-  useLeaveGuard(dirty);
+export function Footer({ dirty = false, stepBack, children }) {
+  useLeaveGuard(dirty, stepBack);
   return (
     <Stack gap="sm" style={useStyles().footer}>
       {children}

@@ -7,6 +7,7 @@ import { Line } from './Line';
 import { List } from './Page';
 import { Sheet } from './Sheet';
 import { NoMatches } from './states';
+import { withoutKeyboard } from './without-keyboard';
 
 function OptionSheet({ label, values, describe, value, onChange, onClose }) {
   const { t } = useFormat();
@@ -55,7 +56,7 @@ export function SelectField({ error, hint, startOpen = false, ...props }) {
         hint={hint}
         text={value && describe(value).title}
         placeholder={t('common.choose')}
-        onPress={() => setOpen(true)}
+        onPress={withoutKeyboard(() => setOpen(true))}
       />
       {open && <OptionSheet {...props} onClose={() => setOpen(false)} />}
     </>

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormatContext, useFormat } from '../i18n';
+import { BuildingContext } from '../session/building-context';
 import { radius, space, themed } from '../theme';
 import { IconButton } from './Button';
 import { useDismissKey } from './dismiss-key';
@@ -77,11 +78,14 @@ function Panel({ title, aside, footer, list, onClose, children }) {
 
 /** A bottom sheet, open for as long as it is rendered. With `list`, its content scrolls itself. */
 export function Sheet(props) {
+  // The portal draws it elsewhere in the tree, and once more after its screen has gone.
   const format = useFormat();
   return (
     <Portal>
       <FormatContext value={format}>
-        <Panel {...props} />
+        <BuildingContext value={use(BuildingContext)}>
+          <Panel {...props} />
+        </BuildingContext>
       </FormatContext>
     </Portal>
   );

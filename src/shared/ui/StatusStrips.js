@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../api/connection';
-import { pathsIn } from '../api/paths';
-import { queryClient } from '../api/query-client';
-import { readOf } from '../api/reads';
+import { oldestReadOf, watchReads } from '../api/query-client';
 import { useFormat } from '../i18n';
 import { useOutbox } from '../outbox';
 import { useReadOnly, useSession } from '../session';
@@ -29,30 +28,32 @@ function Strip({ icon, tone, text, opens }) {
 
 function OfflineStrip({ building }) {
   const { t, facts, moment } = useFormat();
+  const online = useOnline();
   const count = useOutbox(
     ({ entries }) => entries.filter((entry) => !entry.refusal && !entry.sentAt).length,
   );
-  const readAt =
-    building &&
-    queryClient.getQueryState(readOf(pathsIn(building).dashboard).queryKey)?.dataUpdatedAt;
-  const text = facts(
-    readAt ? t('outbox.offlineSince', { time: moment(readAt) }) : t('outbox.offline'),
-    count > 0 && t('outbox.waitingCount', { count }),
+  const readAt = useSyncExternalStore(watchReads, () => building && oldestReadOf(building));
+  const offline = readAt ? t('outbox.offlineSince', { time: moment(readAt) }) : t('outbox.offline');
+  const text = facts(!online && offline, count > 0 && t('outbox.waitingCount', { count }));
+  return (
+    text !== '' && (
+      <Strip icon="cloud-off-outline" tone="grey" text={text} opens={count > 0 && 'Outbox'} />
+    )
   );
-  return <Strip icon="cloud-off-outline" tone="grey" text={text} opens={count > 0 && 'Outbox'} />;
 }
 
 /** What every screen has to own up to: no connection, unsaved entries, a read-only building. */
 export function StatusStrips({ personal }) {
   const { t } = useFormat();
   const online = useOnline();
+  const stalled = useOutbox((state) => state.stalled);
   const readOnly = useReadOnly() && !personal;
   const building = useSession((state) => state.building);
   const refused = useOutbox(({ entries }) => entries.filter((entry) => entry.refusal).length);
   const isAdmin = building?.role === 'admin';
   return (
     <>
-      {!online && <OfflineStrip building={!personal && building} />}
+      {(!online || stalled) && <OfflineStrip building={!personal && building} />}
       {refused > 0 && (
         <Strip
           icon="alert-circle-outline"

@@ -5,13 +5,14 @@ import { confirmDiscard } from './prompt';
 // A form moves on by these only after it has saved.
 const ONWARD = ['REPLACE', 'POP_TO'];
 
-/** Asks before going back from a screen with unsaved text. */
-export function useLeaveGuard(dirty) {
+/** Asks before going back from a screen with unsaved text, or goes back a step instead. */
+export function useLeaveGuard(dirty, stepBack) {
   const { t } = useFormat();
   const navigation = useNavigation();
   usePreventRemove(dirty, async ({ data: { action } }) => {
     const saved = action.saved || ONWARD.includes(action.type);
-    if (saved || (await confirmDiscard(t))) navigation.dispatch(action);
+    if (stepBack) stepBack();
+    else if (saved || (await confirmDiscard(t))) navigation.dispatch(action);
   });
 }
 

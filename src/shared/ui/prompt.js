@@ -1,8 +1,9 @@
 import { create } from 'zustand';
+import { withoutKeyboard } from './without-keyboard';
 
 export const useShownPrompt = create(() => ({ shown: null }));
 
-function ask(question) {
+const ask = withoutKeyboard((question) => {
   useShownPrompt.getState().shown?.answer(null);
   return new Promise((resolve) => {
     const answer = (value) => {
@@ -11,7 +12,7 @@ function ask(question) {
     };
     useShownPrompt.setState({ shown: { ...question, answer } });
   });
-}
+});
 
 /** Asks `{ title, message, action, danger }`, and gives whether the user went ahead. */
 export const confirm = async (question) => Boolean(await ask(question));

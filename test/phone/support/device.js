@@ -39,7 +39,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'EG' }],
 }));
 jest.mock('expo-linking', () => ({
-  ...mockCalls({ getInitialURL: null, openSettings: undefined }),
+  ...mockCalls({ clearInitialURL: undefined, openSettings: undefined }),
+  getLinkingURL: () => null,
   addEventListener: mockListener(),
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: mockListener() }));

@@ -1,7 +1,8 @@
 import { BothVersions } from '../../../entities/change/BothVersions';
 import { detailWords } from '../../../entities/change/details';
+import { fieldWords, valueWords } from '../../../entities/change/wording';
 import { useFormat } from '../../../shared/i18n';
-import { discardEntry, retryEntry } from '../../../shared/outbox';
+import { discardEntry, retryEntry, splitEntry } from '../../../shared/outbox';
 import { Photo, UploadProgress } from '../../../shared/photos/Photo';
 import { goWhenReady } from '../../../shared/session/errand';
 import {
@@ -55,6 +56,9 @@ function Remedies({ entry }) {
             }
           />
         )}
+        {entry.parts && (
+          <Button look="tinted" title={t('outbox.oneByOne')} onPress={() => splitEntry(entry)} />
+        )}
         {!theirs && (
           <Button look="outline" title={t('outbox.retry')} onPress={() => retryEntry(entry)} />
         )}
@@ -64,11 +68,23 @@ function Remedies({ entry }) {
   );
 }
 
+/** What was typed, for an entry that has no form to show it again. */
+function contentsOf(f, { parts, edit, method, body }) {
+  if (parts) return parts.map(({ about }) => f.facts(f.unit(about.label), f.money(about.amount)));
+  const { reason, ...changes } = body ?? {};
+  const fields = method === 'patch' && !edit ? Object.entries(changes) : [];
+  const lines = fields.map(
+    ([name, value]) => `${fieldWords(f, name)}: ${valueWords(f, name, value)}`,
+  );
+  return reason ? [...lines, f.t('activity.because', { reason: f.text(reason) })] : lines;
+}
+
 /** One write that the server does not have: waiting, `held` behind a refused one, or refused. */
 export function OutboxCard({ entry, held }) {
   const f = useFormat();
   const { kind, about, photoId, refusal, building } = entry;
   const { amount, label, name, category, period } = detailWords(f, about);
+  const contents = contentsOf(f, entry).join('\n');
   return (
     <Card stripe={refusal ? 'red' : 'purple'} gap="sm">
       <Row gap="md">
@@ -77,6 +93,7 @@ export function OutboxCard({ entry, held }) {
             {f.t(kind === 'void' ? `corrections.void.${about.what}` : `outbox.kind.${kind}`)}
           </Text>
           {about && <Text>{f.facts(label, name, category, period, amount)}</Text>}
+          {contents !== '' && <Caption>{contents}</Caption>}
           <Caption>{f.facts(f.text(building.name), f.moment(entry.order))}</Caption>
           {!refusal && (held ? <Caption>{f.t('outbox.held')}</Caption> : <WaitingChip />)}
           <UploadProgress id={photoId} />

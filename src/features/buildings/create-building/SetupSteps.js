@@ -50,7 +50,7 @@ function OpeningCard({ form, today, building: { openedOn }, setOpenedOn }) {
   );
 }
 
-export function SetupSteps({ step, onNext }) {
+export function SetupSteps({ step, onStep }) {
   const { t } = useFormat();
   const setup = useBuildingSetup();
   const { form, building } = setup;
@@ -64,12 +64,12 @@ export function SetupSteps({ step, onNext }) {
       ) : (
         <Bound form={form} name="units" as={UnitListEditor} building={building} />
       )}
-      <Footer dirty={form.dirty}>
+      <Footer dirty={form.dirty} stepBack={step === 'units' && (() => onStep('details'))}>
         {step === 'units' && <Caption align="center">{t('building.trialStarts')}</Caption>}
         {step === 'units' ? (
           <Button title={t('building.create')} onPress={setup.create} />
         ) : (
-          <Button title={t('building.nextUnits')} onPress={form.submit(onNext)} />
+          <Button title={t('building.nextUnits')} onPress={form.submit(() => onStep('units'))} />
         )}
       </Footer>
     </InCurrency>

@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useEnterBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Scanner } from '../../../shared/scan/Scanner';
-import { Blank, Bound, Button, Page, Sheet, TextField, useLedgerForm } from '../../../shared/ui';
+import {
+  Blank,
+  Bound,
+  Button,
+  Page,
+  Sheet,
+  TextField,
+  useLedgerForm,
+  useSheet,
+} from '../../../shared/ui';
 import { redeemInvite } from './api';
 
 const wholeCode = redeemSchema.refine(({ code }) => readInviteCode(code).length === INVITE_LENGTH, {
@@ -11,12 +20,24 @@ const wholeCode = redeemSchema.refine(({ code }) => readInviteCode(code).length 
   error: 'invite_length',
 });
 
+function ScanSheet({ onScan, onClose }) {
+  function take(scanned) {
+    onClose();
+    onScan(scanned);
+  }
+  return (
+    <Sheet title={useFormat().t('invites.scan')} onClose={onClose}>
+      <Scanner onScan={take} />
+    </Sheet>
+  );
+}
+
 export function JoinForm({ code = '' }) {
   const { t, text } = useFormat();
   const enter = useEnterBuilding();
   const form = useLedgerForm(wholeCode, { code });
   const [joined, setJoined] = useState(null);
-  const [scanning, setScanning] = useState(false);
+  const [sheet, show] = useSheet();
   // With one field, whatever goes wrong is said beside it.
   const join = form.submit((body) =>
     redeemInvite(body).then(setJoined, (failure) =>
@@ -25,7 +46,6 @@ export function JoinForm({ code = '' }) {
   );
 
   function onScan(scanned) {
-    setScanning(false);
     form.setValue('code', readInviteCode(scanned));
     join();
   }
@@ -64,15 +84,11 @@ export function JoinForm({ code = '' }) {
             look="tinted"
             icon="qrcode-scan"
             title={t('invites.scan')}
-            onPress={() => setScanning(true)}
+            onPress={() => show(ScanSheet, { onScan })}
           />
         </Blank>
       )}
-      {scanning && (
-        <Sheet title={t('invites.scan')} onClose={() => setScanning(false)}>
-          <Scanner onScan={onScan} />
-        </Sheet>
-      )}
+      {sheet}
     </Page>
   );
 }

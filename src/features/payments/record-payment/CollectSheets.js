@@ -53,14 +53,9 @@ export function CollectManySheet({ chosen, onDone, onClose }) {
       amount,
       ...shared,
     }));
-    if (
-      !(await isNoDuplicate(
-        payments,
-        (unitId) => chosen.find(({ unit }) => unit.id === unitId).unit.label,
-      ))
-    )
-      return false;
-    await recordPayments(paths, id, payments);
+    const labelOf = (unitId) => chosen.find(({ unit }) => unit.id === unitId).unit.label;
+    if (!(await isNoDuplicate(payments, labelOf))) return false;
+    await recordPayments(paths, id, payments, labelOf);
     return onDone();
   }
 

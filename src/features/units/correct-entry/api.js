@@ -1,11 +1,11 @@
 import { save } from '../../../shared/outbox';
 
-export const waiveCharge = (paths, charge, waiver, { label }) =>
+export const waiveCharge = (paths, charge, waiver, { id: unitId, label }) =>
   save({
     kind: 'waiver',
     path: paths.charges(charge.id, 'waivers'),
     body: waiver,
-    about: { label, amount: waiver.amount },
+    about: { unitId, label, amount: waiver.amount },
   });
 
 export const refundCredit = (paths, refund, { label }) =>

@@ -16,13 +16,13 @@ const LOOK = {
 /** A payment opens its receipt. With `onCorrect`, the other live rows can be corrected. */
 export function EntryLine({ entry, onCorrect }) {
   const { navigate } = useNavigation();
-  const isCorrectable = onCorrect && entry.seq > 0 && !entry.voidReason;
+  const isCorrectable = onCorrect && entry.seq > 0 && !entry.voidReason && !entry.waiting;
   const correct = isCorrectable ? () => onCorrect(entry) : undefined;
   const onPress =
     entry.type === 'payment' ? () => navigate('Receipt', { paymentId: entry.id }) : correct;
   const f = useFormat();
   const struck = Boolean(entry.voidReason) || isDead(entry);
-  const isUnsettled = entry.type === 'payment' && !['confirmed', 'voided'].includes(entry.status);
+  const isUnsettled = entry.waiting || (entry.type === 'payment' && !entry.receiptNo);
   const after =
     entry.balance === null
       ? f.t('ledger.notDueYet')
