@@ -44,7 +44,7 @@ test('markup and formulas in names stay text, on paper and in the spreadsheet', 
   await b.spend(100, { vendor: '<img src=x onerror=alert(1)>', note: '=1+1' });
   const phone = await open(b, { at: '/app/reports' });
   const saving = phone.page.waitForEvent('download');
-  await phone.tap('Ledger to Excel');
+  await phone.tap('All to Excel');
   expect((await saving).suggestedFilename()).toBe('Whole ledger - title script.xlsx');
   await phone.tap('Export PDF');
   expect((await printed(phone, 'markup')).text).toContain('<img src=x onerror=alert(1)> · =1+1');

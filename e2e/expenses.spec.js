@@ -30,7 +30,7 @@ test('an expense is added with its photo and a split, edited, repeated and voide
   await phone.type('Amount', '900');
   await phone.sees('Was 200', '300');
   await phone.tap('Save expense');
-  await phone.tap('Repeat today');
+  await phone.tap('Repeat');
   await phone.tap('Save expense');
   await phone.sees('EGP 1,800');
   expect(await b.balances()).toEqual({ A: -30000, B: -30000, C: -15000, D: -15000 });

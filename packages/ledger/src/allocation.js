@@ -20,11 +20,13 @@ export function fill(charges, funds) {
 export const fundsOf = ({ openingBalance, paid, refunded }) =>
   minor(openingBalance + paid - refunded);
 
+export const oldBalanceOf = (left) => ({ kind: 'opening', period: null, name: null, left });
+
 /** What is still unpaid in a unit's history, oldest first, each with the amount `left`. */
 export function openCharges(history) {
   const funds = fundsOf(history);
   const paid = fill(history.charges, funds);
-  const open = funds < 0 ? [{ kind: 'opening', period: null, name: null, left: -funds }] : [];
+  const open = funds < 0 ? [oldBalanceOf(-funds)] : [];
   history.charges.forEach((charge, i) => {
     const left = netOf(charge) - paid[i];
     if (left > 0) open.push({ ...charge, left });

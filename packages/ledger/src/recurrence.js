@@ -9,7 +9,7 @@ export const FREQUENCIES = Object.keys(MONTHS_APART);
  * A rule's first date on or after `day`, or null past its end. Each date is counted from the
  * start, so that a rule from 31 January comes back to the 31st after February.
  */
-export function dateOnOrAfter({ startDate, endDate, frequency }, day) {
+function dateOnOrAfter({ startDate, endDate, frequency }, day) {
   const step = MONTHS_APART[frequency];
   const months = Math.max(0, Math.floor(monthsBetween(startDate, day) / step)) * step;
   const date = [months, months + step]

@@ -68,7 +68,7 @@ export function UnitListEditor({ value: units, onChange, building, savedLabels =
         empty={
           <Blank
             icon="office-building-outline"
-            title={t('units.none')}
+            title={t('unitList.empty')}
             message={t('unitList.emptyHint')}
           />
         }

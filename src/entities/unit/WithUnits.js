@@ -4,7 +4,7 @@ import { Blank, Button, Loaded } from '../../shared/ui';
 import { useViewer } from '../building/hooks';
 import { useUnits } from './hooks';
 
-export function NoUnits() {
+function NoUnits() {
   const { t } = useFormat();
   const { navigate } = useNavigation();
   const { isAdmin } = useViewer();

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useItems, useRead } from '../../shared/api/reads';
-import { useBuilding, usePaths } from '../building/hooks';
+import { usePaths } from '../building/hooks';
 
 export const useUnits = () => useItems(usePaths().units());
 
@@ -24,11 +24,4 @@ export function useUnit(unitId) {
     error: query.error,
     refetch: query.refetch,
   };
-}
-
-/** The earliest day that an entry may have, where opening figures already cover the past. */
-export function useFirstDay() {
-  const { openedOn, openingFund } = useBuilding();
-  const { data: units } = useUnits();
-  return openingFund || units?.some((unit) => unit.openingBalance) ? openedOn : undefined;
 }

@@ -1,4 +1,4 @@
-export const OUTBOX_FORMAT = 1;
+const OUTBOX_FORMAT = 1;
 
 function parse([, text]) {
   try {

@@ -15,9 +15,12 @@ function paginate(blocks, room, { width, gap }) {
   for (const { rows, head = 0, wrap = (html) => html } of blocks
     .filter(Boolean)
     .map((block) => block(width))) {
+    // A short table is not begun where it cannot be finished.
+    const whole = rows.reduce((sum, row) => sum + row.height, 0);
     let part = null;
     for (const row of rows) {
-      if (row.height + (part ? 0 : head + gap) > left && pages.at(-1).length > 0) {
+      const needed = part ? row.height : head + gap + (whole < room / 2 ? whole : row.height);
+      if (needed > left && pages.at(-1).length > 0) {
         pages.push([]);
         left = room;
         part = null;

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { light } from './tokens';
 
 export { COLUMN_WIDTH, TOUCH, fonts, radius, space } from './tokens';
@@ -7,6 +7,11 @@ export { COLUMN_WIDTH, TOUCH, fonts, radius, space } from './tokens';
 export const ColorsContext = createContext(light);
 
 export const useColors = () => use(ColorsContext);
+
+export const LARGEST_TEXT = 2;
+
+/** How much the reader's system enlarges text, as far as the app follows it. */
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
 
 /** Makes a hook that gives these styles in the current colours, built once for each scheme. */
 export function themed(build) {

@@ -51,7 +51,7 @@ export function IconButton({ icon, tone = 'text', count, ...props }) {
             <Icon name={icon} size={24} tone={tone} />
           )}
           {count > 0 && (
-            <Badge size={18} style={styles.badge}>
+            <Badge allowFontScaling={false} size={18} style={styles.badge}>
               {digits(count)}
             </Badge>
           )}
@@ -67,7 +67,8 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     gap: space.sm,
     minHeight: 48,
-    paddingHorizontal: space.lg,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.md,
   },

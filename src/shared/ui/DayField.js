@@ -65,7 +65,14 @@ function CalendarSheet({
       </Columns>
       <View style={styles.grid}>
         {days.slice(0, 7).map((day) => (
-          <Text key={day} variant="small" tone="muted" align="center" style={styles.weekday}>
+          <Text
+            key={day}
+            variant="small"
+            tone="muted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
             {f.date(day, 'EEE')}
           </Text>
         ))}

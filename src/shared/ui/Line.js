@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space, useTextScale } from '../theme';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './layout';
 import { Tap } from './Tap';
@@ -22,6 +22,8 @@ export function Line({
   ...props
 }) {
   const Frame = props.onPress ? Tap : View;
+  // Large text needs the whole width, so the end goes under it.
+  const isStacked = useTextScale() > 1.4;
   return (
     <Frame {...props} style={[styles.line, dense && styles.dense, style]}>
       {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}
@@ -37,8 +39,9 @@ export function Line({
         </Text>
         {caption ? <Caption style={styles.fit}>{caption}</Caption> : null}
         {below}
+        {isStacked && end ? end : null}
       </Stack>
-      {end ? (
+      {end && !isStacked ? (
         <Stack gap="xxs" align="flex-end" style={styles.end}>
           {end}
         </Stack>

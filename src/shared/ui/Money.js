@@ -12,7 +12,8 @@ export function Money({ value, bare, variant = 'strong', ...props }) {
   const fitted = variant === 'display' && whole.length > LONGEST_DISPLAY ? 'title' : variant;
   const small = { fontSize: SMALLER[fitted] };
   const mark = (text) =>
-    !bare && <NativeText style={[small, { fontFamily: fonts.regular }]}>{text}</NativeText>;
+    !bare &&
+    !props.struck && <NativeText style={[small, { fontFamily: fonts.regular }]}>{text}</NativeText>;
   return (
     <Text variant={fitted} weight="bold" {...props}>
       {value < 0 && t('common.deficit', { amount: '' })}

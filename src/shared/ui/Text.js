@@ -1,7 +1,7 @@
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../i18n';
 import { ARABIC_DECIMALS } from '../i18n/format';
-import { fonts, inkOf, useColors } from '../theme';
+import { LARGEST_TEXT, fonts, inkOf, useColors } from '../theme';
 
 /** The size of decimals and currency marks in each variant. */
 export const SMALLER = {
@@ -14,6 +14,9 @@ export const SMALLER = {
   caption: 10,
   small: 9.5,
 };
+
+// Text that is already large grows less, as the systems' own titles do.
+const LARGEST = { display: 1.2, title: 1.4 };
 
 function withSmallDecimals(content, variant) {
   if (typeof content !== 'string' || !content.includes('٫')) return content;
@@ -47,7 +50,7 @@ export function Text({
     <NativeText
       dir={direction}
       numberOfLines={lines}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST[variant] ?? LARGEST_TEXT}
       {...props}
       style={[
         styles.base,

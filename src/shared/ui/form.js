@@ -5,6 +5,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useFormat } from '../i18n';
 import { toastFailure } from './toast';
 
+const SHORT_FORM = 4;
+
 /**
  * A form checked by the schema that the server uses. `start` gives its first values once, so an id
  * made there stays the same for as long as the form is open.
@@ -22,6 +24,10 @@ export function useLedgerForm(schema, start) {
     }
   }
 
+  // In a long form, the field at fault may be scrolled out of sight.
+  const onInvalid = () =>
+    Object.keys(defaultValues).length > SHORT_FORM && toastFailure({ code: 'invalid_input' });
+
   const submit = (save) => () =>
     form.handleSubmit(async (values) => {
       try {
@@ -29,7 +35,7 @@ export function useLedgerForm(schema, start) {
       } catch (failure) {
         showRefusal(failure);
       }
-    })();
+    }, onInvalid)();
 
   /** Only what was edited is sent, so that another admin's edit of the rest stands. */
   const changed = (values) => pickBy(values, (value, name) => value !== defaultValues[name]);

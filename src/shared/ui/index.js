@@ -5,7 +5,7 @@ export { Card, CardSlice, RowsCard } from './Card';
 export { Chip, WaitingChip } from './Chip';
 export { DayField } from './DayField';
 export { Dropdown } from './Dropdown';
-export { Labelled, PickerBox, SearchBox, TextField } from './Field';
+export { Labelled, SearchBox, TextField } from './Field';
 export { Bound, useLedgerForm } from './form';
 export { FormSheet } from './FormSheet';
 export { Icon, IconDisc } from './Icon';

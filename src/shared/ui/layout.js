@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space, useTextScale } from '../theme';
 
 export function Stack({ gap = 'md', align, grow, style, ...props }) {
   return (
@@ -20,12 +20,14 @@ export function Row({ gap = 'sm', align = 'center', wrap, spread, style, ...prop
 
 /** Equal columns that fall under each other when the screen is too narrow for them. */
 export function Columns({ least = 140, gap = 'md', children }) {
+  const scale = useTextScale();
+  const flexBasis = typeof least === 'number' ? least * scale : `${parseFloat(least) * scale}%`;
   return (
     <Row wrap gap={gap} align="stretch">
       {[children].flat(2).map(
         (child, index) =>
           child && (
-            <View key={index} style={[styles.column, { flexBasis: least }]}>
+            <View key={index} style={[styles.column, { flexBasis }]}>
               {child}
             </View>
           ),
@@ -39,5 +41,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   grow: { flex: 1, minWidth: 0 },
-  column: { flexGrow: 1, flexShrink: 1 },
+  column: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

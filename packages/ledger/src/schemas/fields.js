@@ -34,7 +34,7 @@ export const signedAmount = z
   .min(-LIMITS.amount, 'amount_too_large')
   .max(LIMITS.amount, 'amount_too_large')
   .int('not_whole');
-export const amountOrZero = signedAmount.min(0, 'negative');
+const amountOrZero = signedAmount.min(0, 'negative');
 export const amount = signedAmount.min(1, 'amount_not_positive');
 
 export const weight = z
@@ -50,7 +50,8 @@ export const day = z.iso.date().refine(inRange, 'day_out_of_range');
 export const period = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
-  .refine((value) => inRange(firstDayOf(value)), 'day_out_of_range');
+  .refine((value) => inRange(firstDayOf(value)), 'day_out_of_range')
+  .meta({ title: 'period' });
 
 export const country = z.enum(COUNTRIES);
 export const splitMode = z.enum(SPLIT_MODES);

@@ -10,7 +10,7 @@ const TERMS = {
   refunds: ['refunds', LIVE, -1],
 };
 
-export const TERM_NAMES = Object.keys(TERMS);
+const TERM_NAMES = Object.keys(TERMS);
 
 export function sumsOfTerm({ store, building }, term, date, by) {
   const [table, counted] = TERMS[term];

@@ -45,7 +45,7 @@ export function withStandings({ building, today }, units) {
 export const standingsHold = ({ building, today }) =>
   building.standingsFrom <= today && today < building.standingsUntil;
 
-export const saveAccounts = (ctx, accounts) => ctx.store.saveAccounts(withStandings(ctx, accounts));
+const saveAccounts = (ctx, accounts) => ctx.store.saveAccounts(withStandings(ctx, accounts));
 
 /** Call after any change to a unit's money rows. */
 export const refreshAccounts = async (ctx, unitIds) =>

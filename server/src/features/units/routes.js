@@ -27,7 +27,7 @@ export const unitRoutes = [
   },
   {
     on: 'GET B/units/:unitId',
-    summary: 'Gives the unit. For an admin, `open` lists its unpaid charges, oldest first.',
+    summary: 'Gives the unit. `open` lists its unpaid charges, oldest first.',
     access: 'unit',
     snapshot: true,
     run: showUnit,

@@ -1,5 +1,5 @@
-import { calendarOf, openCharges, standingOf } from '@sullam/ledger';
-import { keyBy } from 'es-toolkit';
+import { calendarOf, oldBalanceOf, openCharges, standingOf, sumOf } from '@sullam/ledger';
+import { keyBy, partition } from 'es-toolkit';
 import { wholeList } from '../../shared/paging.js';
 import { extendedAccounts, standingsHold } from '../totals/service.js';
 import { allUnits, findUnit } from './lookup.js';
@@ -86,7 +86,15 @@ export async function listUnits(ctx) {
 
 export async function showUnit(ctx) {
   const unit = await presentOneUnit(ctx, await findUnit(ctx, ctx.params.unitId));
-  if (!ctx.viewer.isAdmin) return { ...unit, open: [] };
+
   const [history] = await ctx.store.unitHistories([unit.id]);
-  return { ...unit, open: openCharges(history) };
+  // What is unpaid from before a resident moved in is, to them, one old balance.
+  const [own, old] = partition(
+    openCharges(history),
+    ({ dueDate }) => dueDate >= ctx.viewer.seesFrom(unit.id),
+  );
+  return {
+    ...unit,
+    open: old.length > 0 ? [oldBalanceOf(sumOf(old, ({ left }) => left)), ...own] : own,
+  };
 }

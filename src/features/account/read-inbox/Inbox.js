@@ -30,7 +30,7 @@ export function Inbox({ query, buildings }) {
           tone={tone}
           title={body}
           caption={f.facts(f.text(title), f.moment(item.createdAt))}
-          end={item.seq > seen && <Chip tone="blue" title={f.t('notices.new')} />}
+          below={item.seq > seen && <Chip tone="blue" title={f.t('notices.new')} />}
           onPress={() => goWhenReady(errand)}
         />
       </CardSlice>

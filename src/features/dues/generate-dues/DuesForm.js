@@ -1,14 +1,13 @@
 import { SPLIT_MODES } from '@sullam/ledger';
 import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
 import { TotalBar } from '../../../entities/split/TotalBar';
-import { useFirstDay } from '../../../entities/unit/hooks';
+import { DueDayField } from '../../../entities/unit/day-fields';
 import { useFormat } from '../../../shared/i18n';
 import {
   AmountField,
   Bound,
   Card,
   Columns,
-  DayField,
   Footer,
   MonthRail,
   Notice,
@@ -22,7 +21,6 @@ const MODES = ['fixed', ...SPLIT_MODES];
 export function DuesForm({ units, start }) {
   const f = useFormat();
   const { t } = f;
-  const firstDay = useFirstDay();
   const dues = useDuesForm(units, start);
   const { form, split, billing, period, periods, missed } = dues;
   // The run being saved must not turn its own form into "already billed".
@@ -52,13 +50,7 @@ export function DuesForm({ units, start }) {
               as={AmountField}
               label={t(split.mode === 'fixed' ? 'dues.perUnit' : 'common.total')}
             />
-            <Bound
-              form={form}
-              name="dueDate"
-              as={DayField}
-              label={t('dues.dueDate')}
-              min={firstDay}
-            />
+            <Bound form={form} name="dueDate" as={DueDayField} />
           </Columns>
           {missed.length > 1 && (
             <SwitchLine

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths } from '../../../entities/building/hooks';
-import { useVoid } from '../../../entities/correction/hooks';
+import { VoidButton } from '../../../entities/correction/VoidButton';
 import { DebtorList } from '../../../entities/unit/DebtorList';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
@@ -10,7 +10,6 @@ export function DuesMonth({ period }) {
   const { t } = useFormat();
   const { navigate } = useNavigation();
   const path = usePaths().dues(period);
-  const voidIt = useVoid();
   return (
     <Loaded query={useRead(path)}>
       {(month) => (
@@ -24,15 +23,7 @@ export function DuesMonth({ period }) {
                 onPress={() => navigate('Dues', { period })}
               />
             )}
-            {!month.voidReason && (
-              <Button
-                writes
-                look="danger"
-                icon="cancel"
-                title={t('corrections.void.dues')}
-                onPress={() => voidIt('dues', path, { period })}
-              />
-            )}
+            {!month.voidReason && <VoidButton what="dues" path={path} about={{ period }} />}
           </Footer>
         </>
       )}

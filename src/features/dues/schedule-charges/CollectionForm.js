@@ -2,11 +2,11 @@ import { LIMITS, collectionSchema, monthsAfter } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { usePaths } from '../../../entities/building/hooks';
-import { useFirstDay } from '../../../entities/unit/hooks';
+import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { Bound, Columns, DayField, Notice, NumberField, useLedgerForm } from '../../../shared/ui';
+import { Bound, Columns, Notice, NumberField, useLedgerForm } from '../../../shared/ui';
 import { raiseCollection } from './api';
 import { NamedSplitForm } from './NamedSplitForm';
 
@@ -43,13 +43,7 @@ export function CollectionForm({ units, start = {} }) {
           label={t('recurring.instalments')}
           inputMode="numeric"
         />
-        <Bound
-          form={form}
-          name="dueDate"
-          as={DayField}
-          label={t('dues.dueDate')}
-          min={useFirstDay()}
-        />
+        <Bound form={form} name="dueDate" as={DueDayField} />
       </Columns>
       {isSpread && (
         <Notice>

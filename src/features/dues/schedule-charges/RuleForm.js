@@ -1,7 +1,7 @@
 import { FREQUENCIES, addMonths, datesDue, dueDateIn, periodOf, ruleSchema } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
-import { useFirstDay } from '../../../entities/unit/hooks';
+import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -15,7 +15,6 @@ export function RuleForm({ units, start = {}, isSaved }) {
   const { t } = f;
   const paths = usePaths();
   const today = useToday();
-  const firstDay = useFirstDay();
   const { dueDay, billedRuns } = useBuilding();
   const form = useLedgerForm(ruleSchema, () => {
     const { id = newId(), name = '', total = null, frequency = 'monthly', endDate = null } = start;
@@ -54,13 +53,7 @@ export function RuleForm({ units, start = {}, isSaved }) {
       )}
       <Columns>
         {!isSaved && (
-          <Bound
-            form={form}
-            name="startDate"
-            as={DayField}
-            label={t('recurring.starts')}
-            min={firstDay}
-          />
+          <Bound form={form} name="startDate" as={DueDayField} label={t('recurring.starts')} />
         )}
         <Bound
           form={form}

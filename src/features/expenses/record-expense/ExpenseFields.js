@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@sullam/ledger';
 import { CATEGORY_LOOK } from '../../../entities/expense/categories';
-import { CashDayField } from '../../../entities/unit/CashDayField';
+import { CashDayField } from '../../../entities/unit/day-fields';
 import { useFormat } from '../../../shared/i18n';
 import { PhotoField } from '../../../shared/photos/PhotoField';
 import { AmountField, Bound, Card, Choices, Columns, TextField } from '../../../shared/ui';

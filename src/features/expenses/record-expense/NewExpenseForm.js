@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { usePaths } from '../../../entities/building/hooks';
 import { useSplit } from '../../../entities/split/hooks';
 import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
-import { useFirstDay } from '../../../entities/unit/hooks';
+import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -12,7 +12,6 @@ import {
   Bound,
   Button,
   Card,
-  DayField,
   Footer,
   SwitchLine,
   useFinish,
@@ -26,7 +25,6 @@ export function NewExpenseForm({ units, start }) {
   const { t } = useFormat();
   const paths = usePaths();
   const today = useToday();
-  const firstDay = useFirstDay();
   const finish = useFinish();
   const form = useLedgerForm(expenseSchema, () => ({
     ...expenseValues({ date: today, ...start }),
@@ -56,15 +54,7 @@ export function NewExpenseForm({ units, start }) {
             onChange={setSplit}
           />
           {isSplit && <SplitModes split={split} />}
-          {isSplit && (
-            <Bound
-              form={form}
-              name="dueDate"
-              as={DayField}
-              label={t('dues.dueDate')}
-              min={firstDay}
-            />
-          )}
+          {isSplit && <Bound form={form} name="dueDate" as={DueDayField} />}
         </Card>
       </SplitPreview>
       <Footer dirty={form.dirty}>

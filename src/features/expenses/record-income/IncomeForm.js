@@ -1,6 +1,6 @@
 import { incomeSchema } from '@sullam/ledger';
 import { usePaths } from '../../../entities/building/hooks';
-import { CashDayField } from '../../../entities/unit/CashDayField';
+import { CashDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
-import { useVoid } from '../../../entities/correction/hooks';
+import { VoidButton } from '../../../entities/correction/VoidButton';
 import { CATEGORY_LOOK } from '../../../entities/expense/categories';
 import { useFormat } from '../../../shared/i18n';
 import { Photo } from '../../../shared/photos/Photo';
@@ -24,7 +24,6 @@ export function ExpenseFacts({ expense }) {
   const { t, text, day } = useFormat();
   const navigation = useNavigation();
   const paths = usePaths();
-  const voidIt = useVoid();
   const { id: expenseId, amount, category, voidReason, splitMode, waiting } = expense;
   const canChange = useViewer().isAdmin && !voidReason && !waiting;
   return (
@@ -53,12 +52,10 @@ export function ExpenseFacts({ expense }) {
         </RowsCard>
         {expense.receiptFileId && <Photo id={expense.receiptFileId} width="100%" height={220} />}
         {canChange && (
-          <Button
-            writes
-            look="danger"
-            icon="cancel"
-            title={t('corrections.void.expense')}
-            onPress={() => voidIt('expense', paths.expenses(expenseId), { amount, category })}
+          <VoidButton
+            what="expense"
+            path={paths.expenses(expenseId)}
+            about={{ amount, category }}
           />
         )}
       </Page>

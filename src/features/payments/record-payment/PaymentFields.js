@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS, coverage } from '@sullam/ledger';
 import { useViewer } from '../../../entities/building/hooks';
 import { coverageWords } from '../../../entities/charge/wording';
-import { CashDayField } from '../../../entities/unit/CashDayField';
+import { CashDayField } from '../../../entities/unit/day-fields';
 import { useFormat } from '../../../shared/i18n';
 import { AmountField, Bound, Choices, Notice, Row, TextField } from '../../../shared/ui';
 

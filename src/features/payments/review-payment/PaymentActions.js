@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
-import { useVoid } from '../../../entities/correction/hooks';
+import { VoidButton } from '../../../entities/correction/VoidButton';
 import { useFormat } from '../../../shared/i18n';
 import { useUser } from '../../../shared/session';
 import { Button, confirm } from '../../../shared/ui';
@@ -12,7 +12,6 @@ export function PaymentActions({ payment }) {
   const { t } = useFormat();
   const navigation = useNavigation();
   const paths = usePaths();
-  const voidIt = useVoid();
   const { isAdmin } = useViewer();
   const { id, status, amount, receipt } = payment;
   const isMine = payment.recordedBy === useUser()?.id;
@@ -32,12 +31,10 @@ export function PaymentActions({ payment }) {
   if (isAdmin && status === 'pending') return <ReviewButtons payment={payment} />;
   if (isAdmin && status === 'confirmed') {
     return (
-      <Button
-        writes
-        look="danger"
-        icon="cancel"
-        title={t('corrections.void.payment')}
-        onPress={() => voidIt('payment', paths.payments(id), { amount, label: receipt.unitLabel })}
+      <VoidButton
+        what="payment"
+        path={paths.payments(id)}
+        about={{ amount, label: receipt.unitLabel }}
       />
     );
   }

@@ -2,7 +2,7 @@ import { netOf, refundSchema, waiverSchema } from '@sullam/ledger';
 import { usePaths } from '../../../entities/building/hooks';
 import { useVoid } from '../../../entities/correction/hooks';
 import { entryTitle } from '../../../entities/entry/wording';
-import { CashDayField } from '../../../entities/unit/CashDayField';
+import { CashDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';

@@ -30,7 +30,9 @@ export function NotebookGrid({ notebook, year, units, search, onClear, OneSheet,
       month,
       title: f.shortMonth(`${notebook.year}-${String(month + 1).padStart(2, '0')}`),
     }));
-    return hasEarlier ? [{ month: -1, title: f.t('notebook.earlier') }, ...named] : named;
+    return hasEarlier
+      ? [{ month: months[0] - 1, isEarlier: true, title: f.t('notebook.earlier') }, ...named]
+      : named;
   }, [months, hasEarlier, notebook.year, f]);
   const onSelect = useCallback((unitId) => setSelected((ids) => xor(ids, [unitId])), []);
   const onCell = useCallback(

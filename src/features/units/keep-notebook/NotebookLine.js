@@ -10,9 +10,9 @@ import { LABEL_WIDTH } from './hooks';
 
 const SHORT_LABEL = 4;
 
-function cellOf(row, month, waiting) {
-  const left = month < 0 ? row.earlier : (row.left[month] ?? 0);
-  const state = month < 0 ? (left > 0 ? 'owed' : 'none') : row.states[month];
+function cellOf(row, { month, isEarlier }, waiting) {
+  const left = isEarlier ? owedThrough(row, month) : (row.left[month] ?? 0);
+  const state = isEarlier ? (left > 0 ? 'owed' : 'none') : row.states[month];
   // A payment in the outbox shows where it will land, so that nobody is asked to pay twice.
   const rest = waiting ? clamp(owedThrough(row, month) - waiting, 0, left) : left;
   return { state: rest < left ? 'waiting' : state, left: rest };
@@ -77,7 +77,7 @@ export const NotebookLine = memo(function NotebookLine({
         <TappableCell
           key={column.month}
           {...column}
-          {...cellOf(row, column.month, waiting)}
+          {...cellOf(row, column, waiting)}
           line={line}
           isOpen={column.month === openMonth}
           isCovered={column.month < openMonth && owedThrough(row, column.month) > 0}

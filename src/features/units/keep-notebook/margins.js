@@ -1,4 +1,4 @@
-import { periodOf, sumOf } from '@sullam/ledger';
+import { owedThrough, periodOf, sumOf } from '@sullam/ledger';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { chargeTitle } from '../../../entities/charge/wording';
@@ -39,7 +39,7 @@ function Margin({ corner, columns, cell, foot }) {
   );
 }
 
-export const earlierTotal = (rows) => sumOf(rows, (row) => row.earlier);
+export const earlierTotal = (rows, month = -1) => sumOf(rows, (row) => owedThrough(row, month));
 
 /** What one month's column is made of, by name. */
 function MonthSheet({ month, onClose }) {
@@ -66,10 +66,10 @@ export const MonthNames = memo(function MonthNames({ columns, year }) {
   const { t } = useFormat();
   const thisMonth = periodOf(useToday());
   const [sheet, show] = useSheet();
-  const name = ({ month, title }) => ({
+  const name = ({ month, title, isEarlier }) => ({
     text: title,
-    tone: year.months[month]?.period === thisMonth ? 'primary' : 'muted',
-    onPress: month >= 0 ? () => show(MonthSheet, { month: year.months[month] }) : undefined,
+    tone: !isEarlier && year.months[month].period === thisMonth ? 'primary' : 'muted',
+    onPress: isEarlier ? undefined : () => show(MonthSheet, { month: year.months[month] }),
   });
   return (
     <>
@@ -81,11 +81,11 @@ export const MonthNames = memo(function MonthNames({ columns, year }) {
 
 export const MonthTotals = memo(function MonthTotals({ columns, year }) {
   const { t, amount } = useFormat();
-  const sumsOf = (month) =>
-    year.months[month] ?? { expected: earlierTotal(year.rows), collected: 0 };
+  const sumsOf = ({ month, isEarlier }) =>
+    isEarlier ? { expected: earlierTotal(year.rows, month), collected: 0 } : year.months[month];
   const figure = (value, tone) => ({ text: value > 0 ? amount(value) : '', tone });
-  const paid = ({ month }) => figure(sumsOf(month).collected, 'green');
-  const left = ({ month }) => figure(sumsOf(month).expected - sumsOf(month).collected, 'red');
+  const paid = (column) => figure(sumsOf(column).collected, 'green');
+  const left = (column) => figure(sumsOf(column).expected - sumsOf(column).collected, 'red');
   return (
     <>
       <Margin foot corner={t('notebook.paidIn')} columns={columns} cell={paid} />

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { DAY_MS, addDays, addMonths, lastDayOf } from '@sullam/ledger';
 import { sum } from 'es-toolkit';
 import fc from 'fast-check';
-import { COMMANDS } from '../src/admin/commands.js';
-import { standingsJob } from '../src/jobs/standings.js';
+import { COMMANDS } from '../../server/src/admin/commands.js';
+import { standingsJob } from '../../server/src/jobs/standings.js';
 import { createModel } from './model.js';
 import { testServer } from './support.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { COMMANDS } from '../src/admin/commands.js';
+import { COMMANDS } from '../../server/src/admin/commands.js';
 import { testServer, times } from './support.js';
 
 const server = testServer();

@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { formWith, slipPhoto, uploadPhoto } from '../../dev/harness/photo.js';
-import { runJobs } from '../src/jobs/index.js';
+import { runJobs } from '../../server/src/jobs/index.js';
 import { testServer, times } from './support.js';
 
 const server = testServer();

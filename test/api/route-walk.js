@@ -1,5 +1,5 @@
 import { uploadPhoto } from '../../dev/harness/photo.js';
-import { addressOf } from '../src/shared/mount-route.js';
+import { addressOf } from '../../server/src/shared/mount-route.js';
 
 /** A building in which unit A has one row of every kind, with a value for each path parameter. */
 export async function furnishedBuilding(server) {

@@ -59,6 +59,13 @@ test("rows before a resident's move-in fold into one line, and the balance is un
     [own.id],
   );
   assert.deepEqual((await resident.get('/payments?receiptNo=1')).items, []);
+  assert.deepEqual(
+    (await resident.get(`/units/${b.ids.B}`)).open.map(({ period, left }) => [period, left]),
+    [
+      [null, 1000],
+      ['2027-05', 500],
+    ],
+  );
   assert.equal((await resident.get('/charges')).items.length, 1);
   assert.equal(await resident.refusal('GET', `/payments/${earlier.id}`), '404 not_found');
 

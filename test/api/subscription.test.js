@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@sullam/ledger';
 import { fakeProof } from '../../dev/stand-ins/store-catalogue.js';
-import { runJobs } from '../src/jobs/index.js';
+import { runJobs } from '../../server/src/jobs/index.js';
 import { testServer, times } from './support.js';
 
 const server = testServer();

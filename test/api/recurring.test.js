@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumOf } from '@sullam/ledger';
-import { runJobs } from '../src/jobs/index.js';
+import { runJobs } from '../../server/src/jobs/index.js';
 import { testServer, times } from './support.js';
 
 const server = testServer();

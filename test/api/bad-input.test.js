@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { COMMANDS } from '../src/admin/commands.js';
-import { ROUTES } from '../src/routes.js';
+import { COMMANDS } from '../../server/src/admin/commands.js';
+import { ROUTES } from '../../server/src/routes.js';
 import { SAMPLE_QUERY, aimAt, furnishedBuilding } from './route-walk.js';
 import { testServer } from './support.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { runJobs } from '../src/jobs/index.js';
+import { runJobs } from '../../server/src/jobs/index.js';
 import { testServer, times } from './support.js';
 
 const server = testServer();

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { uploadPhoto } from '../../dev/harness/photo.js';
-import { COMMANDS } from '../src/admin/commands.js';
-import { runJobs } from '../src/jobs/index.js';
-import { TABLES } from '../src/store/areas.js';
+import { COMMANDS } from '../../server/src/admin/commands.js';
+import { runJobs } from '../../server/src/jobs/index.js';
+import { TABLES } from '../../server/src/store/areas.js';
 import { testServer } from './support.js';
 
 const server = testServer();

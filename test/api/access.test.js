@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildApp } from '../src/app.js';
-import { ROUTES } from '../src/routes.js';
-import { addressOf, mountRoute } from '../src/shared/mount-route.js';
+import { buildApp } from '../../server/src/app.js';
+import { ROUTES } from '../../server/src/routes.js';
+import { addressOf, mountRoute } from '../../server/src/shared/mount-route.js';
 import { aimAt, furnishedBuilding } from './route-walk.js';
 import { testServer } from './support.js';
 

@@ -1,0 +1,23 @@
+import { useFormat } from '../../shared/i18n';
+import { useToday } from '../../shared/session/today';
+import { DayField } from '../../shared/ui';
+import { useBuilding } from '../building/hooks';
+import { useUnits } from './hooks';
+
+/** The day of a charge: not one that the opening figures already cover. */
+export function DueDayField(props) {
+  const { openedOn, openingFund } = useBuilding();
+  const hasOpening = useUnits().data?.some((unit) => unit.openingBalance) || openingFund;
+  return (
+    <DayField
+      label={useFormat().t('dues.dueDate')}
+      min={hasOpening ? openedOn : undefined}
+      {...props}
+    />
+  );
+}
+
+/** The day that money moved, which also cannot be after today. */
+export function CashDayField(props) {
+  return <DueDayField label={useFormat().t('common.date')} max={useToday()} {...props} />;
+}
