@@ -22,7 +22,7 @@ export async function inTransaction(ctx, work) {
   const afterCommit = (followUp) => followUps.push(followUp);
   const wake = (topics) => afterCommit(() => ctx.store.signals.send(topics));
   const result = await ctx.store.transaction((store, withCommit) =>
-    work({ ...ctx, store, withCommit, afterCommit, wake }),
+    work({ withCommit, afterCommit, wake, ...ctx, store }),
   );
   for (const followUp of followUps) followUp();
   return result;

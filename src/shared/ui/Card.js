@@ -15,7 +15,7 @@ export function Card({ title, aside, stripe, gap = 'md', style, children, ...pro
     <Frame {...props} style={[styles.card, { gap: space[gap] }, style]}>
       {stripe && <View style={[styles.stripe, { backgroundColor: tones[stripe].solid }]} />}
       {title && (
-        <Row spread wrap gap="none">
+        <Row spread wrap gap="none" style={styles.head}>
           <Heading>{title}</Heading>
           {aside}
         </Row>
@@ -68,6 +68,7 @@ const useStyles = themed((colors) => {
       paddingVertical: space.md,
       overflow: 'hidden',
     },
+    head: { columnGap: space.sm },
     rows: { paddingVertical: space.xxs },
     titled: { paddingTop: space.md },
     stripe: { position: 'absolute', top: 0, bottom: 0, start: 0, width: 4 },

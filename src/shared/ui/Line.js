@@ -18,12 +18,13 @@ export function Line({
   lines = 2,
   dense,
   sentence,
+  stacked,
   style,
   ...props
 }) {
   const Frame = props.onPress ? Tap : View;
-  // Large text needs the whole width, so the end goes under it.
-  const isStacked = useTextScale() > 1.4;
+  // Large text or a long figure needs the whole width. A switch or a tick stays at the side.
+  const isStacked = (useTextScale() > 1.4 && !props.role) || stacked;
   return (
     <Frame {...props} style={[styles.line, dense && styles.dense, style]}>
       {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}

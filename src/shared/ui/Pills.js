@@ -85,7 +85,7 @@ export function Segments({ options, value, onChange }) {
 }
 
 const useStyles = themed((colors) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: 4 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,7 +32,8 @@ async function draftsOf(ctx, entries) {
 
 async function recordConfirmed(ctx, entries) {
   const { payments, accounts } = await issueReceipts(ctx, await draftsOf(ctx, entries));
-  await Promise.all([ctx.store.payments.insertMany(payments), ctx.store.saveAccounts(accounts)]);
+  ctx.withCommit(() => ctx.store.payments.insertMany(payments));
+  ctx.withCommit(() => ctx.store.saveAccounts(accounts));
   for (const payment of payments)
     announce(ctx, 'payment.recorded', payment, { kind: 'payment_confirmed' });
   return payments.map((payment) => presentPayment(ctx, payment));

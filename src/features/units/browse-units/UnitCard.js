@@ -6,6 +6,8 @@ import { captionOf, lookOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Card, WaitingChip } from '../../../shared/ui';
 
+const LONGEST_BESIDE = 10;
+
 export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
   const f = useFormat();
   const { navigate } = useNavigation();
@@ -17,6 +19,7 @@ export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
     >
       <UnitLine
         lines={1}
+        stacked={f.amount(unit.balance).length > LONGEST_BESIDE}
         style={styles.line}
         unit={unit}
         caption={captionOf(f, unit)}

@@ -15,7 +15,13 @@ function Margin({ corner, columns, cell, foot }) {
   const styles = useStyles();
   return (
     <View style={[styles.margin, foot && styles.foot]}>
-      <Text variant="small" tone="muted" align="center" style={styles.corner}>
+      <Text
+        variant="small"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        style={styles.corner}
+      >
         {corner}
       </Text>
       {columns.map((column) => {
