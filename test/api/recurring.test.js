@@ -150,6 +150,30 @@ test("a collection's instalments add up to each share, and the shares to the tot
   assert.deepEqual((await b.get('/charges')).items, []);
 });
 
+test("a collection is paid in its turn among a unit's older and later debts", async () => {
+  const b = await server.building({
+    units: [...'ABCD'].map((label) => ({ label, openingBalance: label === 'A' ? -300 : 0 })),
+  });
+  for (const dueDate of ['2027-05-01', '2027-06-20', '2027-07-01'])
+    await b.bill(dueDate.slice(0, 7), 500, { dueDate });
+  const terms = { ...TERMS, total: 1200, dueDate: '2027-05-20', instalments: 2 };
+  const { id } = await b.post('/collections', terms);
+  await b.post('/collections', { ...terms, dueDate: '2027-06-20', instalments: 1 });
+  const { items } = await b.get('/charges');
+  const first = items.find(({ unitId, kind }) => unitId === b.ids.D && kind === 'collection');
+  await b.post(`/charges/${first.id}/waivers`, { amount: 50, reason: 'Hardship' });
+  for (const [label, amount] of Object.entries({ A: 900, B: 1150, C: 1300 }))
+    await b.pay(label, amount);
+
+  const { expected, collected, unpaid } = await b.get(`/collections/${id}`);
+  assert.deepEqual([expected, collected], [1150, 550]);
+  assert.deepEqual(unpaid, [
+    { unitId: b.ids.A, amount: 200 },
+    { unitId: b.ids.B, amount: 150 },
+    { unitId: b.ids.D, amount: 250 },
+  ]);
+});
+
 test('automatic dues complete a month that one unit was billed ahead for, at the price of its time', async () => {
   const b = await server.building();
   await b.bill('2027-05', 500);

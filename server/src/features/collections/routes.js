@@ -1,6 +1,7 @@
 import { collectionSchema, reasonSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
-import { listCollections, raiseCollection, showCollection, voidCollection } from './service.js';
+import { showCollection } from './progress.js';
+import { listCollections, raiseCollection, voidCollection } from './service.js';
 
 export const collectionRoutes = [
   {

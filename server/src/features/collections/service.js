@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { finalBalanceOf, instalmentsOf, netOf, openCharges, sumOf } from '@sullam/ledger';
+import { instalmentsOf } from '@sullam/ledger';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { findRow, voidRow } from '../../shared/rows.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
 import { voidCharges } from '../corrections/charges.js';
-import { historiesOf } from '../totals/service.js';
 import { allUnits } from '../units/lookup.js';
 
 const chargesOf = ({ id, dueDate }) => ({
@@ -30,35 +29,6 @@ export async function raiseCollection(ctx) {
     dueDate,
     instalments,
   });
-}
-
-export async function showCollection(ctx) {
-  const { store, building } = ctx;
-  const collection = await findRow(ctx, 'collections', ctx.params.collectionId);
-  const [billed] = await store.charges.sums(
-    { ...chargesOf(collection), buildingId: building.id, voidReason: null },
-    { of: ['amount', 'waived'] },
-  );
-  const owing = (await allUnits(ctx, ['id', 'account'])).filter(
-    ({ account }) => finalBalanceOf(account) < 0,
-  );
-  const unpaid = [];
-  for await (const history of historiesOf(
-    store,
-    owing.map(({ id }) => id),
-  )) {
-    const amount = sumOf(
-      openCharges(history).filter(({ sourceId }) => sourceId === collection.id),
-      ({ left }) => left,
-    );
-    if (amount > 0) unpaid.push({ unitId: history.id, amount });
-  }
-  return {
-    ...collection,
-    expected: netOf(billed),
-    collected: netOf(billed) - sumOf(unpaid),
-    unpaid,
-  };
 }
 
 export async function voidCollection(ctx) {

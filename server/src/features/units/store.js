@@ -1,11 +1,10 @@
-const toCharge = ([dueDate, period, kind, name, amount, waived, sourceId]) => ({
+const toCharge = ([dueDate, period, kind, name, amount, waived]) => ({
   dueDate,
   period,
   kind,
   name,
   amount,
   waived,
-  sourceId,
 });
 
 export const unitStore = (db) => ({
@@ -15,8 +14,7 @@ export const unitStore = (db) => ({
       `SELECT u.id, u.label, u.owner_name, u.opening_balance, p.paid, p.pending,
          (SELECT coalesce(sum(amount), 0) FROM refunds
           WHERE unit_id = u.id AND void_reason IS NULL) AS refunded,
-         (SELECT json_agg(json_build_array(due_date, period, kind, name, amount, waived,
-                            CASE kind WHEN 'collection' THEN source_id END)
+         (SELECT json_agg(json_build_array(due_date, period, kind, name, amount, waived)
                           ORDER BY due_date, seq)
           FROM charges WHERE unit_id = u.id AND void_reason IS NULL) AS charges
        FROM units u, LATERAL (
