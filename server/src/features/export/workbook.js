@@ -1,6 +1,4 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-
 import { WORDING, decimalText } from '../../wording/index.js';
 import { allUnits } from '../units/lookup.js';
 import { presentUnits } from '../units/standings.js';
@@ -70,7 +68,7 @@ export async function writeWorkbook(ctx) {
   // Loaded on first use: it is large, and most days nobody exports.
   const { default: Excel } = await import('exceljs');
   const stream = new PassThrough();
-  const bytes = buffer(stream);
+  const chunks = stream.toArray();
   const book = new Excel.stream.xlsx.WorkbookWriter({
     stream,
     useStyles: true,
@@ -87,23 +85,26 @@ export async function writeWorkbook(ctx) {
     const sheet = book.addWorksheet(wording.sheets[name], {
       views: [{ state: 'frozen', ySplit: 1, rightToLeft: query.locale === 'ar' }],
     });
-    sheet.columns = columns.map((column) => ({
-      header: wording.columns[column],
-      width: 20,
-      style: { numFmt: formatOf(column) },
-    }));
+    const styles = columns.map((column) => ({ numFmt: formatOf(column) }));
+    sheet.columns = columns.map((column) => ({ header: wording.columns[column], width: 20 }));
     sheet.getRow(1).font = { bold: true };
     const readers = columns.map((column) => cellReader(column, building, wording));
     for await (const rows of batchesOf(ctx, name, units)) {
-      for (const row of rows)
-        sheet
-          .addRow(
-            columns.map((column, i) => (row[column] == null ? null : readers[i](row[column], row))),
-          )
-          .commit();
+      for (const row of rows) {
+        const line = sheet.addRow();
+        columns.forEach((column, i) => {
+          if (row[column] == null) return;
+          // Cells share their column's style object, which the library then encodes only once.
+          Object.assign(line.getCell(i + 1), {
+            value: readers[i](row[column], row),
+            style: styles[i],
+          });
+        });
+        line.commit();
+      }
     }
     sheet.commit();
   }
   await book.commit();
-  return bytes;
+  return Buffer.concat(await chunks);
 }
