@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { instalmentsOf } from '@sullam/ledger';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
-import { findRow, voidRow } from '../../shared/rows.js';
+import { voidRow } from '../../shared/rows.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
 import { voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
