@@ -10,7 +10,7 @@ export const chargesOf = ({ id, split }) => ({
   period: periodOf(split.dueDate),
 });
 
-async function raiseShares(ctx, expense) {
+async function raiseShares(ctx, units, expense) {
   const { dueDate, shares } = expense.split;
   const drafts = shares.map(({ unitId, amount }) => ({
     unitId,
@@ -19,18 +19,14 @@ async function raiseShares(ctx, expense) {
     period: periodOf(dueDate),
   }));
   // A share is named by its category alone, which a member may see even with expenses hidden.
-  return raiseCharges(
-    ctx,
-    await allUnits(ctx),
-    { ...chargesOf(expense), name: expense.category },
-    drafts,
-  );
+  return raiseCharges(ctx, units, { ...chargesOf(expense), name: expense.category }, drafts);
 }
 
 /** Charges a new expense to the units, and gives the `split` to keep with it. */
 export async function splitExpense(ctx, { id, category, amount, dueDate = ctx.today, ...plan }) {
-  const split = { dueDate, shares: sharesFor(await allUnits(ctx), { ...plan, total: amount }) };
-  await raiseShares(ctx, { id, category, split });
+  const units = await allUnits(ctx);
+  const split = { dueDate, shares: sharesFor(units, { ...plan, total: amount }) };
+  await raiseShares(ctx, units, { id, category, split });
   return split;
 }
 
@@ -50,7 +46,7 @@ export async function sharesOf({ store, building }, expense) {
 export async function resplitExpense(ctx, expense, amount) {
   const split = { ...expense.split, shares: reshare(await sharesOf(ctx, expense), amount) };
   const old = await voidCharges(ctx, chargesOf(expense), SHARE_REASONS.replaced);
-  const charges = await raiseShares(ctx, { ...expense, split });
+  const charges = await raiseShares(ctx, await allUnits(ctx), { ...expense, split });
   const waivers = await ctx.store.waivers.find(
     { chargeId: old.map(({ id }) => id), voidReason: SHARE_REASONS.replaced },
     { order: ['seq'] },
