@@ -8,6 +8,7 @@ import { flushOutbox } from '../outbox';
 import { space, useColors } from '../theme';
 import { Button } from './Button';
 import { Stack } from './layout';
+import { ListCell } from './ListCell';
 
 const KEEP_OFFSET = { disabled: true };
 const idOf = (item) => item.id;
@@ -73,6 +74,9 @@ export function List({
     <FlashList
       data={items}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
+      // A spare row can be left pointing past the end of a list that shrinks, which also throws.
+      maxItemsInRecyclePool={0}
       renderItem={({ item, index }) => (
         <View style={{ paddingBottom: space[gap] }}>
           {renderItem(item, { first: index === 0, last: index === items.length - 1 })}
