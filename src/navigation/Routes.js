@@ -8,12 +8,12 @@ import { useSession } from '../shared/session';
 import { BuildingContext } from '../shared/session/building-context';
 import { useColors } from '../shared/theme';
 import { PromptHost } from '../shared/ui/PromptHost';
-import { ScreenGuard } from '../shared/ui/ScreenGuard';
 import { ToastHost } from '../shared/ui/ToastHost';
 import { Errands } from './Errands';
 import { KeepBuildingCurrent, KeepUserCurrent } from './keep-current';
 import { linkingFrom } from './linking';
 import { Listener } from './Listener';
+import { presentation, sceneLayout } from './scene';
 import { screensFor } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -41,7 +41,10 @@ export function Routes({ push }) {
       <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
       <BuildingContext value={building}>
         <Portal.Host>
-          <Stack.Navigator screenLayout={ScreenGuard} screenOptions={{ headerShown: false }}>
+          <Stack.Navigator
+            screenLayout={sceneLayout}
+            screenOptions={{ headerShown: false, presentation }}
+          >
             {/* Another building, or another role in it, starts from its own dashboard. */}
             <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
               {Object.entries(screens).map(([name, component]) => (

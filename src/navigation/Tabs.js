@@ -10,6 +10,7 @@ import { UnitsScreen } from '../screens/UnitsScreen';
 import { useFormat } from '../shared/i18n';
 import { radius, themed } from '../shared/theme';
 import { Icon, Tap, Text } from '../shared/ui';
+import { sceneLayout } from './scene';
 
 const Tab = createBottomTabNavigator();
 const PRELOAD_EVERY_MS = 250;
@@ -75,7 +76,11 @@ function TabBar({ state, navigation, insets }) {
 export function Tabs() {
   const viewer = useViewer();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={sceneLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {Object.entries(TABS).map(([name, { component, needs }]) =>
         !needs || viewer[needs] ? (
           <Tab.Screen key={name} name={name} component={component} />

@@ -1,0 +1,3 @@
+export { ScreenGuard as sceneLayout } from '../shared/ui/ScreenGuard';
+
+export const presentation = 'card';
