@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../entities/building/hooks';
 import { DashboardScreen } from '../screens/DashboardScreen';
@@ -37,38 +37,46 @@ function usePreloadedTabs(navigation) {
   }, [navigation]);
 }
 
-function TabBar({ state, navigation, insets }) {
-  usePreloadedTabs(navigation);
+const TabButton = memo(function TabButton({ name, params, shown, navigation }) {
   const styles = useStyles();
   const { t } = useFormat();
+  const tone = shown ? 'primary' : 'muted';
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ name, params }, index) => {
-        const shown = index === state.index;
-        const tone = shown ? 'primary' : 'muted';
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={shown}
-            onPress={() => navigation.navigate(name, params)}
-            style={styles.tab}
-          >
-            <View style={[styles.halo, shown && styles.shown]}>
-              <Icon name={TABS[name].icon + (shown ? '' : '-outline')} tone={tone} />
-            </View>
-            <Text
-              variant="small"
-              weight={shown ? 'semibold' : 'regular'}
-              tone={tone}
-              lines={1}
-              maxFontSizeMultiplier={1.2}
-            >
-              {t(`home.tab.${name}`)}
-            </Text>
-          </Tap>
-        );
-      })}
+    <Tap
+      role="tab"
+      aria-selected={shown}
+      onPress={() => navigation.navigate(name, params)}
+      style={styles.tab}
+    >
+      <View style={[styles.halo, shown && styles.shown]}>
+        <Icon name={TABS[name].icon + (shown ? '' : '-outline')} tone={tone} />
+      </View>
+      <Text
+        variant="small"
+        weight={shown ? 'semibold' : 'regular'}
+        tone={tone}
+        lines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`home.tab.${name}`)}
+      </Text>
+    </Tap>
+  );
+});
+
+function TabBar({ state, navigation, insets }) {
+  usePreloadedTabs(navigation);
+  return (
+    <View role="tablist" style={[useStyles().bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name, params }, index) => (
+        <TabButton
+          key={name}
+          name={name}
+          params={params}
+          shown={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,13 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenGuard } from '../shared/ui/ScreenGuard';
 
 // Under a card, a screen has no size: its list would draw every row, and lose its place.
 export const presentation = 'transparentModal';
 
-/** A covered screen keeps its layout, but is not painted and is out of the keyboard's reach. */
+/** Keeps the Tab key out of a covered screen. That restyles it whole, so it waits for the key. */
 function Scene({ children }) {
-  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+  const view = useRef(null);
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    const scene = view.current;
+    const shut = ({ key }) => key === 'Tab' && scene.toggleAttribute('inert', !isFocused);
+    scene.removeAttribute('inert');
+    addEventListener('keydown', shut, true);
+    return () => removeEventListener('keydown', shut, true);
+  }, [isFocused]);
+  return (
+    <View ref={view} style={styles.scene}>
+      {children}
+    </View>
+  );
 }
 
 export const sceneLayout = ({ children }) => (
@@ -17,6 +31,6 @@ export const sceneLayout = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  covered: { contentVisibility: 'hidden' },
+  // Inheriting nothing that a tab switch changes, on its own layer, it is not restyled or repainted.
+  scene: { flex: 1, pointerEvents: 'auto', willChange: 'opacity' },
 });
