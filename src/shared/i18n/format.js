@@ -11,6 +11,7 @@ import { format as formatDate } from 'date-fns/format';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit';
 
 const DATE_LOCALES = { ar, en: enGB };
 const ISOLATED_OR_DIGITS = /[\u2066\u2068][^\u2069]*\u2069|(\d+)/g;
@@ -62,7 +63,7 @@ function dateFormats({ digits, t, list, language, year }) {
   const date = (day, pattern) => show(parseISO(day), pattern);
   // The year is left out only when it is this one.
   const dated = (day, pattern) => date(day, day.startsWith(year) ? pattern : `${pattern} y`);
-  const month = (period) => dated(firstDayOf(period), 'LLLL');
+  const month = memoize((period) => dated(firstDayOf(period), 'LLLL'));
   const run = ([from, to]) =>
     monthsBetween(from, to) < 3
       ? periodsBetween(from, to).map(month)
@@ -124,7 +125,7 @@ export function createFormat(options) {
     text,
     code,
     label,
-    unit,
+    unit: memoize(unit),
     error,
     /** Short facts on one line. Arabic takes a comma: a middle dot reads as its zero. */
     facts: (...items) =>

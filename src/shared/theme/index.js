@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { light } from './tokens';
@@ -21,6 +22,10 @@ export function themed(build) {
     return sheetFor(useColors());
   };
 }
+
+/** A style for each of a few values, built once: a browser draws these faster than inline ones. */
+export const styleBy = (name) =>
+  memoize((value) => StyleSheet.create({ only: { [name]: value } }).only);
 
 /** The ink of a tone such as `red`, or of a token such as `muted`. */
 export const inkOf = (colors, tone) => colors.tones[tone]?.text ?? colors[tone];

@@ -77,6 +77,7 @@ export function List({
       CellRendererComponent={ListCell}
       // A spare row can be left pointing past the end of a list that shrinks, which also throws.
       maxItemsInRecyclePool={0}
+      drawDistance={250}
       renderItem={({ item, index }) => (
         <View style={{ paddingBottom: space[gap] }}>
           {renderItem(item, { first: index === 0, last: index === items.length - 1 })}

@@ -1,7 +1,9 @@
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../i18n';
 import { ARABIC_DECIMALS } from '../i18n/format';
-import { LARGEST_TEXT, fonts, inkOf, useColors } from '../theme';
+import { LARGEST_TEXT, fonts, inkOf, styleBy, useColors } from '../theme';
+
+const inked = styleBy('color');
 
 /** The size of decimals and currency marks in each variant. */
 export const SMALLER = {
@@ -60,7 +62,7 @@ export function Text({
         styles[direction],
         struck && styles.struck,
         grow && styles.grow,
-        { color },
+        inked(color),
         style,
       ]}
     >

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pickBy } from 'es-toolkit';
-import { useState } from 'react';
+import { omit, pickBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormat } from '../i18n';
 import { toastFailure } from './toast';
@@ -44,20 +44,19 @@ export function useLedgerForm(schema, start) {
 }
 
 /** Draws the field `as`, tied to one value of the form and showing that value's error. */
-export function Bound({ form, name, as: Field, onChange, ...props }) {
+export function Bound(given) {
   const f = useFormat();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({ control: given.form.control, name: given.name });
+  const { value, onChange: keep } = field;
   const { type, message } = fieldState.error ?? {};
-  const change = (value) => {
-    field.onChange(value);
-    onChange?.(value);
-  };
-  return (
-    <Field
-      value={field.value}
-      onChange={change}
-      error={message && (type === 'server' ? message : f.error({ code: message }))}
-      {...props}
-    />
-  );
+  const error = message && (type === 'server' ? message : f.error({ code: message }));
+  // The form tells every field of each step of a save, which changes nothing that they show.
+  return useMemo(() => {
+    const { as: Field, onChange, ...props } = omit(given, ['form', 'name']);
+    const change = (next) => {
+      keep(next);
+      onChange?.(next);
+    };
+    return <Field value={value} onChange={change} error={error} {...props} />;
+  }, [given, value, keep, error]);
 }

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { space, useTextScale } from '../theme';
+import { space, styleBy, useTextScale } from '../theme';
+
+const [gapped, aligned] = [styleBy('gap'), styleBy('alignItems')];
 
 export function Stack({ gap = 'md', align, grow, style, ...props }) {
   return (
-    <View {...props} style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} />
+    <View {...props} style={[gapped(space[gap]), aligned(align), grow && styles.grow, style]} />
   );
 }
 

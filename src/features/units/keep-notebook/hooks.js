@@ -55,7 +55,6 @@ export function useNotebookPage({ anchor, setAnchor }, { rows, months: totals },
   // All that is owed from before the page has a column: on a year's first page, earlier years'.
   const hasEarlier = rows.some((row) => owedThrough(row, first - 1) > 0);
   return {
-    all,
     lines,
     hasEarlier,
     months,
