@@ -50,7 +50,7 @@ export function idempotentWrite(route, req, outer) {
     const work = async (locked) => once(locked, await lookUp);
     const writing = buildingId ? withBuilding(ctx, buildingId, work) : withUser(ctx, work);
     // Sent right behind the lock: the database runs it once the lock is held, with no extra trip.
-    const lookUp = ctx.store.idempotencyKeys.findOne(claim);
+    const lookUp = ctx.store.idempotencyKeys.findOne(claim, { fields: ['fingerprint', 'answer'] });
     return (await Promise.all([writing, lookUp]))[0];
   }
 

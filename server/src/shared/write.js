@@ -1,6 +1,6 @@
 import { dayIn, subscriptionOf } from '@sullam/ledger';
 import { isEqual, pick } from 'es-toolkit';
-import { deliverNotices } from '../features/notifications/deliver.js';
+import { deliverNotices, recipientsIn } from '../features/notifications/deliver.js';
 import { found } from './refusals.js';
 
 const KEPT = [
@@ -39,15 +39,16 @@ export async function withBuilding(outer, buildingId, work) {
   const now = new Date(clock.now());
   const activity = [];
   const notices = [];
-  const ctx = {
-    ...outer,
+  // A spread with fields after it is many times slower.
+  const ctx = Object.assign({}, outer, {
     building,
     now,
     today: dayIn(building.timeZone, now),
     log: (action, { reason = null, ...details } = {}) =>
       activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details }),
     notify: (kind, notice) => notices.push({ kind, ...notice }),
-  };
+    recipients: recipientsIn(store, buildingId),
+  });
 
   const before = pick(building, KEPT);
   const result = await work(ctx);

@@ -8,7 +8,8 @@ import { signalsOn } from './signals.js';
 /** The PostgreSQL store: every area's storage, and the transactions that services ask for. */
 export function openStore(databaseUrl, logger) {
   const pool = openPool(databaseUrl, logger);
-  const areasOf = memoize((connection) => areasOn(queriesOn(connection)), { cache: new WeakMap() });
+  const queriesOf = memoize(queriesOn, { cache: new WeakMap() });
+  const areasOf = memoize((connection) => areasOn(queriesOf(connection)), { cache: new WeakMap() });
 
   async function within(begin, work) {
     const client = await pool.connect();
@@ -23,7 +24,7 @@ export function openStore(databaseUrl, logger) {
       const failed = outcomes.find(({ status }) => status === 'rejected');
       if (failed) throw failed.reason;
       // If one of these fails, PostgreSQL turns the COMMIT behind it into a rollback.
-      await Promise.all([...last.map((statement) => statement()), client.query('COMMIT')]);
+      await Promise.all([queriesOf(client).together(last), client.query('COMMIT')]);
       return outcomes[1].value;
     } catch (error) {
       await client.query('ROLLBACK').catch((lost) => (broken = lost));
@@ -35,7 +36,7 @@ export function openStore(databaseUrl, logger) {
 
   return {
     ...areasOf(pool),
-    /** `work(store, withCommit)`. A single statement handed to `withCommit` is sent with COMMIT. */
+    /** `work(store, withCommit)`. Single statements handed to `withCommit` are combined, and sent with COMMIT. */
     transaction: (work) => within('BEGIN', work),
     /** Several reads that must agree with each other. */
     snapshot: (work) => within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', work),

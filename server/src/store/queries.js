@@ -1,5 +1,6 @@
 import { RuleError } from '@sullam/ledger';
 import { camelCase, memoize } from 'es-toolkit';
+import { combine } from './combine.js';
 
 const UNIQUE_VIOLATION = '23505';
 const TRANSACTION_ABORTED = '25P02';
@@ -22,7 +23,9 @@ function toObjects({ fields, rows }) {
 /** Runs SQL on a pool or on one client, and gives rows with camelCase keys. */
 export function queriesOn(connection) {
   let cause;
+  let gathered = null;
   async function rows(text, values) {
+    if (gathered) return void gathered.push({ name: nameOf(text), text, values });
     try {
       return toObjects(
         await connection.query({ name: nameOf(text), text, values, rowMode: 'array' }),
@@ -35,5 +38,14 @@ export function queriesOn(connection) {
       throw cause ?? error;
     }
   }
-  return { rows, row: async (text, values) => (await rows(text, values))[0] };
+
+  /** Sends the statements that `writes` begin as one. */
+  function together(writes) {
+    const statements = (gathered = []);
+    const begun = writes.map(async (write) => write());
+    gathered = null;
+    return Promise.all([...begun, statements.length > 0 && rows(...combine(statements))]);
+  }
+
+  return { rows, together, row: async (text, values) => (await rows(text, values))[0] };
 }

@@ -41,19 +41,19 @@ export async function issueReceipts(ctx, payments, { wasPending = 0 } = {}) {
   for await (const history of historiesToPay(ctx, Object.keys(byUnit))) {
     let kept;
     for (const payment of byUnit[history.id]) {
-      const covered = coverage(openCharges(history), payment.amount);
+      const { covers, advance } = coverage(openCharges(history), payment.amount);
       history.paid += payment.amount;
       history.pending -= wasPending;
       [kept] = withStandings(ctx, [{ id: history.id, account: buildAccount(history, today) }]);
       moveFund(ctx, payment.amount);
       building.receiptCount += 1;
-      confirmed.push({
-        ...payment,
+      const confirmation = {
         status: 'confirmed',
         receiptNo: receiptNumber(today, building.receiptCount),
         verifyToken: randomBytes(TOKEN_BYTES).toString('hex'),
         receipt: {
-          ...covered,
+          covers,
+          advance,
           issuedOn: today,
           buildingName: building.name,
           unitLabel: history.label,
@@ -61,7 +61,8 @@ export async function issueReceipts(ctx, payments, { wasPending = 0 } = {}) {
           confirmedBy: user.displayName,
           balanceAfter: kept.standing.balance,
         },
-      });
+      };
+      confirmed.push(Object.assign({}, payment, confirmation));
     }
     accounts.push(kept);
   }

@@ -22,16 +22,19 @@ async function draftsOf(ctx, entries) {
   for (const day of new Set(entries.map((entry) => entry.date))) await checkCashDay(ctx, day);
   for (const { proofFileId } of entries) await attachFile(ctx, proofFileId, 'proofFileId');
   return entries.map(({ id = timeOrderedId(), ...entry }) => ({
+    id,
     ...BLANK,
     ...entry,
-    id,
     buildingId: ctx.building.id,
     recordedBy: ctx.user.id,
   }));
 }
 
 async function recordConfirmed(ctx, entries) {
-  const { payments, accounts } = await issueReceipts(ctx, await draftsOf(ctx, entries));
+  const [{ payments, accounts }] = await Promise.all([
+    issueReceipts(ctx, await draftsOf(ctx, entries)),
+    ctx.recipients(entries.map(({ unitId }) => unitId)),
+  ]);
   ctx.withCommit(() => ctx.store.payments.insertMany(payments));
   ctx.withCommit(() => ctx.store.saveAccounts(accounts));
   for (const payment of payments)

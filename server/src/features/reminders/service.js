@@ -17,7 +17,7 @@ async function sendMails({ mailer, logger }, mails) {
 }
 
 async function remind(ctx, units, isDue = () => true) {
-  const { store, building, settings } = ctx;
+  const { building, settings } = ctx;
   const standings = await standingsOf(ctx, units);
   const owing = new Map();
   units.forEach(({ id, label }, i) => {
@@ -25,7 +25,7 @@ async function remind(ctx, units, isDue = () => true) {
     if (balance + pending < 0 && isDue(id, standings[i]))
       owing.set(id, { unitId: id, label, amount: -balance });
   });
-  const members = await store.recipients(building.id, [...owing.keys()], false);
+  const members = await ctx.recipients([...owing.keys()]);
   const listening = members.filter(
     ({ userId, mutedTopics }) =>
       userId !== ctx.user?.id && !mutedTopics.includes(TOPIC_OF.reminder),
