@@ -35,6 +35,7 @@ export const SHAPES = {
   reminders: shape('buildingId+day'),
   sessions: shape('tokenHash'),
   signInCodes: shape('identifierHash', 'codeHash lockedUntil'),
+  undeliveredReminders: shape('buildingId+unitId+userId'),
   units: shape('id'),
   updates: shape('seq'),
   users: shape('id email phone', 'email phone'),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { runJobs } from '../../server/src/jobs/index.js';
 import { testServer, times } from './support.js';
 
@@ -106,3 +107,37 @@ test('a paid charge sets off no reminder for a later one', async () => {
     ['reminder'],
   );
 });
+
+test(
+  'a reminder mail that failed goes out once later, with what is owed by then',
+  { timeout: 60_000 },
+  async (t) => {
+    const b = await server.building();
+    const owners = [
+      await b.admit('owner', ['A']),
+      await b.admit('owner', ['B']),
+      await b.admit('owner', ['C']),
+    ];
+    const [late, , unknown] = owners.map(({ person }) => person.user.email);
+    await b.bill('2027-05', 50000);
+    const failing = t.mock.method(server.parts.mailer, 'send', async ({ to }) => {
+      throw Object.assign(new Error('refused'), { responseCode: to === unknown ? 550 : 451 });
+    });
+    await b.post('/reminders');
+    const noted = () => server.sql('SELECT FROM undelivered_reminders');
+    while (failing.mock.callCount() < 3 || (await noted()).length < 2) await sleep(10, null, t);
+    failing.mock.restore();
+
+    await Promise.all([b.pay('A', 20000), b.pay('B', 50000)]);
+    const isOurs = ({ to }) => owners.some(({ person }) => person.user.email === to);
+    server.sent.length = 0;
+    const sent = [];
+    for (const moment of ['2027-05-10T23:00:00Z', '2027-05-11', '2027-05-12']) {
+      server.clock.moveTo(moment);
+      await times(2, () => runJobs(server.parts));
+      sent.push(server.sent.filter(isOurs).map(({ to }) => to));
+    }
+    assert.deepEqual(sent, [[], [late], [late]]);
+    assert.match(server.sent.find(isOurs).text, /\b300\b/);
+  },
+);

@@ -16,15 +16,19 @@ const KEPT = [
 export const isExpired = ({ building, today }) =>
   subscriptionOf(building, today).subscriptionStatus === 'expired';
 
-/** Runs `work` in one transaction. What it hands to `afterCommit` starts only if that succeeds. */
+/**
+ * Runs `work` in one transaction. What it hands to `afterCommit` starts only if that succeeds, and
+ * is given the store outside it.
+ */
 export async function inTransaction(ctx, work) {
   const followUps = [];
   const afterCommit = (followUp) => followUps.push(followUp);
-  const wake = (topics) => afterCommit(() => ctx.store.signals.send(topics));
+  const wake = (topics) => afterCommit(async ({ signals }) => signals.send(topics));
   const result = await ctx.store.transaction((store, withCommit) =>
     work({ withCommit, afterCommit, wake, ...ctx, store }),
   );
-  for (const followUp of followUps) followUp();
+  for (const followUp of followUps)
+    followUp(ctx.store).catch(({ stack }) => ctx.logger.error({ stack }, 'follow-up failed'));
   return result;
 }
 

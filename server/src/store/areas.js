@@ -38,6 +38,7 @@ export const TABLES = {
   reminders: 'reminders',
   sessions: 'sessions',
   signInCodes: 'sign_in_codes',
+  undeliveredReminders: 'undelivered_reminders',
   units: 'units',
   updates: 'updates',
   users: 'users',

@@ -1,23 +1,15 @@
 import { TOPIC_OF, addDays, netOf } from '@sullam/ledger';
 import { groupBy, partition } from 'es-toolkit';
-import { WORDING, moneyText } from '../../wording/index.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 import { standingsOf } from '../units/standings.js';
+import { mailAfterCommit, mailsFor } from './mails.js';
 import { REMINDER_OFFSETS } from './schedule.js';
 
 // After downtime, a reminder is still worth sending until the next one would replace it.
 const STALE_AFTER_DAYS = 6;
 
-async function sendMails({ mailer, logger }, mails) {
-  for (const mail of mails) {
-    await mailer
-      .send(mail)
-      .catch((error) => logger.warn({ cause: error.code }, 'reminder mail not delivered'));
-  }
-}
-
-async function remind(ctx, units, isDue = () => true) {
-  const { building, settings } = ctx;
+/** What each of these units owes beyond its pending payments, and the members who would hear of it. */
+async function debtsOf(ctx, units, isDue = () => true) {
   const standings = await standingsOf(ctx, units);
   const owing = new Map();
   units.forEach(({ id, label }, i) => {
@@ -25,29 +17,22 @@ async function remind(ctx, units, isDue = () => true) {
     if (balance + pending < 0 && isDue(id, standings[i]))
       owing.set(id, { unitId: id, label, amount: -balance });
   });
-  const members = await ctx.recipients([...owing.keys()]);
-  const listening = members.filter(
+  const listening = (await ctx.recipients([...owing.keys()])).filter(
     ({ userId, mutedTopics }) =>
       userId !== ctx.user?.id && !mutedTopics.includes(TOPIC_OF.reminder),
   );
+  return { owing, listening };
+}
 
+async function remind(ctx, units, isDue) {
+  const { store, building, today } = ctx;
+  const { owing, listening } = await debtsOf(ctx, units, isDue);
   for (const details of owing.values()) ctx.notify('reminder', { unitId: details.unitId, details });
-  const mailFor = ({ email, locale }, { label, amount }) => ({
-    to: email,
-    ...WORDING[locale].reminder({
-      building: building.name,
-      label,
-      amount: moneyText(amount, building),
-      howToPay: building.howToPay,
-      link: settings.publicUrl,
-    }),
-  });
-  const mails = listening
-    .filter(({ email }) => email)
-    .flatMap((member) =>
-      member.unitIds.filter((id) => owing.has(id)).map((id) => mailFor(member, owing.get(id))),
-    );
-  ctx.afterCommit(() => sendMails(ctx, mails));
+  await store.undeliveredReminders.remove({ buildingId: building.id, unitId: [...owing.keys()] });
+  mailAfterCommit(
+    ctx,
+    mailsFor(listening, owing).map((mail) => ({ ...mail, day: today })),
+  );
 
   const reached = new Set(listening.flatMap(({ unitIds }) => unitIds));
   const [reminded, unreached] = partition([...owing.keys()], (id) => reached.has(id));
@@ -85,4 +70,28 @@ export async function sendScheduledReminders(ctx, { silently }) {
   // Payments go to the oldest charge, so all those from the first unpaid one on are unpaid.
   const isUnpaid = (id, { since }) => byUnit[id].some((charge) => charge.dueDate >= since);
   await remind(ctx, await store.units.find({ id: Object.keys(byUnit) }), isUnpaid);
+}
+
+/** Sends again the mails that failed, to those who still hold a unit that still owes. */
+export async function resendReminders(ctx, { silently }) {
+  const { store, building, today } = ctx;
+  const where = { buildingId: building.id };
+  const rows = await store.undeliveredReminders.find({
+    ...where,
+    day: { gte: addDays(today, -STALE_AFTER_DAYS) },
+  });
+  await store.undeliveredReminders.remove(where);
+  if (silently) return;
+
+  const byUnit = groupBy(rows, ({ unitId }) => unitId);
+  const { owing, listening } = await debtsOf(
+    ctx,
+    await store.units.find({ id: Object.keys(byUnit) }),
+  );
+  const mails = mailsFor(listening, owing).flatMap(({ member, debt }) =>
+    byUnit[debt.unitId]
+      .filter(({ userId }) => userId === member.userId)
+      .map(({ day }) => ({ member, debt, day })),
+  );
+  mailAfterCommit(ctx, mails);
 }
