@@ -31,15 +31,16 @@ test('an expense is added with its photo and a split, edited, repeated and voide
   await phone.sees('Was 200', '300');
   await phone.tap('Save expense');
   await phone.tap('Repeat');
+  await expect(phone.control('By area', 'radio')).toBeChecked();
   await phone.tap('Save expense');
   await phone.sees('EGP 1,800');
-  expect(await b.balances()).toEqual({ A: -30000, B: -30000, C: -15000, D: -15000 });
+  expect(await b.balances()).toEqual({ A: -60000, B: -60000, C: -30000, D: -30000 });
 
   await phone.tap('The plumber');
   await phone.tap('Void expense');
   await phone.giveReason('Paid twice', 'Void');
   await phone.sees('Voided: Paid twice');
-  expect((await b.balances()).A).toBe(0);
+  expect((await b.balances()).A).toBe(-30000);
 });
 
 test('the book filters by category, searches every month, and takes other income', async ({

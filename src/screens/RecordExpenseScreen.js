@@ -1,7 +1,7 @@
-import { pick } from 'es-toolkit';
 import { useExpense } from '../entities/expense/hooks';
 import { useUnits } from '../entities/unit/hooks';
 import { NewExpenseForm } from '../features/expenses/record-expense/NewExpenseForm';
+import { repeatOf } from '../features/expenses/record-expense/repeat';
 import { useFormat } from '../shared/i18n';
 import { useRefusedEntry } from '../shared/outbox/hooks';
 import { Loaded, Screen } from '../shared/ui';
@@ -9,8 +9,7 @@ import { Loaded, Screen } from '../shared/ui';
 export function RecordExpenseScreen({ route }) {
   const { repeatId, entryId } = route.params ?? {};
   const repeated = useExpense(repeatId).data ?? {};
-  const start =
-    useRefusedEntry(entryId)?.body ?? pick(repeated, ['amount', 'category', 'vendor', 'note']);
+  const start = useRefusedEntry(entryId)?.body ?? repeatOf(repeated);
   return (
     <Screen title={useFormat().t('expenses.new')}>
       <Loaded query={useUnits()}>
