@@ -11,7 +11,7 @@ async function flats(server, count) {
   return b;
 }
 
-const rowsOf = ({ page }) => page.getByRole('button', { name: /Owner \d+/, includeHidden: true });
+const rowsOf = ({ page }) => page.getByRole('button', { name: /Owner \d+/ });
 
 test('a list that is filtered while its rows are being measured goes on working', async ({
   open,
