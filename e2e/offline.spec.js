@@ -1,17 +1,6 @@
+import { goOffline } from './support/offline.js';
 import { printed } from './support/pdf.js';
 import { expect, signInAs, test } from './support/test.js';
-
-/** Waits until the app has fetched ahead and kept its own files, then cuts the network. */
-async function goOffline(phone) {
-  await phone.settled();
-  const isKept = async () =>
-    Boolean(await caches.match('/')) &&
-    ['notebook', 'reports', 'draft', 'expenses', 'units'].every((name) =>
-      Object.keys(localStorage).join().includes(name),
-    );
-  await expect.poll(() => phone.page.evaluate(isKept)).toBe(true);
-  await phone.setOffline(true);
-}
 
 async function addExpense(phone, vendor, withPhoto) {
   await phone.tap('New expense');

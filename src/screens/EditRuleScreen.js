@@ -12,12 +12,18 @@ export function EditRuleScreen({ route }) {
   const refused = useRefusedEntry(entryId);
   const form = (start) => (
     <WithUnits>
-      {(units) => <RuleForm units={units} start={start} isSaved={Boolean(ruleId)} />}
+      {(units) => (
+        <RuleForm units={units} start={start} isSaved={Boolean(ruleId)} entryId={refused?.id} />
+      )}
     </WithUnits>
   );
   return (
     <Screen title={useFormat().t('outbox.kind.rule')}>
-      {ruleId ? <Loaded query={saved}>{form}</Loaded> : form(refused?.body)}
+      {ruleId && !refused ? (
+        <Loaded query={saved}>{form}</Loaded>
+      ) : (
+        form({ id: ruleId, ...refused?.body })
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,16 @@
 import { useUnit } from '../entities/unit/hooks';
 import { UnitForm } from '../features/units/edit-unit/UnitForm';
 import { useFormat } from '../shared/i18n';
+import { useRefusedEntry } from '../shared/outbox/hooks';
 import { Loaded, Screen } from '../shared/ui';
 
 export function EditUnitScreen({ route }) {
+  const refused = useRefusedEntry(route.params.entryId);
   return (
     <Screen title={useFormat().t('units.edit')}>
-      <Loaded query={useUnit(route.params.unitId)}>{(unit) => <UnitForm unit={unit} />}</Loaded>
+      <Loaded query={useUnit(route.params.unitId)}>
+        {(unit) => <UnitForm unit={unit} refused={refused} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -107,7 +107,7 @@ function watch(id, onSent) {
 
 /**
  * The one path of every ledger write. `write` is `{ id, kind, method, path, body, photoId, about,
- * edit }`: `about` fills in its line in the outbox, and `edit` is the screen that can correct it.
+ * edit }`: `about` fills in its line in the outbox, and `edit` is the route that can correct it.
  *
  * It is stored first. Then it waits a moment for the server: a refusal in that time is thrown for
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.
@@ -115,9 +115,9 @@ function watch(id, onSent) {
 export async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
   const { id, name, currency, decimals } = useSession.getState().building;
   const entry = {
-    id: write.body?.id ?? newId(),
     method: 'post',
     ...write,
+    id: write.id ?? write.body?.id ?? newId(),
     key: newId(),
     building: { id, name, currency, decimals },
   };

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { omit, pickBy } from 'es-toolkit';
+import { omit, pick, pickBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormat } from '../i18n';
@@ -9,11 +9,13 @@ const SHORT_FORM = 4;
 
 /**
  * A form checked by the schema that the server uses. `start` gives its first values once, so an id
- * made there stays the same for as long as the form is open.
+ * made there stays the same for as long as the form is open. `edits` are changes to them that were
+ * typed earlier, and refused.
  */
-export function useLedgerForm(schema, start) {
+export function useLedgerForm(schema, start, edits = {}) {
   const f = useFormat();
-  const [defaultValues] = useState(start);
+  const [saved] = useState(start);
+  const [defaultValues] = useState({ ...saved, ...pick(edits, Object.keys(saved)) });
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
   function showRefusal(failure) {
@@ -38,7 +40,7 @@ export function useLedgerForm(schema, start) {
     }, onInvalid)();
 
   /** Only what was edited is sent, so that another admin's edit of the rest stands. */
-  const changed = (values) => pickBy(values, (value, name) => value !== defaultValues[name]);
+  const changed = (values) => pickBy(values, (value, name) => value !== saved[name]);
 
   return { ...form, submit, changed, dirty: form.formState.isDirty };
 }

@@ -16,14 +16,29 @@ import {
   Text,
   WaitingChip,
   confirm,
+  useSheet,
 } from '../../../shared/ui';
+import { AmendSheet, canAmend } from './AmendSheet';
 
-function Remedies({ entry }) {
+function Remedies({ entry, title }) {
   const f = useFormat();
   const { t } = f;
   const { refusal, edit, building } = entry;
   const theirs = refusal.details?.current;
   const causes = new Set([refusal.code, ...Object.values(refusal.fields ?? {})]);
+  const cause = (
+    <Notice tone="red">{[...causes].map((code) => f.error({ ...refusal, code })).join(' ')}</Notice>
+  );
+  const [sheet, show] = useSheet();
+
+  function correct() {
+    if (!edit) return show(AmendSheet, { entry, title, cause });
+    const [screen, params] = edit;
+    return goWhenReady({
+      route: [screen, { ...params, entryId: entry.id }],
+      buildingId: building.id,
+    });
+  }
 
   async function discard() {
     if (
@@ -39,22 +54,10 @@ function Remedies({ entry }) {
 
   return (
     <>
-      {theirs ? (
-        <BothVersions mine={entry.body} theirs={theirs} />
-      ) : (
-        <Notice tone="red">
-          {[...causes].map((code) => f.error({ ...refusal, code })).join(' ')}
-        </Notice>
-      )}
+      {theirs ? <BothVersions mine={entry.body} theirs={theirs} /> : cause}
       <Columns least={90} gap="xs">
-        {edit && (
-          <Button
-            look="tinted"
-            title={t('common.edit')}
-            onPress={() =>
-              goWhenReady({ route: [edit, { entryId: entry.id }], buildingId: building.id })
-            }
-          />
+        {(edit || canAmend(entry)) && (
+          <Button look="tinted" title={t('common.edit')} onPress={correct} />
         )}
         {entry.parts && (
           <Button look="tinted" title={t('outbox.oneByOne')} onPress={() => splitEntry(entry)} />
@@ -64,15 +67,16 @@ function Remedies({ entry }) {
         )}
         <Button look="danger" title={t('common.discard')} onPress={discard} />
       </Columns>
+      {sheet}
     </>
   );
 }
 
-/** What was typed, for an entry that has no form to show it again. */
-function contentsOf(f, { parts, edit, method, body }) {
+/** What was typed, where the entry's `about` does not say it. */
+function contentsOf(f, { parts, kind, body }) {
   if (parts) return parts.map(({ about }) => f.facts(f.unit(about.label), f.money(about.amount)));
   const { reason, ...changes } = body ?? {};
-  const fields = method === 'patch' && !edit ? Object.entries(changes) : [];
+  const fields = ['unit', 'building'].includes(kind) ? Object.entries(changes) : [];
   const lines = fields.map(
     ([name, value]) => `${fieldWords(f, name)}: ${valueWords(f, name, value)}`,
   );
@@ -85,13 +89,12 @@ export function OutboxCard({ entry, held }) {
   const { kind, about, photoId, refusal, building } = entry;
   const { amount, label, name, category, period } = detailWords(f, about);
   const contents = contentsOf(f, entry).join('\n');
+  const title = f.t(kind === 'void' ? `corrections.void.${about.what}` : `outbox.kind.${kind}`);
   return (
     <Card stripe={refusal ? 'red' : 'purple'} gap="sm">
       <Row gap="md">
         <Stack grow gap="xxs" align="flex-start">
-          <Text variant="heading">
-            {f.t(kind === 'void' ? `corrections.void.${about.what}` : `outbox.kind.${kind}`)}
-          </Text>
+          <Text variant="heading">{title}</Text>
           {about && <Text>{f.facts(label, name, category, period, amount)}</Text>}
           {contents !== '' && <Caption>{contents}</Caption>}
           <Caption>{f.facts(f.text(building.name), f.moment(entry.order))}</Caption>
@@ -100,7 +103,7 @@ export function OutboxCard({ entry, held }) {
         </Stack>
         {photoId && <Photo id={photoId} width={64} height={80} />}
       </Row>
-      {refusal && <Remedies entry={entry} />}
+      {refusal && <Remedies entry={entry} title={title} />}
     </Card>
   );
 }

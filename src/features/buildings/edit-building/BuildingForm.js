@@ -32,17 +32,17 @@ const EDITABLE = [
   'openedOn',
 ];
 
-export function BuildingForm() {
+export function BuildingForm({ refused }) {
   const { t } = useFormat();
   const building = useBuilding();
   const finish = useFinish();
-  const form = useLedgerForm(buildingChangeSchema, pick(building, EDITABLE));
+  const form = useLedgerForm(buildingChangeSchema, pick(building, EDITABLE), refused?.body);
   const currency = useWatch({ control: form.control, name: 'currency' });
 
   async function saveChanges(values) {
     const changes = await withOpeningReason(t, form.changed(values));
     if (!changes) return;
-    await changeBuilding(building, changes);
+    await changeBuilding(building, changes, refused?.id);
     finish();
   }
 

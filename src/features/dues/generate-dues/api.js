@@ -17,7 +17,7 @@ export const generateDues = (paths, run, total) =>
       path: paths.dues(),
       body: run,
       about: { period: run.period, amount: total },
-      edit: 'Dues',
+      edit: ['Dues'],
     },
     { onSent: announce },
   );

@@ -10,7 +10,7 @@ import { changeRule, createRule } from './api';
 import { NamedSplitForm } from './NamedSplitForm';
 
 /** A new rule, or with `isSaved`, the future terms of the one in `start`. */
-export function RuleForm({ units, start = {}, isSaved }) {
+export function RuleForm({ units, start = {}, isSaved, entryId }) {
   const f = useFormat();
   const { t } = f;
   const paths = usePaths();
@@ -40,7 +40,7 @@ export function RuleForm({ units, start = {}, isSaved }) {
       units={units}
       start={start}
       example={t('recurring.example')}
-      onSave={(terms) => (isSaved ? changeRule : createRule)(paths, terms)}
+      onSave={(terms) => (isSaved ? changeRule : createRule)(paths, terms, entryId)}
     >
       {!isSaved && (
         <Bound

@@ -3,10 +3,18 @@ import { save } from '../../../shared/outbox';
 const about = ({ name, total }) => ({ name, amount: total });
 
 export const createRule = (paths, rule) =>
-  save({ kind: 'rule', path: paths.rules(), body: rule, about: about(rule), edit: 'EditRule' });
+  save({ kind: 'rule', path: paths.rules(), body: rule, about: about(rule), edit: ['EditRule'] });
 
-export const changeRule = (paths, { id, ...terms }) =>
-  save({ kind: 'rule', method: 'put', path: paths.rules(id), body: terms, about: about(terms) });
+export const changeRule = (paths, { id, ...terms }, entryId) =>
+  save({
+    id: entryId,
+    kind: 'rule',
+    method: 'put',
+    path: paths.rules(id),
+    body: terms,
+    about: about(terms),
+    edit: ['EditRule', { ruleId: id }],
+  });
 
 /** `move` is `pause`, `resume` or `stop`. */
 export const moveRule = (paths, rule, move) =>
@@ -21,5 +29,5 @@ export const raiseCollection = (paths, collection) =>
     path: paths.collections(),
     body: collection,
     about: about(collection),
-    edit: 'NewCollection',
+    edit: ['NewCollection'],
   });

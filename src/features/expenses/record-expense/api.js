@@ -9,7 +9,7 @@ export const recordExpense = (paths, expense) =>
     body: expense,
     photoId: expense.receiptFileId,
     about: about(expense),
-    edit: 'RecordExpense',
+    edit: ['RecordExpense'],
   });
 
 export const changeExpense = (paths, expenseId, changes, entryId) =>
@@ -21,5 +21,5 @@ export const changeExpense = (paths, expenseId, changes, entryId) =>
     body: changes,
     photoId: changes.receiptFileId,
     about: { ...about(changes), expenseId },
-    edit: 'EditExpense',
+    edit: ['EditExpense'],
   });

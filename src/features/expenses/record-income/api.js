@@ -6,5 +6,5 @@ export const recordIncome = (paths, income) =>
     path: paths.incomes(),
     body: income,
     about: { amount: income.amount, name: income.source },
-    edit: 'RecordIncome',
+    edit: ['RecordIncome'],
   });

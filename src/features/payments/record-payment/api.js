@@ -9,7 +9,7 @@ const writeOf = (paths, payment, label) => ({
   body: payment,
   photoId: payment.proofFileId,
   about: { label, amount: payment.amount },
-  edit: 'RecordPayment',
+  edit: ['RecordPayment'],
 });
 
 // Neither waits for the server: the next neighbour is already at the door.

@@ -8,5 +8,5 @@ export const addUnits = (paths, id, units) =>
     body: { units },
     creates: units.map((unit) => unit.id),
     about: { count: units.length },
-    edit: 'AddUnits',
+    edit: ['AddUnits'],
   });

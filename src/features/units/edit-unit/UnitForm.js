@@ -1,4 +1,5 @@
 import { unitSchema } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { withOpeningReason } from '../../../entities/building/opening-reason';
 import { UnitFields, unitValues } from '../../../entities/unit/UnitFields';
@@ -6,17 +7,17 @@ import { useFormat } from '../../../shared/i18n';
 import { Button, Card, Footer, Page, confirm, useFinish, useLedgerForm } from '../../../shared/ui';
 import { changeUnit } from './api';
 
-export function UnitForm({ unit }) {
+export function UnitForm({ unit, refused }) {
   const { t } = useFormat();
   const paths = usePaths();
   const finish = useFinish();
-  const form = useLedgerForm(unitSchema, () => unitValues(unit));
+  const form = useLedgerForm(unitSchema, () => unitValues(unit), refused?.body);
 
   const saveWith = (more) =>
     form.submit(async (values) => {
       const changes = await withOpeningReason(t, { ...form.changed(values), ...more });
       if (!changes) return;
-      await changeUnit(paths, unit, changes);
+      await changeUnit(paths, unit, changes, refused?.id);
       finish();
     });
 
@@ -55,7 +56,11 @@ export function UnitForm({ unit }) {
         )}
       </Page>
       <Footer dirty={form.dirty}>
-        <Button writes title={t('common.save')} onPress={saveWith({})} />
+        <Button
+          writes
+          title={t('common.save')}
+          onPress={saveWith(pick(refused?.body ?? {}, ['archived']))}
+        />
       </Footer>
     </>
   );
