@@ -39,6 +39,7 @@ test('a list is checked, mended and remapped before it is saved', async ({ open,
   await phone.type('Paste the rows here', 'Flat\tLeft over\n1\t1500\n2\t20');
   await phone.sees('2 units · Opening debts EGP 1,520');
   await phone.tap('Add 2 units');
+  await phone.sees('Opening debt 1,500');
   await phone.tap('Save');
   await phone.reads('1', 'Includes an old balance', 'Owes 1,500');
 });

@@ -6,10 +6,12 @@ import { weightsOf } from '../unit/status';
 
 export function DraftLine({ unit, place, action, ...props }) {
   const f = useFormat();
+  const opening = unit.openingBalance;
   const caption = f.facts(
     ...weightsOf(f, unit),
     f.code(unit.phone),
-    unit.openingBalance && f.balance(unit.openingBalance),
+    opening &&
+      `${f.t(`units.column.${opening < 0 ? 'debt' : 'credit'}`)} ${f.amount(Math.abs(opening))}`,
   );
   return (
     <CardSlice {...place} action={action}>
