@@ -20,15 +20,20 @@ const zoneOf = (country) =>
 
 /** A building's details. For a new one, the country suggests its currency and time zone. */
 export function BuildingFields({ form, isNew, onCurrency }) {
-  const { t, code } = useFormat();
+  const { t, code, facts } = useFormat();
   const describeCurrency = (currency) => ({
     title: t(`names.currency.${currency}`),
     caption: currency,
   });
-  const describeZone = (zone) => ({
-    title: code(zone),
-    caption: t(`names.country.${getCountryForTimezone(zone)?.id}`, { defaultValue: '' }),
-  });
+  function describeZone(zone) {
+    const { id, timezones = [] } = getCountryForTimezone(zone) ?? {};
+    const country = t(`names.country.${id}`, { defaultValue: '' });
+    const city = code(zone.split('/').at(-1).replaceAll('_', ' '));
+    return {
+      title: country && timezones.length === 1 ? t('building.timeOf', { country }) : city,
+      caption: facts(country, code(zone)),
+    };
+  }
 
   function suggest(country) {
     form.setValue('currency', currencyOf(country));

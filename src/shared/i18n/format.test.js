@@ -35,8 +35,8 @@ test('all six Arabic plural forms are in use', () => {
 
 test("labels follow the reader's digits, and codes keep their own", () => {
   expect(['12', 'C4', 'محل 2'].map(ar.unit).map(withoutMarks)).toEqual([
-    'شقة ١٢',
-    'وحدة C4',
+    'شقة\u00a0١٢',
+    'وحدة\u00a0C4',
     'محل ٢',
   ]);
   expect(withoutMarks(ar.t('payments.recorded', { number: ar.code('B-2027-0042') }))).toContain(
