@@ -127,8 +127,14 @@ export function DayField({ error, hint, asPill, ...props }) {
 }
 
 const useStyles = themed((colors) => ({
-  // Wider than the sheet's padding allows, so that seven days of 44 points fit a small phone.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -12 },
+  // On a small phone it runs into the sheet's padding, so that each day is still 44 points.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * TOUCH + 2,
+  },
   weekday: { width: '14.28%' },
   day: { width: '14.28%', minHeight: TOUCH, borderRadius: radius.md },
   today: { backgroundColor: colors.tint },

@@ -1,6 +1,7 @@
 import { searchFor } from '@sullam/ledger';
 import { useMemo, useState } from 'react';
 import { useFormat } from '../i18n';
+import { CardSlice } from './Card';
 import { PickerBox, SearchBox } from './Field';
 import { Icon } from './Icon';
 import { Line } from './Line';
@@ -29,14 +30,16 @@ function OptionSheet({ label, values, describe, value, onChange, onClose }) {
         items={options.filter(({ title, caption }) => matches(title, caption))}
         keyOf={(option) => option.value}
         empty={<NoMatches onClear={() => setQuery('')} />}
-        renderItem={({ value: own, end, ...option }) => (
-          <Line
-            {...option}
-            role="radio"
-            aria-checked={own === value}
-            end={own === value ? <Icon name="check" tone="primary" /> : end}
-            onPress={() => choose(own)}
-          />
+        renderItem={({ value: own, end, ...option }, place) => (
+          <CardSlice {...place}>
+            <Line
+              {...option}
+              role="radio"
+              aria-checked={own === value}
+              end={own === value ? <Icon name="check" tone="primary" /> : end}
+              onPress={() => choose(own)}
+            />
+          </CardSlice>
         )}
       />
     </Sheet>

@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useFormat } from '../i18n';
+import { useColors } from '../theme';
 import { Icon } from './Icon';
 import { Line } from './Line';
 
@@ -10,9 +11,11 @@ const makeInert = Platform.select({ web: (element) => void element?.setAttribute
 /** The whole line is the switch, so that it is easy to hit. */
 export function SwitchLine({ value, onChange, ...props }) {
   const mirrored = useFormat().direction === 'rtl' && Platform.OS === 'web';
+  const { tones, paper } = useColors();
+  const off = !value && { trackColor: { false: tones.grey.solid }, thumbColor: paper };
   const control = (
     <View aria-hidden ref={makeInert} dir="ltr" style={[styles.drawn, mirrored && styles.mirrored]}>
-      <Switch value={value} />
+      <Switch value={value} {...off} />
     </View>
   );
   return (
