@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { slipPhoto } from '../dev/harness/photo.js';
 import { expect, test } from './support/test.js';
 
 test('an expense is added with its photo and a split, edited, repeated and voided', async ({
@@ -68,4 +69,25 @@ test('the book filters by category, searches every month, and takes other income
   await phone.type('Source', 'Roof rent');
   await phone.tap('Save');
   await phone.reads('Roof rent', 'EGP 3,000');
+});
+
+test('a save waits for a photo that is still being converted', async ({ open, server }) => {
+  const b = await server.building();
+  const phone = await open(b, { at: '/app/record-expense' });
+  await phone.type('Amount', '600');
+  await phone.choose('Repairs');
+  await phone.page.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.toBlob = function held(...given) {
+      HTMLCanvasElement.prototype.toBlob = toBlob;
+      window.goOn = () => toBlob.apply(this, given);
+    };
+  });
+  await phone.attach('Library', 'slip.jpg', await slipPhoto(400));
+  await phone.page.waitForFunction(() => window.goOn);
+  await phone.tap('Save expense');
+  await phone.page.evaluate(() => window.goOn());
+  await expect
+    .poll(async () => (await b.get('/expenses')).items)
+    .toMatchObject([{ receiptFileId: expect.any(String) }]);
 });

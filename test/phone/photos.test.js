@@ -4,7 +4,7 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import { openSettings } from 'expo-linking';
 import { sweepPhotos } from '../../src/shared/outbox/sweep-photos';
 import { photoShelf } from '../../src/shared/photos/shelf';
-import { takePhoto } from '../../src/shared/photos/take-photo';
+import { keepPhoto, takePhoto } from '../../src/shared/photos/take-photo';
 import { durable } from '../../src/shared/storage/durable';
 import { launch, tap } from './support/launch';
 
@@ -19,7 +19,8 @@ test('a denied camera explains itself and links to Settings', async () => {
 });
 
 test('a HEIC photo is scaled, made a JPEG, and kept out of the cache while an entry needs it', async () => {
-  const [{ id }] = [await takePhoto('library'), await takePhoto('camera')];
+  const keep = async (source) => keepPhoto((await takePhoto(source)).picked);
+  const [id] = [await keep('library'), await keep('camera')];
   const { resize, image } = ImageManipulator.manipulate();
   expect(resize).toHaveBeenCalledWith({ height: 2000 });
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));

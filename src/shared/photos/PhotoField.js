@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useFormat } from '../i18n';
 import { Button, Columns, Labelled, Row } from '../ui';
+import { aheadOfSaving } from '../ui/form';
 import { DeniedNotice } from './DeniedNotice';
 import { Photo, UploadProgress } from './Photo';
-import { takePhoto } from './take-photo';
+import { keepPhoto, takePhoto } from './take-photo';
 
 /** Its value is the photo's id. */
 export function PhotoField({ label, error, value, onChange }) {
@@ -12,7 +13,7 @@ export function PhotoField({ label, error, value, onChange }) {
   const from = (source) => async () => {
     const photo = await takePhoto(source);
     setDenied(photo.denied && source);
-    if (photo.id) onChange(photo.id);
+    if (photo.picked) await aheadOfSaving(keepPhoto(photo.picked).then(onChange));
   };
   return (
     <Labelled label={label} error={error}>

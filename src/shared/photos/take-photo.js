@@ -21,7 +21,9 @@ async function toJpeg({ uri, width, height }) {
   ).uri;
 }
 
-/** Takes or picks a photo and keeps it as a JPEG. Gives `{ id }`, `{ denied }`, or neither. */
+const failAs = (code) => () => Promise.reject(new Failure({ code }));
+
+/** Takes or picks a photo. Gives `{ picked }`, `{ denied }`, or neither. */
 export async function takePhoto(source) {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
     return { denied: true };
@@ -29,13 +31,18 @@ export async function takePhoto(source) {
     const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({
       mediaTypes: 'images',
     });
-    if (!assets) return {};
-    const id = newId();
-    await photoShelf.keep(id, await toJpeg(assets[0]));
-    return { id };
+    return { picked: assets?.[0] };
   } catch (error) {
     // The library's picker asks for no permission, except on older phones.
     if (/PERMISSION/.test(error?.code)) return { denied: true };
     throw new Failure({ code: 'not_a_photo' });
   }
+}
+
+/** Keeps a picked photo as a JPEG, and gives its id. */
+export async function keepPhoto(picked) {
+  const id = newId();
+  const uri = await toJpeg(picked).catch(failAs('not_a_photo'));
+  await photoShelf.keep(id, uri).catch(failAs('device_full'));
+  return id;
 }

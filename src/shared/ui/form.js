@@ -6,6 +6,13 @@ import { useFormat } from '../i18n';
 import { toastFailure } from './toast';
 
 const SHORT_FORM = 4;
+const unfinished = new Set();
+
+/** A field's value is still being made. A save waits for it, and fails if it does. */
+export function aheadOfSaving(work) {
+  unfinished.add(work);
+  return work.finally(() => unfinished.delete(work));
+}
 
 /**
  * A form checked by the schema that the server uses. `start` gives its first values once, so an id
@@ -30,14 +37,16 @@ export function useLedgerForm(schema, start, edits = {}) {
   const onInvalid = () =>
     Object.keys(defaultValues).length > SHORT_FORM && toastFailure({ code: 'invalid_input' });
 
-  const submit = (save) => () =>
-    form.handleSubmit(async (values) => {
+  const submit = (save) => async () => {
+    await Promise.all(unfinished);
+    await form.handleSubmit(async (values) => {
       try {
         await save(values);
       } catch (failure) {
         showRefusal(failure);
       }
     }, onInvalid)();
+  };
 
   /** Only what was edited is sent, so that another admin's edit of the rest stands. */
   const changed = (values) => pickBy(values, (value, name) => value !== saved[name]);
