@@ -1,4 +1,5 @@
 import { use, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
@@ -11,6 +12,7 @@ import { IconButton } from './Button';
 import { useDismissKey } from './dismiss-key';
 import { Row } from './layout';
 import { Heading } from './Text';
+import { toastFailure } from './toast';
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;
@@ -80,11 +82,18 @@ function Panel({ title, aside, footer, list, onClose, children }) {
 export function Sheet(props) {
   // The portal draws it elsewhere in the tree, and once more after its screen has gone.
   const format = useFormat();
+  // There it is outside its screen's guard, and a failure to draw would blank the whole app.
+  const giveUp = () => {
+    toastFailure({ code: 'unknown' });
+    props.onClose();
+  };
   return (
     <Portal>
       <FormatContext value={format}>
         <BuildingContext value={use(BuildingContext)}>
-          <Panel {...props} />
+          <ErrorBoundary fallback={null} onError={giveUp}>
+            <Panel {...props} />
+          </ErrorBoundary>
         </BuildingContext>
       </FormatContext>
     </Portal>
