@@ -13,6 +13,28 @@ const LOOKS = process.env.SHOTS
       ['en', 'dark', 320],
     ];
 
+const SLIPS = [
+  ' ',
+  '\u200f',
+  '.',
+  '0',
+  '-1',
+  '0.001',
+  '1,000',
+  '9'.repeat(11),
+  '9'.repeat(30),
+  '😀',
+  '',
+];
+
+/** What a thumb or a paste can leave in a field must never stop its screen from drawing. */
+async function typeSlips(page) {
+  const fields = page.getByRole('textbox').or(page.getByRole('searchbox'));
+  for (let place = 0; place < Math.min(6, await fields.count()); place += 1) {
+    for (const slip of SLIPS) await fields.nth(place).fill(slip);
+  }
+}
+
 /** Runs in the page: what is too small to tap, runs off the side, or is a missing translation. */
 function flawsOnScreen() {
   const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
@@ -73,6 +95,7 @@ for (const [language, theme, width] of LOOKS) {
         .filter(({ impact }) => ['serious', 'critical'].includes(impact))
         .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
       expect.soft([...serious, ...(await page.evaluate(flawsOnScreen))], name).toEqual([]);
+      await typeSlips(page);
     }
   });
 }

@@ -40,7 +40,10 @@ function TypedNumber({
 
   const isCompact = props.size === 'compact';
   const problem = current.error ? f.error({ code: current.error }) : error;
-  const readAs = current.text !== '' && !problem && (focused || !isCompact) ? reading(value) : null;
+  const readAs =
+    current.text !== '' && value !== null && !problem && (focused || !isCompact)
+      ? reading(value)
+      : null;
   return (
     <Stack gap="none">
       <Labelled label={!isCompact && props.label} error={problem} hint={f.facts(readAs, hint)}>
