@@ -100,6 +100,13 @@ test('an amount that could be read two ways asks which is meant', async ({ open,
   await phone.sees('Read as KWD 1.250', 'KWD 5');
 });
 
+test('an amount of only spaces or direction marks counts as empty', async ({ open, server }) => {
+  const phone = await open(await server.building(), { at: '/app/dues' });
+  for (const blank of [' ', '\u200f']) await phone.type('Amount per unit', blank);
+  await phone.tap('Generate May dues');
+  await phone.sees('This is required.');
+});
+
 test('search forgives Arabic spelling and either digit system', async ({ open, server }) => {
   const units = [
     { label: '12', ownerName: 'أحمد مصطفى' },
@@ -110,4 +117,32 @@ test('search forgives Arabic spelling and either digit system', async ({ open, s
   await phone.type('رقم الوحدة', 'احمد مصطفي ١٢');
   await phone.sees('أحمد مصطفى', 'الكل ١');
   await phone.seesNo('هالة');
+});
+
+test('choosing another unit replaces a suggested amount, and keeps a typed one', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.bill('2027-05', 50000, { overrides: { [b.ids.B]: 70000 } });
+  const phone = await open(b, { at: `/app/record-payment?unitId=${b.ids.A}` });
+  await phone.pick('Unit', 'Unit B');
+  await expect(phone.field('Amount')).toHaveValue('700');
+  await phone.type('Amount', '300');
+  await phone.pick('Unit', 'Unit C');
+  await phone.tap('Save payment');
+  await expect.poll(b.balances).toMatchObject({ B: -70000, C: -20000 });
+});
+
+test("an address that names another building's unit asks which unit is meant", async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const other = await server.building({ admin: b.person });
+  const phone = await open(b, { at: `/app/record-payment?unitId=${other.ids.A}` });
+  await phone.choose('Unit B');
+  await phone.type('Amount', '300');
+  await phone.tap('Save payment');
+  await expect.poll(b.balances).toMatchObject({ A: 0, B: 30000 });
 });

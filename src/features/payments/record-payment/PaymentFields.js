@@ -48,7 +48,14 @@ export function PaymentFields({ payment }) {
     }));
   return (
     <>
-      <Bound form={form} name="amount" as={AmountField} size="large" label={t('common.amount')} />
+      <Bound
+        form={form}
+        name="amount"
+        as={AmountField}
+        size="large"
+        label={t('common.amount')}
+        onChange={payment.onType}
+      />
       <Covers {...payment} />
       {unit?.pending > 0 && (
         <Notice tone="orange">{t('units.caption.pending', { amount: money(unit.pending) })}</Notice>

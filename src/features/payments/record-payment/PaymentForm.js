@@ -16,7 +16,7 @@ export function PaymentForm({ units, start }) {
   const choices = units.filter(
     (unit) => opens(unit.id) && (isListed(unit) || unit.id === start.unitId),
   );
-  const unitId = choices.length === 1 ? choices[0].id : start.unitId;
+  const unitId = choices.find(({ id }) => choices.length === 1 || id === start.unitId)?.id ?? null;
   const payment = usePaymentForm({ ...start, unitId });
   const { form } = payment;
   const record = form.submit(

@@ -70,6 +70,7 @@ export function usePaymentForm(start, owed = 0) {
   const unit = useUnit(unitId).data;
   const isNoDuplicate = useDuplicateCheck(date);
   const [chosen, setChosen] = useState(null);
+  const [typed, onType] = useState(start.amount);
 
   async function record(payment) {
     const doubt = {
@@ -95,7 +96,9 @@ export function usePaymentForm(start, owed = 0) {
     amount,
     record,
     waiting: waiting[unitId] ?? 0,
-    onUnit: (id) => form.setValue('amount', suggestFor(listed(id))),
+    onType,
+    // A typed amount is the cash in hand, whichever unit it turns out to be for.
+    onUnit: (id) => (typed && amount === typed) || form.setValue('amount', suggestFor(listed(id))),
     aheadBy: (months) => owedBy(unit) + months * unit.usual,
     choose(value) {
       setChosen(value);
