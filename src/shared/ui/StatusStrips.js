@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../api/connection';
@@ -14,14 +14,15 @@ import { Text } from './Text';
 function Strip({ icon, tone, text, opens }) {
   const navigation = useNavigation();
   const backgroundColor = useColors().tones[tone].fill;
-  const Frame = opens ? Tap : View;
+  const leads = useRoute().name !== opens && opens;
+  const Frame = leads ? Tap : View;
   return (
     <Frame onPress={() => navigation.navigate(opens)} style={[styles.strip, { backgroundColor }]}>
       <Icon name={icon} size={18} tone={tone} />
       <Text grow variant="caption" tone={tone}>
         {text}
       </Text>
-      {opens && <Icon name="chevron-right" size={18} tone={tone} />}
+      {leads && <Icon name="chevron-right" size={18} tone={tone} />}
     </Frame>
   );
 }
