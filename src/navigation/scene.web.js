@@ -31,6 +31,6 @@ export const sceneLayout = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  // Inheriting nothing that a tab switch changes, on its own layer, it is not restyled or repainted.
+  // Inheriting nothing that a tab switch changes, on its own layer, it is not painted again.
   scene: { flex: 1, pointerEvents: 'auto', willChange: 'opacity' },
 });

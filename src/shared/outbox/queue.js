@@ -2,6 +2,9 @@
 import { isRefusal } from '../api/failure.js';
 import { sortOut } from './order.js';
 
+// A new entry is painted before it is sent, or a quick answer would hold that frame up.
+const PAINT_MS = 20;
+
 const backoff = (failures) => Math.min(60_000, 500 * 2 ** failures);
 
 /**
@@ -77,7 +80,7 @@ export function createQueue({ shelf, deliver, on, retryAfter = backoff }) {
         await shelf.put({ ...entry, order, refusal: undefined });
       }
       // The form closes first, or it would be drawn again just to show its own entry.
-      setTimeout(() => reload().finally(flush));
+      setTimeout(() => reload().finally(() => setTimeout(flush, PAINT_MS)));
     },
     async remove(gone) {
       await Promise.all(gone.map(shelf.remove));
