@@ -1,4 +1,5 @@
-import { groupBy, mapValues, sum, sumBy, uniq } from 'es-toolkit';
+import { groupBy, mapValues, pick, sum, sumBy, uniq } from 'es-toolkit';
+import { LISTED } from '../../server/src/features/units/standings.js';
 import { select } from './table.js';
 
 const LIVE = { voidReason: null };
@@ -109,6 +110,10 @@ export function joinsOver(tables) {
     ...accessJoins(tables),
     unitHistories: async (ids) =>
       Promise.all((await units.find({ id: ids }, { order: ['position'] })).map(historyOf)),
+    async unitsAsJson(buildingId) {
+      const rows = await units.find({ buildingId }, { order: ['position'] });
+      return JSON.stringify(rows.map((unit) => ({ ...pick(unit, LISTED), ...unit.standing })));
+    },
     saveAccounts: (accounts) =>
       Promise.all(accounts.map(({ id, ...kept }) => units.update({ id }, kept))),
     unitEntries: (scope, options) => entriesOf(tables, scope, options),

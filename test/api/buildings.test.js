@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { omit } from 'es-toolkit';
 import { testServer } from './support.js';
 
 const server = testServer();
@@ -110,4 +111,23 @@ test('bad input is refused field by field', async () => {
     'units.0.label': 'bad_characters',
     'units.0.areaM2': 'too_many_decimals',
   });
+});
+
+test('the units list says what each unit says alone, through edits and with any text', async () => {
+  const odd = {
+    label: '"}{\\',
+    ownerName: 'هالة "}, {" 😀',
+    areaM2: 86.4125,
+    shares: 0.5,
+    phone: '01000000002',
+  };
+  const b = await server.building({
+    units: [{ ...odd, openingBalance: -(10 ** 13) }, { label: 'B' }],
+  });
+  await b.bill('2027-05', 500);
+  await b.patch(`/units/${b.ids.B}`, { label: 'B2', archived: true });
+  const { items, next } = await b.get('/units');
+  assert.deepEqual([items.map(({ label }) => label), next], [[odd.label, 'B2'], null]);
+  for (const listed of items)
+    assert.deepEqual(listed, omit(await b.get(`/units/${listed.id}`), ['buildingId', 'open']));
 });

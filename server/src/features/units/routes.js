@@ -8,6 +8,7 @@ export const unitRoutes = [
     summary: "Lists the units that the caller may see, whole and in the building's order.",
     access: 'member',
     run: listUnits,
+    send: (res, items) => res.type('json').send(`{"items":${items},"next":null}`),
   },
   {
     on: 'POST B/units',

@@ -1,10 +1,9 @@
 import { calendarOf, oldBalanceOf, openCharges, standingOf, sumOf } from '@sullam/ledger';
 import { keyBy, partition } from 'es-toolkit';
-import { wholeList } from '../../shared/paging.js';
 import { extendedAccounts, standingsHold } from '../totals/service.js';
 import { allUnits, findUnit } from './lookup.js';
 
-const LISTED = [
+export const LISTED = [
   'id',
   'label',
   'areaM2',
@@ -79,9 +78,14 @@ export async function ownUnits(ctx) {
   );
 }
 
+/** The units that the caller may see, as JSON. Nothing is hidden from an admin, so theirs is as kept. */
 export async function listUnits(ctx) {
-  if (!ctx.viewer.seesOtherUnits) return wholeList(await ownUnits(ctx));
-  return wholeList(await presentUnits(ctx, await allUnits(ctx, withStandingField(ctx, LISTED))));
+  const { viewer, store, building } = ctx;
+  if (viewer.isAdmin && standingsHold(ctx)) return store.unitsAsJson(building.id);
+  if (!viewer.seesOtherUnits) return JSON.stringify(await ownUnits(ctx));
+  return JSON.stringify(
+    await presentUnits(ctx, await allUnits(ctx, withStandingField(ctx, LISTED))),
+  );
 }
 
 export async function showUnit(ctx) {

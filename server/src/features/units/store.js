@@ -27,6 +27,15 @@ export const unitStore = (db) => ({
     return rows.map((row) => ({ ...row, charges: (row.charges ?? []).map(toCharge) }));
   },
 
+  /** A JSON array of each unit's details and kept standing. Both are stored as JSON, and not parsed. */
+  async unitsAsJson(buildingId) {
+    const rows = await db.rows(
+      'SELECT details, standing::text FROM units WHERE building_id = $1 ORDER BY position',
+      [buildingId],
+    );
+    return `[${rows.map(({ details, standing }) => `${details.slice(0, -1)},${standing.slice(1)}`)}]`;
+  },
+
   saveAccounts: (units) =>
     db.rows(
       `UPDATE units SET account = kept.account, standing = kept.standing
