@@ -15,8 +15,8 @@ const WITHHELD = {
 async function figuresOf(ctx) {
   const { viewer } = ctx;
   if (!viewer.seesReports) return WITHHELD;
-  const units = await allUnits(ctx, withStandingField(ctx, ['id', 'archived']));
-  const standings = await standingsOf(ctx, units);
+  const units = await allUnits(ctx, withStandingField(ctx, ['id', 'archived'], 'figures'));
+  const standings = await standingsOf(ctx, units, 'figures');
   const listed = standings
     .map(({ balance, status }, i) => ({
       id: units[i].id,

@@ -1,5 +1,5 @@
 import { finalBalanceOf, periodRuns, unpaidIn } from '@sullam/ledger';
-import { isEqual, keyBy } from 'es-toolkit';
+import { isEqual, keyBy, pick } from 'es-toolkit';
 import { changesTo } from '../../shared/changes.js';
 import { cashSums, netCash } from '../reports/movements.js';
 import { allUnits } from '../units/lookup.js';
@@ -24,6 +24,7 @@ async function recountWaived({ store, building }) {
 async function recountUnits(ctx) {
   const units = await allUnits(ctx);
   const standings = await standingsOf(ctx, units);
+  const figures = await standingsOf(ctx, units, 'figures');
   const rebuilt = withStandings(
     ctx,
     await rebuiltAccounts(
@@ -38,6 +39,7 @@ async function recountUnits(ctx) {
     unpaidIn(account, '', '9999'),
   ];
   const isWrong = (_, i) =>
+    !isEqual(pick(figures[i], Object.keys(rebuilt[i].figures)), rebuilt[i].figures) ||
     !isEqual(reading(units[i], standings[i]), reading(rebuilt[i], rebuilt[i].standing));
   await ctx.store.saveAccounts(rebuilt.filter(isWrong));
   return units.filter(isWrong).map(({ label }) => `unit ${label}`);

@@ -38,7 +38,9 @@ export function withStandings({ building, today }, units) {
   return units.map((unit) => {
     const change = nextChangeOf(unit.account, calendar);
     if (change < building.standingsUntil) building.standingsUntil = change;
-    return { ...unit, standing: standingOf(unit.account, calendar) };
+    const standing = standingOf(unit.account, calendar);
+    const { balance, status, expected, collected } = standing;
+    return Object.assign({}, unit, { standing, figures: { balance, status, expected, collected } });
   });
 }
 

@@ -14,15 +14,15 @@ export const LISTED = [
   'archived',
 ];
 
-/** These fields, and the one that `standingsOf` will need today. */
-export const withStandingField = (ctx, fields) => [
+/** These fields, and the one that `standingsOf` will need today. For sums, `figures` will do. */
+export const withStandingField = (ctx, fields, kept = 'standing') => [
   ...fields,
-  standingsHold(ctx) ? 'standing' : 'account',
+  standingsHold(ctx) ? kept : 'account',
 ];
 
 /** Today's standing of each unit, in the same order. */
-export async function standingsOf(ctx, units) {
-  if (standingsHold(ctx)) return units.map((unit) => unit.standing);
+export async function standingsOf(ctx, units, kept = 'standing') {
+  if (standingsHold(ctx)) return units.map((unit) => unit[kept]);
   const current = keyBy(await extendedAccounts(ctx, units), ({ id }) => id);
   const calendar = calendarOf(ctx.today, ctx.building.openedOn);
   return units.map(({ id }) => standingOf(current[id].account, calendar));

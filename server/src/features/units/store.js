@@ -38,9 +38,9 @@ export const unitStore = (db) => ({
 
   saveAccounts: (units) =>
     db.rows(
-      `UPDATE units SET account = kept.account, standing = kept.standing
-       FROM unnest($1::uuid[], $2::json[], $3::json[]) AS kept(id, account, standing)
+      `UPDATE units SET account = kept.account, standing = kept.standing, figures = kept.figures
+       FROM unnest($1::uuid[], $2::json[], $3::json[], $4::json[]) AS kept(id, account, standing, figures)
        WHERE units.id = kept.id`,
-      ['id', 'account', 'standing'].map((name) => units.map((unit) => unit[name])),
+      ['id', 'account', 'standing', 'figures'].map((name) => units.map((unit) => unit[name])),
     ),
 });
