@@ -1,10 +1,10 @@
 import { finalBalanceOf, periodRuns, unpaidIn } from '@sullam/ledger';
-import { isEqual, keyBy, pick } from 'es-toolkit';
+import { isEqual, keyBy } from 'es-toolkit';
 import { changesTo } from '../../shared/changes.js';
 import { cashSums, netCash } from '../reports/movements.js';
 import { allUnits } from '../units/lookup.js';
 import { standingsOf } from '../units/standings.js';
-import { rebuiltAccounts, withStandings } from './service.js';
+import { rebuiltAccounts, standingsHold, withStandings } from './service.js';
 
 async function recountWaived({ store, building }) {
   const live = { buildingId: building.id, voidReason: null };
@@ -24,7 +24,7 @@ async function recountWaived({ store, building }) {
 async function recountUnits(ctx) {
   const units = await allUnits(ctx);
   const standings = await standingsOf(ctx, units);
-  const figures = await standingsOf(ctx, units, 'figures');
+  const figuresHold = standingsHold(ctx);
   const rebuilt = withStandings(
     ctx,
     await rebuiltAccounts(
@@ -39,7 +39,7 @@ async function recountUnits(ctx) {
     unpaidIn(account, '', '9999'),
   ];
   const isWrong = (_, i) =>
-    !isEqual(pick(figures[i], Object.keys(rebuilt[i].figures)), rebuilt[i].figures) ||
+    (figuresHold && !isEqual(units[i].figures, rebuilt[i].figures)) ||
     !isEqual(reading(units[i], standings[i]), reading(rebuilt[i], rebuilt[i].standing));
   await ctx.store.saveAccounts(rebuilt.filter(isWrong));
   return units.filter(isWrong).map(({ label }) => `unit ${label}`);
