@@ -41,11 +41,12 @@ export async function serveLocally({ settings, ...given }) {
   };
 }
 
-/** The same, on a database and a files folder of its own, with the clock at `today`. */
-export async function startTestServer({ today = '2027-05-10', settings, ...given } = {}) {
+/** The same, with the clock at `today`, on a folder and a database of its own, or of a `dump`. */
+export async function startTestServer({ today = '2027-05-10', dump, settings, ...given } = {}) {
   const database = given.store ? null : await scratchDatabase();
   const store = given.store ?? openStore(database.url, quietLogger);
   const filesDir = await mkdtemp(join(tmpdir(), 'sullam-'));
+  if (dump) await query(database.url, dump);
   await store.migrate();
   const server = await serveLocally({ ...given, store, settings: { filesDir, ...settings } });
   server.clock.moveTo(today);

@@ -4,11 +4,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addMonths } from '@sullam/ledger';
 import axios from 'axios';
 import { pick, range } from 'es-toolkit';
 import { setUpBuilding } from '../../dev/harness/building.js';
+import { deviceStorage } from '../../dev/harness/device-storage.js';
 import { seeded } from '../../dev/harness/seeded.js';
 import { failureOf } from '../../src/shared/api/failure.js';
 import { createQueue } from '../../src/shared/outbox/queue.js';
@@ -17,21 +18,6 @@ import { siteFor, until } from './support.js';
 
 const WRITES = 500;
 const quiet = { change() {}, sent() {}, refused() {}, paused() {} };
-
-/** The device's storage: it outlives each run of the app, and answers a moment late. */
-function deviceStorage() {
-  const items = new Map();
-  const late =
-    (work) =>
-    (...args) =>
-      breathe().then(() => work(...args));
-  return {
-    getItem: late((key) => items.get(key)),
-    setItem: late((key, value) => items.set(key, value)),
-    removeItem: late((key) => items.delete(key)),
-    readUnder: late((prefix) => [...items].filter(([key]) => key.startsWith(prefix))),
-  };
-}
 
 /** Drops requests, drops answers after the commit, and answers 5xx, a tenth of the time each. */
 async function badNetwork(t, below, targetUrl) {
