@@ -1,7 +1,7 @@
 // `npm run dev`: the API with its stand-ins and the demo, and Expo. With --memory, no database.
 import { spawn } from 'node:child_process';
 import pino from 'pino';
-import { repeatJobs, runJobs } from '../server/src/jobs/index.js';
+import { repeatJobs } from '../server/src/jobs/index.js';
 import { listen } from '../server/src/listen.js';
 import { systemClock } from '../server/src/parts/clock.js';
 import { folderFiles } from '../server/src/parts/files.js';
@@ -59,7 +59,6 @@ async function startApi() {
     billing: fakeBillingChecker,
   };
   await listen(parts);
-  await runJobs(parts);
   repeatJobs(parts);
 }
 

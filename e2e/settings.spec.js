@@ -1,5 +1,5 @@
 import { codeIn } from '../dev/harness/client.js';
-import { expect, test } from './support/test.js';
+import { expect, signInAs, test } from './support/test.js';
 
 test('check 11: switching to English makes every screen English and left to right', async ({
   open,
@@ -75,6 +75,23 @@ test('a phone is added to the account by code', async ({ open, server }) => {
   await phone.sees('The code went to');
   await phone.type('Code', codeIn(server.sent.at(-1)));
   await phone.reads('Phone', '+201000000021');
+});
+
+test('replacing the email takes a code sent to the old one, which is told', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const phone = await open(b, { at: '/app/account' });
+  await phone.tap('Email');
+  await signInAs(phone, server, 'new@example.com');
+  await phone.tap(b.person.user.email);
+  await phone.sees(`The code went to ${b.person.user.email}`);
+  await phone.type('Code', 'xxxxxx');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await phone.type('Code', codeIn(server.sent.at(-1)));
+  await phone.reads('Email', 'new@example.com');
+  await expect.poll(() => server.sent.at(-1).text).toContain('new@example.com');
 });
 
 test('deleting an account asks for a successor, and for the name of a building that will close', async ({

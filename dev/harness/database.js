@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { openPool } from '../../server/src/store/pool.js';
+import { withPatientClient } from '../../server/src/store/connection.js';
 
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/sullam_dev';
 
@@ -9,14 +9,8 @@ const nameIn = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
 const quoted = (url) => `"${nameIn(url).replaceAll('"', '""')}"`;
 const sibling = (name) => Object.assign(new URL(DATABASE_URL), { pathname: `/${name}` }).href;
 
-export async function query(url, text, values) {
-  const pool = openPool(url, { warn: () => {} });
-  try {
-    return (await pool.query(text, values)).rows;
-  } finally {
-    await pool.end();
-  }
-}
+export const query = (url, text, values) =>
+  withPatientClient(url, async (client) => (await client.query(text, values)).rows);
 
 function explain(error) {
   const { host } = new URL(DATABASE_URL);

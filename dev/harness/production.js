@@ -4,38 +4,23 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { SMTPServer } from 'smtp-server';
 import { apiClient, signIn } from './client.js';
 import { query, scratchDatabase } from './database.js';
+import { mailServer } from './mail-server.js';
 
 const script = (name) => fileURLToPath(new URL(`../../server/src/${name}`, import.meta.url));
 const KEPT_OUTPUT = 100_000;
 
-async function mailServer(sent) {
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const raw = await text(stream);
-      sent.push({ to: envelope.rcptTo[0].address, text: raw.slice(raw.indexOf('\r\n\r\n')) });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  return smtp.server;
-}
-
 /** What an operator would set up: a database, a mail relay and a folder, for real server processes. */
 export async function productionSite() {
-  const sent = [];
   const [database, smtp, filesDir] = await Promise.all([
     scratchDatabase(),
-    mailServer(sent),
+    mailServer(),
     mkdtemp(join(tmpdir(), 'sullam-')),
   ]);
+  const { sent } = smtp;
   const env = {
     ...process.env,
     DATABASE_URL: database.url,
@@ -43,7 +28,7 @@ export async function productionSite() {
     HOST: '127.0.0.1',
     PUBLIC_URL: 'http://127.0.0.1',
     AUTH_SECRET: randomUUID(),
-    SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`,
+    SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,
     MAIL_FROM: 'sullam@example.com',
     FILES_DIR: filesDir,
   };

@@ -9,6 +9,16 @@ function areasIn(data) {
   return { ...tables, ...joinsOver(tables) };
 }
 
+async function step(draft, work) {
+  const before = { ...draft };
+  try {
+    return await work();
+  } catch (error) {
+    Object.assign(draft, before);
+    throw error;
+  }
+}
+
 /** The store's interface over plain arrays. It holds storage only, and forgets it all on exit. */
 export function memoryStore() {
   let committed = { ...mapValues(SHAPES, () => []), seq: 0 };
@@ -19,9 +29,7 @@ export function memoryStore() {
   function transaction(work) {
     const turn = lastTurn.then(async () => {
       const draft = { ...committed };
-      const last = [];
-      const result = await work(areasIn(draft), (statement) => last.push(statement));
-      for (const statement of last) await statement();
+      const result = await work({ ...areasIn(draft), step: (part) => step(draft, part) });
       committed = draft;
       return result;
     });
@@ -30,18 +38,22 @@ export function memoryStore() {
   }
 
   // Outside a transaction, each call is one of its own.
-  const alone = (members, reach) =>
+  const singly = (members, reach) =>
     mapValues(members, (member, name) =>
       typeof member === 'function'
         ? (...args) => transaction((areas) => reach(areas)[name](...args))
-        : alone(member, (areas) => areas[name]),
+        : singly(member, (areas) => areas[name]),
     );
   const nothingToDo = async () => {};
 
+  const outside = singly(areasIn(committed), (areas) => areas);
+
   return {
-    ...alone(areasIn(committed), (areas) => areas),
+    ...outside,
     transaction,
     snapshot: transaction,
+    alone: (task, work) => work(outside),
+    isRestoredCopy: async () => false,
     signals: {
       send: (topics) => bell.emit('signal', topics),
       listen: (hear) => bell.on('signal', hear),

@@ -55,6 +55,7 @@ export function tableIn(data, name, { unique, blank }) {
     find,
     findOne,
     lock: findOne,
+    count: async (where) => data[name].filter(matches(where)).length,
     insert,
     insertIfNew,
     insertMany: (rows) => Promise.all(rows.map(insert)),

@@ -1,7 +1,8 @@
 import { once } from 'es-toolkit';
 import pino from 'pino';
-import { repeatJobs, runJobs } from './jobs/index.js';
-import { listen } from './listen.js';
+import { recoverIfRestored } from './features/restores/service.js';
+import { repeatJobs } from './jobs/index.js';
+import { GRACE_MS, listen } from './listen.js';
 import { noStoreBilling } from './parts/billing.js';
 import { systemClock } from './parts/clock.js';
 import { folderFiles } from './parts/files.js';
@@ -30,12 +31,14 @@ async function start() {
     sms: gatewaySms(settings),
     clock: systemClock,
   };
-  await runJobs(parts);
-  const stopJobs = repeatJobs(parts);
+  await recoverIfRestored(parts);
   const server = await listen(parts).catch(blame('HOST or PORT'));
   logger.info({ port: server.port }, 'listening');
+  const stopJobs = repeatJobs(parts);
 
   const stop = once(async () => {
+    // PostgreSQL rolls back whatever is unfinished by then, and its caller tries again.
+    setTimeout(() => process.exit(0), GRACE_MS).unref();
     await Promise.all([server.stop(), stopJobs()]);
     await store.close();
     logger.info('stopped');

@@ -24,7 +24,7 @@ const SETTINGS = z.object({
   SMS_GATEWAY_TOKEN: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_FINGERPRINTS: z.string().optional(),
-  TRUST_PROXY: whole(10).default(0),
+  TRUST_PROXY: whole(10).default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

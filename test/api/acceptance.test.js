@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { seedDemo } from '../../dev/demo/index.js';
+import { until } from '../../dev/harness/until.js';
 import { memoryStore } from '../../dev/memory-store/index.js';
 import { testServer } from './support.js';
 
@@ -111,7 +112,9 @@ for (const [name, store] of [['PostgreSQL'], ['the memory store', memoryStore()]
     test('check 11: a member who switches to English is written to in English', async () => {
       const [b, resident] = await billedWithResident();
       await resident.person.patch('/me', { locale: 'en' });
+      server.sent.length = 0;
       await b.post('/reminders');
+      await until(() => server.sent.length > 0);
       assert.match(server.sent.at(-1).text, /unit B at Jasmine House owes EGP 5\.00/);
     });
 

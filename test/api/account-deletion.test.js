@@ -48,3 +48,20 @@ test('deleting an account erases its contact details and keeps the ledger', asyn
   assert.doesNotMatch(await everythingStored(), /leaver/);
   assert.deepEqual([(await b.balances()).B, (await b.get('/members')).items.length], [500, 1]);
 });
+
+test('a resident who leaves, or is removed, while deleting their account closes nothing', async () => {
+  for (let round = 0; round < 10; round += 1) {
+    const b = await server.building();
+    const resident = await b.admit('resident', ['B']);
+    await Promise.all([
+      round % 2
+        ? resident.call('POST', '/leave')
+        : b.call('DELETE', `/members/${resident.building.membershipId}`),
+      resident.person.delete('/me'),
+    ]);
+    assert.deepEqual(
+      (await b.get('/members')).items.map(({ role }) => role),
+      ['admin'],
+    );
+  }
+});

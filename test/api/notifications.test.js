@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { until } from '../../dev/harness/until.js';
 import { runJobs } from '../../server/src/jobs/index.js';
+import { NotSent } from '../../server/src/parts/not-sent.js';
 import { testServer, times } from './support.js';
 
 const server = testServer();
@@ -80,7 +81,11 @@ test('reminders go out in the daytime, on the due date and a week later, once ea
     ).length,
     2,
   );
-  assert.deepEqual(await b.post('/reminders'), { reminded: [b.ids.A], unreached: [b.ids.D] });
+  assert.deepEqual(await b.post('/reminders'), {
+    reminded: [b.ids.A],
+    alreadyReminded: [],
+    unreached: [b.ids.D],
+  });
 });
 
 test('a device token ends with its session', async () => {
@@ -121,11 +126,12 @@ test(
     const [late, , unknown] = owners.map(({ person }) => person.user.email);
     await b.bill('2027-05', 50000);
     const failing = t.mock.method(server.parts.mailer, 'send', async ({ to }) => {
-      throw Object.assign(new Error('refused'), { responseCode: to === unknown ? 550 : 451 });
+      throw new NotSent('refused', to === unknown);
     });
     await b.post('/reminders');
-    const noted = () => server.sql('SELECT FROM undelivered_reminders');
-    while (failing.mock.callCount() < 3 || (await noted()).length < 2) await sleep(10, null, t);
+    await until(
+      async () => (await server.sql('SELECT FROM messages WHERE tries = 0')).length === 0,
+    );
     failing.mock.restore();
 
     await Promise.all([b.pay('A', 20000), b.pay('B', 50000)]);
@@ -141,3 +147,24 @@ test(
     assert.match(server.sent.find(isOurs).text, /\b300\b/);
   },
 );
+
+test('a unit is reminded once a day, however often and by whomever it is asked', async () => {
+  const b = await server.building();
+  const owner = await b.admit('owner', ['A']);
+  await b.bill('2027-05', 500, { dueDate: '2027-05-10' });
+  const answers = await times(20, () => b.post('/reminders', { unitIds: [b.ids.A] }));
+  await runJobs(server.parts);
+  const mails = server.sent.filter(
+    ({ to, subject }) => to === owner.person.user.email && subject.includes('تذكير'),
+  );
+  assert.deepEqual(
+    [
+      answers.flatMap(({ reminded }) => reminded).length,
+      answers.flatMap(({ alreadyReminded }) => alreadyReminded).length,
+    ],
+    [1, 19],
+  );
+  assert.deepEqual([await kindsOf(owner), mails.length], [['charge_raised', 'reminder'], 1]);
+  server.clock.moveTo('2027-05-11');
+  assert.deepEqual((await b.post('/reminders')).reminded, [b.ids.A]);
+});

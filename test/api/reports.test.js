@@ -120,3 +120,10 @@ test('the spreadsheet keeps Arabic and formulas as text, and sums to the fund', 
     [null, 9],
   );
 });
+
+test('characters that XML cannot hold are left out of the spreadsheet', async () => {
+  const b = await server.building();
+  await b.spend(5, { note: 'a\ufffeb\uffffc\u0001d 😀' });
+  const book = await new Excel.Workbook().xlsx.load(await b.get('/export?locale=en'));
+  assert.equal(book.getWorksheet('Expenses').getCell('D2').value, 'abcd 😀');
+});

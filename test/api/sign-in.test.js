@@ -2,15 +2,19 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiClient, codeIn } from '../../dev/harness/client.js';
 import { serveLocally } from '../../dev/harness/server.js';
+import { runJobs } from '../../server/src/jobs/index.js';
 import { testServer, times } from './support.js';
 
 const MINUTE = 60_000;
 const server = testServer();
 
 async function askForCode(identifier, country) {
-  const { status } = await server.visitor.call('POST', '/auth/request', { identifier, country });
+  const { status, body } = await server.visitor.call('POST', '/auth/request', {
+    identifier,
+    country,
+  });
   assert.equal(status, 202);
-  return codeIn(server.sent.at(-1));
+  return codeIn(server.sent.findLast(({ to }) => to === body.sentTo));
 }
 const verify = (identifier, code) =>
   server.visitor.refusal('POST', '/auth/verify', { identifier, code });
@@ -60,11 +64,24 @@ test('simultaneous guesses get five tries between them', async () => {
   assert.equal(answers.filter((answer) => answer === '400 code_wrong').length, 5);
 });
 
-test('requests for one identifier are limited', async () => {
-  const ask = () =>
-    server.visitor.refusal('POST', '/auth/request', { identifier: 'many@example.com' });
+test('guesses lock nobody who has no live code', async () => {
+  const identifier = 'unaware@example.com';
+  await times(6, () => verify(identifier, '000000'));
+  await askForCode(identifier);
+  server.clock.advance(10 * MINUTE);
+  await times(6, () => verify(identifier, 'xxxxxx'));
+  assert.equal(await verify(identifier, await askForCode(identifier)), '200 undefined');
+  assert.deepEqual(
+    await times(6, () => verify(identifier, 'xxxxxx')),
+    Array(6).fill('400 code_wrong'),
+  );
+});
+
+test('requests for one mailbox are limited, whatever their tags', async () => {
+  const ask = (tag) =>
+    server.visitor.refusal('POST', '/auth/request', { identifier: `many+${tag}@example.com` });
   await times(10, ask);
-  assert.equal(await ask(), '429 too_many_requests');
+  assert.equal(await ask('more'), '429 too_many_requests');
 });
 
 test('neither codes nor tokens are stored', async () => {
@@ -96,6 +113,42 @@ test("a code adds a phone to an account, unless it is someone else's", async () 
   const [first, second] = [await server.signIn('A'), await server.signIn('B')];
   assert.equal((await link(first, '+201000000011')).body.phone, '+201000000011');
   assert.equal((await link(second, '+201000000011')).body.error.code, 'contact_taken');
+});
+
+const proofFor = async (identifier) => ({ identifier, code: await askForCode(identifier) });
+
+async function toldOf(contact) {
+  await runJobs(server.parts);
+  return server.sent.filter(({ text }) => text.includes(contact)).map(({ to }) => to);
+}
+
+test('replacing an email takes a code sent to the old one, and the old one is told', async () => {
+  const user = await server.signIn('A', 'old@example.com');
+  const fresh = await proofFor('new@example.com');
+  const link = (current) => user.refusal('POST', '/auth/link', { ...fresh, current });
+  assert.equal(await link(), '400 current_code_required');
+  assert.equal(await link(await proofFor('stranger@example.com')), '400 current_code_required');
+  const current = await proofFor('old@example.com');
+  assert.equal(await link({ ...current, code: 'xxxxxx' }), '400 code_wrong');
+  assert.equal((await user.get('/me')).email, 'old@example.com');
+  assert.equal(await link(current), '200 undefined');
+  assert.deepEqual(await toldOf('new@example.com'), ['old@example.com']);
+});
+
+test('a phone that was just added is told of, and vouches for a new email only after a week', async () => {
+  const user = await server.signIn('A', 'kept@example.com');
+  const phone = '+201000000012';
+  await user.post('/auth/link', await proofFor(phone));
+  assert.deepEqual(await toldOf(phone), ['kept@example.com']);
+  const replace = async () =>
+    user.refusal('POST', '/auth/link', {
+      ...(await proofFor('other@example.com')),
+      current: await proofFor(phone),
+    });
+  assert.equal(await replace(), '400 current_code_required');
+  server.clock.moveTo('2027-05-18');
+  assert.equal(await replace(), '200 undefined');
+  assert.deepEqual(await toldOf('other@example.com'), ['kept@example.com', phone]);
 });
 
 test('with no gateway, the server offers email only', async (t) => {

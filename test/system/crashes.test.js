@@ -34,8 +34,8 @@ test('50 kills and 20 cut connections lose and double nothing', async (t) => {
         const { status, body } = await apiClient(server.url, b.token)
           .in(b)
           .call(...write)
-          .catch(() => ({ status: 500 }));
-        assert.ok([201, 500].includes(status), JSON.stringify(body));
+          .catch(() => ({ status: 503 }));
+        assert.ok([201, 503].includes(status), JSON.stringify(body));
         return status === 201 && acknowledged[table].push(body.id);
       });
     }

@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
-import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { setUpBuilding } from '../../dev/harness/building.js';
-import { apiClient, codeIn } from '../../dev/harness/client.js';
+import { apiClient } from '../../dev/harness/client.js';
 import { uploadPhoto } from '../../dev/harness/photo.js';
 import { siteFor, until } from './support.js';
 
@@ -50,27 +46,6 @@ test("it refuses the fake's proof, logs no secret, and lets the operator grant a
   );
   for (const secret of [code, verifyToken, b.token, b.person.user.email])
     assert.equal(server.output().includes(secret), false);
-});
-
-test("phone codes are posted to the operator's gateway", async (t) => {
-  const posted = [];
-  const gateway = createServer(async (req, res) =>
-    res.end(String(posted.push({ ...(await json(req)), from: req.headers.authorization }))),
-  );
-  await once(gateway.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => gateway.close());
-  const { visitor } = await (
-    await siteFor(t)
-  ).start({
-    SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
-    SMS_GATEWAY_TOKEN: 'key',
-  });
-  await visitor.post('/auth/request', { identifier: '01000000001', country: 'EG' });
-  const { user } = await visitor.post('/auth/verify', {
-    identifier: posted[0].to,
-    code: codeIn(posted[0]),
-  });
-  assert.deepEqual([user.phone, posted[0].from], ['+201000000001', 'Bearer key']);
 });
 
 test('a dead mail server and an unusable files folder give clear errors, and the rest goes on', async (t) => {
@@ -138,29 +113,40 @@ test('two processes share migrations, jobs, limits and signals', async (t) => {
   );
 });
 
-test('a backup restored into an empty database and folder gives the same reports and photos', async (t) => {
-  const [old, fresh] = [await siteFor(t), await siteFor(t)];
-  const b = await setUpBuilding(await old.start());
-  await Promise.all([b.bill(b.today().slice(0, 7), 500), b.pay('A', 700)]);
-  const { receiptFileId } = await b.spend(120, {
-    splitMode: 'area',
-    receiptFileId: await uploadPhoto(b.person),
-  });
-
-  const input = execFileSync('pg_dump', ['--format=custom', old.env.DATABASE_URL]);
-  execFileSync(
-    'pg_restore',
-    ['--no-owner', '--exit-on-error', '--dbname', fresh.env.DATABASE_URL],
-    { input },
+test('a server stops writing to a database that has moved past it, and will not start on one', async (t) => {
+  const site = await siteFor(t);
+  const server = await site.start();
+  const b = await setUpBuilding(server);
+  await site.sql("INSERT INTO migrations (name, run_on) VALUES ('1898761600001_later', now())");
+  assert.deepEqual(
+    [
+      await b.refusal('POST', '/payments', b.payment('A', 5)),
+      await b.person.refusal('PATCH', '/me', { locale: 'en' }),
+      await b.person.refusal('POST', '/auth/sign-out'),
+      await server.visitor.refusal('GET', '/health'),
+    ],
+    Array(4).fill('503 server_busy'),
   );
-  await cp(old.env.FILES_DIR, fresh.env.FILES_DIR, { recursive: true });
+  assert.deepEqual(await site.sql('SELECT FROM payments'), []);
+  await assert.rejects(site.start(), /exit 1: .*newer than this server.*1898761600001_later/);
+});
 
-  const restored = apiClient((await fresh.start()).url, b.token);
-  for (const path of [
-    `/buildings/${b.id}/reports/${b.today().slice(0, 4)}`,
-    `/files/${receiptFileId}`,
-  ]) {
-    assert.deepEqual(await restored.get(path), await b.person.get(path));
+test('it runs as a user with no passwd entry, behind a local proxy that keeps its connections', async (t) => {
+  const site = await siteFor(t);
+  const [{ name }] = await site.sql('SELECT current_user AS name');
+  const noEntry = `import os from 'node:os'; import { syncBuiltinESMExports } from 'node:module';
+    os.userInfo = () => { throw new Error('ENOENT'); }; syncBuiltinESMExports();`;
+  const { visitor } = await site.start({
+    USER: undefined,
+    DATABASE_URL: Object.assign(new URL(site.env.DATABASE_URL), { username: name }).href,
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(noEntry)}`,
+  });
+  async function askFrom(address) {
+    const guess = { identifier: 'a@example.com', code: '000000' };
+    return (await visitor.call('POST', '/auth/verify', guess, { 'X-Forwarded-For': address }))
+      .headers;
   }
-  assert.match((await restored.in(b).post('/payments', b.payment('B', 1))).receiptNo, /-0002$/);
+  await askFrom('192.0.2.1');
+  assert.equal((await askFrom('192.0.2.2')).get('keep-alive'), 'timeout=620');
+  assert.deepEqual(await site.sql('SELECT hits FROM rate_limits'), [{ hits: 1 }, { hits: 1 }]);
 });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
@@ -14,7 +13,7 @@ import { seeded } from '../../dev/harness/seeded.js';
 import { failureOf } from '../../src/shared/api/failure.js';
 import { createQueue } from '../../src/shared/outbox/queue.js';
 import { shelfOf } from '../../src/shared/outbox/shelf.js';
-import { siteFor, until } from './support.js';
+import { portOf, siteFor, until } from './support.js';
 
 const WRITES = 500;
 const quiet = { change() {}, sent() {}, refused() {}, paused() {} };
@@ -38,9 +37,7 @@ async function badNetwork(t, below, targetUrl) {
       return res.destroy();
     }
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => proxy.close());
-  return `http://127.0.0.1:${proxy.address().port}`;
+  return `http://127.0.0.1:${await portOf(t, proxy)}`;
 }
 
 /** Each write, with the line that it must leave in the activity log. */

@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { once } from 'node:events';
 import { productionSite } from '../../dev/harness/production.js';
 
-const PATIENCE_MS = 240_000;
+export { until } from '../../dev/harness/until.js';
 
 export async function siteFor(t) {
   const site = await productionSite();
@@ -9,8 +9,9 @@ export async function siteFor(t) {
   return site;
 }
 
-export async function until(isSo) {
-  for (const deadline = Date.now() + PATIENCE_MS; !(await isSo()); await sleep(20)) {
-    if (Date.now() > deadline) throw new Error(`Never came true: ${isSo}`);
-  }
+/** Starts a server of the test's own on a free local port, and gives the port. */
+export async function portOf(t, server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => server.close());
+  return server.address().port;
 }

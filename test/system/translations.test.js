@@ -37,7 +37,7 @@ const keys = keysOf(en);
 const areas = uniq(keys.map((key) => key.split('.')[0])).join('|');
 const [app, rules] = [codeIn('src'), codeIn('server/src') + codeIn('packages')];
 const named = found(app, new RegExp(`'((?:${areas})\\.[\\w.]+)'`, 'g'));
-const actions = found(rules, /'((?!meta|app\.|index)[a-z][A-Za-z]+\.[a-z]+)'/g).map(
+const actions = found(rules, /'((?!meta|app\.|index|current)[a-z][A-Za-z]+\.(?!com')[a-z]+)'/g).map(
   (action) => `activity.did.${action}`,
 );
 

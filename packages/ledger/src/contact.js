@@ -25,3 +25,12 @@ export function parseIdentifier(typed, country) {
   const value = normalisePhone(typed, country);
   return value && { kind: 'phone', value };
 }
+
+/** One spelling for all the addresses that reach the same mailbox. A phone stays as it is. */
+export function mailboxOf(contact) {
+  const [name, domain] = contact.split('@');
+  if (!domain) return contact;
+  const untagged = name.split('+')[0];
+  const isGmail = ['gmail.com', 'googlemail.com'].includes(domain);
+  return isGmail ? `${untagged.replaceAll('.', '')}@gmail.com` : `${untagged}@${domain}`;
+}

@@ -1,6 +1,13 @@
 export const LIMITS = Object.freeze({
   amount: 10 ** 13,
   units: 2000,
+  buildings: 200,
+  rules: 50,
+  pendingPayments: 20,
+  invites: 100,
+  invitesPerUnit: 4,
+  heldRequests: 50,
+  closedDays: 30,
   importBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,

@@ -1,4 +1,4 @@
-/** Each kind of notification, and the switch in Settings that silences it. */
+/** Each kind of notification, and the switch in Settings that silences it, if any may. */
 export const TOPIC_OF = {
   payment_pending: 'review',
   payment_confirmed: 'payments',
@@ -10,6 +10,7 @@ export const TOPIC_OF = {
   auto_dues_stopped: 'billing',
   rule_paused: 'billing',
   plan_ending: 'plan',
+  books_restored: null,
 };
 
-export const TOPICS = [...new Set(Object.values(TOPIC_OF))];
+export const TOPICS = [...new Set(Object.values(TOPIC_OF).filter(Boolean))];

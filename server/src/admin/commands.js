@@ -5,7 +5,7 @@ import { saveBuilding } from '../features/buildings/service.js';
 import { extendSubscription } from '../features/subscription/service.js';
 import { recount } from '../features/totals/recount.js';
 import { publishUpdate, rollBackUpdate } from '../features/updates/publish.js';
-import { writeBuilding } from '../shared/write.js';
+import { inTransaction, withBuilding } from '../shared/write.js';
 
 const MOST_MONTHS = 1200;
 
@@ -13,10 +13,13 @@ function fail(message) {
   throw new Error(message);
 }
 
-async function inBuilding(parts, id, work) {
-  const exists = field.id.safeParse(id).success && (await parts.store.buildings.findOne({ id }));
-  return exists ? writeBuilding(parts, exists.id, work) : fail(`No building has the id ${id}`);
+async function withNamedBuilding(ctx, id, work) {
+  const exists = field.id.safeParse(id).success && (await ctx.store.buildings.findOne({ id }));
+  return exists ? withBuilding(ctx, exists.id, work) : fail(`No building has the id ${id}`);
 }
+
+const inBuilding = (parts, id, work) =>
+  inTransaction(parts, (ctx) => withNamedBuilding(ctx, id, work));
 
 async function listBuildings({ store, clock }, words = '') {
   const matches = searchFor(words);
@@ -43,13 +46,12 @@ function grant(parts, id, months) {
   });
 }
 
-async function restore(parts, id, identifier) {
+async function reopen(outer, id, identifier) {
   const { kind, value } =
     parseIdentifier(identifier) ?? fail('Give an email, or a phone with its country code');
   const user =
-    (await parts.store.users.findOne({ [kind]: value })) ??
-    fail(`${value} must sign in once first`);
-  return inBuilding(parts, id, async (ctx) => {
+    (await outer.store.users.lock({ [kind]: value })) ?? fail(`${value} must sign in once first`);
+  return withNamedBuilding(outer, id, async (ctx) => {
     if (!ctx.building.closedAt) fail('That building is not closed');
     await ctx.store.memberships.insert({
       id: randomUUID(),
@@ -77,11 +79,21 @@ async function recountBuildings(parts, only) {
   return [...mended, `Recounted ${ids.length}, mended ${mended.length}`];
 }
 
+async function acceptMove({ store }) {
+  return (await store.transaction((locked) => locked.settleIn()))
+    ? ['This copy is now the database. Sessions and receipt numbers carry on.']
+    : ['Nothing to do: this is no new copy, or a server has already started on it.'];
+}
+
 /** Each takes the server's parts and its arguments, and gives the lines to print. */
 export const COMMANDS = {
   buildings: { usage: '[words]', run: listBuildings },
   grant: { usage: '<building-id> <months>', run: grant },
-  restore: { usage: '<building-id> <email-or-phone>', run: restore },
+  restore: {
+    usage: '<building-id> <email-or-phone>',
+    run: (parts, ...args) => inTransaction(parts, (ctx) => reopen(ctx, ...args)),
+  },
+  moved: { usage: '', run: acceptMove },
   recount: { usage: '[building-id]', run: recountBuildings },
   publish: {
     usage: '<export-folder> <private-key.pem>',

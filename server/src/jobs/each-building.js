@@ -6,14 +6,16 @@ export const latestToday = ({ clock }) => dayIn('UTC', clock.now() + DAY_MS);
 
 /**
  * Runs `work` in each open building that matches `where` and `isDue`, one transaction each, so
- * that one building's failure holds up no other. `work` must check again: another server process
- * may have done it first.
+ * that one which fails or is stuck holds up no other.
  */
 export async function inEachBuilding(parts, where, isDue, work) {
+  // Asked again under the lock: another write, or another server process, may have got in first.
+  const ifStillDue = (ctx) => !ctx.building.closedAt && isDue(ctx) && work(ctx);
   for (const building of await parts.store.buildings.find({ ...where, closedAt: null })) {
+    if (parts.stopping?.aborted) return;
     const now = parts.clock.now();
     if (!isDue({ building, now, today: dayIn(building.timeZone, now) })) continue;
-    await writeBuilding(parts, building.id, work).catch(({ stack }) =>
+    await writeBuilding(parts, building.id, ifStillDue).catch(({ stack }) =>
       parts.logger.error({ building: building.id, stack }, 'job failed'),
     );
   }

@@ -1,35 +1,47 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sendAllMessages, sendNewMessages } from '../features/messages/service.js';
+import { recoverIfRestored } from '../features/restores/service.js';
 import { billingJob } from './billing.js';
 import { planWarningsJob } from './plan-warnings.js';
-import { remindersJob, resendingJob } from './reminders.js';
+import { remindersJob } from './reminders.js';
 import { standingsJob } from './standings.js';
 import { tidyingJob } from './tidying.js';
 
 const EVERY_MS = 60_000;
 const ROUNDS_AN_HOUR = 60;
-// Billing comes first, so that a charge due today is reminded of today.
-const EVERY_ROUND = [billingJob, standingsJob, remindersJob, planWarningsJob];
-const EVERY_HOUR = [...EVERY_ROUND, resendingJob, tidyingJob];
+// Billing comes before reminders, so that a charge due today is reminded of today.
+const BOOKKEEPING = [recoverIfRestored, billingJob, standingsJob, remindersJob, planWarningsJob];
+// Each runs by itself, so that a slow mail relay delays no billing.
+const SCHEDULES = [
+  { everyMinute: BOOKKEEPING, everyHour: [...BOOKKEEPING, tidyingJob] },
+  { everyMinute: [sendNewMessages], everyHour: [sendAllMessages] },
+];
 
 /** Each job is safe to run at any time, and in several processes at once. */
-export async function runJobs(parts, jobs = EVERY_HOUR) {
+export async function runJobs(parts, jobs = SCHEDULES.flatMap(({ everyHour }) => everyHour)) {
   for (const job of jobs) {
+    if (parts.stopping?.aborted) return;
     await job(parts).catch(({ stack }) =>
       parts.logger.error({ job: job.name, stack }, 'job failed'),
     );
   }
 }
 
-/** Runs the jobs every minute. Gives a function that ends this, after the round in hand. */
+/** Runs every job now, and then on its schedule. Gives a function that ends this. */
 export function repeatJobs(parts) {
   const stopping = new AbortController();
-  const rounds = (async () => {
-    for (let round = 1; await sleep(EVERY_MS, true, stopping).catch(() => false); round += 1) {
-      await runJobs(parts, round % ROUNDS_AN_HOUR ? EVERY_ROUND : EVERY_HOUR);
+  const { signal } = stopping;
+  const running = SCHEDULES.map(async ({ everyMinute, everyHour }) => {
+    for (let round = 0; !signal.aborted; round += 1) {
+      await runJobs(
+        { ...parts, stopping: signal },
+        round % ROUNDS_AN_HOUR ? everyMinute : everyHour,
+      );
+      await sleep(EVERY_MS, null, { signal }).catch(() => {});
     }
-  })();
+  });
   return () => {
     stopping.abort();
-    return rounds;
+    return Promise.all(running);
   };
 }

@@ -1,18 +1,38 @@
-import { DAY_MS } from '@sullam/ledger';
+import { DAY_MS, LIMITS } from '@sullam/ledger';
+import { chunk } from 'es-toolkit';
 
-const CLOSED_BUILDING_DAYS = 30;
 const LOOSE_UPLOAD_DAYS = 7;
+const MESSAGE_DAYS = 30;
 const NOTIFICATION_DAYS = 400;
+const UNITS_AT_ONCE = 50;
+
+/** This leaves the building's files unattached, for the next step to delete. */
+async function purge(store, where) {
+  const building = await store.buildings.lock(where);
+  if (!building) return;
+  // In parts, since ten years of a large building would outlast one statement's time limit.
+  const units = await store.units.find({ buildingId: building.id }, { fields: ['id'] });
+  for (const some of chunk(units, UNITS_AT_ONCE))
+    await store.units.remove({ id: some.map(({ id }) => id) });
+  await store.buildings.remove({ id: building.id });
+}
 
 export async function tidyingJob({ store, files, clock }) {
   const olderThan = (days) => ({ lt: new Date(clock.now() - days * DAY_MS) });
-  // A day late, so that the count of wrong codes outlives the code and its lock.
-  await store.signInCodes.remove({ expiresAt: olderThan(1) });
-  await store.sessions.remove({ expiresAt: olderThan(0) });
-  await store.rateLimits.remove({ resetsAt: olderThan(0) });
-  await store.notifications.remove({ createdAt: olderThan(NOTIFICATION_DAYS) });
-  // This leaves the building's files unattached, for the next step to delete.
-  await store.buildings.remove({ closedAt: olderThan(CLOSED_BUILDING_DAYS) });
+  const expired = {
+    // A day late, so that the count of wrong codes outlives the code and its lock.
+    signInCodes: { expiresAt: olderThan(1) },
+    sessions: { expiresAt: olderThan(0) },
+    rateLimits: { resetsAt: olderThan(0) },
+    notifications: { createdAt: olderThan(NOTIFICATION_DAYS) },
+    messages: { createdAt: olderThan(MESSAGE_DAYS) },
+  };
+  for (const [table, where] of Object.entries(expired))
+    await store.transaction((locked) => locked[table].remove(where));
+
+  const closed = { closedAt: olderThan(LIMITS.closedDays) };
+  for (const { id } of await store.buildings.find(closed))
+    await store.transaction((locked) => purge(locked, { id, ...closed }));
 
   const loose = { buildingId: null, createdAt: olderThan(LOOSE_UPLOAD_DAYS) };
   for (const { id, remoteId } of await store.files.find(loose)) {
@@ -22,4 +42,5 @@ export async function tidyingJob({ store, files, clock }) {
       await locked.files.remove({ id });
     });
   }
+  await files.removeDraftsBefore(olderThan(1).lt);
 }

@@ -1,7 +1,24 @@
 import nodemailer from 'nodemailer';
+import { NotSent } from './not-sent.js';
 
 // A dead mail server must fail before the app's own request times out.
 const PATIENCE_MS = 8000;
+
+const NO_SUCH_MAILBOX = [501, 550, 551, 553];
+
+/** A relay also answers 5xx for a wrong password, a refused sender, a quota or its own policy. */
+function isRecipientRefused({ command, responseCode, response }) {
+  if (command !== 'RCPT TO') return false;
+  // RFC 3463: 5.1.x is about the address, but for 7 and 8, which are the sender's.
+  const status = /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response)?.[1];
+  if (status) return /^5\.(1\.(?![78]$)|2\.1$)/.test(status);
+  return NO_SUCH_MAILBOX.includes(responseCode) && !/relay|auth|sender|quota|limit/i.test(response);
+}
+
+function explain(error) {
+  const cause = [error.code, error.command, error.responseCode].filter(Boolean).join(' ');
+  throw new NotSent(`SMTP: ${cause}`, isRecipientRefused(error));
+}
 
 export function smtpMailer({ smtpUrl, mailFrom }) {
   const url = new URL(smtpUrl);
@@ -12,6 +29,6 @@ export function smtpMailer({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport(url.href, { from: mailFrom });
   return {
     send: ({ to, subject, text }) =>
-      transport.sendMail({ to, subject, text, textEncoding: 'quoted-printable' }),
+      transport.sendMail({ to, subject, text, textEncoding: 'quoted-printable' }).catch(explain),
   };
 }

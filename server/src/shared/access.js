@@ -23,16 +23,15 @@ function readParams(params) {
 }
 
 /** Decides whether the request may use the route, and gives what is known about its caller. */
-export async function admit({ access, isWrite }, req, ctx) {
+export async function admit({ access }, req, ctx) {
   const params = readParams(req.params);
-  // A write reads the whole building again under its lock, so here a brief one will do.
   const caller =
-    access === 'public' ? {} : await findCaller(ctx, req.get('authorization'), params.id, isWrite);
+    access === 'public' ? {} : await findCaller(ctx, req.get('authorization'), params.id);
   found(!Object.values(params).includes(null));
   if (!MEMBER_RULES[access]) return { ...caller, params };
 
   const building = found(caller.building);
   const viewer = viewerOf(caller.membership, building);
   if (!MEMBER_RULES[access](viewer, params)) refuse('forbidden');
-  return Object.assign(caller, { params, viewer, today: dayIn(building.timeZone, ctx.now) });
+  return { ...caller, params, viewer, today: dayIn(building.timeZone, ctx.now) };
 }

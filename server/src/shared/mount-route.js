@@ -1,17 +1,30 @@
+import { promisify } from 'node:util';
 import { pickBy } from 'es-toolkit';
 import express from 'express';
 import { ACCESS_RULES, admit } from './access.js';
 import { idempotentWrite } from './idempotent-write.js';
 import { parseInput } from './parse-input.js';
+import { Unavailable } from './unavailable.js';
 
-// 2,000 units with the longest Arabic names fit. A body is read whatever type it claims, so that
-// a script's forgotten header never turns it into an empty one.
-const readJson = express.json({ limit: '3mb', type: () => true });
+const USUAL_SECONDS = 18;
+
+// A body is read whatever type it claims, so that a script's forgotten header never empties it.
+const jsonReader = (limit) => promisify(express.json({ limit, type: () => true }));
+// 2,000 units with the longest Arabic names fit. A visitor has only a contact and a code to send.
+const [readJson, readVisitorsJson] = [jsonReader('3mb'), jsonReader('20kb')];
 
 /** `'POST B/dues'` as `{ method, path }`, where `B` stands for one building. */
 export function addressOf({ on }) {
   const [method, path] = on.split(' ');
   return { method: method.toLowerCase(), path: path.replace(/^B/, '/buildings/:id') };
+}
+
+function within(seconds, answer) {
+  return new Promise((resolve, reject) => {
+    const giveUp = () => reject(new Unavailable(`No answer in ${seconds} seconds`));
+    const timer = setTimeout(giveUp, seconds * 1000);
+    answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 /**
@@ -20,8 +33,9 @@ export function addressOf({ on }) {
  *   access         one of ACCESS_RULES
  *   body, query    the schemas of its input, with `params` for path parts that are no ids
  *   run(ctx)       the service; its result is the answer, or goes to `send(res, result, ctx)`
- *   before(parts)  middleware to run once the caller is admitted
+ *   before(parts)  steps to run with `(req, res)` once the caller is admitted
  *   status         201 for a create
+ *   seconds        how long it may take before the answer is 503
  *   whenExpired    a write that goes on working in a read-only building
  *   snapshot       a read whose queries must see one moment
  */
@@ -29,32 +43,30 @@ export function mountRoute(app, route, parts) {
   if (!ACCESS_RULES.includes(route.access)) throw new Error(`${route.on} declares no access rule`);
   const { method, path } = addressOf(route);
   const isWrite = method !== 'get' && !path.startsWith('/auth/');
+  const readBody = route.access === 'public' ? readVisitorsJson : readJson;
+  const steps = [route.body ? readBody : [], route.before?.(parts) ?? []].flat();
 
-  async function identify(req, res, next) {
-    const ctx = { now: new Date(parts.clock.now()), ...parts };
+  async function serve(req, res) {
+    const now = new Date(parts.clock.now());
     // Phones set their idea of "today" by this, whatever their own clock says.
-    res.setHeader('Date', ctx.now.toUTCString()).setHeader('Cache-Control', 'no-store');
-    res.locals.ctx = Object.assign(ctx, await admit({ access: route.access, isWrite }, req, ctx));
-    next();
-  }
+    res.setHeader('Date', now.toUTCString()).setHeader('Cache-Control', 'no-store');
+    const ctx = { ...parts, now, ...(await admit(route, req, { ...parts, now })) };
+    res.locals.ctx = ctx;
+    for (const step of steps) await step(req, res);
 
-  function run(req, ctx) {
+    ctx.params = { ...ctx.params, ...parseInput(route.params, ctx.params) };
+    // `?period=` with no value filters nothing.
+    ctx.query = route.query && parseInput(route.query, pickBy(req.query, Boolean));
+    ctx.body = parseInput(route.body, req.body);
     if (isWrite) return idempotentWrite(route, req, ctx);
     return route.snapshot
       ? ctx.store.snapshot((store) => route.run({ ...ctx, store }))
       : route.run(ctx);
   }
 
-  async function answer(req, res) {
-    const { ctx } = res.locals;
-    Object.assign(ctx.params, parseInput(route.params, ctx.params));
-    // `?period=` with no value filters nothing.
-    ctx.query = route.query && parseInput(route.query, pickBy(req.query, Boolean));
-    ctx.body = parseInput(route.body, req.body);
-    const result = await run(req, ctx);
-    if (route.send) await route.send(res, result, ctx);
+  app[method](path, async (req, res) => {
+    const result = await within(route.seconds ?? USUAL_SECONDS, serve(req, res));
+    if (route.send) await route.send(res, result, res.locals.ctx);
     else res.status(route.status ?? 200).json(result);
-  }
-
-  app[method](path, identify, route.body ? readJson : [], route.before?.(parts) ?? [], answer);
+  });
 }

@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { RuleError } from '@sullam/ledger';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { keyedDigest } from './hash.js';
@@ -9,7 +10,7 @@ export const byUser = (req, res) => res.locals.ctx.user.id;
 
 /** At most `limit` requests in 15 minutes for each key, counted in the store for all processes. */
 export function limiter({ store, clock, settings }, { name, limit, by, failuresOnly = false }) {
-  return rateLimit({
+  const middleware = rateLimit({
     limit,
     windowMs: WINDOW_MS,
     legacyHeaders: false,
@@ -31,4 +32,5 @@ export function limiter({ store, clock, settings }, { name, limit, by, failuresO
       resetKey: (key) => store.rateLimits.remove({ key }),
     },
   });
+  return promisify((req, res, next) => void middleware(req, res, next));
 }

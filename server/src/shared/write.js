@@ -1,6 +1,6 @@
 import { dayIn, subscriptionOf } from '@sullam/ledger';
 import { isEqual, pick } from 'es-toolkit';
-import { deliverNotices, recipientsIn } from '../features/notifications/deliver.js';
+import { deliverNotices } from '../features/notifications/deliver.js';
 import { found } from './refusals.js';
 
 const KEPT = [
@@ -18,18 +18,22 @@ export const isExpired = ({ building, today }) =>
 
 /**
  * Runs `work` in one transaction. What it hands to `afterCommit` starts only if that succeeds, and
- * is given the store outside it.
+ * is given the context outside it.
  */
 export async function inTransaction(ctx, work) {
   const followUps = [];
   const afterCommit = (followUp) => followUps.push(followUp);
-  const wake = (topics) => afterCommit(async ({ signals }) => signals.send(topics));
-  const result = await ctx.store.transaction((store, withCommit) =>
-    work({ withCommit, afterCommit, wake, ...ctx, store }),
-  );
+  const wake = (topics) => afterCommit(async ({ store }) => store.signals.send(topics));
+  const result = await ctx.store.transaction((store) => work({ ...ctx, store, afterCommit, wake }));
   for (const followUp of followUps)
-    followUp(ctx.store).catch(({ stack }) => ctx.logger.error({ stack }, 'follow-up failed'));
+    followUp(ctx).catch(({ stack }) => ctx.logger.error({ stack }, 'follow-up failed'));
   return result;
+}
+
+/** The one way to change an account, inside a transaction. A user is locked before any building. */
+export async function withUser(ctx, id, work) {
+  await ctx.store.users.lock({ id });
+  return work(ctx);
 }
 
 /**
@@ -43,16 +47,15 @@ export async function withBuilding(outer, buildingId, work) {
   const now = new Date(clock.now());
   const activity = [];
   const notices = [];
-  // A spread with fields after it is many times slower.
-  const ctx = Object.assign({}, outer, {
+  const ctx = {
+    ...outer,
     building,
     now,
     today: dayIn(building.timeZone, now),
     log: (action, { reason = null, ...details } = {}) =>
       activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details }),
     notify: (kind, notice) => notices.push({ kind, ...notice }),
-    recipients: recipientsIn(store, buildingId),
-  });
+  };
 
   const before = pick(building, KEPT);
   const result = await work(ctx);
@@ -61,9 +64,8 @@ export async function withBuilding(outer, buildingId, work) {
     ctx.wake([buildingId]);
   }
   const kept = pick(building, KEPT);
-  if (!isEqual(kept, before))
-    ctx.withCommit(() => store.buildings.update({ id: buildingId }, kept));
-  ctx.withCommit(() => store.activity.insertMany(activity));
+  if (!isEqual(kept, before)) await store.buildings.update({ id: buildingId }, kept);
+  await store.activity.insertMany(activity);
   await deliverNotices(ctx, notices);
   return result;
 }

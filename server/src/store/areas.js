@@ -2,6 +2,7 @@ import { authStore } from '../features/auth/store.js';
 import { buildingStore } from '../features/buildings/store.js';
 import { notebookStore } from '../features/notebook/store.js';
 import { notificationStore } from '../features/notifications/store.js';
+import { restoreStore } from '../features/restores/store.js';
 import { unitLedgerStore } from '../features/unit-ledger/store.js';
 import { unitStore } from '../features/units/store.js';
 import { tableOn } from './table.js';
@@ -11,6 +12,7 @@ const AREAS = [
   buildingStore,
   notebookStore,
   notificationStore,
+  restoreStore,
   unitStore,
   unitLedgerStore,
 ];
@@ -29,6 +31,7 @@ export const TABLES = {
   incomes: 'incomes',
   invites: 'invites',
   memberships: 'memberships',
+  messages: 'messages',
   notifications: 'notifications',
   payments: 'payments',
   purchases: 'purchases',
@@ -38,7 +41,6 @@ export const TABLES = {
   reminders: 'reminders',
   sessions: 'sessions',
   signInCodes: 'sign_in_codes',
-  undeliveredReminders: 'undelivered_reminders',
   units: 'units',
   updates: 'updates',
   users: 'users',

@@ -1,20 +1,44 @@
+import { readdirSync } from 'node:fs';
+import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { runner } from 'node-pg-migrate';
+import { PG_MIGRATE_LOCK_ID, runner } from 'node-pg-migrate';
+import { Unavailable } from '../shared/unavailable.js';
+import { withPatientClient } from './connection.js';
+import { queriesOn } from './queries.js';
 
-/** Processes that start together take turns: the library holds an advisory lock. */
-export async function migrate(pool) {
-  const dbClient = await pool.connect();
-  try {
+const FOLDER = fileURLToPath(new URL('../../migrations', import.meta.url));
+const NEWEST = parse(readdirSync(FOLDER).sort().at(-1)).name;
+
+/** Gives the database's newest migration, unless that is one from a later version of Sullam. */
+export async function checkVersion(db) {
+  const { name } = await db.row('SELECT max(name) AS name FROM migrations');
+  if (name > NEWEST)
+    throw new Unavailable(`the database is newer than this server: it has the migration ${name}`);
+  return name;
+}
+
+/** For a transaction that writes: no migration starts until it ends, and none has passed it by. */
+export const holdVersion = (db) =>
+  Promise.all([
+    db.rows('SELECT pg_advisory_xact_lock_shared($1)', [PG_MIGRATE_LOCK_ID]),
+    checkVersion(db),
+  ]);
+
+/** Processes that start together take turns. With nothing to do, none waits for any lock. */
+export const migrate = (databaseUrl) =>
+  withPatientClient(databaseUrl, async (dbClient) => {
+    const db = queriesOn(dbClient);
+    const { isNew } = await db.row("SELECT to_regclass('migrations') IS NULL AS is_new");
+    if (!isNew && (await checkVersion(db)) === NEWEST) return;
+    await db.rows("SET lock_timeout = '10min'");
+    await db.rows("SET idle_in_transaction_session_timeout = '1min'");
     await runner({
       dbClient,
-      dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+      dir: FOLDER,
       migrationsTable: 'migrations',
       direction: 'up',
       singleTransaction: true,
       advisoryLockMode: 'wait',
       log: () => {},
     });
-  } finally {
-    dbClient.release();
-  }
-}
+  });

@@ -1,51 +1,48 @@
 import { RuleError } from '@sullam/ledger';
 import { camelCase, memoize } from 'es-toolkit';
-import { combine } from './combine.js';
+import pg from 'pg';
+import { Unavailable } from '../shared/unavailable.js';
 
 const UNIQUE_VIOLATION = '23505';
-const TRANSACTION_ABORTED = '25P02';
+// Lost connections, time limits, deadlocks, shutdowns and a lack of resources.
+const PASSING_TROUBLE = /^(08|25P03|40|53|55P03|57)/;
 
 let statementCount = 0;
 // Named statements are planned once for each connection.
 const nameOf = memoize(() => `s${(statementCount += 1)}`, { getCacheKey: (text) => text });
 const keyOf = memoize(camelCase);
 
+/** Throws a failure of the driver as what it means to a service. */
+export function explain(error) {
+  if (error.code === UNIQUE_VIOLATION) throw new RuleError('already_exists');
+  const isPassing =
+    error instanceof pg.DatabaseError
+      ? PASSING_TROUBLE.test(error.code)
+      : !(error instanceof RuleError || error instanceof TypeError);
+  throw isPassing ? new Unavailable(`PostgreSQL: ${error.message || error.code}`) : error;
+}
+
 function toObjects({ fields, rows }) {
   const keys = fields.map((field) => keyOf(field.name));
-  const blank = Object.fromEntries(keys.map((key) => [key, null]));
   return rows.map((values) => {
-    const row = { ...blank };
-    for (let i = 0; i < keys.length; i += 1) row[keys[i]] = values[i];
+    const row = {};
+    keys.forEach((key, i) => (row[key] = values[i]));
     return row;
   });
 }
 
 /** Runs SQL on a pool or on one client, and gives rows with camelCase keys. */
 export function queriesOn(connection) {
-  let cause;
-  let gathered = null;
+  let isOver = false;
   async function rows(text, values) {
-    if (gathered) return void gathered.push({ name: nameOf(text), text, values });
-    try {
-      return toObjects(
-        await connection.query({ name: nameOf(text), text, values, rowMode: 'array' }),
-      );
-    } catch (error) {
-      // Statements sent together all fail once one has. Each reports the cause, not the aftermath.
-      if (error.code !== TRANSACTION_ABORTED) {
-        cause = error.code === UNIQUE_VIOLATION ? new RuleError('already_exists') : error;
-      }
-      throw cause ?? error;
-    }
+    // A branch that outlives its failed transaction must not run in the client's next one.
+    if (isOver) throw new Unavailable('The transaction has ended');
+    const statement = { name: nameOf(text), text, values, rowMode: 'array' };
+    return toObjects(await connection.query(statement).catch(explain));
   }
-
-  /** Sends the statements that `writes` begin as one. */
-  function together(writes) {
-    const statements = (gathered = []);
-    const begun = writes.map(async (write) => write());
-    gathered = null;
-    return Promise.all([...begun, statements.length > 0 && rows(...combine(statements))]);
-  }
-
-  return { rows, together, row: async (text, values) => (await rows(text, values))[0] };
+  return {
+    rows,
+    row: async (text, values) => (await rows(text, values))[0],
+    end: () => void (isOver = true),
+  };
 }

@@ -71,6 +71,8 @@ export function tableOn(db, name) {
           `SELECT ${list} FROM ${name} WHERE ${whereSql(where, bind)} GROUP BY ${columns(by) || '()'}`,
       );
     },
+    count: async (where) =>
+      (await run((bind) => `SELECT count(*) FROM ${name} WHERE ${whereSql(where, bind)}`))[0].count,
     /** Reads a row and holds it against other writers until the transaction ends. */
     lock: async (where) => (await run((bind) => `${select(where, {}, bind)} FOR NO KEY UPDATE`))[0],
     insert: async (row) => (await run((bind) => `${insert(row, bind)} RETURNING *`))[0],

@@ -5,6 +5,10 @@ export const ar = {
     // The code has a line of its own, so that no mail encoding breaks it.
     text: `رمز الدخول إلى سُلَّم:\n${code}\nصالح لمدة عشر دقائق. لا تشاركه مع أحد.`,
   }),
+  contactChanged: ({ added, removed }) => ({
+    subject: 'تغيّرت وسيلة الدخول إلى حسابك في سُلَّم',
+    text: `صار الدخول إلى حسابك في سُلَّم ممكنًا عبر:\n${added}\n${removed ? `بدلًا من:\n${removed}\n` : ''}إن لم تكن أنت من غيّرها فأخبر أمين صندوق عمارتك. وإن أمكنك الدخول فاخرج من كل الأجهزة واستبدلها من الإعدادات.`,
+  }),
   reminder: ({ building, label, amount, howToPay, link }) => ({
     subject: `تذكير بمستحقات ${building}`,
     text: [

@@ -4,6 +4,10 @@ export const en = {
     subject: 'Your Sullam sign-in code',
     text: `Your Sullam code:\n${code}\nIt lasts ten minutes. Do not share it with anyone.`,
   }),
+  contactChanged: ({ added, removed }) => ({
+    subject: 'The way to sign in to your Sullam account has changed',
+    text: `${added} can now sign in to your Sullam account${removed ? `, in place of ${removed}` : ''}.\nIf this was not you, tell your building's treasurer. If you can still sign in, sign out of all devices and replace it, under Settings.`,
+  }),
   reminder: ({ building, label, amount, howToPay, link }) => ({
     subject: `A reminder from ${building}`,
     text: [

@@ -2,6 +2,7 @@ import { chargeTitle } from '../charge/wording';
 
 const WORDS = {
   amount: (f, amount) => f.money(amount),
+  at: (f, instant) => f.moment(instant),
   category: (f, category) => f.t(`expenses.category.${category}`),
   cause: (f, code) => f.error({ code }),
   charge: chargeTitle,

@@ -17,6 +17,7 @@ const KINDS = {
   auto_dues_stopped: ['calendar-alert', 'red', () => ['Recurring']],
   rule_paused: ['pause-circle-outline', 'red', ({ ruleId }) => ['Rule', { ruleId }]],
   plan_ending: ['star-outline', 'purple', () => ['Subscription']],
+  books_restored: ['backup-restore', 'red', () => ['Activity']],
 };
 // A newer server may send a kind that this version of the app does not know.
 const UNKNOWN = ['bell-outline', 'grey', () => ['Inbox']];

@@ -76,7 +76,8 @@ function Resend({ contact }) {
   );
 }
 
-function CheckStep({ contact, sentTo, onProve, onBack }) {
+/** Takes the code that has been sent to `contact`. */
+export function CheckStep({ contact, sentTo, onProve, onBack }) {
   const { t, code } = useFormat();
   const form = useLedgerForm(codeCheckSchema, { ...contact, code: '' });
   const [check, notice] = useAttempt(form, onProve);

@@ -21,10 +21,14 @@ const reachable = (schema) =>
 
 export const codeRequestSchema = reachable(contact);
 
-export const codeCheckSchema = reachable(
-  contact.extend({
-    code: z.string().overwrite(compactDigits).length(CODE_LENGTH, 'code_incomplete'),
-  }),
+const withCode = contact.extend({
+  code: z.string().overwrite(compactDigits).length(CODE_LENGTH, 'code_incomplete'),
+});
+
+export const codeCheckSchema = reachable(withCode);
+
+export const contactLinkSchema = reachable(
+  withCode.extend({ current: codeCheckSchema.optional() }),
 );
 
 export const profileSchema = z

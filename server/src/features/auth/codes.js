@@ -3,60 +3,74 @@ import { CODE_LENGTH, parseIdentifier } from '@sullam/ledger';
 import { keyedDigest } from '../../shared/hash.js';
 import { refuse } from '../../shared/refusals.js';
 import { WORDING } from '../../wording/index.js';
+import { senderFor } from '../messages/sender.js';
 
 const CODE_LIFE_MS = 10 * 60 * 1000;
 const LOCK_MS = 15 * 60 * 1000;
 const WRONG_CODES_ALLOWED = 5;
+const NO_CODE = { codeHash: null, wrongCount: 0 };
 
-/** Gives `decide` the identifier's locked record, and saves the `patch` that it returns. */
-async function withRecord({ store, settings, now, body }, decide) {
-  const contact = parseIdentifier(body.identifier, body.country);
-  const where = { identifierHash: keyedDigest(settings.authSecret, contact.value) };
-  const hashOf = (code) => keyedDigest(settings.authSecret, `${contact.value}:${code}`);
+export const contactIn = ({ identifier, country }) => parseIdentifier(identifier, country);
 
-  const { refusal } = await store.transaction(async ({ signInCodes }) => {
-    await signInCodes.insertIfNew({ ...where, expiresAt: now, wrongCount: 0 });
-    const record = await signInCodes.lock(where);
-    if (record.lockedUntil > now) refuse('locked_out');
-    const outcome = decide(record, hashOf);
-    await signInCodes.update(where, outcome.patch);
-    return outcome;
-  });
-  // Refused only after the commit, or a wrong guess would be rolled back uncounted.
-  return refusal ? refuse(refusal, { field: 'code' }) : contact;
+const recordOf = ({ settings }, to) => ({ identifierHash: keyedDigest(settings.authSecret, to) });
+const hashOf = ({ settings }, to, code) => keyedDigest(settings.authSecret, `${to}:${code}`);
+
+async function lockRecord(ctx, to) {
+  const record = await ctx.store.signInCodes.lock(recordOf(ctx, to));
+  return record?.lockedUntil > ctx.now ? refuse('locked_out') : record;
 }
 
 export async function sendCode(ctx) {
-  const { body, now, mailer, sms, logger } = ctx;
-  const sender = body.identifier.includes('@') ? mailer : sms;
-  if (!sender) refuse('phone_unavailable', { field: 'identifier' });
+  const { body, now, logger } = ctx;
+  const { kind, value: to } = contactIn(body);
+  const sender = senderFor(ctx, to) ?? refuse('phone_unavailable', { field: 'identifier' });
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const contact = await withRecord(ctx, (_, hashOf) => ({
-    patch: { codeHash: hashOf(code), expiresAt: new Date(now.getTime() + CODE_LIFE_MS) },
-  }));
+  await ctx.store.transaction(async (store) => {
+    const expiresAt = new Date(now.getTime() + CODE_LIFE_MS);
+    await store.signInCodes.insertIfNew({ ...recordOf(ctx, to), expiresAt, wrongCount: 0 });
+    await lockRecord({ ...ctx, store }, to);
+    await store.signInCodes.update(recordOf(ctx, to), {
+      codeHash: hashOf(ctx, to, code),
+      expiresAt,
+    });
+  });
   try {
-    await sender.send({ to: contact.value, ...WORDING[body.locale ?? 'ar'].signInCode(code) });
+    await sender.send({ to, ...WORDING[body.locale ?? 'ar'].signInCode(code) });
   } catch (error) {
-    logger.error({ by: contact.kind, cause: error.code ?? error.message }, 'code not delivered');
+    logger.error({ by: kind, cause: error.message }, 'code not delivered');
     refuse('delivery_failed');
   }
-  return { sentTo: contact.value };
+  return { sentTo: to };
 }
 
-/** Uses up the code in the request, and gives the email or phone that it proves. */
-export function spendCode(ctx) {
-  const { body, now } = ctx;
-  return withRecord(ctx, (record, hashOf) => {
-    if (record.codeHash === hashOf(body.code)) {
-      if (record.expiresAt <= now) return { patch: {}, refusal: 'code_expired' };
-      return { patch: { codeHash: null, wrongCount: 0 } };
-    }
+/** What is wrong with a code, if anything. A guess counts only where there is a code to guess. */
+async function judge(ctx, { to, code }) {
+  const { store, now } = ctx;
+  const record = await lockRecord(ctx, to);
+  const isLive = record?.codeHash && record.expiresAt > now;
+  if (record?.codeHash === hashOf(ctx, to, code)) return isLive ? null : 'code_expired';
+  if (isLive) {
     const wrongCount = record.wrongCount + 1;
-    const lock = { codeHash: null, wrongCount: 0, lockedUntil: new Date(now.getTime() + LOCK_MS) };
-    return {
-      patch: wrongCount < WRONG_CODES_ALLOWED ? { wrongCount } : lock,
-      refusal: 'code_wrong',
-    };
+    const lock = { ...NO_CODE, lockedUntil: new Date(now.getTime() + LOCK_MS) };
+    await store.signInCodes.update(
+      recordOf(ctx, to),
+      wrongCount < WRONG_CODES_ALLOWED ? { wrongCount } : lock,
+    );
+  }
+  return 'code_wrong';
+}
+
+/** Uses up these codes, all or none. Each is `{ to, code, field }`. */
+export async function spendCodes(ctx, proofs) {
+  const fault = await ctx.store.transaction(async (store) => {
+    for (const proof of proofs) {
+      const code = await judge({ ...ctx, store }, proof);
+      if (code) return { code, field: proof.field };
+    }
+    for (const { to } of proofs) await store.signInCodes.update(recordOf(ctx, to), NO_CODE);
+    return null;
   });
+  // Refused only after the commit, or a wrong guess would be rolled back uncounted.
+  if (fault) refuse(fault.code, { field: fault.field });
 }

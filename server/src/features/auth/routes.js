@@ -1,14 +1,12 @@
-import { codeCheckSchema, codeRequestSchema, parseIdentifier } from '@sullam/ledger';
+import { codeCheckSchema, codeRequestSchema, contactLinkSchema, mailboxOf } from '@sullam/ledger';
 import { parseInput } from '../../shared/parse-input.js';
 import { byAddress, limiter } from '../../shared/rate-limit.js';
-import { sendCode } from './codes.js';
-import { linkContact, signIn } from './service.js';
+import { contactIn, sendCode } from './codes.js';
+import { linkContact } from './contacts.js';
+import { signIn } from './service.js';
 import { endAllSessions, endSession } from './sessions.js';
 
-function byIdentifier(req) {
-  const { identifier, country } = parseInput(codeRequestSchema, req.body);
-  return parseIdentifier(identifier, country).value;
-}
+const byMailbox = (req) => mailboxOf(contactIn(parseInput(codeRequestSchema, req.body)).value);
 
 // The limits by address leave room for a whole building behind one router.
 const guessLimit = (parts) => limiter(parts, { name: 'verify', limit: 1000, by: byAddress });
@@ -27,14 +25,15 @@ export const authRoutes = [
     body: codeRequestSchema,
     before: (parts) => [
       limiter(parts, { name: 'request', limit: 500, by: byAddress }),
-      limiter(parts, { name: 'request-to', limit: 10, by: byIdentifier }),
+      limiter(parts, { name: 'request-to', limit: 10, by: byMailbox }),
     ],
     status: 202,
     run: sendCode,
   },
   {
     on: 'POST /auth/verify',
-    summary: 'Gives `{ token, user }`. Five wrong codes lock the identifier for 15 minutes.',
+    summary:
+      'Gives `{ token, user }`. Five wrong guesses at a live code lock the identifier for 15 minutes.',
     access: 'public',
     body: codeCheckSchema,
     before: guessLimit,
@@ -42,9 +41,10 @@ export const authRoutes = [
   },
   {
     on: 'POST /auth/link',
-    summary: 'Adds the email or phone that received the code to the account, and gives the user.',
+    summary:
+      'Adds the email or phone that received the code to the account, tells its earlier contacts, and gives the user. To replace one, `current` is a code sent to it, or to another that the account has had for 7 days.',
     access: 'user',
-    body: codeCheckSchema,
+    body: contactLinkSchema,
     before: guessLimit,
     run: linkContact,
   },

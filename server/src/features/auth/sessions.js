@@ -16,10 +16,10 @@ export async function openSession({ store, now }, userId) {
 }
 
 /** The token's user and, if they belong to it, the building and their membership. */
-export async function findCaller({ store, now }, authorization, buildingId, brief) {
+export async function findCaller({ store, now }, authorization, buildingId) {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1] ?? refuse('signed_out');
   const tokenHash = digest(token);
-  const caller = await store.callerOf(tokenHash, buildingId ?? null, brief);
+  const caller = await store.callerOf(tokenHash, buildingId ?? null);
   if (!caller || caller.expiresAt <= now) refuse('signed_out');
   const expiresAt = expiryFrom(now);
   if (expiresAt - caller.expiresAt > RENEW_EVERY_MS)
@@ -27,12 +27,15 @@ export async function findCaller({ store, now }, authorization, buildingId, brie
   return { tokenHash, user: caller.user, membership: caller.membership, building: caller.building };
 }
 
-export async function endSession({ store, tokenHash }) {
-  await store.sessions.remove({ tokenHash });
+async function endSessions(ctx, where) {
+  await ctx.store.transaction(async ({ users, sessions }) => {
+    // A write that this session has begun on the account ends first.
+    await users.lock({ id: ctx.user.id });
+    await sessions.remove(where);
+  });
   return {};
 }
 
-export async function endAllSessions({ store, user }) {
-  await store.sessions.remove({ userId: user.id });
-  return {};
-}
+export const endSession = (ctx) => endSessions(ctx, { tokenHash: ctx.tokenHash });
+
+export const endAllSessions = (ctx) => endSessions(ctx, { userId: ctx.user.id });

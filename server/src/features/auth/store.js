@@ -1,8 +1,8 @@
 export const authStore = (db) => ({
-  /** One round trip, since every request pays for it. `brief` leaves most of the building out. */
-  async callerOf(tokenHash, buildingId, brief) {
+  /** One round trip, since every request pays for it. */
+  async callerOf(tokenHash, buildingId) {
     const row = await db.row(
-      `SELECT ${brief ? 'b.id, b.time_zone, b.visibility, b.revision' : 'b.*'}, s.expires_at, s.user_id,
+      `SELECT b.*, s.expires_at, s.user_id,
               u.display_name, m.id AS membership_id, m.role, m.unit_ids, m.move_ins
        FROM sessions s
        JOIN users u ON u.id = s.user_id

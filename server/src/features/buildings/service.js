@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_VISIBILITY,
   LAST_DAY,
+  LIMITS,
   dayIn,
   decimalsOf,
   firstDayOf,
@@ -40,6 +41,8 @@ export async function createBuilding(ctx) {
   const { id = randomUUID(), units, dueDay = 1, openingFund = 0, ...details } = ctx.body;
   const today = dayIn(details.timeZone, now);
   checkOpenedOn(details.openedOn, today);
+  if ((await store.buildings.count({ createdBy: user.id })) >= LIMITS.buildings)
+    refuse('too_many_buildings');
 
   await store.buildings.insert({
     ...details,

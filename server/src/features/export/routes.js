@@ -1,5 +1,6 @@
 import { languageSchema } from '@sullam/ledger';
-import { writeWorkbook } from './workbook.js';
+import { noteHangUp } from '../../shared/hang-up.js';
+import { exportBooks } from './service.js';
 
 export const exportRoutes = [
   {
@@ -7,8 +8,9 @@ export const exportRoutes = [
     summary: 'Gives the whole ledger as an Excel workbook, with a sheet for each kind of row.',
     access: 'admin',
     query: languageSchema,
-    snapshot: true,
-    run: writeWorkbook,
+    before: () => noteHangUp,
+    seconds: 120,
+    run: exportBooks,
     send: (res, bytes, { today }) => res.attachment(`sullam-${today}.xlsx`).send(bytes),
   },
 ];

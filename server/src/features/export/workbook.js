@@ -30,6 +30,10 @@ const MONEY = /amount|balance|fund$/i;
 const DAY = /^(date|dueDate|openedOn)$/;
 const TERM = /^(kind|method|status|category)$/;
 
+// XML has no way to write these, and one of them makes the whole file unreadable.
+const NOT_IN_XML = /[^\t\n\r\x20-\ufffd]/g;
+const writable = (value) => (typeof value === 'string' ? value.replace(NOT_IN_XML, '') : value);
+
 function cellReader(column, { decimals }, { terms }) {
   if (MONEY.test(column)) return (value) => Number(decimalText(value, decimals));
   if (DAY.test(column)) return (value) => new Date(value);
@@ -63,7 +67,8 @@ async function* batchesOf(ctx, name, units) {
 
 /** Rows are read and zipped a unit at a time, so only the finished file is ever held whole. */
 export async function writeWorkbook(ctx) {
-  const { building, query } = ctx;
+  const { building, query, hungUp } = ctx;
+  hungUp.throwIfAborted();
   const wording = WORDING[query.locale];
   // Loaded on first use: it is large, and most days nobody exports.
   const { default: Excel } = await import('exceljs');
@@ -90,13 +95,14 @@ export async function writeWorkbook(ctx) {
     sheet.getRow(1).font = { bold: true };
     const readers = columns.map((column) => cellReader(column, building, wording));
     for await (const rows of batchesOf(ctx, name, units)) {
+      hungUp.throwIfAborted();
       for (const row of rows) {
         const line = sheet.addRow();
         columns.forEach((column, i) => {
           if (row[column] == null) return;
           // Cells share their column's style object, which the library then encodes only once.
           Object.assign(line.getCell(i + 1), {
-            value: readers[i](row[column], row),
+            value: writable(readers[i](row[column], row)),
             style: styles[i],
           });
         });

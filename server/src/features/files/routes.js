@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream';
 import { byUser, limiter } from '../../shared/rate-limit.js';
 import { readPhoto } from './read-photo.js';
 import { openFile, saveUpload } from './service.js';
@@ -10,6 +11,7 @@ export const fileRoutes = [
     access: 'user',
     before: (parts) => [limiter(parts, { name: 'upload', limit: 300, by: byUser }), readPhoto],
     status: 201,
+    seconds: 150,
     run: saveUpload,
   },
   {
@@ -17,6 +19,7 @@ export const fileRoutes = [
     summary: 'Gives the bytes to someone who may see the row that they belong to.',
     access: 'user',
     run: openFile,
-    send: (res, { mime, bytes }) => res.type(mime).send(bytes),
+    // A reader who hangs up is no failure.
+    send: (res, { mime, stream }) => void pipeline(stream, res.type(mime), () => {}),
   },
 ];

@@ -3,10 +3,12 @@ import { viewerOf } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { found, refuse } from '../../shared/refusals.js';
 
-const unavailable = (logger) => (error) => {
-  logger.error({ cause: error.code }, 'FILES_DIR failed');
-  refuse('storage_unavailable');
-};
+export const storageFailed =
+  ({ logger }) =>
+  (error) => {
+    logger.error({ cause: error.code }, 'FILES_DIR failed');
+    refuse('storage_unavailable');
+  };
 
 /** Sending the same id again gives the same file, so a retry never leaves two. */
 export async function saveUpload({ store, files, logger, user, now, photo }) {
@@ -20,7 +22,7 @@ export async function saveUpload({ store, files, logger, user, now, photo }) {
       uploadedBy: user.id,
       createdAt: now,
     });
-    await files.write(file.remoteId, bytes).catch(unavailable(logger));
+    await files.write(file.remoteId, bytes).catch(storageFailed({ logger }));
   }
   return pick(file, ['id', 'remoteId', 'mime']);
 }
@@ -48,6 +50,6 @@ export async function openFile(ctx) {
   found(await maySee(ctx, file));
   return {
     mime: file.mime,
-    bytes: await ctx.files.read(file.remoteId).catch(unavailable(ctx.logger)),
+    stream: await ctx.files.stream(file.remoteId).catch(storageFailed(ctx)),
   };
 }

@@ -1,5 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DAY_MS, INVITE_ALPHABET, INVITE_DAYS, INVITE_LENGTH, billableUnits } from '@sullam/ledger';
+import {
+  DAY_MS,
+  INVITE_ALPHABET,
+  INVITE_DAYS,
+  INVITE_LENGTH,
+  LIMITS,
+  billableUnits,
+} from '@sullam/ledger';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
@@ -25,9 +32,17 @@ const unusedInvites = ({ store, building }) =>
 export const listInvites = async (ctx) =>
   wholeList((await unusedInvites(ctx)).map((invite) => present(ctx, invite)));
 
+async function checkRoomFor({ store, building }, count) {
+  const where = { buildingId: building.id };
+  const most = LIMITS.invites + LIMITS.invitesPerUnit * (await store.units.count(where));
+  if ((await store.invites.count({ ...where, usedBy: null })) + count > most)
+    refuse('too_many_invites');
+}
+
 async function issue(ctx, drafts) {
   const { role, movedInOn = ctx.today } = ctx.body;
   if (movedInOn > ctx.today) refuse('day_in_future', { field: 'movedInOn' });
+  await checkRoomFor(ctx, drafts.length);
   const invites = drafts.map(({ id = randomUUID(), unitIds }) => ({
     id,
     buildingId: ctx.building.id,

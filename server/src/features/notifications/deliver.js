@@ -1,16 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { TOPIC_OF, viewerOf } from '@sullam/ledger';
-import { groupBy, memoize, uniq, without } from 'es-toolkit';
+import { groupBy, without } from 'es-toolkit';
 
 const ADMINS = 'admins';
-
-/** Gives the reader of a write's audiences. Asked early, its query travels with another. */
-export const recipientsIn = (store, buildingId) =>
-  memoize(
-    (audiences) =>
-      store.recipients(buildingId, without(audiences, ADMINS), audiences.includes(ADMINS)),
-    { getCacheKey: (audiences) => uniq(audiences).sort().join() },
-  );
 
 /**
  * Saves a write's notices. One with a `unitId` goes to that unit's members, as far as its `allows`
@@ -20,7 +12,11 @@ export async function deliverNotices(ctx, notices) {
   if (notices.length === 0) return;
   const { store, building, user, now } = ctx;
   const byAudience = groupBy(notices, (notice) => notice.unitId ?? ADMINS);
-  const members = await ctx.recipients(Object.keys(byAudience));
+  const members = await store.recipients(
+    building.id,
+    without(Object.keys(byAudience), ADMINS),
+    ADMINS in byAudience,
+  );
 
   const rows = members.flatMap((member) => {
     const { userId, mutedTopics } = member;

@@ -1,11 +1,6 @@
 import { deviceSchema, inboxQuerySchema, readMarkSchema } from '@sullam/ledger';
+import { noteHangUp } from '../../shared/hang-up.js';
 import { markRead, readInbox, registerDevice } from './service.js';
-
-/** Lets a held request end as soon as its caller hangs up. */
-function noteHangUp(req, res, next) {
-  res.locals.ctx.onHangUp = (end) => res.once('close', end);
-  next();
-}
 
 export const notificationRoutes = [
   {
@@ -15,6 +10,7 @@ export const notificationRoutes = [
     access: 'user',
     query: inboxQuerySchema,
     before: () => noteHangUp,
+    seconds: 75,
     run: readInbox,
   },
   {

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { LATEST_FIRST, pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 
@@ -30,10 +29,10 @@ async function newSince({ store, user, query }) {
 }
 
 export function readInbox(ctx) {
-  const { store, user, tokenHash, query, waitFor, onHangUp } = ctx;
+  const { store, user, tokenHash, query, waitFor, hungUp } = ctx;
   const { since, watch, wait } = query;
   return waitFor(
-    { topics: compact([user.id, watch]), seconds: Math.min(wait, LONGEST_WAIT), onHangUp },
+    { userId: user.id, buildingId: watch, seconds: Math.min(wait, LONGEST_WAIT), hungUp },
     async () => {
       // Checked on every look: the session or the membership may end while the request is held.
       const [watched, list] = await Promise.all([

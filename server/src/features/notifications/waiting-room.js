@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
-import { once } from 'es-toolkit';
+import { LIMITS } from '@sullam/ledger';
+import { compact, once } from 'es-toolkit';
+import { refuse } from '../../shared/refusals.js';
 
 const EVERYONE = 'everyone';
 
@@ -11,30 +13,33 @@ export function waitingRoom(store, stopping) {
   stopping.addEventListener('abort', () => ring());
 
   /** Calls `look` now and on each signal, until it finds news or the time is up. */
-  return async function waitFor({ topics, seconds, onHangUp }, look) {
+  return async function waitFor({ userId, buildingId, seconds, hungUp }, look) {
     startListening();
+    if (seconds === 0) return (await look()).answer;
+    const seat = `held by ${userId}`;
+    if (bell.listenerCount(seat) >= LIMITS.heldRequests) refuse('too_many_requests');
+
     let wake;
-    let isOver = seconds === 0;
-    const nudge = () => wake?.();
-    const end = () => {
-      isOver = true;
+    let isTimeUp = false;
+    const nudge = () => wake();
+    const timer = setTimeout(() => {
+      isTimeUp = true;
       nudge();
-    };
-    const timer = setTimeout(end, seconds * 1000);
-    const all = [EVERYONE, ...topics];
-    onHangUp(end);
-    for (const topic of all) bell.on(topic, nudge);
+    }, seconds * 1000);
+    const topics = compact([EVERYONE, seat, userId, buildingId]);
+    hungUp.addEventListener('abort', nudge);
+    for (const topic of topics) bell.on(topic, nudge);
     try {
       for (;;) {
         // Set before looking, so that a signal during the look is not lost.
         const woken = new Promise((resolve) => (wake = resolve));
         const { isNews, answer } = await look();
-        if (isNews || isOver || stopping.aborted) return answer;
+        if (isNews || isTimeUp || hungUp.aborted || stopping.aborted) return answer;
         await woken;
       }
     } finally {
       clearTimeout(timer);
-      for (const topic of all) bell.off(topic, nudge);
+      for (const topic of topics) bell.off(topic, nudge);
     }
   };
 }

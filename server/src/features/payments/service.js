@@ -1,3 +1,4 @@
+import { LIMITS } from '@sullam/ledger';
 import { v7 as timeOrderedId } from 'uuid';
 import { wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
@@ -31,12 +32,9 @@ async function draftsOf(ctx, entries) {
 }
 
 async function recordConfirmed(ctx, entries) {
-  const [{ payments, accounts }] = await Promise.all([
-    issueReceipts(ctx, await draftsOf(ctx, entries)),
-    ctx.recipients(entries.map(({ unitId }) => unitId)),
-  ]);
-  ctx.withCommit(() => ctx.store.payments.insertMany(payments));
-  ctx.withCommit(() => ctx.store.saveAccounts(accounts));
+  const { payments, accounts } = await issueReceipts(ctx, await draftsOf(ctx, entries));
+  await ctx.store.payments.insertMany(payments);
+  await ctx.store.saveAccounts(accounts);
   for (const payment of payments)
     announce(ctx, 'payment.recorded', payment, { kind: 'payment_confirmed' });
   return payments.map((payment) => presentPayment(ctx, payment));
@@ -46,6 +44,8 @@ async function submitForReview(ctx) {
   const { store, viewer, user, body } = ctx;
   found(viewer.holds(body.unitId));
   if (!body.proofFileId) refuse('proof_required', { field: 'proofFileId' });
+  const waiting = { unitId: body.unitId, status: 'pending', recordedBy: user.id };
+  if ((await store.payments.count(waiting)) >= LIMITS.pendingPayments) refuse('too_many_pending');
   const [draft] = await draftsOf(ctx, [body]);
   const payment = await store.payments.insert({
     ...draft,

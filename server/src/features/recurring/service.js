@@ -37,6 +37,8 @@ export async function showRule(ctx) {
 
 export async function createRule(ctx) {
   const { id = randomUUID(), previewed, active = true, ...terms } = ctx.body;
+  const running = { buildingId: ctx.building.id, state: ['active', 'paused'] };
+  if ((await ctx.store.recurringCharges.count(running)) >= LIMITS.rules) refuse('too_many_rules');
   const shares = sharesFor(await allUnits(ctx), ctx.body);
   const { due } = datesDue(terms, terms.startDate, ctx.today);
   if (due.length * shares.length > LIMITS.backCharges)

@@ -1,8 +1,13 @@
-import { addDays } from '@sullam/ledger';
+import { addDays, hourIn } from '@sullam/ledger';
 import { uniq } from 'es-toolkit';
 
 /** Days after a due date on which its reminder goes out. */
 export const REMINDER_OFFSETS = [0, 7];
+
+export function isDaytime({ timeZone }, now) {
+  const hour = hourIn(timeZone, now);
+  return hour >= 9 && hour < 20;
+}
 
 /** A charge entered after the day of its reminder does not get that reminder late. */
 export async function scheduleReminders({ store, building, today }, charges) {

@@ -1,42 +1,45 @@
-import { TOPIC_OF, addDays, netOf } from '@sullam/ledger';
+import { addDays, netOf } from '@sullam/ledger';
 import { groupBy, partition } from 'es-toolkit';
+import { queueMessages } from '../messages/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 import { standingsOf } from '../units/standings.js';
-import { mailAfterCommit, mailsFor } from './mails.js';
+import { amountToRemindOf, wantsReminders } from './mail.js';
 import { REMINDER_OFFSETS } from './schedule.js';
 
 // After downtime, a reminder is still worth sending until the next one would replace it.
 const STALE_AFTER_DAYS = 6;
 
-/** What each of these units owes beyond its pending payments, and the members who would hear of it. */
-async function debtsOf(ctx, units, isDue = () => true) {
+async function debtsOf(ctx, units, isDue) {
   const standings = await standingsOf(ctx, units);
-  const owing = new Map();
-  units.forEach(({ id, label }, i) => {
-    const { balance, pending } = standings[i];
-    if (balance + pending < 0 && isDue(id, standings[i]))
-      owing.set(id, { unitId: id, label, amount: -balance });
-  });
-  const listening = (await ctx.recipients([...owing.keys()])).filter(
-    ({ userId, mutedTopics }) =>
-      userId !== ctx.user?.id && !mutedTopics.includes(TOPIC_OF.reminder),
-  );
-  return { owing, listening };
+  return units
+    .map((unit, i) => ({ ...unit, amount: amountToRemindOf(standings[i]) }))
+    .filter(({ id, amount }, i) => amount > 0 && isDue(id, standings[i]));
 }
 
-async function remind(ctx, units, isDue) {
-  const { store, building, today } = ctx;
-  const { owing, listening } = await debtsOf(ctx, units, isDue);
-  for (const details of owing.values()) ctx.notify('reminder', { unitId: details.unitId, details });
-  await store.undeliveredReminders.remove({ buildingId: building.id, unitId: [...owing.keys()] });
-  mailAfterCommit(
-    ctx,
-    mailsFor(listening, owing).map((mail) => ({ ...mail, day: today })),
-  );
+const idsOf = (units) => units.map(({ id }) => id);
 
-  const reached = new Set(listening.flatMap(({ unitIds }) => unitIds));
-  const [reminded, unreached] = partition([...owing.keys()], (id) => reached.has(id));
-  return { reminded, unreached };
+/** Reminds the members of those units that owe, each unit at most once a day. */
+async function remind(ctx, units, isDue = () => true) {
+  const { store, building, user, today } = ctx;
+  const owing = await debtsOf(ctx, units, isDue);
+  const listeners = (await store.recipients(building.id, idsOf(owing), false))
+    .filter((member) => member.userId !== user?.id && wantsReminders(member))
+    .flatMap(({ userId, email, unitIds }) => unitIds.map((unitId) => ({ userId, email, unitId })));
+  const listenersOf = groupBy(listeners, ({ unitId }) => unitId);
+  const [reached, unreached] = partition(owing, ({ id }) => listenersOf[id]);
+  const [already, due] = partition(reached, ({ remindedOn }) => remindedOn >= today);
+
+  for (const { id: unitId, label, amount } of due)
+    ctx.notify('reminder', { unitId, details: { unitId, label, amount } });
+  const mails = due.flatMap(({ id }) => listenersOf[id]).filter(({ email }) => email);
+  await store.units.update({ id: idsOf(due) }, { remindedOn: today });
+  await store.messages.remove({ kind: 'reminder', unitId: idsOf(due) });
+  await queueMessages(
+    ctx,
+    'reminder',
+    mails.map(({ userId, unitId }) => ({ userId, unitId })),
+  );
+  return { reminded: idsOf(due), alreadyReminded: idsOf(already), unreached: idsOf(unreached) };
 }
 
 export async function remindNow(ctx) {
@@ -70,28 +73,4 @@ export async function sendScheduledReminders(ctx, { silently }) {
   // Payments go to the oldest charge, so all those from the first unpaid one on are unpaid.
   const isUnpaid = (id, { since }) => byUnit[id].some((charge) => charge.dueDate >= since);
   await remind(ctx, await store.units.find({ id: Object.keys(byUnit) }), isUnpaid);
-}
-
-/** Sends again the mails that failed, to those who still hold a unit that still owes. */
-export async function resendReminders(ctx, { silently }) {
-  const { store, building, today } = ctx;
-  const where = { buildingId: building.id };
-  const rows = await store.undeliveredReminders.find({
-    ...where,
-    day: { gte: addDays(today, -STALE_AFTER_DAYS) },
-  });
-  await store.undeliveredReminders.remove(where);
-  if (silently) return;
-
-  const byUnit = groupBy(rows, ({ unitId }) => unitId);
-  const { owing, listening } = await debtsOf(
-    ctx,
-    await store.units.find({ id: Object.keys(byUnit) }),
-  );
-  const mails = mailsFor(listening, owing).flatMap(({ member, debt }) =>
-    byUnit[debt.unitId]
-      .filter(({ userId }) => userId === member.userId)
-      .map(({ day }) => ({ member, debt, day })),
-  );
-  mailAfterCommit(ctx, mails);
 }

@@ -55,7 +55,8 @@ async function recountBuilding(ctx) {
     changesTo(building, {
       fundBalance: building.openingFund + netCash(await cashSums(ctx, {})),
       pendingCount: pending.count,
-      receiptCount: numbered.count,
+      // A restore moves the counter ahead of the receipts.
+      receiptCount: Math.max(building.receiptCount, numbered.count),
       billedRuns: periodRuns(runs.map(({ period }) => period)),
     }) ?? {};
   Object.assign(building, after);

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { findUpdate, openAsset } from './service.js';
 
-function readClient(req, res, next) {
+function readClient(req, res) {
   res.locals.ctx.client = {
     platform: req.get('expo-platform'),
     runtimeVersion: req.get('expo-runtime-version'),
     currentId: req.get('expo-current-update-id')?.toLowerCase(),
     embeddedId: req.get('expo-embedded-update-id')?.toLowerCase(),
   };
-  next();
 }
 
 function sendUpdate(res, update) {

@@ -1,18 +1,63 @@
-import { CodeSteps } from '../../../entities/user/CodeSteps';
-import { keepUser } from '../../../entities/user/hooks';
-import { send } from '../../../shared/api/client';
-import { paths } from '../../../shared/api/paths';
+import { useState } from 'react';
+import { CheckStep, CodeSteps } from '../../../entities/user/CodeSteps';
+import { Failure } from '../../../shared/api/failure';
 import { useFormat } from '../../../shared/i18n';
-import { Sheet, Text } from '../../../shared/ui';
+import { Button, Sheet, Text } from '../../../shared/ui';
+import { linkContact, requestCode } from './api';
+
+/** Replacing a contact takes a second code, sent to one of the account's present `contacts`. */
+function PresentContactSteps({ contacts, onProve }) {
+  const { t, code, language } = useFormat();
+  const [asked, setAsked] = useState(null);
+  if (asked) return <CheckStep {...asked} onProve={onProve} onBack={() => setAsked(null)} />;
+
+  async function ask(identifier) {
+    const contact = { identifier, locale: language };
+    setAsked({ contact, ...(await requestCode(contact)) });
+  }
+  return (
+    <>
+      <Text tone="muted">{t('account.proveItIsYou')}</Text>
+      {contacts.map((contact) => (
+        <Button
+          key={contact}
+          look="tinted"
+          icon={contact.includes('@') ? 'email-outline' : 'phone-outline'}
+          title={code(contact)}
+          onPress={() => ask(contact)}
+        />
+      ))}
+    </>
+  );
+}
 
 export function ContactSheet({ onClose }) {
   const { t } = useFormat();
+  const [replacing, setReplacing] = useState(null);
+
+  const add = (proof) =>
+    linkContact(proof).then(onClose, (failure) => {
+      if (failure.code !== 'current_code_required') throw failure;
+      setReplacing({ proof, contacts: failure.details.contacts });
+    });
+
+  // The one code field on screen is now the present contact's.
+  const replace = (current) =>
+    linkContact({ ...replacing.proof, current }).then(onClose, (failure) => {
+      const code = failure.fields?.['current.code'];
+      throw new Failure({ ...failure, fields: code && { code } });
+    });
+
   return (
     <Sheet title={t('account.addContact')} onClose={onClose}>
-      <Text tone="muted">{t('account.addContactMessage')}</Text>
-      <CodeSteps
-        onProve={(proof) => send('post', paths.linkContact, proof).then(keepUser).then(onClose)}
-      />
+      {replacing ? (
+        <PresentContactSteps contacts={replacing.contacts} onProve={replace} />
+      ) : (
+        <>
+          <Text tone="muted">{t('account.addContactMessage')}</Text>
+          <CodeSteps onProve={add} />
+        </>
+      )}
     </Sheet>
   );
 }

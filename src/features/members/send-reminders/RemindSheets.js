@@ -20,12 +20,12 @@ export function RemindSheet({ unitId, onClose }) {
   const { remind, writeTo } = useReminders();
 
   async function inApp() {
-    const { reminded, unreached } = await remind([unitId]);
-    if (reminded.length > 0) toast(t('reminders.reminded', { count: 1 }));
-    else
-      toast(t(unreached.length > 0 ? 'reminders.nobodyThere' : 'reminders.covered'), {
-        tone: 'blue',
-      });
+    const { reminded, alreadyReminded, unreached } = await remind([unitId]);
+    if (reminded.length > 0) return toast(t('reminders.reminded', { count: 1 }));
+    if (alreadyReminded.length > 0) return toast(t('reminders.alreadyToday'), { tone: 'blue' });
+    return toast(t(unreached.length > 0 ? 'reminders.nobodyThere' : 'reminders.covered'), {
+      tone: 'blue',
+    });
   }
 
   const actions = [
@@ -48,7 +48,7 @@ export function RemindSheet({ unitId, onClose }) {
   return <MenuSheet title={t('reminders.remind')} actions={actions} onClose={onClose} />;
 }
 
-function OutcomeSheet({ reminded, unreached, onClose }) {
+function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
   const f = useFormat();
   const { writeTo } = useReminders();
   const units = useUnits().data.filter(({ id }) => unreached.includes(id));
@@ -57,6 +57,11 @@ function OutcomeSheet({ reminded, unreached, onClose }) {
       <Notice tone={reminded.length > 0 ? 'green' : 'blue'}>
         {f.t('reminders.reminded', { count: reminded.length })}
       </Notice>
+      {alreadyReminded.length > 0 && (
+        <Text tone="muted">
+          {f.t('reminders.alreadyCount', { number: alreadyReminded.length })}
+        </Text>
+      )}
       {units.length > 0 && <Text tone="muted">{f.t('reminders.unreached')}</Text>}
     </>
   );

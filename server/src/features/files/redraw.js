@@ -1,0 +1,18 @@
+import sharp from 'sharp';
+
+// No upload is ever read twice.
+sharp.cache(false);
+
+// More than a page of small print needs. A larger photo is kept at this size.
+const KEPT_PIXELS = 8_000_000;
+
+export const imageAt = (path) =>
+  sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
+
+/** The photo's bytes, upright and without location or other metadata. */
+export async function redraw(path) {
+  const image = imageAt(path);
+  const { width, height } = (await image.metadata()).autoOrient;
+  const scale = Math.sqrt(KEPT_PIXELS / (width * height));
+  return (scale < 1 ? image.resize(Math.ceil(width * scale)) : image).toBuffer();
+}
