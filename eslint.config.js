@@ -44,6 +44,10 @@ const noSql = ban(
   ':matches(Literal[value=/^(SELECT|INSERT|UPDATE) /], TemplateElement[value.raw=/^(SELECT|INSERT|UPDATE) /])',
   'SQL lives in stores.',
 );
+const noBareEntry = ban(
+  'MemberExpression[object.property.name=/^(charges|waivers|payments|refunds|expenses|incomes|movements|coverage)$/][property.name=/^(insert|update|addTo|remove)/]',
+  'Write money rows through books/entries.js.',
+);
 const appBans = [
   ban('JSXText[value=/[A-Za-z\\u0600-\\u06ff]/]', 'Text lives in the translation files.'),
   ban(
@@ -91,6 +95,7 @@ module.exports = [
     ...noClock,
     noSql,
   ),
+  restrict(['server/src/features/**'], ['**/store.js'], ...noClock, noSql, noBareEntry),
   {
     files: ['*.config.js', 'server/**', 'packages/**', 'dev/**', 'e2e/**', 'bench/**', 'test/**'],
     languageOptions: { globals: globals.node },

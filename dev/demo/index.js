@@ -1,5 +1,5 @@
 import { addDays, addMonths, dayIn, firstDayOf, periodOf } from '@sullam/ledger';
-import { billingJob } from '../../server/src/jobs/billing.js';
+import { newDayJob } from '../../server/src/jobs/new-day.js';
 import { setUpBuilding } from '../harness/building.js';
 import { jasmineHouse } from './jasmine.js';
 import { LOGINS } from './logins.js';
@@ -41,7 +41,7 @@ export async function seedDemo(server) {
   const today = dayIn('Africa/Cairo', server.clock.now());
   async function goTo(day) {
     server.clock.moveTo(day < today ? day : now);
-    await billingJob(server.parts);
+    await newDayJob(server.parts);
   }
 
   await goTo(firstDayOf(addMonths(today, -12)));

@@ -3,9 +3,18 @@ import { mapValues } from 'es-toolkit';
 import { joinsOver } from './joins.js';
 import { SHAPES } from './shapes.js';
 import { tableIn } from './table.js';
+import { VIEWS } from './views.js';
 
 function areasIn(data) {
-  const tables = mapValues(SHAPES, (shape, name) => tableIn(data, name, shape));
+  const viewOf = (rowsIn) => ({
+    get rows() {
+      return rowsIn(data);
+    },
+  });
+  const tables = {
+    ...mapValues(SHAPES, (shape, name) => tableIn(data, name, shape)),
+    ...mapValues(VIEWS, (rowsIn) => tableIn(viewOf(rowsIn), 'rows', {})),
+  };
   return { ...tables, ...joinsOver(tables) };
 }
 

@@ -1,5 +1,11 @@
-const shape = (unique, blanks = '') => ({
-  unique: unique.split(' ').map((key) => key.split('+')),
+import { randomUUID } from 'node:crypto';
+
+const shape = (unique, blanks = '', defaults = () => ({})) => ({
+  defaults,
+  unique: unique
+    .split(' ')
+    .filter(Boolean)
+    .map((key) => key.split('+')),
   blank: Object.fromEntries(
     blanks
       .split(' ')
@@ -8,15 +14,17 @@ const shape = (unique, blanks = '') => ({
   ),
 });
 
-/** Each table's unique keys, and the fields that are null until they are set. */
+/** Each table's unique keys, the fields that are null until they are set, and its other defaults. */
 export const SHAPES = {
   activity: shape('seq'),
   buildings: shape(
     'id',
     'country howToPay subscriptionExpiresAt subscriptionOwnerId planId closedAt autoDuesFrom planWarning',
   ),
-  charges: shape('id', 'voidReason'),
+  cashAccounts: shape('id', 'name'),
+  charges: shape('id', 'voidReason', () => ({ covered: 0 })),
   collections: shape('id', 'voidReason'),
+  coverage: shape('', '', () => ({ id: randomUUID() })),
   devices: shape('token'),
   duesRuns: shape('id', 'voidReason'),
   expenses: shape('id', 'vendor note receiptFileId splitMode voidReason'),
@@ -27,16 +35,21 @@ export const SHAPES = {
   invites: shape('id code'),
   memberships: shape('id userId+buildingId'),
   messages: shape('seq', 'userId unitId details'),
+  movements: shape(''),
   notifications: shape('id'),
-  payments: shape('id', 'receiptNo verifyToken receipt'),
+  payments: shape('id', 'receiptNo verifyToken receipt', () => ({ used: 0 })),
   purchases: shape('id'),
   rateLimits: shape('key'),
   recurringCharges: shape('id', 'customAmounts unitIds endDate pauseCause'),
-  refunds: shape('id', 'voidReason'),
+  refunds: shape('id', 'voidReason', () => ({ covered: 0 })),
   reminders: shape('buildingId+day'),
   sessions: shape('tokenHash'),
   signInCodes: shape('identifierHash', 'codeHash lockedUntil'),
-  units: shape('id', 'remindedOn'),
+  units: shape('id', 'remindedOn standing', () => ({
+    openingDebtCovered: 0,
+    openingCreditUsed: 0,
+    bills: [],
+  })),
   updates: shape('seq'),
   users: shape('id email phone', 'email phone emailAddedAt phoneAddedAt'),
   waivers: shape('id', 'voidReason'),

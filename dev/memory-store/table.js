@@ -1,5 +1,5 @@
 import { RuleError } from '@sullam/ledger';
-import { groupBy, isPlainObject, pick, sumBy } from 'es-toolkit';
+import { groupBy, isPlainObject, mapValues, pick, sumBy } from 'es-toolkit';
 import { given } from '../../server/src/shared/changes.js';
 
 const TESTS = {
@@ -36,12 +36,17 @@ export function select(rows, where, { order = [], descending, after, limit, fiel
 }
 
 /** A table in `data`. A change replaces its array, so a copy of `data` is a snapshot. */
-export function tableIn(data, name, { unique, blank }) {
+export function tableIn(data, name, { unique, blank, defaults }) {
   const find = async (where, options) => select(data[name], where, options);
   const findOne = async (where, options) => (await find(where, { ...options, limit: 1 }))[0];
 
   async function insertIfNew(fields) {
-    const row = structuredClone({ ...blank, seq: (data.seq += 1), ...given(fields) });
+    const row = structuredClone({
+      ...blank,
+      ...defaults(),
+      seq: (data.seq += 1),
+      ...given(fields),
+    });
     const clashes = (other) =>
       unique.some((key) => key.every((part) => row[part] !== null && row[part] === other[part]));
     if (data[name].some(clashes)) return undefined;
@@ -51,7 +56,17 @@ export function tableIn(data, name, { unique, blank }) {
   const insert = async (fields) =>
     (await insertIfNew(fields)) ?? Promise.reject(new RuleError('already_exists'));
 
+  async function changeEach(patches, change) {
+    const byId = new Map(patches.map(({ id, ...patch }) => [id, structuredClone(patch)]));
+    data[name] = data[name].map((row) =>
+      byId.has(row.id) ? { ...row, ...change(row, byId.get(row.id)) } : row,
+    );
+  }
+
   return {
+    updateEach: (patches) => changeEach(patches, (_, patch) => patch),
+    addToEach: (patches) =>
+      changeEach(patches, (row, patch) => mapValues(patch, (amount, key) => row[key] + amount)),
     find,
     findOne,
     lock: findOne,

@@ -1,5 +1,6 @@
 // Writes the API reference from the routes and the schemas that validate them: npm run docs:api
 import { readFile } from 'node:fs/promises';
+import { CAPABILITIES, DEFAULT_VISIBILITY, ROLES, roleCan } from '@sullam/ledger';
 import { format } from 'prettier';
 import { z } from 'zod';
 import { ROUTE_GROUPS } from '../../server/src/routes.js';
@@ -39,8 +40,19 @@ const refusals = Object.entries(REFUSALS).map(
   ([code, [status, message]]) => `| ${status} | \`${code}\` | ${message} |`,
 );
 
+const capabilities = Object.entries(CAPABILITIES).map(([name, meaning]) => {
+  const roles = ROLES.filter((role) => roleCan(role, name, DEFAULT_VISIBILITY));
+  return `| ${name} | ${meaning} | ${roles.join(', ')} |`;
+});
+
 const sections = [
   await readFile(new URL('api-conventions.md', import.meta.url), 'utf8'),
+  [
+    '## Capabilities\n',
+    '| Capability | May | Roles, by default |',
+    '| - | - | - |',
+    ...capabilities,
+  ].join('\n'),
   ...Object.entries(ROUTE_GROUPS).flatMap(([title, routes]) => [
     `## ${title}`,
     ...routes.map(entryOf),

@@ -6,7 +6,7 @@ import { paths } from '../shared/api/paths';
 import { queryClient, refreshBuilding } from '../shared/api/query-client';
 import { useFormat } from '../shared/i18n';
 import { tray } from '../shared/push/tray';
-import { goWhenReady } from '../shared/session/errand';
+import { goWhenReady } from '../shared/session/destination';
 import { catchUpInBackground } from './background';
 
 /** While someone is signed in: shows their notifications, and refreshes the screens on a change. */

@@ -6,10 +6,11 @@ import { Portal } from 'react-native-paper';
 import { useFormat } from '../shared/i18n';
 import { useSession } from '../shared/session';
 import { BuildingContext } from '../shared/session/building-context';
+import { ScreensContext } from '../shared/session/screens-context';
 import { useColors } from '../shared/theme';
 import { PromptHost } from '../shared/ui/PromptHost';
 import { ToastHost } from '../shared/ui/ToastHost';
-import { Errands } from './Errands';
+import { OpenDestination } from './OpenDestination';
 import { KeepBuildingCurrent, KeepUserCurrent } from './keep-current';
 import { linkingFrom } from './linking';
 import { Listener } from './Listener';
@@ -40,24 +41,26 @@ export function Routes({ push }) {
     >
       <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
       <BuildingContext value={building}>
-        <Portal.Host>
-          <Stack.Navigator
-            screenLayout={sceneLayout}
-            screenOptions={{ headerShown: false, presentation }}
-          >
-            {/* Another building, or another role in it, starts from its own dashboard. */}
-            <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
-              {Object.entries(screens).map(([name, component]) => (
-                <Stack.Screen key={name} name={name} component={component} />
-              ))}
-            </Stack.Group>
-          </Stack.Navigator>
-          <PromptHost />
-        </Portal.Host>
+        <ScreensContext value={screens}>
+          <Portal.Host>
+            <Stack.Navigator
+              screenLayout={sceneLayout}
+              screenOptions={{ headerShown: false, presentation }}
+            >
+              {/* Another building, or another role in it, starts from its own dashboard. */}
+              <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
+                {Object.entries(screens).map(([name, component]) => (
+                  <Stack.Screen key={name} name={name} component={component} />
+                ))}
+              </Stack.Group>
+            </Stack.Navigator>
+            <PromptHost />
+          </Portal.Host>
+        </ScreensContext>
       </BuildingContext>
       <ToastHost />
       {user && <KeepUserCurrent />}
-      {Boolean(user?.displayName) && <Errands building={building} screens={screens} />}
+      {Boolean(user?.displayName) && <OpenDestination building={building} screens={screens} />}
       {Boolean(user?.displayName) && <Listener push={push} />}
       {building && <KeepBuildingCurrent key={building.id} building={building} />}
     </NavigationContainer>

@@ -17,9 +17,9 @@ const PRELOAD_EVERY_MS = 250;
 
 export const TABS = {
   Dashboard: { component: DashboardScreen, icon: 'home-variant' },
-  Units: { component: UnitsScreen, icon: 'office-building', needs: 'seesOtherUnits' },
-  Expenses: { component: ExpenseBookScreen, icon: 'wallet', needs: 'seesExpenses' },
-  Reports: { component: ReportsScreen, icon: 'chart-box', needs: 'seesReports' },
+  Units: { component: UnitsScreen, icon: 'office-building', needs: 'seeOtherUnits' },
+  Expenses: { component: ExpenseBookScreen, icon: 'wallet', needs: 'seeExpenses' },
+  Reports: { component: ReportsScreen, icon: 'chart-box', needs: 'seeReports' },
   Preferences: { component: PreferencesScreen, icon: 'cog' },
 };
 
@@ -90,7 +90,7 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(TABS).map(([name, { component, needs }]) =>
-        !needs || viewer[needs] ? (
+        !needs || viewer.can(needs) ? (
           <Tab.Screen key={name} name={name} component={component} />
         ) : null,
       )}

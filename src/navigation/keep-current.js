@@ -28,7 +28,7 @@ export function KeepUserCurrent() {
 /** The reads that are kept fresh in the background, so that they open at once, and offline. */
 function readsAhead(building, today) {
   const at = pathsIn(building);
-  const { isAdmin, seesExpenses, seesReports } = viewerOf(building, building);
+  const { can } = viewerOf(building, building);
   const forAdmins = [
     readOf(at.notebook(today.slice(0, 4))),
     readOf(at.dues('draft')),
@@ -38,9 +38,11 @@ function readsAhead(building, today) {
   return [
     readOf(at.dashboard),
     readOf(at.units()),
-    seesExpenses && pagesOf(at.expenses(), bookParams(periodOf(today))),
-    seesReports && readOf(at.reports(periodOf(today))),
-    ...(isAdmin ? forAdmins : building.unitIds.map((id) => pagesOf(at.units(id, 'ledger')))),
+    can('seeExpenses') && pagesOf(at.expenses(), bookParams(periodOf(today))),
+    can('seeReports') && readOf(at.reports(periodOf(today))),
+    ...(can('keepBooks')
+      ? forAdmins
+      : building.unitIds.map((id) => pagesOf(at.units(id, 'ledger')))),
   ].filter(Boolean);
 }
 

@@ -1,3 +1,4 @@
+import { viewerOf } from '@sullam/ledger';
 import { AccountScreen } from '../screens/AccountScreen';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddUnitsScreen } from '../screens/AddUnitsScreen';
@@ -60,37 +61,55 @@ const FOR_MEMBERS = {
   Unit: UnitScreen,
 };
 
-const FOR_ADMINS = {
-  Activity: ActivityScreen,
-  AddUnits: AddUnitsScreen,
-  BuildingDetails: BuildingDetailsScreen,
-  Collection: CollectionScreen,
-  DuesHistory: DuesHistoryScreen,
-  DuesMonth: DuesMonthScreen,
-  Dues: DuesScreen,
-  EditExpense: EditExpenseScreen,
-  EditRule: EditRuleScreen,
-  EditUnit: EditUnitScreen,
-  Invite: InviteScreen,
-  Member: MemberScreen,
-  Members: MembersScreen,
-  NewCollection: NewCollectionScreen,
-  PaymentReview: PaymentReviewScreen,
-  RecordExpense: RecordExpenseScreen,
-  RecordIncome: RecordIncomeScreen,
-  Recurring: RecurringScreen,
-  Rule: RuleScreen,
-  Subscription: SubscriptionScreen,
-  UnitDirectory: UnitDirectoryScreen,
-  Visibility: VisibilityScreen,
+const BY_CAPABILITY = {
+  readBooks: {
+    Activity: ActivityScreen,
+    Collection: CollectionScreen,
+    DuesHistory: DuesHistoryScreen,
+    DuesMonth: DuesMonthScreen,
+    Recurring: RecurringScreen,
+    Rule: RuleScreen,
+  },
+  keepBooks: {
+    AddUnits: AddUnitsScreen,
+    Dues: DuesScreen,
+    EditExpense: EditExpenseScreen,
+    EditRule: EditRuleScreen,
+    EditUnit: EditUnitScreen,
+    NewCollection: NewCollectionScreen,
+    PaymentReview: PaymentReviewScreen,
+    RecordExpense: RecordExpenseScreen,
+    RecordIncome: RecordIncomeScreen,
+    UnitDirectory: UnitDirectoryScreen,
+  },
+  manageMembers: {
+    Invite: InviteScreen,
+    Member: MemberScreen,
+    Members: MembersScreen,
+    Visibility: VisibilityScreen,
+  },
+  manageBuilding: {
+    BuildingDetails: BuildingDetailsScreen,
+    Subscription: SubscriptionScreen,
+  },
 };
 
-export const LINKED_SCREENS = Object.keys({ ...FOR_USERS, ...FOR_MEMBERS, ...FOR_ADMINS });
+const screensOf = (can) => ({
+  ...FOR_MEMBERS,
+  ...Object.fromEntries(
+    Object.keys(BY_CAPABILITY)
+      .filter(can)
+      .flatMap((name) => Object.entries(BY_CAPABILITY[name])),
+  ),
+  ...FOR_USERS,
+});
+
+export const LINKED_SCREENS = Object.keys(screensOf(() => true));
 
 /** The screens that exist for this person now. The first is where they start. */
 export function screensFor({ user, building }) {
   if (!user) return { SignIn: SignInScreen };
   if (!user.displayName) return { Welcome: WelcomeScreen };
   if (!building) return { ...FOR_USERS, OwnPreferences: PreferencesScreen };
-  return { ...FOR_MEMBERS, ...(building.role === 'admin' && FOR_ADMINS), ...FOR_USERS };
+  return screensOf(viewerOf(building, building).can);
 }

@@ -16,7 +16,7 @@ import { flushOutbox, openOutbox } from '../shared/outbox';
 import { sweepPhotos } from '../shared/outbox/sweep-photos';
 import { tray } from '../shared/push/tray';
 import { restoreSession, useSession } from '../shared/session';
-import { goWhenReady } from '../shared/session/errand';
+import { goWhenReady } from '../shared/session/destination';
 import { usePreferences } from '../shared/session/preferences';
 import { forgetSharedFiles } from '../shared/share/file';
 import { FONT_FILES } from '../shared/theme/font-files';

@@ -19,7 +19,7 @@ import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from
 export function DashboardScreen({ navigation: { navigate } }) {
   const f = useFormat();
   const query = useDashboard();
-  const { isAdmin, seesExpenses } = useViewer();
+  const { can } = useViewer();
   const count = useInbox().data?.unread ?? 0;
   const bell = (
     <IconButton
@@ -32,7 +32,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
   );
   const figures =
     query.data &&
-    (isAdmin ? (
+    (can('readBooks') ? (
       <FundFigures dashboard={query.data} />
     ) : (
       <BalanceBanner units={query.data.myUnits} />
@@ -60,13 +60,13 @@ export function DashboardScreen({ navigation: { navigate } }) {
         <Loaded query={query}>
           {(dashboard) => (
             <>
-              {!isAdmin && dashboard.myUnits.map(account)}
-              {!isAdmin && <FundCard dashboard={dashboard} />}
-              {!isAdmin && <HowToPay />}
+              {can('sendMoney') && dashboard.myUnits.map(account)}
+              {can('sendMoney') && <FundCard dashboard={dashboard} />}
+              {can('sendMoney') && <HowToPay />}
               {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
-              {isAdmin && <AdminTiles />}
-              {seesExpenses && <LatestExpenses dashboard={dashboard} />}
-              {isAdmin && <OwnUnits units={dashboard.myUnits} />}
+              {can('keepBooks') && <AdminTiles />}
+              {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
+              {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
               <Shortcuts />
             </>
           )}

@@ -8,7 +8,7 @@ import { useFormat } from '../shared/i18n';
 import { useUser } from '../shared/session';
 import { Button, Caption, LinksCard, Page, Screen } from '../shared/ui';
 
-function adminLinks(
+function buildingLinks(
   { t, day },
   { subscriptionStatus, trialDaysLeft: count, subscriptionExpiresAt: ends },
 ) {
@@ -61,10 +61,7 @@ export function PreferencesScreen() {
         <LinksCard links={own} />
         <AppearanceCard />
         {building && (
-          <LinksCard
-            title={f.text(building.name)}
-            links={[...(building.role === 'admin' ? adminLinks(f, building) : []), leave]}
-          />
+          <LinksCard title={f.text(building.name)} links={[...buildingLinks(f, building), leave]} />
         )}
         <Button look="outline" icon="logout" title={t('preferences.signOut')} onPress={signOut} />
         <Caption align="center">

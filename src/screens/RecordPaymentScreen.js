@@ -6,12 +6,27 @@ import { useFormat } from '../shared/i18n';
 import { useRefusedEntry } from '../shared/outbox/hooks';
 import { Screen } from '../shared/ui';
 
-const RESENT = ['unitId', 'amount', 'date', 'method', 'payerName', 'note', 'proofFileId'];
+const RESENT = [
+  'unitId',
+  'amount',
+  'date',
+  'method',
+  'payerName',
+  'note',
+  'proofFileId',
+  'collectionId',
+  'chargeIds',
+  'paysAhead',
+];
 
 export function RecordPaymentScreen({ route }) {
-  const { unitId = null, entryId, resendId } = route.params ?? {};
+  const { entryId, resendId, unitId = null, chargeId, amount } = route.params ?? {};
   const rejected = usePayment(resendId).data ?? {};
-  const start = useRefusedEntry(entryId)?.body ?? { unitId, ...pick(rejected, RESENT) };
+  const start = useRefusedEntry(entryId)?.body ?? {
+    unitId,
+    ...(chargeId && { chargeIds: [chargeId], amount: Number(amount) }),
+    ...pick(rejected, RESENT),
+  };
   return (
     <Screen title={useFormat().t('payments.record')}>
       <WithUnits>{(units) => <PaymentForm units={units} start={start} />}</WithUnits>

@@ -42,7 +42,7 @@ export function ReportsScreen() {
             title={f.t('reports.exportPdf')}
             onPress={() => show(ReportSheet, { period })}
           />
-          {useViewer().isAdmin && (
+          {useViewer().can('readBooks') && (
             <Button
               look="tinted"
               icon="table-large"

@@ -1,13 +1,13 @@
 import { CodeSteps } from '../entities/user/CodeSteps';
-import { Porch } from '../entities/user/Porch';
+import { SignInLayout } from '../entities/user/SignInLayout';
 import { signIn } from '../features/account/sign-in/api';
 import { useFormat } from '../shared/i18n';
 
 export function SignInScreen() {
   const { t } = useFormat();
   return (
-    <Porch title={t('signIn.title')} message={t('signIn.message')}>
+    <SignInLayout title={t('signIn.title')} message={t('signIn.message')}>
       <CodeSteps onProve={signIn} />
-    </Porch>
+    </SignInLayout>
   );
 }

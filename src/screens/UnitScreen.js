@@ -12,11 +12,11 @@ import { Button, Footer, Loaded, Pill, PillRow, Screen, useSheet } from '../shar
 export function UnitScreen({ navigation, route }) {
   const { t, unit: nameOf } = useFormat();
   const { unitId } = route.params;
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const query = useUnit(unitId);
   const unit = query.data;
   const [sheet, show] = useSheet();
-  const edit = isAdmin && {
+  const edit = can('keepBooks') && {
     icon: 'pencil-outline',
     label: t('units.edit'),
     writes: true,
@@ -29,7 +29,7 @@ export function UnitScreen({ navigation, route }) {
           <>
             <UnitLedger
               unitId={unitId}
-              onCorrect={isAdmin && ((entry) => show(EntrySheet, { entry, unit, show }))}
+              onCorrect={can('keepBooks') && ((entry) => show(EntrySheet, { entry, unit, show }))}
             >
               <StandingCard unit={unit} />
               <PillRow>
@@ -38,14 +38,14 @@ export function UnitScreen({ navigation, route }) {
                   title={t('ledger.statement')}
                   onPress={() => show(StatementSheet, { unit })}
                 />
-                {isAdmin && unit.balance < 0 && (
+                {can('keepBooks') && unit.balance < 0 && (
                   <Pill
                     icon="bell-ring-outline"
                     title={t('reminders.remind')}
                     onPress={() => show(RemindSheet, { unitId })}
                   />
                 )}
-                {isAdmin && unit.balance > 0 && (
+                {can('keepBooks') && unit.balance > 0 && (
                   <Pill
                     writes
                     icon="cash-refund"
@@ -53,7 +53,7 @@ export function UnitScreen({ navigation, route }) {
                     onPress={() => show(RefundSheet, { unit })}
                   />
                 )}
-                {isAdmin && (
+                {can('manageMembers') && (
                   <Pill
                     writes
                     icon="account-plus-outline"
@@ -62,13 +62,13 @@ export function UnitScreen({ navigation, route }) {
                   />
                 )}
               </PillRow>
-              {isAdmin && <UnitMembers unitId={unitId} />}
+              {can('manageMembers') && <UnitMembers unitId={unitId} />}
             </UnitLedger>
             <Footer>
               <Button
                 writes
                 icon="cash-plus"
-                title={t(isAdmin ? 'payments.record' : 'payments.iHavePaid')}
+                title={t(can('takeMoney') ? 'payments.record' : 'payments.iHavePaid')}
                 onPress={() => navigation.navigate('RecordPayment', { unitId })}
               />
             </Footer>

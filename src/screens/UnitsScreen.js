@@ -13,13 +13,15 @@ import { Loaded, Screen, Segments, useSearch, useSheet } from '../shared/ui';
 
 export function UnitsScreen({ navigation, route }) {
   const { t } = useFormat();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const search = useSearch(t('units.search'));
   const [sheet, show] = useSheet();
   const filter = route.params?.filter ?? 'all';
   // A figure on the dashboard opens its units as a list, whichever view was last used.
   const inNotebook =
-    usePreferences((state) => state.unitsView) === 'notebook' && filter === 'all' && isAdmin;
+    usePreferences((state) => state.unitsView) === 'notebook' &&
+    filter === 'all' &&
+    can('readBooks');
   const notebook = useNotebook(inNotebook);
 
   const onFilter = (next) => navigation.setParams({ filter: next });
@@ -53,12 +55,17 @@ export function UnitsScreen({ navigation, route }) {
       };
   const below =
     search.box ||
-    (isAdmin && (
+    (can('readBooks') && (
       <Segments options={views} value={inNotebook ? 'notebook' : 'list'} onChange={onView} />
     ));
 
   return (
-    <Screen tab title={t('units.title')} actions={[search.action, isAdmin && action]} below={below}>
+    <Screen
+      tab
+      title={t('units.title')}
+      actions={[search.action, (inNotebook || can('keepBooks')) && action]}
+      below={below}
+    >
       <WithUnits>
         {(units) =>
           inNotebook ? (

@@ -48,7 +48,7 @@ const anyValue = fc.oneof(
   fc.string({ unit: 'binary' }),
 );
 
-test('no input to any route gives a 500, and the totals still equal a recount', async () => {
+test('no input to any route gives a 500, and the totals still equal a recount', async (t) => {
   for (const route of ROUTES.filter(
     ({ on }) => !ENDS_THE_CALLER.test(on) && !on.endsWith('/health'),
   )) {
@@ -83,6 +83,11 @@ test('no input to any route gives a 500, and the totals still equal a recount', 
       proof: 'x',
       token: 'x',
       platform: 'ios',
+      enabled: true,
+      through: route.on.includes('notifications') ? 1 : undefined,
+      showAllExpenses: true,
+      showOtherUnits: true,
+      showReports: true,
     };
     const parts = {
       body: Object.keys(route.body?.shape ?? {}),
@@ -93,24 +98,30 @@ test('no input to any route gives a 500, and the totals still equal a recount', 
       names.filter((name) => name !== 'wait').map((name) => [part, name]),
     );
 
+    const service = t.mock.method(route, 'run').mock;
+    async function send(part, change) {
+      const input = { body: sound, query: SAMPLE_QUERY, params: scene.params };
+      input[part] = { ...input[part], ...change };
+      const [method, path] = aimAt(route, { ...scene, params: input.params }, input.query);
+      const { status } = await b.person.call(
+        method,
+        path,
+        method === 'GET' ? undefined : input.body,
+      );
+      assert.ok(status < 500, `${route.on} with ${JSON.stringify(change)}`);
+    }
+
     for (const [part, name] of places) {
-      for (const value of fc.sample(anyValue, {
-        seed: name.length + route.on.length,
-        numRuns: 16,
-      })) {
-        const input = { body: sound, query: SAMPLE_QUERY, params: scene.params };
-        input[part] = {
-          ...input[part],
+      await server.sql('DELETE FROM rate_limits');
+      for (const value of fc.sample(anyValue, { seed: name.length + route.on.length, numRuns: 16 }))
+        await send(part, {
           [name]: part === 'body' || typeof value === 'string' ? value : JSON.stringify(value),
-        };
-        const [method, path] = aimAt(route, { ...scene, params: input.params }, input.query);
-        const { status } = await b.person.call(
-          method,
-          path,
-          method === 'GET' ? undefined : input.body,
-        );
-        assert.ok(status < 500, `${route.on} with ${name} = ${JSON.stringify(value)}`);
-      }
+        });
+      // Or every value could have been turned away for some other field's sake.
+      service.resetCalls();
+      await server.sql('DELETE FROM rate_limits');
+      await send(part, {});
+      assert.equal(service.callCount(), 1, `${route.on} never reaches its service`);
     }
   }
   assert.match((await COMMANDS.recount.run(server.parts)).join(), /^Recounted \d+, mended 0$/);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { omit } from 'es-toolkit';
-import { recount } from '../../server/src/features/totals/recount.js';
+import { recount } from '../../server/src/books/recount.js';
 import { writeBuilding } from '../../server/src/shared/write.js';
 import { testServer } from './support.js';
 
@@ -137,7 +137,7 @@ test('the units list says what each unit says alone, through edits and with any 
 test("a recount mends a unit's damaged figures, and does not blame ones that are only old", async () => {
   const b = await server.building();
   await b.bill('2027-05', 500);
-  await server.sql(`UPDATE units SET figures = '{"balance": 0}' WHERE id = $1`, [b.ids.A]);
+  await server.sql(`UPDATE units SET standing = '{"balance": 0}' WHERE id = $1`, [b.ids.A]);
   assert.deepEqual(await writeBuilding(server.parts, b.id, recount), ['unit A']);
   assert.equal((await b.get('/dashboard')).totalArrears, 2000);
   server.clock.moveTo('2027-06-10');

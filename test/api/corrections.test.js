@@ -81,7 +81,10 @@ test('a recount finds and mends totals that were changed behind the ledger', asy
   await b.bill('2027-05', 500);
   const { id } = await b.pay('A', 500);
   await server.sql('UPDATE payments SET amount = 300 WHERE id = $1', [id]);
-  assert.match((await COMMANDS.recount.run(server.parts, b.id))[0], /"unit A","fundBalance"/);
+  assert.match(
+    (await COMMANDS.recount.run(server.parts, b.id))[0],
+    /"unit A","payment movements","fundBalance"/,
+  );
   assert.deepEqual([(await b.balances()).A, (await b.get('')).fundBalance], [-200, 300]);
 });
 

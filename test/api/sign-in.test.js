@@ -126,6 +126,10 @@ test('replacing an email takes a code sent to the old one, and the old one is to
   const user = await server.signIn('A', 'old@example.com');
   const fresh = await proofFor('new@example.com');
   const link = (current) => user.refusal('POST', '/auth/link', { ...fresh, current });
+  assert.equal(
+    await user.refusal('POST', '/auth/link', { ...fresh, code: 'xxxxxx' }),
+    '400 code_wrong',
+  );
   assert.equal(await link(), '400 current_code_required');
   assert.equal(await link(await proofFor('stranger@example.com')), '400 current_code_required');
   const current = await proofFor('old@example.com');

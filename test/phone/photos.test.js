@@ -3,7 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { sweepPhotos } from '../../src/shared/outbox/sweep-photos';
-import { photoShelf } from '../../src/shared/photos/shelf';
+import { unsentPhotos } from '../../src/shared/photos/unsent-photos';
 import { keepPhoto, takePhoto } from '../../src/shared/photos/take-photo';
 import { durable } from '../../src/shared/storage/durable';
 import { launch, tap } from './support/launch';
@@ -24,7 +24,7 @@ test('a HEIC photo is scaled, made a JPEG, and kept out of the cache while an en
   const { resize, image } = ImageManipulator.manipulate();
   expect(resize).toHaveBeenCalledWith({ height: 2000 });
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
-  expect((await photoShelf.open(id)).part).toEqual({
+  expect((await unsentPhotos.open(id)).part).toEqual({
     uri: `file:///documents/photos/${id}.jpg`,
     name: `${id}.jpg`,
     type: 'image/jpeg',
@@ -32,7 +32,7 @@ test('a HEIC photo is scaled, made a JPEG, and kept out of the cache while an en
 
   await durable.setItem('outbox:someone:entry', JSON.stringify({ photoId: id }));
   await sweepPhotos();
-  expect(await photoShelf.ids()).toHaveLength(2);
+  expect(await unsentPhotos.ids()).toHaveLength(2);
   await sweepPhotos(0);
-  expect(await photoShelf.ids()).toEqual([id]);
+  expect(await unsentPhotos.ids()).toEqual([id]);
 });

@@ -12,7 +12,7 @@ import { deviceStorage } from '../../dev/harness/device-storage.js';
 import { seeded } from '../../dev/harness/seeded.js';
 import { failureOf } from '../../src/shared/api/failure.js';
 import { createQueue } from '../../src/shared/outbox/queue.js';
-import { shelfOf } from '../../src/shared/outbox/shelf.js';
+import { entryStorageOf } from '../../src/shared/outbox/entry-storage.js';
 import { portOf, siteFor, until } from './support.js';
 
 const WRITES = 500;
@@ -71,7 +71,7 @@ test('500 writes land once and in order, through a bad network and restarts of b
   let server = await site.start();
   const b = await setUpBuilding(server);
   const baseURL = `${await badNetwork(t, seeded(82), () => server.url)}/buildings/${b.id}`;
-  const shelf = shelfOf(deviceStorage(), b.person.user.id);
+  const storage = entryStorageOf(deviceStorage(), b.person.user.id);
 
   const deliver = ({ path, body, key }) =>
     axios
@@ -82,7 +82,7 @@ test('500 writes land once and in order, through a bad network and restarts of b
       })
       .catch((error) => Promise.reject(failureOf(error)));
   const launch = () =>
-    createQueue({ shelf, deliver, retryAfter: () => 3, on: { ...quiet, sent: shelf.remove } });
+    createQueue({ storage, deliver, retryAfter: () => 3, on: { ...quiet, sent: storage.remove } });
   let queue = launch();
   t.after(() => queue.stop());
 
@@ -100,7 +100,7 @@ test('500 writes land once and in order, through a bad network and restarts of b
       server = await site.start();
     }
   }
-  await until(async () => (await shelf.read()).every(({ refusal }) => refusal));
+  await until(async () => (await storage.read()).every(({ refusal }) => refusal));
 
   const logged = await site.sql(
     "SELECT action || ' ' || (details->>'amount') AS line FROM activity WHERE action <> 'building.created' ORDER BY seq",
@@ -113,10 +113,10 @@ test('500 writes land once and in order, through a bad network and restarts of b
 
 test('a refused entry holds back only those that depend on it', async () => {
   const sent = [];
-  const shelf = shelfOf(deviceStorage(), 'user');
+  const storage = entryStorageOf(deviceStorage(), 'user');
   const deliver = async ({ id, key }) =>
     key === 'bad' ? Promise.reject({ status: 409, code: 'label_taken' }) : sent.push(id);
-  const queue = createQueue({ shelf, deliver, on: quiet });
+  const queue = createQueue({ storage, deliver, on: quiet });
   const units = { id: 'units', key: 'bad', method: 'post', path: '/units', creates: ['unit-7'] };
   await queue.add(units);
   await queue.add({

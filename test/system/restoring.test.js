@@ -42,6 +42,7 @@ test('a restored backup ends sessions, reuses no number or cursor, and tells the
   const { cursor } = await owner.person.get('/notifications');
 
   const copy = await restore();
+  await assert.rejects(copy.admin('grant', b.id, '1'), /restored copy/);
   const at = '2027-05-11T09:00:00Z';
   const [server] = await Promise.all([copy.start({ at }), copy.start({ at })]);
   assert.equal(await apiClient(server.url, b.token).refusal('GET', '/me'), '401 signed_out');

@@ -44,11 +44,17 @@ test('stalled and huge uploads stay under 700 MB, and the stalled ones are close
     .jpeg({ progressive: true })
     .toBuffer();
 
+  const deep = await sharp({ create: { ...create, width: 2000, height: 2000 } })
+    .toColourspace('rgb16')
+    .png({ progressive: true })
+    .toBuffer();
+
   let peak = 0;
   const watch = setInterval(() => (peak = Math.max(peak, megabytesOf(server.pid))), 100);
   const [stalled, large] = await Promise.all([
     Promise.all(range(100).map(() => stalledUpload(server.url, user.token))),
     Promise.all(range(20).map(() => user.call('POST', '/files', formWith(huge)))),
+    Promise.all(range(17).map(() => user.call('POST', '/files', formWith(deep)))),
   ]).finally(() => clearInterval(watch));
   t.diagnostic(`peak ${Math.round(peak)} MB`);
 
@@ -58,5 +64,5 @@ test('stalled and huge uploads stay under 700 MB, and the stalled ones are close
   const saved = large.filter(({ status }) => status === 201);
   const { width, height } = await sharp(await user.get(`/files/${saved[0].body.id}`)).metadata();
   assert.deepEqual([width, height], [2450, 3267]);
-  await until(async () => (await readdir(site.env.FILES_DIR)).length === saved.length);
+  await until(async () => !(await readdir(site.env.FILES_DIR)).join().includes('.draft'));
 });

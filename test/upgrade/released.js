@@ -8,6 +8,7 @@ import { startTestServer } from '../../dev/harness/server.js';
 const at = (name) => new URL(`1.0.0/${name}`, import.meta.url);
 const unzipped = (name) => String(gunzipSync(readFileSync(at(name))));
 
+export const dump = unzipped('database.sql.gz');
 export const facts = JSON.parse(readFileSync(at('facts.json')));
 export const phone = JSON.parse(readFileSync(at('phone.json')));
 export const { reads, replays } = JSON.parse(unzipped('answers.json.gz'));
@@ -17,7 +18,7 @@ export const storedFile = (name) => readFileSync(at(`files/${name}`));
 export async function upgradedServer(t) {
   const server = await startTestServer({
     today: facts.today,
-    dump: unzipped('database.sql.gz'),
+    dump,
     settings: { publicUrl: 'https://sullam.example.org' },
   });
   t.after(server.stop);

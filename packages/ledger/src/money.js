@@ -19,3 +19,6 @@ export function amountParts(amount, decimals) {
   const mark = digits.length - decimals;
   return { whole: digits.slice(0, mark), fraction: digits.slice(mark) };
 }
+
+/** A charge counts net of its waivers. */
+export const netOf = (charge) => minor(charge.amount - (charge.waived ?? 0));

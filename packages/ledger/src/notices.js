@@ -5,6 +5,7 @@ export const TOPIC_OF = {
   payment_rejected: 'payments',
   payment_voided: 'payments',
   charge_raised: 'charges',
+  charge_changed: 'charges',
   reminder: 'reminders',
   auto_dues_billed: 'billing',
   auto_dues_stopped: 'billing',

@@ -14,5 +14,5 @@ export const likelyDuplicate = (payment, others) =>
   );
 
 /** Ten times the unit's dues is most often an extra zero, unless it really owes that much. */
-export const isUnusuallyLarge = (amount, { usual, balance, ahead }) =>
-  usual > 0 && amount >= UNUSUAL_TIMES * usual && amount > ahead - balance;
+export const isUnusuallyLarge = (amount, { usual, toPay }) =>
+  usual > 0 && amount >= UNUSUAL_TIMES * usual && amount > toPay;

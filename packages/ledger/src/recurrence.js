@@ -1,7 +1,7 @@
-import { monthsAfter, monthsBetween, periodOf } from './days.js';
+import { addMonths, monthsAfter, monthsBetween, periodOf } from './days.js';
 import { splitByWeights } from './split.js';
 
-const MONTHS_APART = { monthly: 1, yearly: 12 };
+export const MONTHS_APART = { monthly: 1, yearly: 12 };
 
 export const FREQUENCIES = Object.keys(MONTHS_APART);
 
@@ -27,6 +27,15 @@ export function datesDue(rule, from, today) {
     next = dateOnOrAfter(rule, monthsAfter(`${periodOf(next)}-01`, 1));
   }
   return { due, next };
+}
+
+/** The last month in which a rule can bill, or null if it has no end. */
+export function lastPeriodOf({ startDate, endDate }) {
+  if (!endDate) return null;
+  return addMonths(
+    endDate,
+    monthsAfter(startDate, monthsBetween(startDate, endDate)) > endDate ? -1 : 0,
+  );
 }
 
 /** Each unit's share cut into monthly instalments that add up to it exactly. */

@@ -1,134 +1,129 @@
-import { OLDEST_AGE_MONTHS, isMonthly } from './account.js';
-import {
-  addMonths,
-  dayOfMonth,
-  dueDateIn,
-  firstDayOf,
-  monthsAfter,
-  monthsBetween,
-  periodOf,
-} from './days.js';
+import { comingBills } from './coming-bills.js';
+import { firstDayOf, monthsAfter, periodOf } from './days.js';
+import { minor, netOf, sumOf } from './money.js';
+import { MONTHLY_KINDS, hasBegun, isInstalment, leftOf, openDebts } from './unit-book.js';
 
 export const STATUSES = ['behind', 'partial', 'upcoming', 'paid', 'credit'];
 
-/** The days that every unit's standing is judged against, worked out once for a building. */
-export function calendarOf(today, openedOn) {
-  const month = periodOf(today);
-  const edges = [1, 3, OLDEST_AGE_MONTHS].map((months) => monthsAfter(today, -months));
-  const ageOf = (day) => (day > edges[0] ? 0 : day > edges[1] ? 1 : day > edges[2] ? 2 : 3);
-  return { today, month, openedOn, ageOf };
+const AGE_EDGES = [1, 3, 6];
+
+const coveredOf = (charge) => netOf(charge) - charge.left;
+
+/** Money that covers a charge before it is due is still credit, unless that is an instalment. */
+export function balanceOf({ debts, money }, today) {
+  const due = debts.filter(({ dueDate }) => dueDate <= today);
+  const notDue = debts.filter((debt) => debt.dueDate > today && !isInstalment(debt));
+  return minor(sumOf(money, leftOf) + sumOf(notDue, coveredOf) - sumOf(due, leftOf));
 }
 
-function tally(account, { today, month, openedOn, ageOf }) {
-  const { funds, oldDebt = 0 } = account;
-  const sums = {
-    balance: funds,
-    latest: 0,
-    ahead: 0,
-    expected: 0,
-    collected: 0,
-    ages: [0, 0, 0, Math.max(0, -funds) - oldDebt],
-    unpaid: [],
-    since: oldDebt > 0 ? openedOn : account.owedSince,
-    through: '',
-    nextDue: null,
-  };
-  sums.ages[ageOf(openedOn)] += oldDebt;
-
-  let left = Math.max(0, funds);
-  let latestMonth = null;
-  for (const [dueDate, period, amount, kind] of account.recent) {
-    const paid = Math.min(amount, left);
-    left -= paid;
-    if (period === month && isMonthly(kind)) {
-      sums.expected += amount;
-      sums.collected += paid;
-    }
-    if (dueDate > today && period > month) continue;
-    if (period > sums.through) sums.through = period;
-    if (dueDate > today) {
-      sums.ahead += amount;
-      if (paid < amount) sums.nextDue ??= dueDate;
-      continue;
-    }
-    sums.balance -= amount;
-    sums.latest = periodOf(dueDate) === latestMonth ? sums.latest + amount : amount;
-    latestMonth = periodOf(dueDate);
-    if (paid < amount) {
-      sums.ages[ageOf(dueDate)] += amount - paid;
-      sums.since ??= dueDate;
-      if (!sums.unpaid.includes(period)) sums.unpaid.push(period);
-    }
-  }
-  return sums;
+/** What fell due in the last month in which anything did. What was paid before it did not. */
+function latestOf(charges, early, today) {
+  const paidBefore = ({ chargeId, dueDate }) =>
+    sumOf(
+      early.filter(
+        (link) => link.chargeId === chargeId && link.day < firstDayOf(periodOf(dueDate)),
+      ),
+    );
+  const fallen = charges
+    .filter(({ dueDate }) => dueDate <= today)
+    .map((charge) => ({
+      month: periodOf(charge.dueDate),
+      net: netOf(charge),
+      before: paidBefore(charge),
+    }))
+    .filter(({ net, before }) => before === 0 || before < net);
+  return sumOf(
+    fallen.filter(({ month }) => month === fallen.at(-1).month),
+    ({ net, before }) => net - before,
+  );
 }
 
-function statusOf({ balance, latest, ahead }) {
+/** The overdue debts as far as they are arrears: credit that is tied up offsets the oldest. */
+function arrearsOf(book, balance, today) {
+  const overdue = openDebts(book).filter(({ dueDate }) => dueDate <= today);
+  let offset = sumOf(overdue, leftOf) + balance;
+  return overdue.flatMap((debt) => {
+    const left = debt.left - Math.max(0, offset);
+    offset -= debt.left;
+    return left > 0 ? [{ ...debt, left }] : [];
+  });
+}
+
+function agesOf(arrears, today) {
+  const edges = AGE_EDGES.map((months) => monthsAfter(today, -months));
+  const ages = [0, 0, 0, 0];
+  for (const { dueDate, left } of arrears)
+    ages[edges.filter((edge) => dueDate <= edge).length] += left;
+  return ages;
+}
+
+function statusOf(balance, latest, ahead) {
   if (balance < 0) return -balance < latest ? 'partial' : 'behind';
   if (balance < ahead) return 'upcoming';
   return balance === ahead ? 'paid' : 'credit';
 }
 
-function debtCaption({ oldDebt, owed = [] }, { unpaid }, status) {
-  if (oldDebt) return { kind: 'oldBalance' };
-  const apart = unpaid.filter((period) => !owed.some(([a, b]) => a <= period && period <= b));
-  const period = [...owed.map(([from]) => from), ...apart].sort()[0];
-  if (status === 'partial') return { kind: 'restOf', period };
-  const count = owed.reduce((sum, [from, to]) => sum + monthsBetween(from, to) + 1, apart.length);
-  return { kind: 'since', period, count };
+function debtCaption(arrears, status) {
+  if (arrears[0].kind === 'opening') return { kind: 'oldBalance' };
+  if (arrears[0].kind === 'refund') return { kind: 'refundOwed', day: arrears[0].dueDate };
+  const periods = [...new Set(arrears.map(({ period }) => period))].sort();
+  return status === 'partial'
+    ? { kind: 'restOf', period: periods[0] }
+    : { kind: 'since', period: periods[0], count: periods.length };
 }
 
-function captionOf(account, sums, status, usual) {
-  if (account.pending) return { kind: 'pending', amount: account.pending };
-  if (sums.balance < 0) return debtCaption(account, sums, status);
-  if (status === 'upcoming') {
-    return { kind: 'dueOn', amount: sums.ahead - sums.balance, day: sums.nextDue };
-  }
-  if (status === 'credit') {
-    const count = usual > 0 ? Math.floor((sums.balance - sums.ahead) / usual) : 0;
-    return count > 0 ? { kind: 'covers', count } : { kind: 'advance' };
-  }
-  if (!sums.through) return { kind: 'nothingBilled' };
-  return { kind: sums.ahead > 0 ? 'paidEarly' : 'paidThrough', period: sums.through };
+function captionOf({ pending, status, balance, ahead, coming }, { arrears, asked, begun }) {
+  if (pending) return { kind: 'pending', amount: pending };
+  if (balance < 0) return debtCaption(arrears, status);
+  if (asked.length > 0)
+    return { kind: 'dueOn', amount: sumOf(asked, leftOf), day: asked[0].dueDate };
+  if (status === 'credit')
+    return coming.covered > 0 ? { kind: 'covers', count: coming.covered } : { kind: 'advance' };
+  if (begun.length === 0) return { kind: 'nothingBilled' };
+  const period = begun
+    .map((charge) => charge.period)
+    .sort()
+    .at(-1);
+  return { kind: ahead > 0 ? 'paidEarly' : 'paidThrough', period };
 }
 
 /**
- * A unit's balance, status and caption on the calendar's day. `ages` splits its arrears into
- * under 1 month, 1–3, 3–6 and over 6; `expected` and `collected` are for this month.
+ * A unit's balance, status and caption today. `toPay` is what is open and asked for by now. `ages`
+ * splits its arrears into under 1 month, 1–3, 3–6 and over 6. `expected` and `collected` are for
+ * this month.
  */
-export function standingOf(account, calendar) {
-  const sums = tally(account, calendar);
-  const status = statusOf(sums);
-  const usual = account.usual?.[1] ?? sums.latest;
-  return {
-    balance: sums.balance,
-    status,
-    caption: captionOf(account, sums, status, usual),
-    ahead: sums.ahead,
-    pending: account.pending ?? 0,
-    usual,
-    since: sums.since ?? null,
-    ages: sums.balance < 0 ? sums.ages : null,
-    expected: sums.expected,
-    collected: sums.collected,
+export function standingOf(book, today) {
+  const begun = book.debts.filter((debt) => debt.chargeId && hasBegun(debt, today));
+  const asked = openDebts(book).filter((debt) => hasBegun(debt, today));
+  const monthly = begun.filter(
+    (charge) => charge.period === periodOf(today) && MONTHLY_KINDS.includes(charge.kind),
+  );
+  const balance = balanceOf(book, today);
+  const latest = latestOf(begun, book.early, today);
+  const ahead = sumOf(
+    begun.filter(({ dueDate }) => dueDate > today),
+    (charge) => (isInstalment(charge) ? charge.left : netOf(charge)),
+  );
+  const arrears = arrearsOf(book, balance, today);
+  const figures = {
+    balance,
+    status: statusOf(balance, latest, ahead),
+    ahead,
+    toPay: sumOf(asked, leftOf),
+    spare: sumOf(book.money, leftOf),
+    pending: book.pending,
+    usual: book.bills.find(({ kind }) => kind === 'dues')?.amount ?? latest,
+    coming: comingBills(book, today),
+    since: arrears[0]?.dueDate ?? null,
+    ages: balance < 0 ? agesOf(arrears, today) : null,
+    expected: sumOf(monthly, netOf),
+    collected: sumOf(monthly, coveredOf),
   };
+  return { ...figures, caption: captionOf(figures, { arrears, asked, begun }) };
 }
 
-/**
- * The first later day on which the standing may differ with no new entry. Charges fall due and
- * grow older on their own day of the month, and everything else turns with the month.
- */
-export function nextChangeOf({ recent, oldDebt }, { today, month, openedOn }) {
-  const dates = [...recent.map(([dueDate]) => dueDate), ...(oldDebt ? [openedOn] : [])];
-  const coming = dates
-    .filter((date) => dayOfMonth(date) > dayOfMonth(today))
-    .map((date) => dueDateIn(month, dayOfMonth(date)));
-  return coming.filter((day) => day > today).sort()[0] ?? firstDayOf(addMonths(month, 1));
-}
-
-/** What would bring a unit to "paid": its debt, and this month's charges that are not due yet. */
-export const amountToSettle = ({ balance, ahead }, onItsWay = 0) =>
-  Math.max(0, ahead - balance - onItsWay);
+/** What a form asks a unit for, beyond the money that is on its way. */
+export const amountToSettle = ({ toPay }, onItsWay = 0) => Math.max(0, toPay - onItsWay);
 
 /** A building's figures. Arrears and credit are summed apart: units never offset each other. */
 export function totalsOf(standings) {

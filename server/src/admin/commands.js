@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { dayIn, field, parseIdentifier, searchFor, subscriptionOf } from '@sullam/ledger';
+import { recount } from '../books/recount.js';
 import { saveBuilding } from '../features/buildings/service.js';
 import { extendSubscription } from '../features/subscription/service.js';
-import { recount } from '../features/totals/recount.js';
 import { publishUpdate, rollBackUpdate } from '../features/updates/publish.js';
 import { inTransaction, withBuilding } from '../shared/write.js';
 
@@ -62,7 +62,7 @@ async function reopen(outer, id, identifier) {
       moveIns: {},
       createdAt: ctx.now,
     });
-    await saveBuilding(ctx, { closedAt: null }, 'building.restored');
+    saveBuilding(ctx, { closedAt: null }, 'building.restored');
     return [`Restored, with ${value} as its admin`];
   });
 }
@@ -80,7 +80,7 @@ async function recountBuildings(parts, only) {
 }
 
 async function acceptMove({ store }) {
-  return (await store.transaction((locked) => locked.settleIn()))
+  return (await store.transaction((locked) => locked.settleIn(), { onRestoredCopy: true }))
     ? ['This copy is now the database. Sessions and receipt numbers carry on.']
     : ['Nothing to do: this is no new copy, or a server has already started on it.'];
 }

@@ -17,6 +17,7 @@ async function main([name, ...args]) {
   const logger = pino({ level: 'warn' });
   const store = openStore(settings.databaseUrl, logger);
   try {
+    await store.migrate();
     const files = settings.filesDir && (await folderFiles(settings));
     console.log(
       (await command.run({ settings, logger, store, files, clock: systemClock }, ...args)).join(

@@ -4,6 +4,12 @@ import { writeBuilding } from '../shared/write.js';
 /** No building's today is later than this, whatever its time zone. */
 export const latestToday = ({ clock }) => dayIn('UTC', clock.now() + DAY_MS);
 
+/** Logs the failure of one piece of a job, so that the rest of it goes on. */
+export const passOver =
+  ({ logger }, piece) =>
+  ({ stack }) =>
+    logger.error({ ...piece, stack }, 'job failed');
+
 /**
  * Runs `work` in each open building that matches `where` and `isDue`, one transaction each, so
  * that one which fails or is stuck holds up no other.
@@ -15,8 +21,8 @@ export async function inEachBuilding(parts, where, isDue, work) {
     if (parts.stopping?.aborted) return;
     const now = parts.clock.now();
     if (!isDue({ building, now, today: dayIn(building.timeZone, now) })) continue;
-    await writeBuilding(parts, building.id, ifStillDue).catch(({ stack }) =>
-      parts.logger.error({ building: building.id, stack }, 'job failed'),
+    await writeBuilding(parts, building.id, ifStillDue).catch(
+      passOver(parts, { building: building.id }),
     );
   }
 }

@@ -1,16 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sendAllMessages, sendNewMessages } from '../features/messages/service.js';
 import { recoverIfRestored } from '../features/restores/service.js';
-import { billingJob } from './billing.js';
+import { passOver } from './each-building.js';
+import { newDayJob } from './new-day.js';
 import { planWarningsJob } from './plan-warnings.js';
 import { remindersJob } from './reminders.js';
-import { standingsJob } from './standings.js';
 import { tidyingJob } from './tidying.js';
 
 const EVERY_MS = 60_000;
 const ROUNDS_AN_HOUR = 60;
 // Billing comes before reminders, so that a charge due today is reminded of today.
-const BOOKKEEPING = [recoverIfRestored, billingJob, standingsJob, remindersJob, planWarningsJob];
+const BOOKKEEPING = [recoverIfRestored, newDayJob, remindersJob, planWarningsJob];
 // Each runs by itself, so that a slow mail relay delays no billing.
 const SCHEDULES = [
   { everyMinute: BOOKKEEPING, everyHour: [...BOOKKEEPING, tidyingJob] },
@@ -21,9 +21,7 @@ const SCHEDULES = [
 export async function runJobs(parts, jobs = SCHEDULES.flatMap(({ everyHour }) => everyHour)) {
   for (const job of jobs) {
     if (parts.stopping?.aborted) return;
-    await job(parts).catch(({ stack }) =>
-      parts.logger.error({ job: job.name, stack }, 'job failed'),
-    );
+    await job(parts).catch(passOver(parts, { job: job.name }));
   }
 }
 

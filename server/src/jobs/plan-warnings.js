@@ -16,11 +16,10 @@ export function planWarningsJob(parts) {
     parts,
     { anyOf: [{ trialEndsAt: soon }, { subscriptionExpiresAt: soon }] },
     unsentWarning,
-    async (ctx) => {
-      const { planWarning, daysLeft } = unsentWarning(ctx) ?? {};
-      if (!planWarning) return;
-      await ctx.store.buildings.update({ id: ctx.building.id }, { planWarning });
-      ctx.notify('plan_ending', { details: { count: daysLeft } });
+    (ctx) => {
+      const { planWarning, daysLeft } = unsentWarning(ctx);
+      ctx.change({ planWarning });
+      ctx.notify('plan_ending', { to: 'manageBuilding', details: { count: daysLeft } });
     },
   );
 }

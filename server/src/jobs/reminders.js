@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { startDay } from '../features/buildings/new-day.js';
 import { isDaytime } from '../features/reminders/schedule.js';
 import { sendScheduledReminders } from '../features/reminders/service.js';
 import { isExpired } from '../shared/write.js';
@@ -12,8 +13,9 @@ export async function remindersJob(parts) {
   const daysOf = groupBy(unsent, ({ buildingId }) => buildingId);
   const isDue = ({ building, now, today }) =>
     isDaytime(building, now) && daysOf[building.id].some(({ day }) => day <= today);
-  // In a read-only building nobody could record the payment that a reminder asks for.
-  await inEachBuilding(parts, { id: Object.keys(daysOf) }, isDue, (ctx) =>
-    sendScheduledReminders(ctx, { silently: isExpired(ctx) }),
-  );
+  await inEachBuilding(parts, { id: Object.keys(daysOf) }, isDue, async (ctx) => {
+    await startDay(ctx);
+    // In a read-only building nobody could record the payment that a reminder asks for.
+    await sendScheduledReminders(ctx, { silently: isExpired(ctx) });
+  });
 }

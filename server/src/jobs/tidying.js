@@ -1,5 +1,6 @@
 import { DAY_MS, LIMITS } from '@sullam/ledger';
 import { chunk } from 'es-toolkit';
+import { passOver } from './each-building.js';
 
 const LOOSE_UPLOAD_DAYS = 7;
 const MESSAGE_DAYS = 30;
@@ -17,7 +18,9 @@ async function purge(store, where) {
   await store.buildings.remove({ id: building.id });
 }
 
-export async function tidyingJob({ store, files, clock }) {
+export async function tidyingJob(parts) {
+  const { store, files, clock } = parts;
+  const tidy = (piece, work) => store.transaction(work).catch(passOver(parts, piece));
   const olderThan = (days) => ({ lt: new Date(clock.now() - days * DAY_MS) });
   const expired = {
     // A day late, so that the count of wrong codes outlives the code and its lock.
@@ -28,15 +31,15 @@ export async function tidyingJob({ store, files, clock }) {
     messages: { createdAt: olderThan(MESSAGE_DAYS) },
   };
   for (const [table, where] of Object.entries(expired))
-    await store.transaction((locked) => locked[table].remove(where));
+    await tidy({ table }, (locked) => locked[table].remove(where));
 
   const closed = { closedAt: olderThan(LIMITS.closedDays) };
   for (const { id } of await store.buildings.find(closed))
-    await store.transaction((locked) => purge(locked, { id, ...closed }));
+    await tidy({ building: id }, (locked) => purge(locked, { id, ...closed }));
 
   const loose = { buildingId: null, createdAt: olderThan(LOOSE_UPLOAD_DAYS) };
   for (const { id, remoteId } of await store.files.find(loose)) {
-    await store.transaction(async (locked) => {
+    await tidy({ file: id }, async (locked) => {
       if (!(await locked.files.lock({ id, ...loose }))) return;
       await files.remove(remoteId);
       await locked.files.remove({ id });

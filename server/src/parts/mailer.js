@@ -1,8 +1,8 @@
 import nodemailer from 'nodemailer';
 import { NotSent } from './not-sent.js';
 
-// A dead mail server must fail before the app's own request times out.
-const PATIENCE_MS = 8000;
+// A relay that is slow to acknowledge has taken the mail, and giving up on it would send it again.
+const PATIENCE_MS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 75_000 };
 
 const NO_SUCH_MAILBOX = [501, 550, 551, 553];
 
@@ -23,8 +23,8 @@ function explain(error) {
 export function smtpMailer({ smtpUrl, mailFrom }) {
   const url = new URL(smtpUrl);
   // Beside an address, nodemailer takes its options only from that address's query.
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!url.searchParams.has(option)) url.searchParams.set(option, PATIENCE_MS);
+  for (const [option, ms] of Object.entries(PATIENCE_MS)) {
+    if (!url.searchParams.has(option)) url.searchParams.set(option, ms);
   }
   const transport = nodemailer.createTransport(url.href, { from: mailFrom });
   return {

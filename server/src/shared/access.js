@@ -1,13 +1,12 @@
-import { dayIn, field, viewerOf } from '@sullam/ledger';
+import { CAPABILITIES, dayIn, field, viewerOf } from '@sullam/ledger';
+import { mapValues } from 'es-toolkit';
 import { findCaller } from '../features/auth/sessions.js';
 import { found, refuse } from './refusals.js';
 
 /** What each `access` name asks of a member of the building in the path. */
 const MEMBER_RULES = {
   member: () => true,
-  admin: (viewer) => viewer.isAdmin,
-  expenses: (viewer) => viewer.seesExpenses,
-  reports: (viewer) => viewer.seesReports,
+  ...mapValues(CAPABILITIES, (_, capability) => (viewer) => viewer.can(capability)),
   unit: (viewer, params) => found(viewer.opens(params.unitId)),
 };
 
@@ -26,7 +25,9 @@ function readParams(params) {
 export async function admit({ access }, req, ctx) {
   const params = readParams(req.params);
   const caller =
-    access === 'public' ? {} : await findCaller(ctx, req.get('authorization'), params.id);
+    access === 'public'
+      ? {}
+      : await findCaller(ctx, req.get('authorization'), MEMBER_RULES[access] && params.id);
   found(!Object.values(params).includes(null));
   if (!MEMBER_RULES[access]) return { ...caller, params };
 

@@ -8,7 +8,7 @@ export async function bookPage(
   table,
   { filters = {}, fields },
 ) {
-  if (!viewer.seesExpenses) return { items: [], next: null, total: null };
+  if (!viewer.can('seeExpenses')) return { items: [], next: null, total: null };
   const [gte, lte] = query.period ? spanOf(query.period) : [];
   const all = { buildingId: building.id, date: { gte, lte }, ...given(filters) };
   const live = { ...all, voidReason: null };

@@ -2,11 +2,7 @@ import { field } from '@sullam/ledger';
 import { admit } from './access.js';
 import { digest } from './hash.js';
 import { refuse } from './refusals.js';
-import { turnsAt } from './turns.js';
-import { inTransaction, isExpired, withBuilding, withUser } from './write.js';
-
-// Writes for one lock wait here, so that a busy building cannot take every connection.
-const takeTurn = turnsAt('writing', { atOnce: 1, waitSeconds: 12 });
+import { inTransaction, isExpired, takeWritersTurn, withBuilding, withUser } from './write.js';
 
 /** Runs a route's write once for its key. The lock makes a simultaneous replay wait its turn. */
 export function idempotentWrite(route, req, outer) {
@@ -35,5 +31,5 @@ export function idempotentWrite(route, req, outer) {
 
   const write = (ctx) =>
     buildingId ? withBuilding(ctx, buildingId, once) : withUser(ctx, claim.userId, once);
-  return takeTurn(() => inTransaction(outer, write), buildingId ?? claim.userId);
+  return takeWritersTurn(() => inTransaction(outer, write), buildingId ?? claim.userId);
 }

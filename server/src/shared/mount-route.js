@@ -1,30 +1,18 @@
-import { promisify } from 'node:util';
 import { pickBy } from 'es-toolkit';
-import express from 'express';
+import { isNewDay, startDayNow } from '../features/buildings/new-day.js';
 import { ACCESS_RULES, admit } from './access.js';
 import { idempotentWrite } from './idempotent-write.js';
 import { parseInput } from './parse-input.js';
-import { Unavailable } from './unavailable.js';
+import { atOneMoment } from './read.js';
+import { readBody } from './read-body.js';
+import { within } from './within.js';
 
 const USUAL_SECONDS = 18;
-
-// A body is read whatever type it claims, so that a script's forgotten header never empties it.
-const jsonReader = (limit) => promisify(express.json({ limit, type: () => true }));
-// 2,000 units with the longest Arabic names fit. A visitor has only a contact and a code to send.
-const [readJson, readVisitorsJson] = [jsonReader('3mb'), jsonReader('20kb')];
 
 /** `'POST B/dues'` as `{ method, path }`, where `B` stands for one building. */
 export function addressOf({ on }) {
   const [method, path] = on.split(' ');
   return { method: method.toLowerCase(), path: path.replace(/^B/, '/buildings/:id') };
-}
-
-function within(seconds, answer) {
-  return new Promise((resolve, reject) => {
-    const giveUp = () => reject(new Unavailable(`No answer in ${seconds} seconds`));
-    const timer = setTimeout(giveUp, seconds * 1000);
-    answer.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 /**
@@ -37,13 +25,12 @@ function within(seconds, answer) {
  *   status         201 for a create
  *   seconds        how long it may take before the answer is 503
  *   whenExpired    a write that goes on working in a read-only building
- *   snapshot       a read whose queries must see one moment
+ *   waitsFirst     a read of a building that calls `atOneMoment` itself, after waiting its turn
  */
 export function mountRoute(app, route, parts) {
   if (!ACCESS_RULES.includes(route.access)) throw new Error(`${route.on} declares no access rule`);
   const { method, path } = addressOf(route);
   const isWrite = method !== 'get' && !path.startsWith('/auth/');
-  const readBody = route.access === 'public' ? readVisitorsJson : readJson;
   const steps = [route.body ? readBody : [], route.before?.(parts) ?? []].flat();
 
   async function serve(req, res) {
@@ -58,10 +45,9 @@ export function mountRoute(app, route, parts) {
     // `?period=` with no value filters nothing.
     ctx.query = route.query && parseInput(route.query, pickBy(req.query, Boolean));
     ctx.body = parseInput(route.body, req.body);
+    if (ctx.building && isNewDay(ctx)) await startDayNow(parts, ctx.building);
     if (isWrite) return idempotentWrite(route, req, ctx);
-    return route.snapshot
-      ? ctx.store.snapshot((store) => route.run({ ...ctx, store }))
-      : route.run(ctx);
+    return ctx.building && !route.waitsFirst ? atOneMoment(ctx, route.run) : route.run(ctx);
   }
 
   app[method](path, async (req, res) => {

@@ -74,10 +74,3 @@ export function refuse(code, details) {
 }
 
 export const found = (row) => row || refuse('not_found');
-
-/** Gives the code of the rule that refused `work`, or null. Any other error is thrown on. */
-export const refusalIn = (work) =>
-  work().then(
-    () => null,
-    (error) => (error instanceof RuleError ? error.code : Promise.reject(error)),
-  );

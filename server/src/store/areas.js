@@ -1,27 +1,27 @@
+import { unitBookStore } from '../books/store.js';
 import { authStore } from '../features/auth/store.js';
 import { buildingStore } from '../features/buildings/store.js';
-import { notebookStore } from '../features/notebook/store.js';
 import { notificationStore } from '../features/notifications/store.js';
 import { restoreStore } from '../features/restores/store.js';
 import { unitLedgerStore } from '../features/unit-ledger/store.js';
-import { unitStore } from '../features/units/store.js';
 import { tableOn } from './table.js';
 
 const AREAS = [
   authStore,
   buildingStore,
-  notebookStore,
   notificationStore,
   restoreStore,
-  unitStore,
+  unitBookStore,
   unitLedgerStore,
 ];
 
 export const TABLES = {
   activity: 'activity',
   buildings: 'buildings',
+  cashAccounts: 'cash_accounts',
   charges: 'charges',
   collections: 'collections',
+  coverage: 'coverage',
   devices: 'devices',
   duesRuns: 'dues_runs',
   expenses: 'expenses',
@@ -32,7 +32,9 @@ export const TABLES = {
   invites: 'invites',
   memberships: 'memberships',
   messages: 'messages',
+  movements: 'movements',
   notifications: 'notifications',
+  openCharges: 'open_charges',
   payments: 'payments',
   purchases: 'purchases',
   rateLimits: 'rate_limits',
@@ -41,13 +43,14 @@ export const TABLES = {
   reminders: 'reminders',
   sessions: 'sessions',
   signInCodes: 'sign_in_codes',
+  unitEntries: 'unit_entries',
   units: 'units',
   updates: 'updates',
   users: 'users',
   waivers: 'waivers',
 };
 
-/** Plain storage for each table, and each area's joins and sums, on one connection. */
+/** Plain storage for each table and view, and each area's joins and sums, on one connection. */
 export function areasOn(db) {
   const tables = Object.entries(TABLES).map(([key, name]) => [key, tableOn(db, name)]);
   return Object.assign(Object.fromEntries(tables), ...AREAS.map((area) => area(db)));

@@ -17,6 +17,7 @@ const CONNECT_MS = 5000;
 // With these, PostgreSQL frees whatever a lost connection was holding. They are set by statement,
 // since a pooler refuses them as start-up options.
 const DATABASE_LIMITS = `
+  SET jit = off;
   SET lock_timeout = '4s';
   SET statement_timeout = '12s';
   SET idle_in_transaction_session_timeout = '15s';

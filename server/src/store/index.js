@@ -1,6 +1,6 @@
 import { areasOn } from './areas.js';
 import { openPool } from './connection.js';
-import { checkVersion, holdVersion, migrate } from './migrate.js';
+import { beginWriting, checkVersion, migrate } from './migrate.js';
 import { explain, queriesOn } from './queries.js';
 import { signalsOn } from './signals.js';
 
@@ -49,7 +49,7 @@ export function openStore(databaseUrl, logger) {
 
   return {
     ...areasOn(anyConnection),
-    transaction: (work) => within((db) => Promise.all([db.rows('BEGIN'), holdVersion(db)]), work),
+    transaction: (work, options) => within((db) => beginWriting(db, options), work),
     /** Several reads that must agree with each other. */
     snapshot: (work) =>
       within((db) => db.rows('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY'), work),

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PG_MIGRATE_LOCK_ID, runner } from 'node-pg-migrate';
+import { restoreStore } from '../features/restores/store.js';
 import { Unavailable } from '../shared/unavailable.js';
 import { withPatientClient } from './connection.js';
 import { queriesOn } from './queries.js';
@@ -17,11 +18,19 @@ export async function checkVersion(db) {
   return name;
 }
 
-/** For a transaction that writes: no migration starts until it ends, and none has passed it by. */
-export const holdVersion = (db) =>
+/** Until a restored copy has been recovered, it would hand out receipt numbers again. */
+async function checkHome(db) {
+  if (await restoreStore(db).isRestoredCopy())
+    throw new Unavailable('the database is a restored copy, which a server must start on first');
+}
+
+/** Begins a transaction that writes: no migration starts until it ends, and none has passed it by. */
+export const beginWriting = (db, { onRestoredCopy } = {}) =>
   Promise.all([
+    db.rows('BEGIN'),
     db.rows('SELECT pg_advisory_xact_lock_shared($1)', [PG_MIGRATE_LOCK_ID]),
     checkVersion(db),
+    onRestoredCopy || checkHome(db),
   ]);
 
 /** Processes that start together take turns. With nothing to do, none waits for any lock. */

@@ -1,4 +1,6 @@
-import { isPlainObject, mapKeys, memoize } from 'es-toolkit';
+import { chunk, isPlainObject, mapKeys, memoize } from 'es-toolkit';
+
+const ROWS_AT_ONCE = 10_000;
 
 const TESTS = {
   lt: (name, value) => `${name} < ${value}`,
@@ -59,6 +61,22 @@ export function tableOn(db, name) {
   };
   const find = (where, options = {}) => run((bind) => select(where, options, bind));
 
+  /** Runs `build(names, given)`, where `given` is these rows as a table. All have the first's fields. */
+  async function withRows(rows, build) {
+    for (const some of chunk(rows, ROWS_AT_ONCE)) {
+      const names = Object.keys(rows[0]).map((key) => column(key));
+      const json = JSON.stringify(some.map((row) => mapKeys(row, (_, key) => column(key))));
+      await db.rows(build(names, `json_populate_recordset(NULL::${name}, $1) given`), [json]);
+    }
+  }
+  // Told the ids as a list too, PostgreSQL looks them up instead of reading the whole table.
+  const setEach = (rows, valueOf) =>
+    withRows(rows, (names, given) => {
+      const changes = names.filter((one) => one !== 'id').map((one) => `${one} = ${valueOf(one)}`);
+      return `WITH given AS (SELECT * FROM ${given}) UPDATE ${name} SET ${changes} FROM given
+              WHERE ${name}.id = given.id AND ${name}.id = ANY (ARRAY(SELECT id FROM given))`;
+    });
+
   return {
     find,
     findOne: async (where, options) => (await find(where, { ...options, limit: 1 }))[0],
@@ -79,17 +97,15 @@ export function tableOn(db, name) {
     /** Gives nothing when a row with the same unique key is already there. */
     insertIfNew: async (row) =>
       (await run((bind) => `${insert(row, bind)} ON CONFLICT DO NOTHING RETURNING *`))[0],
-    /** Every row has the fields of the first. */
-    async insertMany(rows) {
-      if (rows.length === 1) await run((bind) => insert(rows[0], bind));
-      if (rows.length <= 1) return;
-      const list = columns(Object.keys(rows[0]));
-      const json = JSON.stringify(rows.map((row) => mapKeys(row, (_, key) => column(key))));
-      await db.rows(
-        `INSERT INTO ${name} (${list}) SELECT ${list} FROM json_populate_recordset(NULL::${name}, $1)`,
-        [json],
-      );
-    },
+    insertMany: (rows) =>
+      withRows(
+        rows,
+        (names, given) => `INSERT INTO ${name} (${names}) SELECT ${names} FROM ${given}`,
+      ),
+    /** Gives the row with each one's `id` its other fields. */
+    updateEach: (rows) => setEach(rows, (one) => `given.${one}`),
+    /** Adds each one's other fields to those of the row with its `id`. */
+    addToEach: (rows) => setEach(rows, (one) => `${name}.${one} + given.${one}`),
     async update(where, patch) {
       if (defined(patch).length === 0) return;
       await run((bind) => {

@@ -9,7 +9,7 @@ import {
 } from '@sullam/ledger';
 import { use } from 'react';
 import { paths, pathsIn } from '../../shared/api/paths';
-import { BORROWED, queryClient } from '../../shared/api/query-client';
+import { ALREADY_STALE, queryClient } from '../../shared/api/query-client';
 import { readOf, useItems, useRead } from '../../shared/api/reads';
 import { useWaiting } from '../../shared/outbox/hooks';
 import { openBuilding } from '../../shared/session';
@@ -35,7 +35,7 @@ export const useDashboard = () => useRead(usePaths().dashboard);
 /** Opens a building as the server last described it, and reads it afresh. */
 export function enterBuilding(building) {
   queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building, {
-    updatedAt: BORROWED,
+    updatedAt: ALREADY_STALE,
   });
   queryClient.invalidateQueries({ queryKey: [paths.buildings] });
   openBuilding(building);

@@ -5,12 +5,26 @@ import { chargeTitle } from '../charge/wording';
 export const entryTitle = (f, entry) =>
   entry.type === 'charge' ? chargeTitle(f, entry) : f.t(`ledger.type.${entry.type}`);
 
-export function entryNote(f, { receiptNo, reason, voidReason, unpaidRuns }) {
+/** What covers an instalment early has a row of its own, and the instalment's row leaves it out. */
+function earlyNote(f, { type, early, amount, effect, voidReason }) {
+  if (early) return f.t(effect < 0 ? 'ledger.early.paid' : 'ledger.early.undone');
+  const counted = type === 'charge' && !voidReason ? amount + effect : 0;
+  return counted > 0 && f.t('ledger.early.counted', { amount: f.amount(counted) });
+}
+
+export function entryNote(f, entry) {
+  const { receiptNo, reason, voidReason, unpaidRuns } = entry;
   const unpaid =
     unpaidRuns?.length > 0 &&
     f.t('ledger.stillUnpaid', { months: f.months(periodsIn(unpaidRuns)) });
   const voided = Object.values(SHARE_REASONS).includes(voidReason)
     ? f.t(`ledger.share.${voidReason.slice(1)}`)
     : f.t('ledger.voidedFor', { reason: f.text(voidReason) });
-  return f.facts(f.code(receiptNo), f.text(reason), voidReason && voided, unpaid);
+  return f.facts(
+    f.code(receiptNo),
+    f.text(reason),
+    voidReason && voided,
+    unpaid,
+    earlyNote(f, entry),
+  );
 }

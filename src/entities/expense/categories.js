@@ -1,4 +1,6 @@
-export const CATEGORY_LOOK = {
+import { lookIn } from '../../shared/theme';
+
+const CATEGORY_LOOK = {
   cleaning: { icon: 'broom', tone: 'teal' },
   electricity: { icon: 'flash-outline', tone: 'orange' },
   water: { icon: 'water-outline', tone: 'blue' },
@@ -7,3 +9,5 @@ export const CATEGORY_LOOK = {
   security: { icon: 'shield-account-outline', tone: 'green' },
   other: { icon: 'dots-horizontal', tone: 'grey' },
 };
+
+export const categoryLook = (category) => lookIn(CATEGORY_LOOK, category);

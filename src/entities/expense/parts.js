@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../shared/i18n';
 import { UploadProgress } from '../../shared/photos/Photo';
 import { Bar, Icon, Line, Money, Row, Stack, Text, WaitingChip } from '../../shared/ui';
-import { CATEGORY_LOOK } from './categories';
+import { categoryLook } from './categories';
 
 /** A row of the book: an expense, or with its own icon and title, other income. */
 export function BookLine({ row, caption, amountTone = 'text', ...props }) {
@@ -43,7 +43,7 @@ export function ExpenseLine({ expense }) {
   const open = () => (waiting ? navigate('Outbox') : navigate('Expense', { expenseId: id }));
   return (
     <BookLine
-      {...CATEGORY_LOOK[expense.category]}
+      {...categoryLook(expense.category)}
       row={expense}
       title={text(vendor) || category}
       caption={vendor && category}
@@ -61,7 +61,7 @@ export function CategoryBars({ categories }) {
         <Text>{t(`expenses.category.${category}`)}</Text>
         <Money bare value={amount} />
       </Row>
-      <Bar value={amount} of={categories[0].amount} tone={CATEGORY_LOOK[category].tone} />
+      <Bar value={amount} of={categories[0].amount} tone={categoryLook(category).tone} />
     </Stack>
   ));
 }

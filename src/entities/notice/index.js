@@ -41,7 +41,7 @@ export function describeNotice(format, { id, kind, details, buildingId }, buildi
     tone,
     title: building.name,
     body,
-    errand: { route: routeFor(details), buildingId },
+    destination: { route: routeFor(details), buildingId },
   };
 }
 

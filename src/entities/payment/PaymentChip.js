@@ -1,4 +1,5 @@
 import { useFormat } from '../../shared/i18n';
+import { lookIn } from '../../shared/theme';
 import { Chip, WaitingChip } from '../../shared/ui';
 
 const LOOK = {
@@ -17,6 +18,6 @@ export function PaymentChip({ payment: { status, waiting } }) {
   return waiting ? (
     <WaitingChip />
   ) : (
-    <Chip {...LOOK[status]} title={t(`payments.status.${status}`)} />
+    <Chip {...lookIn(LOOK, status)} title={t(`payments.status.${status}`)} />
   );
 }

@@ -39,7 +39,7 @@ export function useWaitingPayments(query) {
 /** The payments around a day, saved or still in the outbox, to check a new one against. */
 export function useNearbyPayments(date) {
   const path = usePaths().payments('nearby');
-  const query = useItems(path, { date }, { enabled: useViewer().isAdmin });
+  const query = useItems(path, { date }, { enabled: useViewer().can('takeMoney') });
   return [...useWaitingPayments(query).payments, ...(query.data ?? cachedItems(path))];
 }
 

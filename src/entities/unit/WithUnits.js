@@ -7,14 +7,14 @@ import { useUnits } from './hooks';
 function NoUnits() {
   const { t } = useFormat();
   const { navigate } = useNavigation();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   return (
     <Blank
       icon="office-building-outline"
       title={t('units.none')}
-      message={t(isAdmin ? 'units.noneHint' : 'units.noneLinked')}
+      message={t(can('keepBooks') ? 'units.noneHint' : 'units.noneLinked')}
     >
-      {isAdmin && (
+      {can('keepBooks') && (
         <Button writes icon="plus" title={t('units.add')} onPress={() => navigate('AddUnits')} />
       )}
     </Blank>

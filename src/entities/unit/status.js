@@ -1,3 +1,5 @@
+import { lookIn } from '../../shared/theme';
+
 export const STATUS_LOOK = {
   paid: { tone: 'green', icon: 'check' },
   partial: { tone: 'orange', icon: 'circle-half-full' },
@@ -9,7 +11,7 @@ export const STATUS_LOOK = {
 const NOTHING_BILLED = { tone: 'grey', icon: 'minus' };
 
 export const lookOf = (unit) =>
-  unit.caption?.kind === 'nothingBilled' ? NOTHING_BILLED : STATUS_LOOK[unit.status];
+  unit.caption?.kind === 'nothingBilled' ? NOTHING_BILLED : lookIn(STATUS_LOOK, unit.status);
 
 export function captionOf(f, { caption }) {
   if (!caption) return null;

@@ -11,6 +11,8 @@ import { CountryField } from '../country/CountryField';
 
 const RESEND_SECONDS = 30;
 
+export const requestCode = (contact) => send('post', paths.requestCode, contact);
+
 /** Keeps a failure that belongs to no field on screen, where a toast would slip away. */
 function useAttempt(form, work) {
   const f = useFormat();
@@ -29,7 +31,7 @@ function AskStep({ start, onSent }) {
   const typed = useWatch({ control: form.control, name: 'identifier' });
   const [ask, notice] = useAttempt(form, async (values) => {
     const contact = { ...values, locale: language };
-    onSent({ contact, ...(await send('post', paths.requestCode, contact)) });
+    onSent({ contact, ...(await requestCode(contact)) });
   });
   return (
     <>
@@ -62,7 +64,7 @@ function Resend({ contact }) {
     return () => clearTimeout(timer);
   }, [seconds]);
   async function resend() {
-    await send('post', paths.requestCode, contact);
+    await requestCode(contact);
     setSeconds(RESEND_SECONDS);
     toast(t('signIn.resent'));
   }

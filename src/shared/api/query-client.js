@@ -1,14 +1,14 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient, notifyManager } from '@tanstack/react-query';
 import { minBy } from 'es-toolkit';
-import { cacheShelf } from '../storage/cache-shelf';
+import { readCache } from '../storage/read-cache';
 import { paths, pathsIn } from './paths';
 
 // Raise it when an answer changes shape: older cached reads are then dropped.
-const CACHE_FORMAT = '1';
+const CACHE_FORMAT = '2';
 
 /** The date of data taken from another read: so old that it is fetched as soon as it can be. */
-export const BORROWED = 1;
+export const ALREADY_STALE = 1;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -22,7 +22,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persister = createPersister({ storage: cacheShelf, buster: CACHE_FORMAT, maxAge: Infinity });
+const persister = createPersister({ storage: readCache, buster: CACHE_FORMAT, maxAge: Infinity });
 
 const startedAt = new WeakMap();
 
@@ -46,13 +46,13 @@ export const watchReads = (notify) =>
 export function oldestReadOf(building) {
   const inUse = queryClient.getQueryCache().findAll({ ...readsOf(building), type: 'active' });
   return minBy(
-    inUse.map(({ state }) => state.dataUpdatedAt).filter((time) => time > BORROWED),
+    inUse.map(({ state }) => state.dataUpdatedAt).filter((time) => time > ALREADY_STALE),
     Number,
   );
 }
 
 export async function restoreReads() {
-  await persister.restoreQueries(queryClient).catch(() => cacheShelf.clear());
+  await persister.restoreQueries(queryClient).catch(() => readCache.clear());
   await refreshAll();
 }
 
@@ -86,7 +86,7 @@ export function refreshBuilding(building) {
 
 export function forgetBuilding(building, type = 'all') {
   queryClient.removeQueries({ ...readsOf(building), type });
-  return cacheShelf.clear(building.id);
+  return readCache.clear(building.id);
 }
 
 /** Drops the building's reads that are not on screen, and fetches the rest again. */
@@ -95,5 +95,5 @@ export const forgetUnseen = (building) =>
 
 export function forgetAllReads() {
   queryClient.clear();
-  return cacheShelf.clear();
+  return readCache.clear();
 }

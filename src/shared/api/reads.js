@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { get } from './client';
 import { isRefusal } from './failure';
-import { BORROWED, queryClient } from './query-client';
+import { ALREADY_STALE, queryClient } from './query-client';
 
 /** A read is known by its path and parameters, so that a building's reads share a prefix. */
 export const readOf = (path, params = {}) => ({
@@ -60,6 +60,6 @@ export function fromLists(path, id, complete = (row) => row) {
   return {
     enabled: Boolean(id),
     initialData: () => find() && complete(find()),
-    initialDataUpdatedAt: BORROWED,
+    initialDataUpdatedAt: ALREADY_STALE,
   };
 }

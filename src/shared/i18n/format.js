@@ -87,8 +87,12 @@ function dateFormats({ digits, t, list, language, year }) {
 export function createFormat(options) {
   const { translate, language, arabicDigits, building, year } = options;
   const digits = (value) => (arabicDigits ? toArabicDigits(String(value)) : String(value));
+  // A newer server may name a role, a category or a kind that has no words here yet.
+  const defaultValue = translate('common.unknown');
   const t = (key, values) =>
-    translate(key, values).replace(ISOLATED_OR_DIGITS, (whole, run) => (run ? digits(run) : whole));
+    translate(key, { defaultValue, ...values }).replace(ISOLATED_OR_DIGITS, (whole, run) =>
+      run ? digits(run) : whole,
+    );
   const list = (items) =>
     items.length < 2
       ? items.join('')

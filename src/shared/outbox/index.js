@@ -4,14 +4,14 @@ import { create } from 'zustand';
 import { Failure } from '../api/failure';
 import { newId } from '../api/new-id';
 import { refreshBuilding } from '../api/query-client';
-import { photoShelf } from '../photos/shelf';
+import { unsentPhotos } from '../photos/unsent-photos';
 import { useSession } from '../session';
 import { durable } from '../storage/durable';
 import { toast } from '../ui/toast';
 import { delivererFor } from './deliver';
-import { sortOut } from './order';
+import { readyAndHeld } from './order';
 import { createQueue } from './queue';
-import { shelfOf } from './shelf';
+import { entryStorageOf } from './entry-storage';
 
 const PATIENCE_MS = 2000;
 
@@ -24,7 +24,7 @@ let queue = null;
 async function removeWithPhotos(from, entries) {
   await from.remove(entries);
   await Promise.all(
-    entries.filter(({ photoId }) => photoId).map(({ photoId }) => photoShelf.drop(photoId)),
+    entries.filter(({ photoId }) => photoId).map(({ photoId }) => unsentPhotos.drop(photoId)),
   );
 }
 
@@ -56,7 +56,7 @@ const on = {
     });
   },
   paused(entries) {
-    useOutbox.setState({ stalled: sortOut(entries).ready.length > 0 });
+    useOutbox.setState({ stalled: readyAndHeld(entries).ready.length > 0 });
     for (const { id } of entries) watchers.get(id)?.settle({});
     clearSent(entries);
   },
@@ -67,7 +67,8 @@ export function openOutbox({ user, token }) {
   queue?.stop();
   useOutbox.setState({ entries: [] });
   queue =
-    token && createQueue({ shelf: shelfOf(durable, user.id), deliver: delivererFor(token), on });
+    token &&
+    createQueue({ storage: entryStorageOf(durable, user.id), deliver: delivererFor(token), on });
   flushOutbox();
 }
 

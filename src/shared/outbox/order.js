@@ -5,7 +5,7 @@ function dependsOn(entry, earlier) {
 }
 
 /** Splits the unsent entries into those that can go, in order, and those behind a refused one. */
-export function sortOut(entries) {
+export function readyAndHeld(entries) {
   const ready = [];
   const held = [];
   for (const entry of entries.filter(({ sentAt }) => !sentAt)) {

@@ -1,6 +1,6 @@
 // These imports name their extensions, so that the queue also runs under plain Node.
 import { isRefusal } from '../api/failure.js';
-import { sortOut } from './order.js';
+import { readyAndHeld } from './order.js';
 
 // A new entry is painted before it is sent, or a quick answer would hold that frame up.
 const PAINT_MS = 20;
@@ -11,7 +11,7 @@ const backoff = (failures) => Math.min(60_000, 500 * 2 ** failures);
  * Sends one user's writes in order, each until the server takes it or refuses it. `on.change`
  * gets the entries; `on.sent`, `on.refused` and `on.paused` tell what became of them.
  */
-export function createQueue({ shelf, deliver, on, retryAfter = backoff }) {
+export function createQueue({ storage, deliver, on, retryAfter = backoff }) {
   let entries = [];
   let failures = 0;
   let state = 'idle';
@@ -19,13 +19,13 @@ export function createQueue({ shelf, deliver, on, retryAfter = backoff }) {
   let timer;
 
   async function reload() {
-    entries = await shelf.read();
+    entries = await storage.read();
     if (state !== 'stopped') on.change(entries);
     return entries;
   }
 
   async function settle(entry, outcome) {
-    if (await shelf.stillHolds(entry)) await shelf.put({ ...entry, ...outcome });
+    if (await storage.stillHolds(entry)) await storage.put({ ...entry, ...outcome });
     await reload();
   }
 
@@ -47,7 +47,7 @@ export function createQueue({ shelf, deliver, on, retryAfter = backoff }) {
   async function drain() {
     for (;;) {
       again = false;
-      const [next] = sortOut(await reload()).ready;
+      const [next] = readyAndHeld(await reload()).ready;
       if (state === 'stopped' || (!next && !again)) return;
       if (next) await attempt(next);
       failures = 0;
@@ -73,17 +73,17 @@ export function createQueue({ shelf, deliver, on, retryAfter = backoff }) {
     flush,
     /** Resolves once the entry is stored. A refused entry with the same id is replaced in place. */
     async add(entry) {
-      const stored = await shelf.read();
+      const stored = await storage.read();
       const same = stored.find(({ id }) => id === entry.id);
       if (!same || same.refusal) {
         const order = same?.order ?? Math.max(Date.now(), (stored.at(-1)?.order ?? 0) + 1);
-        await shelf.put({ ...entry, order, refusal: undefined });
+        await storage.put({ ...entry, order, refusal: undefined });
       }
       // The form closes first, or it would be drawn again just to show its own entry.
       setTimeout(() => reload().finally(() => setTimeout(flush, PAINT_MS)));
     },
     async remove(gone) {
-      await Promise.all(gone.map(shelf.remove));
+      await Promise.all(gone.map(storage.remove));
       await reload();
     },
     stop() {

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@sullam/ledger';
-import { photoShelf } from '../photos/shelf';
+import { unsentPhotos } from '../photos/unsent-photos';
 import { durable } from '../storage/durable';
 
 // An id starts with the time that it was made.
@@ -8,8 +8,8 @@ const madeAt = (id) => parseInt(id.replace('-', '').slice(0, 12), 16);
 /** Drops kept photos that no user's outbox needs. A recent one may be in a form that is still open. */
 export async function sweepPhotos(olderThan = DAY_MS) {
   const queued = (await durable.readUnder('outbox:')).map(([, text]) => text).join();
-  const loose = (await photoShelf.ids()).filter(
+  const loose = (await unsentPhotos.ids()).filter(
     (id) => !queued.includes(id) && Date.now() - madeAt(id) >= olderThan,
   );
-  await Promise.all(loose.map(photoShelf.drop));
+  await Promise.all(loose.map(unsentPhotos.drop));
 }

@@ -10,7 +10,7 @@ import { useFormat } from '../i18n';
 import { useSession } from '../session';
 import { radius, space, themed } from '../theme';
 import { Bar, Icon, IconButton, Tap } from '../ui';
-import { photoShelf } from './shelf';
+import { unsentPhotos } from './unsent-photos';
 import { useUploads } from './upload';
 import { Zoom } from './Zoom';
 
@@ -24,7 +24,7 @@ function useSource(id) {
       uri: `${http.defaults.baseURL}${paths.files}/${id}`,
       headers: { Authorization: `Bearer ${token}` },
     };
-    photoShelf.open(id).then((kept) => setFound({ [id]: kept ? { uri: kept.uri } : remote }));
+    unsentPhotos.open(id).then((kept) => setFound({ [id]: kept ? { uri: kept.uri } : remote }));
   }, [id, token, online]);
   return found[id];
 }

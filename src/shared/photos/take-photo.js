@@ -6,7 +6,7 @@ import {
 } from 'expo-image-picker';
 import { Failure } from '../api/failure';
 import { newId } from '../api/new-id';
-import { photoShelf } from './shelf';
+import { unsentPhotos } from './unsent-photos';
 
 // Enough to read a receipt, and far under the server's 10 MB.
 const LONGEST_SIDE = 2000;
@@ -43,6 +43,6 @@ export async function takePhoto(source) {
 export async function keepPhoto(picked) {
   const id = newId();
   const uri = await toJpeg(picked).catch(failAs('not_a_photo'));
-  await photoShelf.keep(id, uri).catch(failAs('device_full'));
+  await unsentPhotos.keep(id, uri).catch(failAs('device_full'));
   return id;
 }

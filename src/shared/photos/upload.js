@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { request } from '../api/client';
 import { paths } from '../api/paths';
-import { photoShelf } from './shelf';
+import { unsentPhotos } from './unsent-photos';
 
 const TIMEOUT_MS = 120_000;
 
@@ -10,7 +10,7 @@ export const useUploads = create(() => ({}));
 
 /** Uploads a kept photo under its own id, so that a retry is the same file. Any other is skipped. */
 export async function uploadPhoto(id, { key, token }) {
-  const photo = await photoShelf.open(id);
+  const photo = await unsentPhotos.open(id);
   if (!photo) return;
   const data = new FormData();
   data.append('id', id);

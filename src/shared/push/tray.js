@@ -24,14 +24,14 @@ export const tray = {
     await Notifications.requestPermissionsAsync();
   },
 
-  show: ({ id, title, body, errand }) =>
+  show: ({ id, title, body, destination }) =>
     Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: errand },
+      content: { title, body, data: destination },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     }),
 
-  /** Calls `open` with the errand of a tapped notification, also of one that launched the app. */
+  /** Calls `open` with the destination of a tapped notification, also of one that launched the app. */
   onOpen(open) {
     function respond(response) {
       if (response) open(response.notification.request.content.data);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage } from 'zustand/middleware';
-import { cacheShelf } from './cache-shelf';
+import { readCache } from './read-cache';
 import { readUnder } from './read-under';
 
 /** Storage for what cannot be fetched again. When the device is full, the cache makes way. */
@@ -12,7 +12,7 @@ export const durable = {
     try {
       await AsyncStorage.setItem(key, value);
     } catch {
-      await cacheShelf.clear();
+      await readCache.clear();
       await AsyncStorage.setItem(key, value);
     }
   },

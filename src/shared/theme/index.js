@@ -29,3 +29,8 @@ export const styleBy = (name) =>
 
 /** The ink of a tone such as `red`, or of a token such as `muted`. */
 export const inkOf = (colors, tone) => colors.tones[tone]?.text ?? colors[tone];
+
+const NEUTRAL = { icon: 'dots-horizontal', tone: 'grey' };
+
+/** A value's `{ icon, tone }` in a table. One that only a newer server knows is drawn in grey. */
+export const lookIn = (table, value) => table[value] ?? NEUTRAL;

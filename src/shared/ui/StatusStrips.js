@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { roleCan } from '@sullam/ledger';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../api/connection';
@@ -51,7 +52,7 @@ export function StatusStrips({ personal }) {
   const readOnly = useReadOnly() && !personal;
   const building = useSession((state) => state.building);
   const refused = useOutbox(({ entries }) => entries.filter((entry) => entry.refusal).length);
-  const isAdmin = building?.role === 'admin';
+  const canRenew = roleCan(building?.role, 'manageBuilding');
   return (
     <>
       {(!online || stalled) && <OfflineStrip building={!personal && building} />}
@@ -67,8 +68,8 @@ export function StatusStrips({ personal }) {
         <Strip
           icon="lock-outline"
           tone="orange"
-          text={t(isAdmin ? 'plan.readOnlyAdmin' : 'plan.readOnlyMember')}
-          opens={isAdmin && 'Subscription'}
+          text={t(canRenew ? 'plan.readOnlyAdmin' : 'plan.readOnlyMember')}
+          opens={canRenew && 'Subscription'}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ROLES } from '../visibility.js';
+import { ROLES, roleCan, rolesThatCan } from '../roles.js';
 import * as field from './fields.js';
 
 const role = z.enum(ROLES);
@@ -12,12 +12,12 @@ export const inviteSchema = z
     // Left out, it is today. Null means "has lived here all along".
     movedInOn: field.day.nullish(),
   })
-  .refine((body) => body.role === 'admin' || body.unitIds.length > 0, {
+  .refine((body) => !roleCan(body.role, 'sendMoney') || body.unitIds.length > 0, {
     path: ['unitIds'],
     error: 'no_units_chosen',
   });
 
-export const unitRoleSchema = z.object({ role: role.exclude(['admin']) });
+export const unitRoleSchema = z.object({ role: role.extract(rolesThatCan('sendMoney')) });
 
 export const inviteAllSchema = unitRoleSchema.extend({ movedInOn: field.day.nullish() });
 

@@ -13,6 +13,10 @@ export const paymentSchema = z.object({
   payerName: field.optionalName,
   note: field.note,
   proofFileId: field.id.nullish(),
+  // What it is for, which it covers first.
+  collectionId: field.id.nullish(),
+  chargeIds: field.bounded(z.array(field.id), 'invalid').nullish(),
+  paysAhead: z.boolean().optional(),
 });
 
 export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSchema) });

@@ -6,7 +6,7 @@ export const activityRoutes = [
     on: 'GET B/activity',
     summary:
       'Lists who did what, when and why, newest first. The server itself has a null `actorId`.',
-    access: 'admin',
+    access: 'readBooks',
     query: pageQuerySchema,
     run: listActivity,
   },

@@ -2,12 +2,15 @@ import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, parseIdentifier } from '@sullam/ledger';
 import { keyedDigest } from '../../shared/hash.js';
 import { refuse } from '../../shared/refusals.js';
+import { within } from '../../shared/within.js';
 import { WORDING } from '../../wording/index.js';
 import { senderFor } from '../messages/sender.js';
 
 const CODE_LIFE_MS = 10 * 60 * 1000;
 const LOCK_MS = 15 * 60 * 1000;
 const WRONG_CODES_ALLOWED = 5;
+// A dead relay must fail before the app's own request times out.
+const SEND_SECONDS = 12;
 const NO_CODE = { codeHash: null, wrongCount: 0 };
 
 export const contactIn = ({ identifier, country }) => parseIdentifier(identifier, country);
@@ -36,7 +39,10 @@ export async function sendCode(ctx) {
     });
   });
   try {
-    await sender.send({ to, ...WORDING[body.locale ?? 'ar'].signInCode(code) });
+    await within(
+      SEND_SECONDS,
+      sender.send({ to, ...WORDING[body.locale ?? 'ar'].signInCode(code) }),
+    );
   } catch (error) {
     logger.error({ by: kind, cause: error.message }, 'code not delivered');
     refuse('delivery_failed');
@@ -61,14 +67,14 @@ async function judge(ctx, { to, code }) {
   return 'code_wrong';
 }
 
-/** Uses up these codes, all or none. Each is `{ to, code, field }`. */
-export async function spendCodes(ctx, proofs) {
+/** Checks these codes, each `{ to, code, field }`. If all are right, it uses up the `spent` ones. */
+export async function spendCodes(ctx, proofs, spent = proofs) {
   const fault = await ctx.store.transaction(async (store) => {
     for (const proof of proofs) {
       const code = await judge({ ...ctx, store }, proof);
       if (code) return { code, field: proof.field };
     }
-    for (const { to } of proofs) await store.signInCodes.update(recordOf(ctx, to), NO_CODE);
+    for (const { to } of spent) await store.signInCodes.update(recordOf(ctx, to), NO_CODE);
     return null;
   });
   // Refused only after the commit, or a wrong guess would be rolled back uncounted.

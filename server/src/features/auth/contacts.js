@@ -1,6 +1,7 @@
 import { DAY_MS } from '@sullam/ledger';
+import { isEqual } from 'es-toolkit';
 import { refuse } from '../../shared/refusals.js';
-import { inTransaction } from '../../shared/write.js';
+import { writeUser } from '../../shared/write.js';
 import { showProfile } from '../account/service.js';
 import { queueMessages } from '../messages/service.js';
 import { contactIn, spendCodes } from './codes.js';
@@ -20,20 +21,22 @@ const vouchers = (account, replaced, now) =>
 function proofsFor({ body, now }, account) {
   const { kind, value } = contactIn(body);
   const own = { to: value, code: body.code, field: 'code' };
-  if (!account[kind] || account[kind] === value) return [own];
+  if (!account[kind] || account[kind] === value) return { proofs: [own] };
   const contacts = vouchers(account, kind, now);
   const to = body.current && contactIn(body.current).value;
-  if (!contacts.includes(to)) refuse('current_code_required', { contacts });
-  return [own, { to, code: body.current.code, field: 'current.code' }];
+  return contacts.includes(to)
+    ? { proofs: [own, { to, code: body.current.code, field: 'current.code' }] }
+    : { proofs: [own], lacking: { contacts } };
 }
 
 async function changeContact(ctx, spent) {
   const { store, user, tokenHash, now } = ctx;
   const { kind, value } = contactIn(ctx.body);
-  const account = await store.users.lock({ id: user.id });
+  const account = await store.users.findOne({ id: user.id });
   // The account may have been deleted, or changed, since its codes were checked.
   if (!(await store.sessions.findOne({ tokenHash }))) refuse('signed_out');
-  if (proofsFor(ctx, account).length > spent.length) refuse('code_expired', { field: 'code' });
+  if (!isEqual(proofsFor(ctx, account), { proofs: spent }))
+    refuse('code_expired', { field: 'code' });
   if (account[kind] === value) return;
   if (await store.users.findOne({ [kind]: value })) refuse('contact_taken');
 
@@ -48,8 +51,10 @@ async function changeContact(ctx, spent) {
 }
 
 export async function linkContact(ctx) {
-  const proofs = proofsFor(ctx, await ctx.store.users.findOne({ id: ctx.user.id }));
-  await spendCodes(ctx, proofs);
-  await inTransaction(ctx, (inner) => changeContact(inner, proofs));
+  const { store, user } = ctx;
+  const { proofs, lacking } = proofsFor(ctx, await store.users.findOne({ id: user.id }));
+  await spendCodes(ctx, proofs, lacking ? [] : proofs);
+  if (lacking) refuse('current_code_required', lacking);
+  await writeUser(ctx, user.id, (locked) => changeContact(locked, proofs));
   return showProfile(ctx);
 }

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@sullam/ledger';
 import { digest } from '../../shared/hash.js';
 import { refuse } from '../../shared/refusals.js';
+import { writeUser } from '../../shared/write.js';
 
 // Longer than a year, for owners who open the app only for the yearly report.
 const SESSION_MS = 400 * DAY_MS;
@@ -28,11 +29,7 @@ export async function findCaller({ store, now }, authorization, buildingId) {
 }
 
 async function endSessions(ctx, where) {
-  await ctx.store.transaction(async ({ users, sessions }) => {
-    // A write that this session has begun on the account ends first.
-    await users.lock({ id: ctx.user.id });
-    await sessions.remove(where);
-  });
+  await writeUser(ctx, ctx.user.id, ({ store }) => store.sessions.remove(where));
   return {};
 }
 

@@ -19,15 +19,17 @@ const FOR_EVERY_MEMBER = [
   'planId',
   'revision',
 ];
-const FOR_ADMINS = ['createdBy', 'subscriptionOwnerId', 'pendingCount', 'autoDuesFrom'];
+const FOR_READERS = ['createdBy', 'subscriptionOwnerId', 'pendingCount', 'autoDuesFrom'];
 
 export function presentBuilding({ building, membership, now }) {
   const viewer = viewerOf(membership, building);
   return {
     ...pick(building, FOR_EVERY_MEMBER),
-    ...Object.fromEntries(FOR_ADMINS.map((key) => [key, viewer.isAdmin ? building[key] : null])),
+    ...Object.fromEntries(
+      FOR_READERS.map((key) => [key, viewer.can('readBooks') ? building[key] : null]),
+    ),
     ...subscriptionOf(building, dayIn(building.timeZone, now)),
-    openingFund: viewer.seesReports ? building.openingFund : null,
+    openingFund: viewer.can('seeReports') ? building.openingFund : null,
     membershipId: membership.id,
     role: membership.role,
     unitIds: membership.unitIds,

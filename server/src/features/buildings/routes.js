@@ -23,7 +23,7 @@ export const buildingRoutes = [
   {
     on: 'PATCH B',
     summary: 'Changes the building or its opening figures, and gives it.',
-    access: 'admin',
+    access: 'manageBuilding',
     body: buildingChangeSchema,
     run: changeBuilding,
   },

@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_VISIBILITY,
-  LAST_DAY,
   LIMITS,
   dayIn,
   decimalsOf,
   firstDayOf,
+  movementsOf,
+  openingEntryOf,
   periodOf,
   trialEndFrom,
 } from '@sullam/ledger';
+import { post } from '../../books/journal.js';
 import { changesTo } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
-import { moveFund, renewStandings } from '../totals/service.js';
 import { insertUnits } from '../units/service.js';
 import { checkCurrencyFree, checkOpeningFits } from './opening.js';
 import { presentBuilding } from './present.js';
@@ -21,6 +22,8 @@ import { presentBuilding } from './present.js';
 function checkOpenedOn(openedOn, today) {
   if (openedOn > today) refuse('day_in_future', { field: 'openedOn' });
 }
+
+const openingMovements = (building) => movementsOf(openingEntryOf(building));
 
 export async function listBuildings({ store, user, now }) {
   const memberships = await store.memberships.find({ userId: user.id });
@@ -54,14 +57,14 @@ export async function createBuilding(ctx) {
     visibility: DEFAULT_VISIBILITY,
     createdBy: user.id,
     trialEndsAt: trialEndFrom(today),
-    fundBalance: openingFund,
+    fundBalance: 0,
     billedRuns: [],
-    standingsFrom: today,
-    standingsUntil: LAST_DAY,
+    settledOn: today,
     pendingCount: 0,
     receiptCount: 0,
     revision: 0,
   });
+  await store.cashAccounts.insert({ id, buildingId: id, kind: 'cash', balance: 0 });
   const membership = await store.memberships.insert({
     id: randomUUID(),
     buildingId: id,
@@ -72,6 +75,7 @@ export async function createBuilding(ctx) {
     createdAt: now,
   });
   return withBuilding({ ...ctx, membership }, id, async (inner) => {
+    await post(inner, [], openingMovements(inner.building));
     await insertUnits(inner, units);
     inner.log('building.created', { name: details.name, count: units.length });
     return presentBuilding(inner);
@@ -79,26 +83,25 @@ export async function createBuilding(ctx) {
 }
 
 /** Saves settings of the locked building, and logs what they were. */
-export async function saveBuilding(ctx, patch, action, logged) {
+export function saveBuilding(ctx, patch, action, logged) {
   const changes = changesTo(ctx.building, patch);
   if (!changes) return;
-  await ctx.store.buildings.update({ id: ctx.building.id }, changes.after);
-  Object.assign(ctx.building, changes.after);
+  ctx.change(changes.after);
   ctx.log(action, { ...changes, ...logged });
 }
 
 export async function changeBuilding(ctx) {
   const { reason, ...patch } = ctx.body;
-  const { currency, openingFund, openedOn, timeZone } = changesTo(ctx.building, patch)?.after ?? {};
+  const { currency, openingFund, openedOn } = changesTo(ctx.building, patch)?.after ?? {};
   checkOpenedOn(openedOn, ctx.today);
   if (currency) {
     await checkCurrencyFree(ctx);
     patch.decimals = decimalsOf(currency);
   }
-  if (openingFund !== undefined) moveFund(ctx, openingFund - ctx.building.openingFund);
-  await saveBuilding(ctx, patch, 'building.changed', { reason });
+  const opened = openingMovements(ctx.building);
+  saveBuilding(ctx, patch, 'building.changed', { reason });
+  await post(ctx, opened, openingMovements(ctx.building));
   if (openingFund || openedOn) await checkOpeningFits(ctx, 'openedOn');
-  if (openedOn || timeZone)
-    await renewStandings({ ...ctx, today: dayIn(ctx.building.timeZone, ctx.now) });
+  if (openedOn) ctx.touchAll();
   return presentBuilding(ctx);
 }

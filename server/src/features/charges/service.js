@@ -1,12 +1,12 @@
 import { LAST_DAY, matchesPreview, splitAmong, sumOf } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
+import { addEntries } from '../../books/entries.js';
 import { given } from '../../shared/changes.js';
 import { pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { checkAfterOpening } from '../buildings/opening.js';
 import { scheduleReminders } from '../reminders/schedule.js';
-import { addToAccounts } from '../totals/service.js';
 import { checkUnitIds, ownRows } from '../units/lookup.js';
 
 /** Each unit's share under a request's plan. What was previewed is what is saved, or nothing is. */
@@ -18,7 +18,7 @@ export function sharesFor(units, plan) {
 }
 
 /** One notice for each unit, however many months were billed together. */
-function announceCharges(ctx, units, charges) {
+export function announceCharges(ctx, notice, units, charges) {
   const byUnit = groupBy(charges, (charge) => charge.unitId);
   for (const { id: unitId, label } of units.filter(({ id }) => byUnit[id])) {
     const [{ kind, name, period, dueDate }] = byUnit[unitId];
@@ -29,7 +29,7 @@ function announceCharges(ctx, units, charges) {
       day: dueDate,
       charge: { kind, name, period, through: byUnit[unitId].at(-1).period },
     };
-    ctx.notify('charge_raised', {
+    ctx.notify(notice, {
       unitId,
       details,
       allows: (viewer) => viewer.hearsOfCharge({ unitId, kind, period, dueDate }),
@@ -39,14 +39,13 @@ function announceCharges(ctx, units, charges) {
 
 /**
  * The one way that charges are created. A draft is `{ unitId, amount, period, dueDate }`, and one
- * of zero is no charge. `units` must have been read since their accounts last changed.
+ * of zero is no charge.
  */
 export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, drafts) {
   const charges = drafts
     .filter((draft) => draft.amount > 0)
     .map(({ unitId, amount, period, dueDate }) => ({
       id: timeOrderedId(),
-      buildingId: ctx.building.id,
       unitId,
       kind,
       sourceId,
@@ -65,10 +64,9 @@ export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, 
   if (charges.some(({ dueDate }) => dueDate > LAST_DAY))
     refuse('invalid_input', { fields: { dueDate: 'day_out_of_range' } });
   await checkAfterOpening(ctx, firstDue, 'dueDate');
-  await ctx.store.charges.insertMany(charges);
-  await addToAccounts(ctx, units, charges);
+  await addEntries(ctx, 'charges', charges);
   await scheduleReminders(ctx, charges);
-  announceCharges(ctx, units, charges);
+  announceCharges(ctx, 'charge_raised', units, charges);
   return charges;
 }
 

@@ -7,14 +7,14 @@ export const collectionRoutes = [
   {
     on: 'GET B/collections',
     summary: 'Lists the one-off collections.',
-    access: 'admin',
+    access: 'readBooks',
     ...shortList(listCollections),
   },
   {
     on: 'POST B/collections',
     summary:
       'Charges units for a repair, at once or in monthly instalments, and gives the collection.',
-    access: 'admin',
+    access: 'keepBooks',
     body: collectionSchema,
     status: 201,
     run: raiseCollection,
@@ -22,14 +22,13 @@ export const collectionRoutes = [
   {
     on: 'GET B/collections/:collectionId',
     summary: 'Gives the collection, with `expected`, `collected` and the units that are `unpaid`.',
-    access: 'admin',
-    snapshot: true,
+    access: 'readBooks',
     run: showCollection,
   },
   {
     on: 'POST B/collections/:collectionId/void',
     summary: 'Voids a collection and its charges, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: reasonSchema,
     run: voidCollection,
   },

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { instalmentsOf } from '@sullam/ledger';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
-import { voidRow } from '../../shared/rows.js';
+import { findLiveRow } from '../../shared/rows.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
-import { voidCharges } from '../corrections/charges.js';
+import { liveCharges, voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
 
-const chargesOf = ({ id, dueDate }) => ({
+export const instalmentsIn = ({ id, dueDate }) => ({
   kind: 'collection',
   sourceId: id,
   dueDate: { gte: dueDate },
@@ -33,8 +33,9 @@ export async function raiseCollection(ctx) {
 
 export async function voidCollection(ctx) {
   const { reason } = ctx.body;
-  const collection = await voidRow(ctx, 'collections', ctx.params.collectionId);
-  await voidCharges(ctx, chargesOf(collection), reason);
+  const collection = await findLiveRow(ctx, 'collections', ctx.params.collectionId);
+  await ctx.store.collections.update({ id: collection.id }, { voidReason: reason });
+  await voidCharges(ctx, await liveCharges(ctx, instalmentsIn(collection)), reason);
   ctx.log('collection.voided', { name: collection.name, amount: collection.total, reason });
-  return collection;
+  return { ...collection, voidReason: reason };
 }

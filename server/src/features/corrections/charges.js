@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { netOf } from '@sullam/ledger';
+import { addEntry, changeEntries, changeEntry, voidEntry } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
-import { findLiveRow, findRow, voidRow } from '../../shared/rows.js';
-import { refreshAccounts } from '../totals/service.js';
+import { findLiveRow, findRow } from '../../shared/rows.js';
 import { findUnit } from '../units/lookup.js';
 
-/** Voids the building's live charges that match, with their waivers, and gives them. */
-export async function voidCharges(ctx, where, voidReason) {
-  const { store, building } = ctx;
-  const charges = await store.charges.find({ ...where, buildingId: building.id, voidReason: null });
-  const ids = charges.map(({ id }) => id);
-  await store.charges.update({ id: ids }, { voidReason });
-  await store.waivers.update({ chargeId: ids, voidReason: null }, { voidReason });
-  await refreshAccounts(
-    ctx,
-    charges.map(({ unitId }) => unitId),
-  );
-  return charges;
+export const liveCharges = ({ store, building }, where) =>
+  store.charges.find({ ...where, buildingId: building.id, voidReason: null });
+
+/** Voids these live charges, with their waivers, and gives them. */
+export async function voidCharges(ctx, charges, voidReason) {
+  const waivers = await ctx.store.waivers.find({
+    chargeId: charges.map(({ id }) => id),
+    voidReason: null,
+  });
+  await changeEntries(ctx, 'waivers', waivers, () => ({ voidReason }));
+  return changeEntries(ctx, 'charges', charges, () => ({ voidReason }));
 }
 
 async function logFor(ctx, action, { unitId, kind, name, period }, amount) {
@@ -32,43 +31,35 @@ async function logFor(ctx, action, { unitId, kind, name, period }, amount) {
 
 export async function voidCharge(ctx) {
   const charge = await findLiveRow(ctx, 'charges', ctx.params.chargeId);
-  await voidCharges(ctx, { id: charge.id }, ctx.body.reason);
+  await voidCharges(ctx, [charge], ctx.body.reason);
   await logFor(ctx, 'charge.voided', charge, charge.amount);
-  return { ...charge, voidReason: ctx.body.reason };
+  return findRow(ctx, 'charges', charge.id);
 }
 
-async function moveWaived(ctx, charge, amount) {
-  charge.waived += amount;
-  await ctx.store.charges.update({ id: charge.id }, { waived: charge.waived });
-  await refreshAccounts(ctx, [charge.unitId]);
-}
-
-export async function addWaiver(ctx, charge, { id = randomUUID(), amount, reason }) {
-  const { buildingId, unitId, dueDate } = charge;
-  await moveWaived(ctx, charge, amount);
-  return ctx.store.waivers.insert({
+/** A waiver counts from the day that it is given, or from its charge's due date if that is later. */
+export async function waiveCharge(ctx) {
+  const { today } = ctx;
+  const { id = randomUUID(), amount, reason } = ctx.body;
+  const charge = await findLiveRow(ctx, 'charges', ctx.params.chargeId);
+  if (amount > netOf(charge))
+    refuse('waiver_too_large', { field: 'amount', amount: netOf(charge) });
+  await changeEntry(ctx, 'charges', charge, { waived: charge.waived + amount });
+  await logFor(ctx, 'charge.waived', charge, amount);
+  return addEntry(ctx, 'waivers', {
     id,
-    buildingId,
-    unitId,
+    unitId: charge.unitId,
     chargeId: charge.id,
-    date: dueDate,
+    givenOn: today,
+    date: charge.dueDate > today ? charge.dueDate : today,
     amount,
     reason,
   });
 }
 
-export async function waiveCharge(ctx) {
-  const charge = await findLiveRow(ctx, 'charges', ctx.params.chargeId);
-  if (ctx.body.amount > netOf(charge))
-    refuse('waiver_too_large', { field: 'amount', amount: netOf(charge) });
-  await logFor(ctx, 'charge.waived', charge, ctx.body.amount);
-  return addWaiver(ctx, charge, ctx.body);
-}
-
 export async function voidWaiver(ctx) {
-  const waiver = await voidRow(ctx, 'waivers', ctx.params.waiverId);
+  const waiver = await voidEntry(ctx, 'waivers', ctx.params.waiverId);
   const charge = await findRow(ctx, 'charges', waiver.chargeId);
-  await moveWaived(ctx, charge, -waiver.amount);
+  await changeEntry(ctx, 'charges', charge, { waived: charge.waived - waiver.amount });
   await logFor(ctx, 'waiver.voided', charge, waiver.amount);
   return waiver;
 }

@@ -1,44 +1,60 @@
 import { randomUUID } from 'node:crypto';
-import { FIRST_DAY, addDays, finalBalanceOf } from '@sullam/ledger';
-import { refuse } from '../../shared/refusals.js';
-import { voidRow } from '../../shared/rows.js';
+import { isInstalment, leftOf, release, sumOf, takeSpare } from '@sullam/ledger';
+import { saveLinks } from '../../books/coverage.js';
+import { addEntry, voidEntry } from '../../books/entries.js';
+import { readUnitBooks } from '../../books/unit-books.js';
+import { found, refuse } from '../../shared/refusals.js';
 import { checkCashDay } from '../buildings/opening.js';
-import { moveFund, refreshAccounts } from '../totals/service.js';
 import { findUnit } from '../units/lookup.js';
 
-async function balanceOn({ store, user }, { id: unitId, account }, day) {
-  const later = await store.effectSince({ unitId, from: FIRST_DAY, recordedBy: user.id }, [
-    addDays(day, 1),
-    0,
-  ]);
-  return finalBalanceOf(account) - later;
+const readUnitBook = async (ctx, unitId) => found((await readUnitBooks(ctx, [unitId]))[0]);
+
+async function logAndPresent(ctx, action, { covered, ...refund }) {
+  const { unitId, amount } = refund;
+  ctx.log(action, {
+    unitId,
+    label: (await findUnit(ctx, unitId)).label,
+    amount,
+    reason: ctx.body.reason,
+  });
+  return refund;
 }
 
-async function settle(ctx, action, { unitId, amount }, direction) {
-  const { label } = await findUnit(ctx, unitId);
-  moveFund(ctx, direction * amount);
-  await refreshAccounts(ctx, [unitId]);
-  ctx.log(action, { unitId, label, amount, reason: ctx.body.reason });
+/** The credit must have been there on the refund's day, and must not have been used since. */
+async function checkCredit({ store, body }, unit) {
+  const [then] = await store.unitEntries.sums(
+    { unitId: unit.id, date: { lte: body.date } },
+    { of: ['effect'] },
+  );
+  const credit = Math.max(0, Math.min(unit.openingBalance + then.effect, unit.standing.balance));
+  if (body.amount > credit) refuse('refund_too_large', { field: 'amount', amount: credit });
+}
+
+/** What spare money does not make up is taken off the charges that are not due yet, the last first. */
+async function freeEnough(ctx, book, amount) {
+  const lacking = amount - sumOf(book.money, leftOf);
+  if (lacking <= 0) return;
+  const notDue = book.debts.filter((debt) => debt.dueDate > ctx.today && !isInstalment(debt));
+  const links = await ctx.store.coverage.find(
+    { chargeId: notDue.map(({ chargeId }) => chargeId) },
+    { order: ['seq'] },
+  );
+  const byDueDate = notDue.flatMap(({ chargeId }) =>
+    links.filter((link) => link.chargeId === chargeId),
+  );
+  await saveLinks(ctx, release(byDueDate, lacking, ctx.today));
 }
 
 export async function refundCredit(ctx) {
-  const { store, building, body } = ctx;
-  const unit = await findUnit(ctx, body.unitId);
-  // It must have been there on the refund's day, and must not have been used since.
-  const balance = Math.min(
-    await balanceOn(ctx, unit, body.date),
-    await balanceOn(ctx, unit, ctx.today),
-  );
-  if (body.amount > balance)
-    refuse('refund_too_large', { field: 'amount', amount: Math.max(0, balance) });
-  await checkCashDay(ctx, body.date);
-  const refund = await store.refunds.insert({ id: randomUUID(), ...body, buildingId: building.id });
-  await settle(ctx, 'refund.recorded', refund, -1);
-  return refund;
+  const refund = { id: randomUUID(), ...ctx.body };
+  const { unit, book } = await readUnitBook(ctx, refund.unitId);
+  await checkCredit(ctx, unit);
+  await checkCashDay(ctx, refund.date);
+  await freeEnough(ctx, book, refund.amount);
+  const saved = await addEntry(ctx, 'refunds', refund);
+  await saveLinks(ctx, takeSpare((await readUnitBook(ctx, unit.id)).book, refund));
+  return logAndPresent(ctx, 'refund.recorded', saved);
 }
 
-export async function voidRefund(ctx) {
-  const refund = await voidRow(ctx, 'refunds', ctx.params.refundId);
-  await settle(ctx, 'refund.voided', refund, 1);
-  return refund;
-}
+export const voidRefund = async (ctx) =>
+  logAndPresent(ctx, 'refund.voided', await voidEntry(ctx, 'refunds', ctx.params.refundId));

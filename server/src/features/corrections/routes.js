@@ -2,7 +2,7 @@ import { reasonSchema, refundSchema, waiverSchema } from '@sullam/ledger';
 import { voidCharge, voidWaiver, waiveCharge } from './charges.js';
 import { refundCredit, voidRefund } from './refunds.js';
 
-const voiding = { access: 'admin', body: reasonSchema };
+const voiding = { access: 'keepBooks', body: reasonSchema };
 
 export const correctionRoutes = [
   {
@@ -14,7 +14,7 @@ export const correctionRoutes = [
   {
     on: 'POST B/charges/:chargeId/waivers',
     summary: 'Waives all or part of a charge, and gives the waiver.',
-    access: 'admin',
+    access: 'keepBooks',
     body: waiverSchema,
     status: 201,
     run: waiveCharge,
@@ -28,7 +28,7 @@ export const correctionRoutes = [
   {
     on: 'POST B/refunds',
     summary: "Pays a unit's credit back out of the fund, and gives the refund.",
-    access: 'admin',
+    access: 'keepBooks',
     body: refundSchema,
     status: 201,
     run: refundCredit,

@@ -2,7 +2,7 @@ import { isListed, periodOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
 import { latestExpenses } from '../expenses/reading.js';
 import { allUnits } from '../units/lookup.js';
-import { ownUnits, standingsOf, withStandingField } from '../units/standings.js';
+import { ownUnits } from '../units/reading.js';
 
 const WITHHELD = {
   totalArrears: null,
@@ -14,20 +14,14 @@ const WITHHELD = {
 
 async function figuresOf(ctx) {
   const { viewer } = ctx;
-  if (!viewer.seesReports) return WITHHELD;
-  const units = await allUnits(ctx, withStandingField(ctx, ['id', 'archived'], 'figures'));
-  const standings = await standingsOf(ctx, units, 'figures');
-  const listed = standings
-    .map(({ balance, status }, i) => ({
-      id: units[i].id,
-      archived: units[i].archived,
-      balance,
-      status,
-    }))
+  if (!viewer.can('seeReports')) return WITHHELD;
+  const units = await allUnits(ctx, ['id', 'archived', 'standing']);
+  const listed = units
+    .map(({ id, archived, standing: { balance, status } }) => ({ id, archived, balance, status }))
     .filter(isListed);
   if (!viewer.seesTotals(listed)) return WITHHELD;
-  const statusCounts = viewer.seesOtherUnits ? countBy(listed, ({ status }) => status) : null;
-  return { ...totalsOf(standings), statusCounts };
+  const statusCounts = viewer.can('seeOtherUnits') ? countBy(listed, ({ status }) => status) : null;
+  return { ...totalsOf(units.map(({ standing }) => standing)), statusCounts };
 }
 
 export async function showDashboard(ctx) {

@@ -1,15 +1,11 @@
 import { addMonths, dueDateIn, periodOf, periodsBetween, overlookedUnits } from '@sullam/ledger';
-import { refusalIn, refuse } from '../../shared/refusals.js';
+import { refuse } from '../../shared/refusals.js';
+import { refusalIn } from '../../shared/write.js';
 import { presentBuilding } from '../buildings/present.js';
 import { allUnits } from '../units/lookup.js';
 import { billMonth, lastRun } from './service.js';
 
 const NAMED_AT_MOST = 5;
-
-async function setNextMonth({ store, building }, autoDuesFrom) {
-  building.autoDuesFrom = autoDuesFrom;
-  await store.buildings.update({ id: building.id }, { autoDuesFrom });
-}
 
 const choicesToRepeat = async (ctx, period) =>
   (await lastRun(ctx, { lte: period }))?.choices ?? refuse('no_dues_to_repeat');
@@ -20,7 +16,7 @@ async function repeatIn(ctx, period) {
   // A month that an admin has billed in full, or voided, is theirs.
   if (runs.some((run) => run.choices || run.voidReason)) return;
   const choices = await choicesToRepeat(ctx, period);
-  const units = await allUnits(ctx, ['id', 'label', 'areaM2', 'shares', 'archived']);
+  const units = await allUnits(ctx);
   const except = await store.charges.find({
     unitId: runs.length > 0 ? choices.unitIds : [],
     period,
@@ -34,6 +30,7 @@ async function repeatIn(ctx, period) {
   });
   const leftOut = overlookedUnits(units, choices).map(({ label }) => label);
   ctx.notify('auto_dues_billed', {
+    to: 'keepBooks',
     details: { period, amount, leftOut: leftOut.slice(0, NAMED_AT_MOST), count: leftOut.length },
   });
 }
@@ -43,13 +40,13 @@ export async function billAutoDues(ctx) {
   const { autoDuesFrom } = ctx.building;
   const thisMonth = periodOf(ctx.today);
   if (!autoDuesFrom || autoDuesFrom > thisMonth) return;
-  const cause = await refusalIn(async () => {
-    for (const period of periodsBetween(autoDuesFrom, thisMonth)) await repeatIn(ctx, period);
-  });
-  await setNextMonth(ctx, cause ? null : addMonths(thisMonth, 1));
+  let cause = null;
+  for (const period of periodsBetween(autoDuesFrom, thisMonth))
+    cause ??= await refusalIn(ctx, () => repeatIn(ctx, period));
+  ctx.change({ autoDuesFrom: cause ? null : addMonths(thisMonth, 1) });
   if (!cause) return;
   ctx.log('autoDues.off');
-  ctx.notify('auto_dues_stopped', { details: { cause } });
+  ctx.notify('auto_dues_stopped', { to: 'keepBooks', details: { cause } });
 }
 
 export async function switchAutoDues(ctx) {
@@ -58,7 +55,7 @@ export async function switchAutoDues(ctx) {
     // It starts next month: flipping a switch never bills anyone on the spot.
     const from = enabled ? addMonths(ctx.today, 1) : null;
     if (enabled) await choicesToRepeat(ctx, from);
-    await setNextMonth(ctx, from);
+    ctx.change({ autoDuesFrom: from });
     ctx.log(enabled ? 'autoDues.on' : 'autoDues.off');
   }
   return presentBuilding(ctx);

@@ -1,52 +1,48 @@
 import {
+  MONTHLY_KINDS,
   billableUnits,
-  isMonthly,
   netOf,
   periodsOfYear,
   previewOf,
   sumOf,
-  unpaidIn,
 } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { wholeList } from '../../shared/paging.js';
 import { found } from '../../shared/refusals.js';
-import { allUnits } from '../units/lookup.js';
+import { allUnits, inUnitOrder } from '../units/lookup.js';
 import { duesOf } from './service.js';
 
 async function monthsOf(ctx, first, last) {
   const { store, building } = ctx;
   const where = { buildingId: building.id, period: { gte: first, lte: last } };
-  const [units, runs, billed] = await Promise.all([
-    allUnits(ctx, ['id', 'archived', 'account']),
+  const monthly = { ...where, kind: MONTHLY_KINDS };
+  const [runs, billed, open] = await Promise.all([
     store.duesRuns.find(where, {
       order: ['period', 'seq'],
       descending: true,
       fields: ['period', 'dueDate', 'voidReason'],
     }),
     store.charges.sums(
-      { ...where, voidReason: null },
-      { by: ['period', 'kind'], of: ['amount', 'waived'] },
+      { ...monthly, voidReason: null },
+      { by: ['period'], of: ['amount', 'waived'] },
     ),
+    store.openCharges.sums(monthly, { by: ['period', 'unitId'] }),
   ]);
-  const debts = units.map(({ id, account }) => [id, unpaidIn(account, first, last).months]);
+  const [runsIn, billedIn, openIn] = [runs, billed, open].map((rows) =>
+    groupBy(rows, ({ period }) => period),
+  );
 
-  const months = Object.entries(groupBy(runs, (run) => run.period)).map(([period, own]) => {
-    const expected = sumOf(
-      billed.filter((sum) => sum.period === period && isMonthly(sum.kind)),
-      netOf,
-    );
-    const unpaid = debts
-      .map(([unitId, months]) => ({ unitId, amount: months.get(period)?.monthly }))
-      .filter(({ amount }) => amount > 0);
+  return Object.entries(runsIn).map(([period, own]) => {
+    const expected = sumOf(billedIn[period] ?? [], netOf);
+    const unpaid = (openIn[period] ?? []).map(({ unitId, amount }) => ({ unitId, amount }));
     const run = own.findLast(({ voidReason }) => !voidReason) ?? own[0];
     return { ...run, expected, collected: expected - sumOf(unpaid), unpaid };
   });
-  return { units, months };
 }
 
 export async function listDuesMonths(ctx) {
   const periods = periodsOfYear(ctx.query.year);
-  const { months } = await monthsOf(ctx, periods[0], periods.at(-1));
+  const months = await monthsOf(ctx, periods[0], periods.at(-1));
   return wholeList(
     months.map(({ unpaid, ...month }) => ({ ...month, unpaidCount: unpaid.length })),
   );
@@ -54,13 +50,15 @@ export async function listDuesMonths(ctx) {
 
 export async function showDuesMonth(ctx) {
   const { period } = ctx.params;
-  const [{ units, months }, dues] = await Promise.all([
+  const [units, [month], dues] = await Promise.all([
+    allUnits(ctx),
     monthsOf(ctx, period, period),
     duesOf(ctx, period),
   ]);
   const billed = previewOf(dues);
   return {
-    ...found(months[0]),
+    ...found(month),
+    unpaid: await inUnitOrder(ctx, month.unpaid),
     unbilled: billableUnits(units)
       .map(({ id }) => id)
       .filter((id) => !billed[id]),

@@ -13,10 +13,8 @@ import {
 } from '@sullam/ledger';
 import { refuse } from '../../shared/refusals.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
-import { voidCharges } from '../corrections/charges.js';
+import { liveCharges, voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
-
-const FOR_BILLING = ['id', 'label', 'areaM2', 'shares', 'archived', 'account'];
 
 export const duesOf = ({ store, building }, period) =>
   store.charges.find(
@@ -50,7 +48,7 @@ export async function billMonth(
   { id = randomUUID(), period, dueDate, choices: kept, except = [] },
 ) {
   const { store, building } = ctx;
-  const [units, existing] = await Promise.all([allUnits(ctx, FOR_BILLING), duesOf(ctx, period)]);
+  const [units, existing] = await Promise.all([allUnits(ctx), duesOf(ctx, period)]);
   const billed = previewOf([...existing, ...except]);
   const shares = sharesFor(units, plan);
   const missing = shares.filter((share) => !billed[share.unitId]);
@@ -65,6 +63,7 @@ export async function billMonth(
     if (!choices) await enrol(ctx, charges);
     await store.duesRuns.insertMany([{ id, buildingId: building.id, period, dueDate, choices }]);
     building.billedRuns = periodRuns([...periodsIn(building.billedRuns), period]);
+    ctx.touchAll();
     ctx.log('dues.generated', { period, count: charges.length, amount: sumOf(charges) });
   }
   return {
@@ -101,7 +100,8 @@ export async function voidDues(ctx) {
     { buildingId: building.id, period, voidReason: null },
     { voidReason: reason },
   );
-  const charges = await voidCharges(ctx, { kind: 'dues', period }, reason);
+  const charges = await voidCharges(ctx, await liveCharges(ctx, { kind: 'dues', period }), reason);
+  ctx.touchAll();
   building.billedRuns = periodRuns(billed.filter((other) => other !== period));
   ctx.log('dues.voided', { period, amount: sumOf(charges), reason });
   return { voided: charges.length };

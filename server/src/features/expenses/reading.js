@@ -22,7 +22,8 @@ const SHOWN = [
 const LATEST = 5;
 
 // Who entered a row is for admins, like the rest of the activity log.
-const shownTo = (viewer) => (viewer.isAdmin ? SHOWN : SHOWN.filter((name) => name !== 'createdBy'));
+const shownTo = (viewer) =>
+  viewer.can('readBooks') ? SHOWN : SHOWN.filter((name) => name !== 'createdBy');
 
 export const presentExpense = ({ viewer }, expense) => pick(expense, shownTo(viewer));
 
@@ -33,7 +34,7 @@ export function listExpenses(ctx) {
 }
 
 export function latestExpenses({ store, building, viewer }) {
-  if (!viewer.seesExpenses) return [];
+  if (!viewer.can('seeExpenses')) return [];
   return store.expenses.find(
     { buildingId: building.id, voidReason: null },
     { ...NEWEST_FIRST, limit: LATEST, fields: shownTo(viewer) },
@@ -44,6 +45,6 @@ export async function showExpense(ctx) {
   const expense = await findRow(ctx, 'expenses', ctx.params.expenseId);
   return {
     ...presentExpense(ctx, expense),
-    shares: ctx.viewer.isAdmin ? await sharesOf(ctx, expense) : [],
+    shares: ctx.viewer.can('readBooks') ? await sharesOf(ctx, expense) : [],
   };
 }

@@ -19,7 +19,7 @@ export const expenseRoutes = [
     on: 'POST B/expenses',
     summary:
       'Records an expense, and gives it. With `splitMode`, the units are charged their shares.',
-    access: 'admin',
+    access: 'keepBooks',
     body: expenseSchema,
     status: 201,
     run: recordExpense,
@@ -27,21 +27,21 @@ export const expenseRoutes = [
   {
     on: 'GET B/expenses/:expenseId',
     summary: 'Gives the expense, and to an admin its `shares`.',
-    access: 'expenses',
+    access: 'seeExpenses',
     run: showExpense,
   },
   {
     on: 'PATCH B/expenses/:expenseId',
     summary:
-      'Changes an expense, and gives it. A new amount replaces its shares from the saved weights.',
-    access: 'admin',
+      'Changes an expense, and gives it. A new amount changes its shares by the saved weights.',
+    access: 'keepBooks',
     body: expenseChangeSchema,
     run: changeExpense,
   },
   {
     on: 'POST B/expenses/:expenseId/void',
     summary: 'Voids an expense and its shares, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: reasonSchema,
     run: voidExpense,
   },

@@ -1,3 +1,4 @@
+import { atOneMoment } from '../../shared/read.js';
 import { turnsAt } from '../../shared/turns.js';
 import { writeWorkbook } from './workbook.js';
 
@@ -6,6 +7,6 @@ const buildingsTurn = turnsAt("a building's export", { atOnce: 1, waitSeconds: 9
 const serversTurn = turnsAt('exporting', { atOnce: 2, waitSeconds: 9 });
 
 export function exportBooks(ctx) {
-  const write = () => ctx.store.snapshot((store) => writeWorkbook({ ...ctx, store }));
+  const write = () => atOneMoment(ctx, writeWorkbook);
   return buildingsTurn(() => serversTurn(write), ctx.building.id);
 }

@@ -1,7 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { WORDING, decimalText } from '../../wording/index.js';
-import { allUnits } from '../units/lookup.js';
-import { presentUnits } from '../units/standings.js';
+import { visibleUnits } from '../units/reading.js';
 
 const SHEETS = {
   fund: ['name', 'currency', 'openedOn', 'openingFund', 'fundBalance'],
@@ -52,7 +51,7 @@ async function* batchesOf(ctx, name, units) {
   const { store, building } = ctx;
   const fields = SHEETS[name].filter((column) => !DERIVED.includes(column));
   const order = [name === 'charges' ? 'dueDate' : 'date', 'seq'];
-  if (name === 'fund') yield await store.buildings.find({ id: building.id });
+  if (name === 'fund') yield [building];
   else if (name === 'units') yield units;
   else if (!SHEETS[name].includes('label'))
     yield (await store[name].find({ buildingId: building.id }, { fields, order })).map(counted);
@@ -78,7 +77,7 @@ export async function writeWorkbook(ctx) {
     stream,
     useStyles: true,
   });
-  const units = await presentUnits(ctx, await allUnits(ctx));
+  const units = await visibleUnits(ctx);
   const formatOf = (column) =>
     MONEY.test(column)
       ? `#,##${decimalText(0, building.decimals)}`

@@ -8,14 +8,15 @@ import { digest } from '../../shared/hash.js';
 import { parseInput } from '../../shared/parse-input.js';
 import { refuse } from '../../shared/refusals.js';
 import { turnsAt } from '../../shared/turns.js';
+import { Unavailable } from '../../shared/unavailable.js';
 import { receiveFile } from './receive.js';
-import { imageAt, redraw } from './redraw.js';
+import { UNREADABLE, imageAt, redraw } from './redraw.js';
 
 const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
-// The most that the app itself sends.
+// The most that the app itself sends. Only such a JPEG is cheap enough to redraw in this process.
 const SMALL_PIXELS = 4_000_000;
-// A progressive file is decoded whole, at up to two bytes for each colour of each pixel.
-const MOST_PROGRESSIVE_SAMPLES = 3 * LIMITS.photoPixels;
+// A progressive file is decoded whole. A JPEG of the most pixels, as a camera saves it, just fits.
+const MOST_DECODED_BYTES = 3 * LIMITS.photoPixels;
 
 const fieldsSchema = z.object({ id: field.id.optional() });
 const notAPhoto = () => refuse('not_a_photo');
@@ -25,23 +26,32 @@ const largesTurn = turnsAt('redrawing a large photo', { atOnce: 1, waitSeconds: 
 async function redrawApart(path) {
   const script = `${import.meta.dirname}/redraw-process.js`;
   const options = { encoding: 'buffer', maxBuffer: Infinity, timeout: 60_000 };
-  return (await promisify(execFile)(process.execPath, [script, path], options)).stdout;
+  const { stdout } = await promisify(execFile)(process.execPath, [script, path], options).catch(
+    ({ code, signal }) => {
+      if (code === UNREADABLE) notAPhoto();
+      throw new Unavailable(`The photo's process ended with ${signal ?? code}`);
+    },
+  );
+  return stdout;
+}
+
+const redrawHere = (path) => redraw(path).catch(notAPhoto);
+
+function decodedBytesOf({ format, width, height, channels, depth, chromaSubsampling }) {
+  const isWide = format === 'jpeg' ? chromaSubsampling !== '4:2:0' : depth === 'ushort';
+  return width * height * channels * (isWide ? 2 : 1);
 }
 
 /** Judges a file by its content, and gives its format and size. */
 async function inspect(path) {
   // Checked first, so that none of sharp's other decoders ever sees an upload.
   if (!ACCEPTED.includes((await fileTypeFromFile(path).catch(notAPhoto))?.mime)) notAPhoto();
-  const { format, width, height, channels, isProgressive } = await imageAt(path)
-    .metadata()
-    .catch(notAPhoto);
-  const pixels = width * height;
-  if (
-    pixels > LIMITS.photoPixels ||
-    (isProgressive && pixels * channels > MOST_PROGRESSIVE_SAMPLES)
-  )
+  const facts = await imageAt(path).metadata().catch(notAPhoto);
+  const { format, isProgressive } = facts;
+  const pixels = facts.width * facts.height;
+  if (pixels > LIMITS.photoPixels || (isProgressive && decodedBytesOf(facts) > MOST_DECODED_BYTES))
     refuse('photo_too_large');
-  return { format, isSmall: pixels <= SMALL_PIXELS };
+  return { format, isSmall: format === 'jpeg' && !isProgressive && pixels <= SMALL_PIXELS };
 }
 
 export async function readPhoto(req, res) {
@@ -49,11 +59,11 @@ export async function readPhoto(req, res) {
   ctx.photo = await ctx.files.withDraft(async (path) => {
     await receiveFile(req, res, path);
     const { format, isSmall } = await inspect(path);
-    const [takeTurn, draw] = isSmall ? [smallsTurn, redraw] : [largesTurn, redrawApart];
+    const [takeTurn, draw] = isSmall ? [smallsTurn, redrawHere] : [largesTurn, redrawApart];
     return takeTurn(async () => ({
       ...parseInput(fieldsSchema, req.body),
       format,
-      bytes: await draw(path).catch(notAPhoto),
+      bytes: await draw(path),
       digest: digest(await readFile(path)),
     }));
   });

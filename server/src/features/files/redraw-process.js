@@ -1,4 +1,4 @@
 // Run once for each large photo: only a process that ends gives all its memory back.
-import { redraw } from './redraw.js';
+import { UNREADABLE, redraw } from './redraw.js';
 
-process.stdout.write(await redraw(process.argv[2]));
+process.stdout.write(await redraw(process.argv[2]).catch(() => process.exit(UNREADABLE)));

@@ -6,6 +6,9 @@ sharp.cache(false);
 // More than a page of small print needs. A larger photo is kept at this size.
 const KEPT_PIXELS = 8_000_000;
 
+/** The exit code of a process that could not decode its photo. */
+export const UNREADABLE = 65;
+
 export const imageAt = (path) =>
   sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
 

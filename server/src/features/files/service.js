@@ -39,8 +39,9 @@ async function maySee({ store, user, tokenHash }, { id, buildingId, uploadedBy }
   if (!buildingId) return uploadedBy === user.id;
   const { membership, building } = found(await store.callerOf(tokenHash, buildingId));
   const viewer = viewerOf(found(membership), building);
-  if (viewer.isAdmin) return true;
-  if (viewer.seesExpenses && (await store.expenses.findOne({ receiptFileId: id }))) return true;
+  if (viewer.can('readBooks')) return true;
+  if (viewer.can('seeExpenses') && (await store.expenses.findOne({ receiptFileId: id })))
+    return true;
   const payments = await store.payments.find({ proofFileId: id });
   return payments.some((payment) => viewer.seesProof(payment, user.id));
 }

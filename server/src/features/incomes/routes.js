@@ -12,7 +12,7 @@ export const incomeRoutes = [
   {
     on: 'POST B/incomes',
     summary: 'Records other income, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: incomeSchema,
     status: 201,
     run: recordIncome,
@@ -20,7 +20,7 @@ export const incomeRoutes = [
   {
     on: 'POST B/incomes/:incomeId/void',
     summary: 'Voids other income, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: reasonSchema,
     run: voidIncome,
   },

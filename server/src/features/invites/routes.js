@@ -14,14 +14,14 @@ export const inviteRoutes = [
   {
     on: 'GET B/invites',
     summary: 'Lists the unused invites.',
-    access: 'admin',
+    access: 'manageMembers',
     ...shortList(listInvites),
   },
   {
     on: 'POST B/invites',
     summary:
       'Gives a new invite, with its `code`, `link` and `expiresAt`. A null `movedInOn` means "all along".',
-    access: 'admin',
+    access: 'manageMembers',
     body: inviteSchema,
     status: 201,
     run: createInvite,
@@ -29,7 +29,7 @@ export const inviteRoutes = [
   {
     on: 'POST B/invites/all',
     summary: 'Makes an invite for every unit with no member and no open invite, and lists them.',
-    access: 'admin',
+    access: 'manageMembers',
     body: inviteAllSchema,
     status: 201,
     run: inviteEveryUnit,
@@ -37,13 +37,13 @@ export const inviteRoutes = [
   {
     on: 'POST B/invites/:inviteId/renew',
     summary: 'Gives the same code seven more days from now.',
-    access: 'admin',
+    access: 'manageMembers',
     run: renewInvite,
   },
   {
     on: 'DELETE B/invites/:inviteId',
     summary: 'Revokes an unused invite.',
-    access: 'admin',
+    access: 'manageMembers',
     whenExpired: true,
     run: revokeInvite,
   },

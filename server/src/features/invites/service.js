@@ -6,6 +6,7 @@ import {
   INVITE_LENGTH,
   LIMITS,
   billableUnits,
+  roleCan,
 } from '@sullam/ledger';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
@@ -49,7 +50,7 @@ async function issue(ctx, drafts) {
     code: newCode(),
     role,
     unitIds: [...new Set(unitIds)],
-    movedInOn: role === 'resident' ? movedInOn : null,
+    movedInOn: roleCan(role, 'seeHistory') ? null : movedInOn,
     expiresAt: expiryFrom(ctx.now),
     usedBy: null,
   }));

@@ -7,13 +7,13 @@ export const memberRoutes = [
   {
     on: 'GET B/members',
     summary: 'Lists the members, with their contact details.',
-    access: 'admin',
+    access: 'manageMembers',
     ...shortList(listMembers),
   },
   {
     on: 'PATCH B/members/:membershipId',
     summary: "Changes a member's role, units or move-in days, and gives the membership.",
-    access: 'admin',
+    access: 'manageMembers',
     body: membershipChangeSchema,
     whenExpired: true,
     run: changeMember,
@@ -21,7 +21,7 @@ export const memberRoutes = [
   {
     on: 'DELETE B/members/:membershipId',
     summary: 'Removes a member. The last admin needs a successor first.',
-    access: 'admin',
+    access: 'manageMembers',
     whenExpired: true,
     run: removeMember,
   },
@@ -35,7 +35,7 @@ export const memberRoutes = [
   {
     on: 'PUT B/visibility/:role',
     summary: 'Sets what owners or residents see, and gives it back.',
-    access: 'admin',
+    access: 'manageMembers',
     params: unitRoleSchema,
     body: visibilitySchema,
     whenExpired: true,

@@ -1,3 +1,4 @@
+import { roleCan, rolesThatCan } from '@sullam/ledger';
 import { difference, keyBy, pick } from 'es-toolkit';
 import { changesTo } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
@@ -21,9 +22,9 @@ export async function listMembers({ store, building }) {
 }
 
 async function stepDown({ store, building }, member) {
-  if (member.role !== 'admin') return;
-  const where = { buildingId: building.id, role: 'admin' };
-  if ((await store.memberships.find(where)).length === 1) refuse('last_admin');
+  if (!roleCan(member.role, 'manageMembers')) return;
+  const where = { buildingId: building.id, role: rolesThatCan('manageMembers') };
+  if ((await store.memberships.count(where)) === 1) refuse('last_admin');
   // They have seen the open codes. Those for an admin go; the rest may be under people's doors.
   await store.invites.remove({ ...where, usedBy: null });
   const last = await store.invites.findOne({ buildingId: building.id }, LATEST_FIRST);
@@ -40,8 +41,8 @@ const forgetNotices = ({ store }, { userId, buildingId }) =>
   store.notifications.remove({ userId, buildingId });
 
 function moveInsOf({ today, body }, member, { role, unitIds }) {
-  if (role !== 'resident') return {};
-  const known = { ...(member.role === 'resident' && member.moveIns), ...body.moveIns };
+  if (roleCan(role, 'seeHistory')) return {};
+  const known = { ...(member.role === role && member.moveIns), ...body.moveIns };
   const moveIns = Object.fromEntries(unitIds.map((id) => [id, id in known ? known[id] : today]));
   return Object.values(moveIns).some((day) => day > today) ? refuse('day_in_future') : moveIns;
 }

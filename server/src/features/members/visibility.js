@@ -3,7 +3,7 @@ import { refuse } from '../../shared/refusals.js';
 import { isExpired } from '../../shared/write.js';
 import { saveBuilding } from '../buildings/service.js';
 
-export async function setVisibility(ctx) {
+export function setVisibility(ctx) {
   const {
     building,
     params: { role },
@@ -13,7 +13,7 @@ export async function setVisibility(ctx) {
   // A read-only building may still hide more.
   if (changes && isExpired(ctx) && Object.values(changes.after).includes(true))
     refuse('building_read_only');
-  await saveBuilding(
+  saveBuilding(
     ctx,
     { visibility: { ...building.visibility, [role]: body } },
     'visibility.changed',

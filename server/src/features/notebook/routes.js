@@ -6,9 +6,8 @@ export const notebookRoutes = [
     on: 'GET B/notebook/:year',
     summary:
       'Gives `{ months, rows }`: totals for each month, and for each unit its `earlier` debt, 12 `states` and what is `left`.',
-    access: 'admin',
+    access: 'readBooks',
     params: yearSchema,
-    snapshot: true,
     run: showNotebook,
   },
 ];

@@ -1,26 +1,72 @@
-import { notebookRow, periodsOfYear, sumOf } from '@sullam/ledger';
+import {
+  leftOf,
+  netOf,
+  notebookRow,
+  openDebts,
+  periodsOfYear,
+  sumOf,
+  unitBookOf,
+  unpaidOf,
+} from '@sullam/ledger';
+import { groupBy, partition } from 'es-toolkit';
 import { allUnits } from '../units/lookup.js';
+
+const UNIT = ['id', 'openingBalance', 'openingDebtCovered', 'standing'];
+const CHARGE = ['unitId', 'kind', 'name', 'period', 'dueDate', 'amount', 'waived', 'covered'];
+
+const byUnit = (rows) => groupBy(rows, ({ unitId }) => unitId);
+
+function monthOf(period, debts = []) {
+  const alike = Object.values(groupBy(debts, ({ kind, name }) => `${kind} ${name}`));
+  const charges = alike.map((own) => ({
+    period,
+    kind: own[0].kind,
+    name: own[0].name,
+    amount: sumOf(own, netOf),
+  }));
+  const expected = sumOf(charges);
+  return { period, charges, expected, collected: expected - sumOf(debts, leftOf) };
+}
 
 export async function showNotebook(ctx) {
   const { store, building, params, today } = ctx;
   const periods = periodsOfYear(params.year);
-  const [units, { byUnit, byPeriod }] = await Promise.all([
-    allUnits(ctx, ['id', 'account']),
-    store.billedInYear(building.id, periods[0], periods.at(-1)),
+  const [first, last] = [periods[0], periods.at(-1)];
+  const live = { buildingId: building.id, voidReason: null };
+  const [units, charges, older, refunds] = await Promise.all([
+    allUnits(ctx, UNIT),
+    store.charges
+      .find({ ...live, period: { gte: first, lte: last } }, { fields: CHARGE, order: ['seq'] })
+      .then(byUnit),
+    store.openCharges
+      .sums({ buildingId: building.id, period: { lt: first } }, { by: ['unitId'] })
+      .then(byUnit),
+    store.refunds.find(live).then(byUnit),
   ]);
-  const rows = units.map(({ id, account }) => ({
-    unitId: id,
-    ...notebookRow(account, byUnit.get(id) ?? 0, periods, today),
-  }));
-  const months = periods.map((period, index) => {
-    const charges = byPeriod.filter((charge) => charge.period === period);
-    const expected = sumOf(charges);
+
+  const lines = units.map((unit) => {
+    const others = openDebts(unitBookOf(unit, { refunds: refunds[unit.id] }, building.openedOn));
+    const [since, before] = partition(others, ({ period }) => period && period >= first);
+    const billed = (charges[unit.id] ?? []).map((charge) => ({
+      left: unpaidOf(charge),
+      ...charge,
+    }));
     return {
-      period,
-      charges,
-      expected,
-      collected: expected - sumOf(rows, (row) => row.left[index] ?? 0),
+      unit,
+      debts: [...billed, ...since],
+      earlier: sumOf(before, leftOf) + sumOf(older[unit.id] ?? []),
     };
   });
-  return { months, rows };
+  const debtsIn = groupBy(
+    lines.flatMap(({ debts }) => debts),
+    ({ period }) => period,
+  );
+  return {
+    months: periods.map((period) => monthOf(period, debtsIn[period])),
+    rows: lines.map(({ unit, debts, earlier }) => ({
+      unitId: unit.id,
+      earlier,
+      ...notebookRow(debts, unit.standing, periods, today),
+    })),
+  };
 }

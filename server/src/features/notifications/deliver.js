@@ -1,27 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { TOPIC_OF, viewerOf } from '@sullam/ledger';
-import { groupBy, without } from 'es-toolkit';
-
-const ADMINS = 'admins';
+import { TOPIC_OF, rolesThatCan, viewerOf } from '@sullam/ledger';
+import { compact, groupBy, uniq } from 'es-toolkit';
 
 /**
- * Saves a write's notices. One with a `unitId` goes to that unit's members, as far as its `allows`
- * lets it, and one without to the admins. Nobody is told of their own action.
+ * Saves a write's notices. One goes `to` the members with a capability, or to those of its `unitId`
+ * as far as its `allows` lets it. A unit's members are not told of their own action.
  */
 export async function deliverNotices(ctx, notices) {
   if (notices.length === 0) return;
   const { store, building, user, now } = ctx;
-  const byAudience = groupBy(notices, (notice) => notice.unitId ?? ADMINS);
-  const members = await store.recipients(
-    building.id,
-    without(Object.keys(byAudience), ADMINS),
-    ADMINS in byAudience,
+  const byAudience = groupBy(notices, ({ to, unitId }) => to ?? unitId);
+  const [unitIds, capabilities] = ['unitId', 'to'].map((key) =>
+    uniq(compact(notices.map((notice) => notice[key]))),
   );
+  const members = await store.recipients(building.id, unitIds, capabilities.flatMap(rolesThatCan));
 
   const rows = members.flatMap((member) => {
     const { userId, mutedTopics } = member;
     const viewer = viewerOf(member, building);
-    const audiences = [...(userId === user?.id ? [] : member.unitIds), viewer.isAdmin && ADMINS];
+    const audiences = [
+      ...(userId === user?.id ? [] : member.unitIds),
+      ...capabilities.filter(viewer.can),
+    ];
     return audiences
       .flatMap((audience) => byAudience[audience] ?? [])
       .filter(

@@ -3,7 +3,7 @@ export function announce(
   ctx,
   action,
   payment,
-  { kind, to, label = payment.receipt.unitLabel, reason, ...logged },
+  { kind, audience, label = payment.receipt.unitLabel, reason, ...logged },
 ) {
   const { id: paymentId, unitId, amount, receiptNo } = payment;
   const details = { paymentId, unitId, label, amount, receiptNo, reason };
@@ -11,6 +11,6 @@ export function announce(
   if (kind)
     ctx.notify(kind, {
       details,
-      ...(to ?? { unitId, allows: (viewer, userId) => viewer.seesPayment(payment, userId) }),
+      ...(audience ?? { unitId, allows: (viewer, userId) => viewer.seesPayment(payment, userId) }),
     });
 }

@@ -5,7 +5,7 @@ import { found } from '../../shared/refusals.js';
 import { ownRows } from '../units/lookup.js';
 
 export function presentPayment({ viewer, user, settings }, payment) {
-  const { seq, proofFileId, ...shown } = payment;
+  const { seq, used, proofFileId, ...shown } = payment;
   const { receiptNo, verifyToken: token } = payment;
   return {
     ...shown,

@@ -1,6 +1,7 @@
+import { saveLinks } from '../../books/coverage.js';
+import { changeEntry } from '../../books/entries.js';
 import { changesTo } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
-import { moveFund, refreshAccounts } from '../totals/service.js';
 import { findUnit } from '../units/lookup.js';
 import { announce } from './announce.js';
 import { issueReceipts } from './issue-receipts.js';
@@ -15,38 +16,36 @@ async function takeFrom(ctx, status) {
 }
 
 async function end(ctx, payment, patch, notice) {
-  await ctx.store.payments.update({ id: payment.id }, patch);
-  await refreshAccounts(ctx, [payment.unitId]);
+  const ended = await changeEntry(ctx, 'payments', payment, patch);
   const { label } = await findUnit(ctx, payment.unitId);
   announce(ctx, `payment.${patch.status}`, payment, { ...notice, label, reason: ctx.body.reason });
-  return presentPayment(ctx, { ...payment, ...patch });
+  return presentPayment(ctx, ended);
 }
 
 export async function confirmPayment(ctx) {
-  const { store, body } = ctx;
+  const { body } = ctx;
   const pending = await takeFrom(ctx, 'pending');
   const correction = changesTo(pending, body);
-
-  const {
-    payments: [payment],
-    accounts,
-  } = await issueReceipts(ctx, [{ ...pending, ...body }], { wasPending: pending.amount });
-  await Promise.all([
-    store.payments.update({ id: pending.id }, changesTo(pending, payment).after),
-    store.saveAccounts(accounts),
-  ]);
+  const { payments, links } = await issueReceipts(ctx, [{ ...pending, ...body }]);
+  const payment = await changeEntry(
+    ctx,
+    'payments',
+    pending,
+    changesTo(pending, payments[0]).after,
+  );
+  await saveLinks(ctx, links);
   announce(ctx, 'payment.confirmed', payment, { kind: 'payment_confirmed', ...correction });
   return presentPayment(ctx, payment);
 }
 
 export async function rejectPayment(ctx) {
   const payment = await takeFrom(ctx, 'pending');
-  const to = { unitId: payment.unitId, allows: (_, userId) => userId === payment.recordedBy };
+  const audience = { unitId: payment.unitId, allows: (_, userId) => userId === payment.recordedBy };
   return end(
     ctx,
     payment,
     { status: 'rejected', rejectReason: ctx.body.reason },
-    { kind: 'payment_rejected', to },
+    { kind: 'payment_rejected', audience },
   );
 }
 
@@ -58,7 +57,6 @@ export async function withdrawPayment(ctx) {
 
 export async function voidPayment(ctx) {
   const payment = await takeFrom(ctx, 'confirmed');
-  moveFund(ctx, -payment.amount);
   return end(
     ctx,
     payment,

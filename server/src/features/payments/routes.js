@@ -31,7 +31,7 @@ export const paymentRoutes = [
   {
     on: 'POST B/payments/batch',
     summary: 'Records several payments, all or none, and lists them.',
-    access: 'admin',
+    access: 'takeMoney',
     body: paymentBatchSchema,
     status: 201,
     run: recordPayments,
@@ -39,7 +39,7 @@ export const paymentRoutes = [
   {
     on: 'GET B/payments/nearby',
     summary: 'Lists the live payments within three days of `date`, to check for a duplicate.',
-    access: 'admin',
+    access: 'takeMoney',
     query: nearbyQuerySchema,
     run: listNearbyPayments,
   },
@@ -52,21 +52,21 @@ export const paymentRoutes = [
   {
     on: 'POST B/payments/:paymentId/confirm',
     summary: 'Confirms a pending payment, for `amount` if another sum arrived, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: confirmationSchema,
     run: confirmPayment,
   },
   {
     on: 'POST B/payments/:paymentId/reject',
     summary: 'Rejects a pending payment, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: reasonSchema,
     run: rejectPayment,
   },
   {
     on: 'POST B/payments/:paymentId/void',
     summary: 'Voids a confirmed payment, which keeps its receipt number, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: reasonSchema,
     run: voidPayment,
   },

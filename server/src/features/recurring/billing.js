@@ -1,8 +1,13 @@
 import { datesDue, periodOf, splitAmong, sumOf } from '@sullam/ledger';
-import { refusalIn } from '../../shared/refusals.js';
+import { refusalIn } from '../../shared/write.js';
 import { raiseCharges } from '../charges/service.js';
 import { billAutoDues } from '../dues/automatic.js';
 import { allUnits } from '../units/lookup.js';
+
+export async function saveRule(ctx, { id }, patch) {
+  await ctx.store.recurringCharges.update({ id }, patch);
+  ctx.touchAll();
+}
 
 /** Bills each date that has come. The next date moves on in the same transaction, and never back. */
 export async function billRule(ctx, rule) {
@@ -21,10 +26,11 @@ export async function billRule(ctx, rule) {
     );
     ctx.log('rule.billed', { ruleId: rule.id, name: rule.name, amount: sumOf(charges) });
   }
-  await ctx.store.recurringCharges.update(
-    { id: rule.id },
-    { nextDate: next, state: next ? 'active' : 'stopped', pauseCause: null },
-  );
+  await saveRule(ctx, rule, {
+    nextDate: next,
+    state: next ? 'active' : 'stopped',
+    pauseCause: null,
+  });
 }
 
 /** Bills all that the building's rules and automatic dues have come to by today. */
@@ -36,11 +42,11 @@ export async function billWhatIsDue(ctx) {
     { order: ['seq'] },
   );
   for (const rule of rules) {
-    const cause = await refusalIn(() => billRule(ctx, rule));
+    const cause = await refusalIn(ctx, () => billRule(ctx, rule));
     if (!cause) continue;
     const details = { ruleId: rule.id, name: rule.name, cause };
-    await store.recurringCharges.update({ id: rule.id }, { state: 'paused', pauseCause: cause });
+    await saveRule(ctx, rule, { state: 'paused', pauseCause: cause });
     ctx.log('rule.paused', details);
-    ctx.notify('rule_paused', { details });
+    ctx.notify('rule_paused', { to: 'keepBooks', details });
   }
 }

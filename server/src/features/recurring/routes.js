@@ -16,13 +16,13 @@ export const recurringRoutes = [
   {
     on: 'GET B/recurring-charges',
     summary: 'Lists the rules, each with its `state` and `nextDate`.',
-    access: 'admin',
+    access: 'readBooks',
     ...shortList(listRules),
   },
   {
     on: 'POST B/recurring-charges',
     summary: 'Saves a rule, creates the charges of a past start, and gives the rule.',
-    access: 'admin',
+    access: 'keepBooks',
     body: ruleSchema,
     status: 201,
     run: createRule,
@@ -30,32 +30,32 @@ export const recurringRoutes = [
   {
     on: `GET ${RULE}`,
     summary: 'Gives the rule, with the `history` of what it has billed.',
-    access: 'admin',
+    access: 'readBooks',
     run: showRule,
   },
   {
     on: `PUT ${RULE}`,
     summary: 'Changes the rule for future periods, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: ruleChangeSchema,
     run: changeRule,
   },
   {
     on: `POST ${RULE}/pause`,
     summary: 'Pauses the rule. Periods that pass meanwhile are skipped.',
-    access: 'admin',
+    access: 'keepBooks',
     run: pauseRule,
   },
   {
     on: `POST ${RULE}/resume`,
     summary: 'Resumes the rule. One that paused itself catches up.',
-    access: 'admin',
+    access: 'keepBooks',
     run: resumeRule,
   },
   {
     on: `POST ${RULE}/stop`,
     summary: 'Stops the rule for good. Its charges stay.',
-    access: 'admin',
+    access: 'keepBooks',
     run: stopRule,
   },
 ];

@@ -7,7 +7,7 @@ import { findRow } from '../../shared/rows.js';
 import { checkAfterOpening } from '../buildings/opening.js';
 import { sharesFor } from '../charges/service.js';
 import { allUnits } from '../units/lookup.js';
-import { billRule, billWhatIsDue } from './billing.js';
+import { billRule, billWhatIsDue, saveRule } from './billing.js';
 
 const present = ({ seq, ...rule }) => ({ ...rule, active: rule.state === 'active' });
 
@@ -62,7 +62,7 @@ async function alter(ctx, action, work) {
   await billWhatIsDue(ctx);
   const rule = await findRule(ctx);
   if (rule.state === 'stopped') refuse('rule_stopped');
-  const save = (patch) => ctx.store.recurringCharges.update({ id: rule.id }, patch);
+  const save = (patch) => saveRule(ctx, rule, patch);
   ctx.log(action, { ruleId: rule.id, name: rule.name, ...(await work(rule, save)) });
   return present(await findRule(ctx));
 }

@@ -1,7 +1,6 @@
 import { TOPIC_OF, dayIn } from '@sullam/ledger';
 import { isExpired } from '../../shared/write.js';
 import { WORDING, moneyText } from '../../wording/index.js';
-import { standingsOf } from '../units/standings.js';
 import { isDaytime } from './schedule.js';
 
 // A reminder that an admin has just asked for goes at any hour. A late one waits for the morning.
@@ -19,10 +18,10 @@ export async function reminderMail({ store, clock, settings }, { userId, unitId,
   const unit = await store.units.findOne({ id: unitId });
   const building = await store.buildings.findOne({ id: unit.buildingId });
   const member = await store.memberships.findOne({ userId, buildingId: building.id });
-  const ctx = { store, building, today: dayIn(building.timeZone, now) };
-  const amount = amountToRemindOf((await standingsOf(ctx, [unit]))[0]);
+  const amount = amountToRemindOf(unit.standing);
   const isHeard = member?.unitIds.includes(unitId) && user.email && wantsReminders(user);
-  if (!isHeard || amount === 0 || isExpired(ctx)) return null;
+  if (!isHeard || amount === 0 || isExpired({ building, today: dayIn(building.timeZone, now) }))
+    return null;
   return {
     to: user.email,
     notNow: now - createdAt > FRESH_MS && !isDaytime(building, now),

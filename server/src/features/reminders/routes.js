@@ -6,7 +6,7 @@ export const reminderRoutes = [
     on: 'POST B/reminders',
     summary:
       'Reminds these units, or all that owe. A unit is reminded at most once a day. Gives the ids of those `reminded`, of those `alreadyReminded` today, and of those `unreached` because no member would hear.',
-    access: 'admin',
+    access: 'keepBooks',
     body: reminderSchema,
     run: remindNow,
   },

@@ -1,28 +1,25 @@
-import { addDays, netOf } from '@sullam/ledger';
+import { addDays } from '@sullam/ledger';
 import { groupBy, partition } from 'es-toolkit';
+import { settleTouched } from '../../books/settling.js';
 import { queueMessages } from '../messages/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
-import { standingsOf } from '../units/standings.js';
 import { amountToRemindOf, wantsReminders } from './mail.js';
 import { REMINDER_OFFSETS } from './schedule.js';
 
 // After downtime, a reminder is still worth sending until the next one would replace it.
 const STALE_AFTER_DAYS = 6;
 
-async function debtsOf(ctx, units, isDue) {
-  const standings = await standingsOf(ctx, units);
-  return units
-    .map((unit, i) => ({ ...unit, amount: amountToRemindOf(standings[i]) }))
-    .filter(({ id, amount }, i) => amount > 0 && isDue(id, standings[i]));
-}
+const FOR_REMINDING = ['id', 'label', 'standing', 'remindedOn'];
 
 const idsOf = (units) => units.map(({ id }) => id);
 
 /** Reminds the members of those units that owe, each unit at most once a day. */
-async function remind(ctx, units, isDue = () => true) {
+async function remind(ctx, units) {
   const { store, building, user, today } = ctx;
-  const owing = await debtsOf(ctx, units, isDue);
-  const listeners = (await store.recipients(building.id, idsOf(owing), false))
+  const owing = units
+    .map((unit) => ({ ...unit, amount: amountToRemindOf(unit.standing) }))
+    .filter(({ amount }) => amount > 0);
+  const listeners = (await store.recipients(building.id, idsOf(owing), []))
     .filter((member) => member.userId !== user?.id && wantsReminders(member))
     .flatMap(({ userId, email, unitIds }) => unitIds.map((unitId) => ({ userId, email, unitId })));
   const listenersOf = groupBy(listeners, ({ unitId }) => unitId);
@@ -43,7 +40,7 @@ async function remind(ctx, units, isDue = () => true) {
 }
 
 export async function remindNow(ctx) {
-  const units = await allUnits(ctx);
+  const units = await allUnits(ctx, FOR_REMINDING);
   checkUnitIds(units, ctx.body);
   const chosen = ctx.body.unitIds && new Set(ctx.body.unitIds);
   const result = await remind(
@@ -65,12 +62,10 @@ export async function sendScheduledReminders(ctx, { silently }) {
   if (silently || days.length === 0) return;
 
   const dueDate = days.flatMap((day) => REMINDER_OFFSETS.map((offset) => addDays(day, -offset)));
-  const charged = await store.charges.sums(
-    { buildingId: building.id, dueDate, voidReason: null },
-    { by: ['unitId', 'dueDate'], of: ['amount', 'waived'] },
+  await settleTouched(ctx);
+  const unpaid = await store.openCharges.find({ buildingId: building.id, dueDate });
+  await remind(
+    ctx,
+    await store.units.find({ id: unpaid.map(({ unitId }) => unitId) }, { fields: FOR_REMINDING }),
   );
-  const byUnit = groupBy(charged.filter(netOf), ({ unitId }) => unitId);
-  // Payments go to the oldest charge, so all those from the first unpaid one on are unpaid.
-  const isUnpaid = (id, { since }) => byUnit[id].some((charge) => charge.dueDate >= since);
-  await remind(ctx, await store.units.find({ id: Object.keys(byUnit) }), isUnpaid);
 }

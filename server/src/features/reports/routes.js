@@ -6,9 +6,8 @@ export const reportRoutes = [
     on: 'GET B/reports/:period',
     summary:
       'For `YYYY` or `YYYY-MM`, gives `openingBalance, income, otherIncome, expenses, refunds, closingBalance, totalArrears, totalCredit, byCategory, byMonth, arrears, asOf`.',
-    access: 'reports',
+    access: 'seeReports',
     params: reportPeriodSchema,
-    snapshot: true,
     run: showReport,
   },
 ];

@@ -1,12 +1,14 @@
-import { periodOf, periodsBetween, spanOf, sumOf, totalsOf } from '@sullam/ledger';
+import { FLOWS, periodOf, periodsBetween, spanOf, sumOf, totalsOf } from '@sullam/ledger';
 import { mapValues } from 'es-toolkit';
 import { closingOn } from './closing.js';
-import { cashSums, netCash, sumsOfTerm } from './movements.js';
+
+/** The four terms of the fund, each with the source of its movements. */
+const TERMS = { income: 'payment', otherIncome: 'income', expenses: 'expense', refunds: 'refund' };
 
 function arrearsFor(viewer, units, asOf) {
   const wasTheirs = (id) => viewer.holds(id) && asOf >= viewer.seesFrom(id);
   return units
-    .filter(({ id, balance }) => balance < 0 && (viewer.seesOtherUnits || wasTheirs(id)))
+    .filter(({ id, balance }) => balance < 0 && (viewer.can('seeOtherUnits') || wasTheirs(id)))
     .map(({ id, label, ownerName, balance }) => ({
       unitId: id,
       label,
@@ -17,25 +19,29 @@ function arrearsFor(viewer, units, asOf) {
 }
 
 export async function showReport(ctx) {
-  const { viewer, params, today } = ctx;
+  const { store, building, viewer, params, today } = ctx;
   const [from, last] = spanOf(params.period);
   const asOf = last < today ? last : today;
-  const days = { gte: from, lte: asOf };
+  const where = { buildingId: building.id, day: { gte: from, lte: asOf } };
   const [closing, cash, categories] = await Promise.all([
     closingOn(ctx, asOf),
-    cashSums(ctx, days, () => ['date']),
-    viewer.seesExpenses ? sumsOfTerm(ctx, 'expenses', days, ['category']) : [],
+    store.movements.sums({ ...where, source: Object.values(TERMS) }, { by: ['source', 'day'] }),
+    viewer.can('seeExpenses')
+      ? store.movements.sums({ ...where, source: 'expense' }, { by: ['category'] })
+      : [],
   ]);
   const { totalArrears = null, totalCredit = null } = viewer.seesTotals(closing.units)
     ? totalsOf(closing.units)
     : {};
   const termsIn = (period) =>
-    mapValues(cash, (sums) => sumOf(sums.filter(({ date }) => date.startsWith(period))));
+    mapValues(TERMS, (source) =>
+      sumOf(cash.filter((sum) => sum.source === source && sum.day.startsWith(period))),
+    );
 
   return {
     period: params.period,
     asOf,
-    openingBalance: closing.fund - netCash(cash),
+    openingBalance: closing.fund - sumOf(cash, ({ source, amount }) => FLOWS[source] * amount),
     ...termsIn(params.period),
     closingBalance: closing.fund,
     totalArrears,

@@ -23,30 +23,31 @@ async function recoverBuilding(ctx, minutesLost) {
   // A code may have been used or revoked since. An admin can renew it.
   await store.invites.update({ ...where, expiresAt: { gt: now } }, { expiresAt: now });
   ctx.log('books.restored', details);
-  ctx.notify('books_restored', { details });
+  ctx.notify('books_restored', { to: 'keepBooks', details });
 }
 
 /**
  * A restored backup has forgotten whatever came after it. This makes sure that none of that comes
  * back to life or is handed out again, and tells the admins.
  */
-export async function recoverIfRestored(parts) {
-  if (!(await parts.store.isRestoredCopy())) return;
-  await inTransaction(parts, async (ctx) => {
-    const { store, clock, logger } = ctx;
-    if (!(await store.settleIn())) return;
-    await store.sessions.remove({});
-    await store.signInCodes.remove({});
-    // The clock is ahead of every cursor, also of those handed out after an earlier restore.
-    await store.moveInboxesTo(clock.now());
+async function recover(ctx) {
+  const { store, clock, logger } = ctx;
+  if (!(await store.settleIn())) return;
+  await store.sessions.remove({});
+  await store.signInCodes.remove({});
+  // The clock is ahead of every cursor, also of those handed out after an earlier restore.
+  await store.moveInboxesTo(clock.now());
 
-    const buildings = await store.buildings.find({}, { fields: ['id'], order: ['id'] });
-    let backedUpAt = 0;
-    for (const { id } of buildings)
-      backedUpAt = Math.max(backedUpAt, await lastChangeIn(store, id));
-    const minutesLost = Math.max(0, Math.ceil((clock.now() - backedUpAt) / MINUTE_MS));
-    for (const { id } of buildings)
-      await withBuilding(ctx, id, (locked) => recoverBuilding(locked, minutesLost));
-    logger.warn('the database is a restored copy: sessions are ended, and admins are told');
-  });
+  const buildings = await store.buildings.find({}, { fields: ['id'], order: ['id'] });
+  let backedUpAt = 0;
+  for (const { id } of buildings) backedUpAt = Math.max(backedUpAt, await lastChangeIn(store, id));
+  const minutesLost = Math.max(0, Math.ceil((clock.now() - backedUpAt) / MINUTE_MS));
+  for (const { id } of buildings)
+    await withBuilding(ctx, id, (locked) => recoverBuilding(locked, minutesLost));
+  logger.warn('the database is a restored copy: sessions are ended, and admins are told');
+}
+
+export async function recoverIfRestored(parts) {
+  if (await parts.store.isRestoredCopy())
+    await inTransaction(parts, recover, { onRestoredCopy: true });
 }

@@ -6,7 +6,7 @@ export const subscriptionRoutes = [
     on: 'POST B/subscription',
     summary:
       "Checks a store's proof of purchase, extends the subscription once for it, and gives the building.",
-    access: 'admin',
+    access: 'manageBuilding',
     body: purchaseSchema,
     whenExpired: true,
     run: applyPurchase,

@@ -4,11 +4,9 @@ import { presentBuilding } from '../buildings/present.js';
 import { billWhatIsDue } from '../recurring/billing.js';
 
 export async function extendSubscription(ctx, months, planId) {
-  const { store, building, user, today } = ctx;
+  const { building, user, today } = ctx;
   const subscriptionExpiresAt = extendedBy(months, building, today);
-  const patch = { subscriptionExpiresAt, ...(user && { subscriptionOwnerId: user.id, planId }) };
-  await store.buildings.update({ id: building.id }, patch);
-  Object.assign(building, patch);
+  ctx.change({ subscriptionExpiresAt, ...(user && { subscriptionOwnerId: user.id, planId }) });
   ctx.log('plan.extended', { day: subscriptionExpiresAt });
   // What waited while the building was read-only is billed now, on its original dates.
   await billWhatIsDue(ctx);

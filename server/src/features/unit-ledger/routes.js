@@ -7,7 +7,6 @@ export const unitLedgerRoutes = [
     summary: "Lists the unit's entries, newest first, each with the `balance` after it.",
     access: 'unit',
     query: pageQuerySchema,
-    snapshot: true,
     run: listEntries,
   },
   {
@@ -15,7 +14,6 @@ export const unitLedgerRoutes = [
     summary: 'Gives `{ from, to, openingBalance, closingBalance, items }`, oldest first.',
     access: 'unit',
     query: statementQuerySchema,
-    snapshot: true,
     run: showStatement,
   },
 ];

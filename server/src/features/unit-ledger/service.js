@@ -1,4 +1,5 @@
-import { finalBalanceOf, openCharges, periodRuns, sumOf } from '@sullam/ledger';
+import { openDebts, periodRuns, sumOf } from '@sullam/ledger';
+import { readUnitBooks } from '../../books/unit-books.js';
 import { NEWEST_FIRST, pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findUnit } from '../units/lookup.js';
@@ -18,8 +19,8 @@ async function firstLine(ctx, unit, balance) {
   if (!movedIn)
     return balance === 0 ? [] : [{ ...line, type: 'opening', date: ctx.building.openedOn }];
 
-  const [history] = await ctx.store.unitHistories([unit.id]);
-  const unpaid = openCharges(history).filter((charge) => charge.dueDate < movedIn);
+  const [{ book }] = await readUnitBooks(ctx, [unit.id]);
+  const unpaid = openDebts(book).filter(({ chargeId, dueDate }) => chargeId && dueDate < movedIn);
   return [
     {
       ...line,
@@ -30,16 +31,15 @@ async function firstLine(ctx, unit, balance) {
   ];
 }
 
-/** Walks back from the kept balance, so that the newest page never sums the years behind it. */
 async function entriesWithBalances(ctx, { after, limit }) {
   const { store, today } = ctx;
   const scope = scopeOf(ctx);
-  const [unit, rows, newer] = await Promise.all([
+  const [unit, rows, effect] = await Promise.all([
     findUnit(ctx, scope.unitId),
-    store.unitEntries(scope, { after, limit }),
-    after ? store.effectSince(scope, after) : 0,
+    store.ledgerPage(scope, { after, limit }),
+    store.effectUpTo(scope, after),
   ]);
-  let balance = finalBalanceOf(unit.account) - newer;
+  let balance = unit.openingBalance + effect;
   for (const row of rows) {
     // A charge that is not due yet is in no balance.
     row.balance = row.date > today ? null : balance;

@@ -1,10 +1,19 @@
+import { groupBy } from 'es-toolkit';
 import { found } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 
-export const allUnits = ({ store, building }, fields) =>
+const FOR_BILLING = ['id', 'label', 'areaM2', 'shares', 'archived'];
+
+export const allUnits = ({ store, building }, fields = FOR_BILLING) =>
   store.units.find({ buildingId: building.id }, { order: ['position'], fields });
 
 export const findUnit = (ctx, id) => findRow(ctx, 'units', id);
+
+/** These rows, each with a `unitId`, in the building's order of units. */
+export async function inUnitOrder(ctx, rows) {
+  const byUnit = groupBy(rows, ({ unitId }) => unitId);
+  return (await allUnits(ctx, ['id'])).flatMap(({ id }) => byUnit[id] ?? []);
+}
 
 /** Refuses a request that names a unit of another building anywhere in it. */
 export function checkUnitIds(units, { unitIds, customAmounts, overrides, previewed, moveIns }) {
@@ -15,7 +24,7 @@ export function checkUnitIds(units, { unitIds, customAmounts, overrides, preview
 
 /** Filters for the rows of a member's own units since they moved in. An admin needs none. */
 export function ownRows({ viewer, membership }, dayField) {
-  if (viewer.isAdmin) return undefined;
+  if (viewer.can('readBooks')) return undefined;
   return membership.unitIds.map((unitId) => ({
     unitId,
     [dayField]: { gte: viewer.seesFrom(unitId) },

@@ -1,6 +1,6 @@
 import { unitChangeSchema, unitListSchema, unitSchema } from '@sullam/ledger';
 import { addUnit, addUnits, changeUnit } from './service.js';
-import { listUnits, showUnit } from './standings.js';
+import { listUnits, showUnit } from './reading.js';
 
 export const unitRoutes = [
   {
@@ -8,12 +8,11 @@ export const unitRoutes = [
     summary: "Lists the units that the caller may see, whole and in the building's order.",
     access: 'member',
     run: listUnits,
-    send: (res, items) => res.type('json').send(`{"items":${items},"next":null}`),
   },
   {
     on: 'POST B/units',
     summary: 'Adds a unit, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: unitSchema,
     status: 201,
     run: addUnit,
@@ -21,7 +20,7 @@ export const unitRoutes = [
   {
     on: 'POST B/units/batch',
     summary: 'Adds several units, all or none, and lists them.',
-    access: 'admin',
+    access: 'keepBooks',
     body: unitListSchema,
     status: 201,
     run: addUnits,
@@ -30,13 +29,12 @@ export const unitRoutes = [
     on: 'GET B/units/:unitId',
     summary: 'Gives the unit. `open` lists its unpaid charges, oldest first.',
     access: 'unit',
-    snapshot: true,
     run: showUnit,
   },
   {
     on: 'PATCH B/units/:unitId',
     summary: 'Changes or archives a unit, and gives it.',
-    access: 'admin',
+    access: 'keepBooks',
     body: unitChangeSchema,
     run: changeUnit,
   },

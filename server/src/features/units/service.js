@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, buildAccount, labelKey, normalisePhone } from '@sullam/ledger';
+import { LIMITS, labelKey, normalisePhone } from '@sullam/ledger';
+import { settleTouched } from '../../books/settling.js';
 import { changesTo } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { checkOpeningFits } from '../buildings/opening.js';
-import { refreshAccounts, withStandings } from '../totals/service.js';
 import { allUnits, findUnit } from './lookup.js';
-import { presentOneUnit, presentUnits } from './standings.js';
+import { presentUnits } from './reading.js';
 
 function storedPhone({ phone, label }, { country }) {
   return (
@@ -23,12 +23,12 @@ function checkLabels(units) {
 }
 
 export async function insertUnits(ctx, given) {
-  const { store, building, today } = ctx;
+  const { store, building } = ctx;
   const existing = await allUnits(ctx, ['label']);
   if (existing.length + given.length > LIMITS.units) refuse('too_many_units');
   checkLabels([...existing, ...given]);
 
-  const drafts = given.map(({ id = randomUUID(), openingBalance = 0, ...unit }, index) => ({
+  const units = given.map(({ id = randomUUID(), openingBalance = 0, ...unit }, index) => ({
     id,
     buildingId: building.id,
     position: existing.length + index,
@@ -39,25 +39,29 @@ export async function insertUnits(ctx, given) {
     phone: storedPhone(unit, building) ?? null,
     openingBalance,
     archived: false,
-    account: buildAccount({ openingBalance, paid: 0, refunded: 0, charges: [] }, today),
   }));
-  const units = withStandings(ctx, drafts);
+  ctx.touchAll();
   await store.units.insertMany(units);
   if (units.some((unit) => unit.openingBalance)) await checkOpeningFits(ctx, 'openingBalance');
   return units;
+}
+
+async function presentChanged(ctx, units) {
+  await settleTouched(ctx);
+  const shown = await presentUnits(ctx, { id: units.map(({ id }) => id) });
+  return shown.map((unit) => ({ ...unit, buildingId: ctx.building.id }));
 }
 
 async function add(ctx, given) {
   const units = await insertUnits(ctx, given);
   if (units.length === 1) ctx.log('unit.added', { label: units[0].label });
   if (units.length > 1) ctx.log('units.added', { count: units.length });
-  return units;
+  return presentChanged(ctx, units);
 }
 
-export const addUnit = async (ctx) => presentOneUnit(ctx, (await add(ctx, [ctx.body]))[0]);
+export const addUnit = async (ctx) => (await add(ctx, [ctx.body]))[0];
 
-export const addUnits = async (ctx) =>
-  wholeList(await presentUnits(ctx, await add(ctx, ctx.body.units)));
+export const addUnits = async (ctx) => wholeList(await add(ctx, ctx.body.units));
 
 export async function changeUnit(ctx) {
   const { reason, ...patch } = ctx.body;
@@ -68,8 +72,10 @@ export async function changeUnit(ctx) {
     await ctx.store.units.update({ id }, changes.after);
     if (label) checkLabels(await allUnits(ctx, ['label']));
     if (openingBalance) await checkOpeningFits(ctx, 'openingBalance');
-    if (openingBalance !== undefined) await refreshAccounts(ctx, [id]);
+    // One unit's weight changes every unit's share of what is to come.
+    if (['areaM2', 'shares', 'archived'].some((name) => name in changes.after)) ctx.touchAll();
+    ctx.touch([id]);
     ctx.log('unit.changed', { unitId: id, label: unit.label, reason, ...changes });
   }
-  return presentOneUnit(ctx, await findUnit(ctx, id));
+  return (await presentChanged(ctx, [{ id }]))[0];
 }

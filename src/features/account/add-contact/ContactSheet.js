@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { CheckStep, CodeSteps } from '../../../entities/user/CodeSteps';
+import { CheckStep, CodeSteps, requestCode } from '../../../entities/user/CodeSteps';
 import { Failure } from '../../../shared/api/failure';
 import { useFormat } from '../../../shared/i18n';
 import { Button, Sheet, Text } from '../../../shared/ui';
-import { linkContact, requestCode } from './api';
+import { toastFailure } from '../../../shared/ui/toast';
+import { linkContact } from './api';
 
 /** Replacing a contact takes a second code, sent to one of the account's present `contacts`. */
 function PresentContactSteps({ contacts, onProve }) {
@@ -45,11 +46,14 @@ export function ContactSheet({ onClose }) {
   const replace = (current) =>
     linkContact({ ...replacing.proof, current }).then(onClose, (failure) => {
       const code = failure.fields?.['current.code'];
-      throw new Failure({ ...failure, fields: code && { code } });
+      if (!failure.fields?.code) throw new Failure({ ...failure, fields: code && { code } });
+      // The first code has run out meanwhile.
+      toastFailure(failure);
+      setReplacing(null);
     });
 
   return (
-    <Sheet title={t('account.addContact')} onClose={onClose}>
+    <Sheet title={t(replacing ? 'account.replaceContact' : 'account.addContact')} onClose={onClose}>
       {replacing ? (
         <PresentContactSteps contacts={replacing.contacts} onProve={replace} />
       ) : (

@@ -2,6 +2,4 @@ import { keepUser } from '../../../entities/user/hooks';
 import { send } from '../../../shared/api/client';
 import { paths } from '../../../shared/api/paths';
 
-export const requestCode = (contact) => send('post', paths.requestCode, contact);
-
 export const linkContact = (proofs) => send('post', paths.linkContact, proofs).then(keepUser);

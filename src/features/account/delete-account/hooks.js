@@ -1,3 +1,4 @@
+import { roleCan } from '@sullam/ledger';
 import { useQuery } from '@tanstack/react-query';
 import { get, send } from '../../../shared/api/client';
 import { paths, pathsIn } from '../../../shared/api/paths';
@@ -5,7 +6,9 @@ import { discardEntry, useOutbox } from '../../../shared/outbox';
 import { endSession } from '../../../shared/session';
 
 async function findDependents() {
-  const run = (await get(paths.buildings)).items.filter(({ role }) => role === 'admin');
+  const run = (await get(paths.buildings)).items.filter(({ role }) =>
+    roleCan(role, 'manageMembers'),
+  );
   const withOthers = async (building) => ({
     building,
     others: (await get(pathsIn(building).members())).items.filter(
@@ -13,7 +16,7 @@ async function findDependents() {
     ),
   });
   return (await Promise.all(run.map(withOthers))).filter(
-    ({ others }) => !others.some(({ role }) => role === 'admin'),
+    ({ others }) => !others.some(({ role }) => roleCan(role, 'manageMembers')),
   );
 }
 

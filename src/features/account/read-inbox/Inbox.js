@@ -3,7 +3,7 @@ import { describeNotice } from '../../../entities/notice';
 import { send } from '../../../shared/api/client';
 import { paths } from '../../../shared/api/paths';
 import { useFormat } from '../../../shared/i18n';
-import { goWhenReady } from '../../../shared/session/errand';
+import { goWhenReady } from '../../../shared/session/destination';
 import { Blank, CardSlice, Chip, Line, List } from '../../../shared/ui';
 
 export function Inbox({ query, buildings }) {
@@ -21,7 +21,7 @@ export function Inbox({ query, buildings }) {
   }, [unread, cursor, refetch]);
 
   function line(item, place) {
-    const { icon, tone, title, body, errand } = describeNotice(f, item, buildings);
+    const { icon, tone, title, body, destination } = describeNotice(f, item, buildings);
     return (
       <CardSlice {...place}>
         <Line
@@ -31,7 +31,7 @@ export function Inbox({ query, buildings }) {
           title={body}
           caption={f.facts(f.text(title), f.moment(item.createdAt))}
           below={item.seq > seen && <Chip tone="blue" title={f.t('notices.new')} />}
-          onPress={() => goWhenReady(errand)}
+          onPress={() => goWhenReady(destination)}
         />
       </CardSlice>
     );

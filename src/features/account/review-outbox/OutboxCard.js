@@ -4,7 +4,7 @@ import { fieldWords, valueWords } from '../../../entities/change/wording';
 import { useFormat } from '../../../shared/i18n';
 import { discardEntry, retryEntry, splitEntry } from '../../../shared/outbox';
 import { Photo, UploadProgress } from '../../../shared/photos/Photo';
-import { goWhenReady } from '../../../shared/session/errand';
+import { goWhenReady } from '../../../shared/session/destination';
 import {
   Button,
   Caption,

@@ -2,13 +2,13 @@ import { partition } from 'es-toolkit';
 import { useFormat } from '../../../shared/i18n';
 import { InCurrency } from '../../../shared/i18n/LocaleProvider';
 import { useOutbox } from '../../../shared/outbox';
-import { sortOut } from '../../../shared/outbox/order';
+import { readyAndHeld } from '../../../shared/outbox/order';
 import { Blank, Heading, List, Stack } from '../../../shared/ui';
 import { OutboxCard } from './OutboxCard';
 
 export function OutboxList() {
   const { t } = useFormat();
-  const { ready, held } = sortOut(useOutbox((state) => state.entries));
+  const { ready, held } = readyAndHeld(useOutbox((state) => state.entries));
   const [refused, behind] = partition(held, (entry) => entry.refusal);
   const waiting = [...behind, ...ready];
   const card = (entry) => (

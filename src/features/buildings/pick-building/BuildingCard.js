@@ -1,4 +1,4 @@
-import { periodOf } from '@sullam/ledger';
+import { periodOf, roleCan } from '@sullam/ledger';
 import { isUnbilled } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { InCurrency } from '../../../shared/i18n/LocaleProvider';
@@ -14,7 +14,7 @@ export function BuildingCard({ building, isOpen, onPress }) {
       icon: 'lock-outline',
       title: t('plan.readOnly'),
     },
-    building.role === 'admin' &&
+    roleCan(building.role, 'keepBooks') &&
       isUnbilled(building, period) && {
         tone: 'blue',
         icon: 'calendar-alert',

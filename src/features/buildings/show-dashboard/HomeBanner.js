@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { roleCan } from '@sullam/ledger';
 import { View } from 'react-native';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
@@ -25,7 +26,7 @@ export function HomeBanner({ bell, children }) {
             <Icon name="chevron-down" tone="onBanner" />
           </Row>
         </Tap>
-        {role === 'admin' && subscriptionStatus === 'trial' && (
+        {roleCan(role, 'manageBuilding') && subscriptionStatus === 'trial' && (
           <Tap onPress={() => navigate('Subscription')} style={styles.trial}>
             <View style={[styles.glass, styles.badge]}>
               <Text variant="small" tone="onBanner" align="center">

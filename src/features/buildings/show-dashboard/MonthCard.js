@@ -8,7 +8,7 @@ export function MonthCard({ dashboard: { month, statusCounts } }) {
   const f = useFormat();
   const { navigate } = useNavigation();
   const { thisMonthUnbilled, waiting } = useBilling();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const { period, collected, expected } = month;
   const name = { month: f.month(period) };
   const progress = f.t('home.collectedOf', {
@@ -21,7 +21,7 @@ export function MonthCard({ dashboard: { month, statusCounts } }) {
       title={f.t('dues.ofMonth', name)}
       aside={expected > 0 && <Caption>{progress}</Caption>}
       onPress={
-        isAdmin
+        can('readBooks')
           ? () => navigate('Units', { filter: collected < expected ? 'uncollected' : 'all' })
           : undefined
       }

@@ -25,10 +25,10 @@ const LATEST = 5;
 /** The building's figures for an owner or resident, as far as they may see them. */
 export function FundCard({ dashboard: { fundBalance, totalArrears, totalCredit } }) {
   const { t, money, month } = useFormat();
-  const { seesReports, seesExpenses } = useViewer();
+  const { can } = useViewer();
   const period = periodOf(useToday());
-  const report = useRead(usePaths().reports(period), {}, { enabled: seesReports }).data;
-  const categories = (seesReports && seesExpenses && report?.byCategory) || [];
+  const report = useRead(usePaths().reports(period), {}, { enabled: can('seeReports') }).data;
+  const categories = (can('seeReports') && can('seeExpenses') && report?.byCategory) || [];
   return (
     <Card
       gap="sm"
@@ -103,7 +103,8 @@ export function OwnUnits({ units }) {
 
 export function Shortcuts() {
   const { t } = useFormat();
-  const forAdmins = [
+  const links = [
+    { opens: 'PaymentBook', icon: 'cash-multiple', tone: 'green', title: t('payments.book') },
     { opens: 'DuesHistory', icon: 'history', tone: 'blue', title: t('dues.history') },
     {
       opens: 'Recurring',
@@ -118,10 +119,6 @@ export function Shortcuts() {
       tone: 'teal',
       title: t('members.andInvites'),
     },
-  ];
-  const links = [
-    { opens: 'PaymentBook', icon: 'cash-multiple', tone: 'green', title: t('payments.book') },
-    ...(useViewer().isAdmin ? forAdmins : []),
     { opens: 'CheckReceipt', icon: 'qrcode-scan', tone: 'grey', title: t('receipts.check') },
   ];
   return <LinksCard links={links} />;

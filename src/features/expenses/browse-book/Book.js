@@ -27,7 +27,7 @@ function IncomeLine({ income }) {
   const paths = usePaths();
   const voidIt = useVoid();
   const { id, amount, source } = income;
-  const canVoid = useViewer().isAdmin && !income.voidReason && !income.waiting;
+  const canVoid = useViewer().can('keepBooks') && !income.voidReason && !income.waiting;
   const onPress = canVoid
     ? () => voidIt('income', paths.incomes(id), { amount, name: source })
     : undefined;
@@ -47,7 +47,7 @@ function IncomeLine({ income }) {
 export function Book({ search }) {
   const { t, month } = useFormat();
   const { navigate } = useNavigation();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const thisMonth = periodOf(useToday());
   const [chosen, setPeriod] = useState(null);
   const [filter, setFilter] = useState('all');
@@ -71,7 +71,7 @@ export function Book({ search }) {
           </Caption>
           {query.data && <Money value={total} variant="title" />}
         </Stack>
-        {isAdmin && (
+        {can('keepBooks') && (
           <Button
             writes
             icon="plus"

@@ -1,5 +1,5 @@
 import { CATEGORIES } from '@sullam/ledger';
-import { CATEGORY_LOOK } from '../../../entities/expense/categories';
+import { categoryLook } from '../../../entities/expense/categories';
 import { CashDayField } from '../../../entities/unit/day-fields';
 import { useFormat } from '../../../shared/i18n';
 import { PhotoField } from '../../../shared/photos/PhotoField';
@@ -20,7 +20,7 @@ export function ExpenseFields({ form }) {
   const categories = CATEGORIES.map((value) => ({
     value,
     title: t(`expenses.category.${value}`),
-    icon: CATEGORY_LOOK[value].icon,
+    icon: categoryLook(value).icon,
   }));
   return (
     <Card>

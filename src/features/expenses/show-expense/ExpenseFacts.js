@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { VoidButton } from '../../../entities/correction/VoidButton';
-import { CATEGORY_LOOK } from '../../../entities/expense/categories';
+import { categoryLook } from '../../../entities/expense/categories';
 import { useFormat } from '../../../shared/i18n';
 import { Photo } from '../../../shared/photos/Photo';
 import {
@@ -25,7 +25,7 @@ export function ExpenseFacts({ expense }) {
   const navigation = useNavigation();
   const paths = usePaths();
   const { id: expenseId, amount, category, voidReason, splitMode, waiting } = expense;
-  const canChange = useViewer().isAdmin && !voidReason && !waiting;
+  const canChange = useViewer().can('keepBooks') && !voidReason && !waiting;
   return (
     <>
       <Page>
@@ -35,8 +35,8 @@ export function ExpenseFacts({ expense }) {
         <Card>
           <Stack align="center" gap="xxs">
             <IconDisc
-              name={CATEGORY_LOOK[category].icon}
-              tone={CATEGORY_LOOK[category].tone}
+              name={categoryLook(category).icon}
+              tone={categoryLook(category).tone}
               size={56}
             />
             <Money value={amount} variant="display" struck={Boolean(voidReason)} />

@@ -1,4 +1,4 @@
-import { inviteSchema } from '@sullam/ledger';
+import { inviteSchema, roleCan } from '@sullam/ledger';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
@@ -32,7 +32,7 @@ export function InviteForm({ units, unitId }) {
   return (
     <>
       <RoleAndUnits form={form} units={units}>
-        {role === 'resident' && <Bound form={form} name="movedInOn" as={MoveInField} />}
+        {!roleCan(role, 'seeHistory') && <Bound form={form} name="movedInOn" as={MoveInField} />}
       </RoleAndUnits>
       <Footer>
         <Button

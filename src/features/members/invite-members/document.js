@@ -1,3 +1,4 @@
+import { roleCan } from '@sullam/ledger';
 import { chunk, keyBy } from 'es-toolkit';
 import { readOf } from '../../../shared/api/reads';
 import { whole } from '../../../shared/print/blocks';
@@ -10,7 +11,7 @@ const TEXT_WIDTH = 48;
 const FRAME_HEIGHT = 22;
 
 /** An admin's code is never put on a slip that is left under a door. */
-export const hasSlip = (invite) => !invite.expired && invite.role !== 'admin';
+export const hasSlip = (invite) => !invite.expired && roleCan(invite.role, 'sendMoney');
 
 /** A slip to cut out for each open invite. */
 export async function slipsDocument({ f, building, paths, load }) {

@@ -1,4 +1,4 @@
-import { inviteAllSchema } from '@sullam/ledger';
+import { inviteAllSchema, roleCan } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { MoveInField } from '../../../entities/member/RoleAndUnits';
@@ -87,7 +87,7 @@ export function InviteAllSheet({ onClose }) {
         label={t('activity.field.role')}
         options={roles}
       />
-      {useWatch({ control: form.control, name: 'role' }) === 'resident' && (
+      {!roleCan(useWatch({ control: form.control, name: 'role' }), 'seeHistory') && (
         <Bound form={form} name="movedInOn" as={MoveInField} />
       )}
     </FormSheet>

@@ -1,4 +1,4 @@
-import { membershipChangeSchema } from '@sullam/ledger';
+import { membershipChangeSchema, roleCan } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
@@ -33,10 +33,7 @@ export function MemberForm({ member, units }) {
   const { t, text } = useFormat();
   const building = useBuilding();
   const finish = useFinish();
-  const form = useLedgerForm(membershipChangeSchema, {
-    ...pick(member, ['role', 'unitIds']),
-    moveIns: member.role === 'resident' ? member.moveIns : {},
-  });
+  const form = useLedgerForm(membershipChangeSchema, pick(member, ['role', 'unitIds', 'moveIns']));
   const [role, unitIds] = useWatch({ control: form.control, name: ['role', 'unitIds'] });
 
   async function remove() {
@@ -52,7 +49,7 @@ export function MemberForm({ member, units }) {
   return (
     <>
       <RoleAndUnits form={form} units={units}>
-        {role === 'resident' && (
+        {!roleCan(role, 'seeHistory') && (
           <Bound
             form={form}
             name="moveIns"

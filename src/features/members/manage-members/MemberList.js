@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMembers, useRoleWords } from '../../../entities/member/hooks';
 import { useFormat } from '../../../shared/i18n';
+import { lookIn } from '../../../shared/theme';
 import { Caption, CardSlice, Line, List, Loaded } from '../../../shared/ui';
 
 const LOOK = {
@@ -14,7 +15,7 @@ export function MemberLine({ member }) {
   const { navigate } = useNavigation();
   return (
     <Line
-      {...LOOK[member.role]}
+      {...lookIn(LOOK, member.role)}
       title={text(member.displayName)}
       caption={useRoleWords()(member)}
       below={<Caption>{code(member.phone ?? member.email)}</Caption>}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Scanner } from '../../../shared/scan/Scanner';
+import { lookIn } from '../../../shared/theme';
 import { Blank, Button, Fact, Notice, RowsCard } from '../../../shared/ui';
 import { checkReceipt } from './api';
 
@@ -35,7 +36,7 @@ export function ReceiptChecker() {
   if (!check) return <Scanner onScan={async (scanned) => setCheck(await checkReceipt(scanned))} />;
   return (
     <Blank
-      {...LOOK[check.result]}
+      {...lookIn(LOOK, check.result)}
       title={t(`receipts.result.${check.result}`)}
       message={t(`receipts.resultHint.${check.result}`)}
     >

@@ -1,4 +1,5 @@
-import { PAYMENT_METHODS, coverage } from '@sullam/ledger';
+import { PAYMENT_METHODS, coverage, isInstalment } from '@sullam/ledger';
+import { uniqBy } from 'es-toolkit';
 import { useViewer } from '../../../entities/building/hooks';
 import { coverageWords } from '../../../entities/charge/wording';
 import { CashDayField } from '../../../entities/unit/day-fields';
@@ -7,7 +8,7 @@ import { AmountField, Bound, Choices, Notice, Row, TextField } from '../../../sh
 
 const MONTHS_AHEAD = [1, 3, 6, 12];
 
-function Covers({ unit, amount, waiting }) {
+function Covers({ open, amount, waiting }) {
   const f = useFormat();
   if (waiting > 0)
     return (
@@ -15,20 +16,20 @@ function Covers({ unit, amount, waiting }) {
         {f.t('payments.alreadyWaiting', { amount: f.money(waiting) })}
       </Notice>
     );
-  if (!unit?.open || !(amount > 0)) return null;
+  if (!open || !(amount > 0)) return null;
   return (
     <Notice tone="green">
-      {f.t('payments.covers', { what: coverageWords(f, coverage(unit.open, amount)) })}
+      {f.t('payments.covers', { what: coverageWords(f, coverage(open, amount)) })}
     </Notice>
   );
 }
 
 export function HowAndWhen({ form }) {
   const { t } = useFormat();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const methods = PAYMENT_METHODS.map((value) => ({ value, title: t(`payments.method.${value}`) }));
-  const date = <Bound form={form} name="date" as={CashDayField} asPill={isAdmin} />;
-  if (!isAdmin) return date;
+  const date = <Bound form={form} name="date" as={CashDayField} asPill={can('takeMoney')} />;
+  if (!can('takeMoney')) return date;
   return (
     <Row spread wrap gap="none">
       <Bound form={form} name="method" as={Choices} options={methods} />
@@ -37,15 +38,49 @@ export function HowAndWhen({ form }) {
   );
 }
 
+/** Shown only while the unit owes for a repair. */
+function Purpose({ unit, collectionId, onCollection }) {
+  const { t, text } = useFormat();
+  const repairs = uniqBy(unit?.open?.filter(isInstalment) ?? [], ({ sourceId }) => sourceId);
+  const options = [
+    { value: null, title: t('payments.oldestFirst') },
+    ...repairs.map(({ sourceId, name }) => ({ value: sourceId, title: text(name) })),
+  ];
+  return (
+    repairs.length > 0 && (
+      <Choices
+        label={t('payments.purpose')}
+        options={options}
+        value={collectionId}
+        onChange={onCollection}
+      />
+    )
+  );
+}
+
+function PayAhead({ unit, amount, aheadBy, onAhead }) {
+  const { t } = useFormat();
+  // Of two spans that cost the same, the longer is the true one.
+  const spans = MONTHS_AHEAD.filter(
+    (count, i) =>
+      unit?.coming &&
+      aheadBy(count) > aheadBy(0) &&
+      aheadBy(count) !== aheadBy(MONTHS_AHEAD[i + 1] ?? 0),
+  );
+  const options = spans.map((count) => ({
+    value: aheadBy(count),
+    title: t('payments.months', { count }),
+  }));
+  return (
+    spans.length > 0 && (
+      <Choices label={t('payments.payAhead')} options={options} value={amount} onChange={onAhead} />
+    )
+  );
+}
+
 export function PaymentFields({ payment }) {
   const { t, money } = useFormat();
   const { form, unit } = payment;
-  const ahead =
-    unit?.usual > 0 &&
-    MONTHS_AHEAD.map((count) => ({
-      value: payment.aheadBy(count),
-      title: t('payments.months', { count }),
-    }));
   return (
     <>
       <Bound
@@ -60,14 +95,8 @@ export function PaymentFields({ payment }) {
       {unit?.pending > 0 && (
         <Notice tone="orange">{t('units.caption.pending', { amount: money(unit.pending) })}</Notice>
       )}
-      {ahead && (
-        <Choices
-          label={t('payments.payAhead')}
-          options={ahead}
-          value={payment.amount}
-          onChange={payment.choose}
-        />
-      )}
+      <Purpose {...payment} />
+      <PayAhead {...payment} />
       <HowAndWhen form={form} />
     </>
   );
@@ -82,7 +111,7 @@ export function PayerAndNote({ payment: { form, unit } }) {
         name="payerName"
         as={TextField}
         label={t('payments.payer')}
-        placeholder={(useViewer().isAdmin && unit?.ownerName) || ''}
+        placeholder={(useViewer().can('takeMoney') && unit?.ownerName) || ''}
       />
       <Bound form={form} name="note" as={TextField} label={t('common.note')} />
     </>

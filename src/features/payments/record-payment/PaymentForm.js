@@ -12,7 +12,7 @@ import { PayerAndNote, PaymentFields } from './PaymentFields';
 export function PaymentForm({ units, start }) {
   const { t } = useFormat();
   const finish = useFinish();
-  const { isAdmin, opens } = useViewer();
+  const { can, opens } = useViewer();
   const choices = units.filter(
     (unit) => opens(unit.id) && (isListed(unit) || unit.id === start.unitId),
   );
@@ -27,7 +27,7 @@ export function PaymentForm({ units, start }) {
       form={form}
       name="proofFileId"
       as={PhotoField}
-      label={t(isAdmin ? 'photos.photo' : 'payments.proof')}
+      label={t(can('takeMoney') ? 'photos.photo' : 'payments.proof')}
     />
   );
   return (
@@ -42,19 +42,19 @@ export function PaymentForm({ units, start }) {
             startOpen={!unitId}
             onChange={payment.onUnit}
           />
-          {!isAdmin && photo}
+          {!can('takeMoney') && photo}
           <PaymentFields payment={payment} />
         </Card>
         <Card title={t('common.optional')}>
           <PayerAndNote payment={payment} />
-          {isAdmin && photo}
+          {can('takeMoney') && photo}
         </Card>
-        {!isAdmin && <HowToPay />}
+        {!can('takeMoney') && <HowToPay />}
       </Page>
       <Footer dirty={form.dirty}>
         <Button
           writes
-          title={t(isAdmin ? 'payments.recordThis' : 'payments.submit')}
+          title={t(can('takeMoney') ? 'payments.recordThis' : 'payments.submit')}
           onPress={record}
         />
       </Footer>

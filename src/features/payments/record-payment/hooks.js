@@ -1,4 +1,12 @@
-import { amountToSettle, isUnusuallyLarge, likelyDuplicate, paymentSchema } from '@sullam/ledger';
+import {
+  amountAhead,
+  amountToSettle,
+  isUnusuallyLarge,
+  likelyDuplicate,
+  nextInstalments,
+  payingOrder,
+  paymentSchema,
+} from '@sullam/ledger';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
@@ -9,6 +17,8 @@ import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import { confirm, useLedgerForm } from '../../../shared/ui';
 import { recordPayment } from './api';
+
+const NO_PURPOSE = { collectionId: null, chargeIds: null, paysAhead: false };
 
 const withProof = paymentSchema.refine((payment) => payment.proofFileId, {
   path: ['proofFileId'],
@@ -43,34 +53,35 @@ export function usePaymentForm(start, owed = 0) {
   const { t, money } = useFormat();
   const paths = usePaths();
   const today = useToday();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const units = useUnits();
   const waiting = useWaitingPayments(units).byUnit;
   const listed = (unitId) => units.data.find(({ id }) => id === unitId);
   const owedBy = (unit) => amountToSettle(unit, waiting[unit.id]);
   const suggestFor = (unit) => (unit && (owedBy(unit) || unit.usual)) || null;
 
-  const form = useLedgerForm(isAdmin ? paymentSchema : withProof, () => ({
+  const form = useLedgerForm(can('takeMoney') ? paymentSchema : withProof, () => ({
     id: newId(),
     date: today,
-    method: isAdmin ? 'cash' : 'transfer',
+    method: can('takeMoney') ? 'cash' : 'transfer',
     payerName: null,
     note: null,
     proofFileId: null,
+    ...NO_PURPOSE,
     ...start,
     amount:
       start.amount ||
       Math.max(0, owed - (waiting[start.unitId] ?? 0)) ||
       suggestFor(listed(start.unitId)),
   }));
-  const [unitId, amount, date] = useWatch({
+  const [unitId, amount, date, collectionId, chargeIds, paysAhead] = useWatch({
     control: form.control,
-    name: ['unitId', 'amount', 'date'],
+    name: ['unitId', 'amount', 'date', ...Object.keys(NO_PURPOSE)],
   });
   const unit = useUnit(unitId).data;
   const isNoDuplicate = useDuplicateCheck(date);
   const [chosen, setChosen] = useState(null);
-  const [typed, onType] = useState(start.amount);
+  const [typed, setTyped] = useState(start.amount);
 
   async function record(payment) {
     const doubt = {
@@ -90,19 +101,30 @@ export function usePaymentForm(start, owed = 0) {
     );
   }
 
+  function suggest(value, purpose) {
+    for (const [name, given] of Object.entries({ ...NO_PURPOSE, ...purpose }))
+      form.setValue(name, given);
+    setChosen(value === typed ? null : value);
+    form.setValue('amount', value, { shouldValidate: value > 0 });
+  }
+  // A typed amount is the cash in hand, whatever it turns out to be for.
+  const unlessTyped = (value) => (typed && amount === typed ? typed : value);
+
   return {
     form,
     unit,
     amount,
     record,
+    collectionId,
+    open: unit?.open && payingOrder(unit.open, { collectionId, chargeIds, paysAhead }, today),
     waiting: waiting[unitId] ?? 0,
-    onType,
-    // A typed amount is the cash in hand, whichever unit it turns out to be for.
-    onUnit: (id) => (typed && amount === typed) || form.setValue('amount', suggestFor(listed(id))),
-    aheadBy: (months) => owedBy(unit) + months * unit.usual,
-    choose(value) {
-      setChosen(value);
-      form.setValue('amount', value, { shouldValidate: true });
-    },
+    onType: setTyped,
+    onUnit: (id) => suggest(unlessTyped(suggestFor(listed(id)))),
+    onCollection: (id) =>
+      suggest(unlessTyped(id ? nextInstalments(unit.open, id, today) : suggestFor(unit)), {
+        collectionId: id,
+      }),
+    aheadBy: (months) => amountAhead(unit, months, waiting[unitId]),
+    onAhead: (value) => suggest(value, { paysAhead: true }),
   };
 }

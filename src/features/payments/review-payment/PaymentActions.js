@@ -12,7 +12,7 @@ export function PaymentActions({ payment }) {
   const { t } = useFormat();
   const navigation = useNavigation();
   const paths = usePaths();
-  const { isAdmin } = useViewer();
+  const { can } = useViewer();
   const { id, status, amount, receipt } = payment;
   const isMine = payment.recordedBy === useUser()?.id;
 
@@ -28,8 +28,8 @@ export function PaymentActions({ payment }) {
       await movePayment(paths, payment, 'withdraw');
   }
 
-  if (isAdmin && status === 'pending') return <ReviewButtons payment={payment} />;
-  if (isAdmin && status === 'confirmed') {
+  if (can('keepBooks') && status === 'pending') return <ReviewButtons payment={payment} />;
+  if (can('keepBooks') && status === 'confirmed') {
     return (
       <VoidButton
         what="payment"

@@ -17,7 +17,7 @@ export function ReportSheet({ period, onClose }) {
       document={reportDocument(period, copy)}
       onClose={onClose}
     >
-      {useViewer().isAdmin && (
+      {useViewer().can('readBooks') && (
         <Choices
           options={COPIES.map((value) => ({ value, title: t(`reports.copy.${value}`) }))}
           value={copy}

@@ -1,5 +1,5 @@
 import { viewerOf } from '@sullam/ledger';
-import { CATEGORY_LOOK } from '../../../entities/expense/categories';
+import { categoryLook } from '../../../entities/expense/categories';
 import { bookParams } from '../../../entities/expense/hooks';
 import { pagesOf, readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
@@ -57,7 +57,7 @@ function categoryTable(f, { byCategory, expenses }) {
     ],
     rows: byCategory.map(({ category, amount }) => [
       f.t(`expenses.category.${category}`),
-      { html: bar(amount, byCategory[0].amount, CATEGORY_LOOK[category].tone) },
+      { html: bar(amount, byCategory[0].amount, categoryLook(category).tone) },
       f.amount(amount),
     ]),
     totals: [[f.t('common.total'), '', f.amount(expenses)]],
@@ -141,7 +141,7 @@ function arrearsBlocks(f, { arrears, totalArrears, totalCredit, asOf }, byUnit) 
 export const reportDocument =
   (period, copy) =>
   async ({ f, building, paths, load }) => {
-    const listsExpenses = !isYear(period) && viewerOf(building, building).seesExpenses;
+    const listsExpenses = !isYear(period) && viewerOf(building, building).can('seeExpenses');
     const [report, book] = await Promise.all([
       load(readOf(paths.reports(period))),
       listsExpenses && load(pagesOf(paths.expenses(), bookParams(period))),

@@ -22,7 +22,8 @@ export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
   const { shown, counts } = useUnitFilter(units, filter, search);
   const [age, setAge] = useState(null);
   const [order, setOrder] = useState('amount');
-  const inArrears = viewer.isAdmin && ['behind', 'owing'].includes(filter) && shown.length > 0;
+  const inArrears =
+    viewer.can('readBooks') && ['behind', 'owing'].includes(filter) && shown.length > 0;
   const items = useMemo(
     () =>
       inArrears

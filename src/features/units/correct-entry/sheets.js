@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { netOf, refundSchema, waiverSchema } from '@sullam/ledger';
 import { usePaths } from '../../../entities/building/hooks';
 import { useVoid } from '../../../entities/correction/hooks';
@@ -86,7 +87,18 @@ export function EntrySheet({ entry, unit, show, onClose }) {
   const voidIt = useVoid();
   const { type, id, amount } = entry;
   const path = { charge: paths.charges, waiver: paths.waivers, refund: paths.refunds }[type](id);
+  const { navigate } = useNavigation();
+  const open = unit.open?.find(({ chargeId }) => chargeId === id);
   const actions = [
+    open && {
+      icon: 'cash-plus',
+      tone: 'green',
+      writes: true,
+      title: f.t('payments.collectThis'),
+      caption: f.t('payments.collectThisHint'),
+      onPress: () =>
+        navigate('RecordPayment', { unitId: unit.id, chargeId: id, amount: open.left }),
+    },
     type === 'charge' &&
       netOf(entry) > 0 && {
         icon: 'hand-heart-outline',

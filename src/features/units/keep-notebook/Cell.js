@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
-import { radius, themed, useColors } from '../../../shared/theme';
+import { lookIn, radius, themed, useColors } from '../../../shared/theme';
 import { Icon, Text } from '../../../shared/ui';
 
 export const CELL_LOOK = {
@@ -17,7 +17,7 @@ export function Cell({ state, left, outlined }) {
   const styles = useStyles();
   const { amount } = useFormat();
   const { tones } = useColors();
-  const { tone, icon } = CELL_LOOK[state];
+  const { tone, icon } = lookIn(CELL_LOOK, state);
   return (
     <View
       style={[

@@ -29,8 +29,8 @@ export const statementDocument =
       rows: items.map((entry) => [
         f.day(entry.date),
         f.facts(entryTitle(f, entry), entryNote(f, entry)),
-        entry.effect < 0 ? f.amount(entry.amount) : '',
-        entry.effect > 0 ? f.amount(entry.amount) : '',
+        entry.effect < 0 ? f.amount(entry.effect) : '',
+        entry.effect > 0 ? f.amount(entry.effect) : '',
         f.balance(entry.balance),
       ]),
     });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { entryNote, entryTitle } from '../../../entities/entry/wording';
 import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
 import { useFormat } from '../../../shared/i18n';
+import { lookIn } from '../../../shared/theme';
 import { Line, Money, Text } from '../../../shared/ui';
 
 const LOOK = {
@@ -13,10 +14,17 @@ const LOOK = {
   earlier: { icon: 'history', tone: 'grey' },
 };
 
+const CORRECTABLE = ['charge', 'waiver', 'refund'];
+
 /** A payment opens its receipt. With `onCorrect`, the other live rows can be corrected. */
 export function EntryLine({ entry, onCorrect }) {
   const { navigate } = useNavigation();
-  const isCorrectable = onCorrect && entry.seq > 0 && !entry.voidReason && !entry.waiting;
+  const isCorrectable =
+    onCorrect &&
+    CORRECTABLE.includes(entry.type) &&
+    !entry.early &&
+    !entry.voidReason &&
+    !entry.waiting;
   const correct = isCorrectable ? () => onCorrect(entry) : undefined;
   const onPress =
     entry.type === 'payment' ? () => navigate('Receipt', { paymentId: entry.id }) : correct;
@@ -33,9 +41,15 @@ export function EntryLine({ entry, onCorrect }) {
     <>
       <Money
         bare
-        value={entry.amount}
+        value={Math.abs(entry.effect) || entry.amount}
         struck={struck}
-        tone={struck ? 'muted' : entry.effect > 0 ? 'green' : 'text'}
+        tone={
+          struck || (entry.type === 'charge' && !entry.effect)
+            ? 'muted'
+            : entry.effect > 0
+              ? 'green'
+              : 'text'
+        }
       />
       {Boolean(entry.effect) && (
         <Text variant="small" tone="muted" align="end">
@@ -46,7 +60,7 @@ export function EntryLine({ entry, onCorrect }) {
   );
   return (
     <Line
-      {...LOOK[entry.type]}
+      {...lookIn(LOOK, entry.type)}
       struck={struck}
       title={entryTitle(f, entry)}
       caption={f.facts(f.day(entry.date), entryNote(f, entry))}

@@ -1,0 +1,64 @@
+import { addMonths, monthsBetween, periodOf } from './days.js';
+import { sumOf } from './money.js';
+import { hasBegun, isInstalment, leftOf } from './unit-book.js';
+
+// A bill is something that a unit will go on being charged: `{ kind, sourceId, amount }`, in the
+// month `from` and `every` so many months after it, up to the month `until` if it has one.
+
+const MONTHS_SHOWN = 12;
+const MOST_MONTHS = 120;
+
+const fallsIn = ({ from, until, every }, period) =>
+  period >= from && (!until || period <= until) && monthsBetween(from, period) % every === 0;
+
+function unbilledIn({ bills, debts }, period) {
+  const isBilled = ({ kind, sourceId }) =>
+    debts.some(
+      (debt) =>
+        debt.period === period && debt.kind === kind && (!sourceId || debt.sourceId === sourceId),
+    );
+  return bills.filter((bill) => fallsIn(bill, period) && !isBilled(bill));
+}
+
+/**
+ * What the unit will be asked for next, instalments aside: the `amounts` of twelve months `from` a
+ * first, and how many months its spare money covers.
+ */
+export function comingBills(book, today) {
+  const month = periodOf(today);
+  const billedAhead = book.debts.filter((debt) => !hasBegun(debt, today) && !isInstalment(debt));
+  const askedIn = (period) =>
+    sumOf(unbilledIn(book, period)) +
+    sumOf(
+      billedAhead.filter((debt) => debt.period === period),
+      leftOf,
+    );
+  // This month is one of them only until its dues are billed. What is left of it joins the next.
+  const from = unbilledIn(book, month).some(({ kind }) => kind === 'dues')
+    ? month
+    : addMonths(month, 1);
+  const amountAt = (index) =>
+    askedIn(addMonths(from, index)) + (index === 0 && from > month ? askedIn(month) : 0);
+
+  let spare = sumOf(book.money, leftOf);
+  let covered = 0;
+  for (let index = 0; index < MOST_MONTHS && (spare > 0 || covered > 0); index += 1) {
+    const amount = amountAt(index);
+    if (amount > spare) {
+      // The months between two bills are paid for with the first.
+      covered &&= index;
+      break;
+    }
+    spare -= amount;
+    if (amount > 0) covered = index + 1;
+  }
+  return {
+    from,
+    amounts: Array.from({ length: MONTHS_SHOWN }, (_, index) => amountAt(index)),
+    covered,
+  };
+}
+
+/** What settles a unit and pays this many months ahead, beyond its spare money and what is on its way. */
+export const amountAhead = ({ toPay, spare, coming }, months, onItsWay = 0) =>
+  Math.max(0, toPay + sumOf(coming.amounts.slice(0, months), Number) - spare - onItsWay);

@@ -1,0 +1,52 @@
+/** Everything that a member may be allowed to do, as the API reference describes it. */
+export const CAPABILITIES = {
+  seeExpenses: 'see expenses and other income',
+  seeOtherUnits: "see other units' labels and balances",
+  seeReports: 'see reports and totals',
+  seeHistory: "see a unit's entries from before moving in",
+  sendMoney: 'hold units, and send in their payments for review',
+  takeMoney: 'record payments that are confirmed at once',
+  readBooks: "read and export every unit's entries, the billing and the log",
+  keepBooks: 'bill, spend, review, correct, remind, and change units',
+  manageMembers: 'see contact details, invite and remove members, and set what they see',
+  manageBuilding: 'change the building, and buy its subscription',
+};
+
+const ROLE_CAPABILITIES = {
+  admin: [
+    'seeExpenses',
+    'seeOtherUnits',
+    'seeReports',
+    'seeHistory',
+    'takeMoney',
+    'readBooks',
+    'keepBooks',
+    'manageMembers',
+    'manageBuilding',
+  ],
+  owner: ['sendMoney', 'seeHistory'],
+  resident: ['sendMoney'],
+};
+
+/** The capabilities that a building switches on or off for its owners and its residents. */
+const SWITCHES = {
+  seeExpenses: 'showAllExpenses',
+  seeOtherUnits: 'showOtherUnits',
+  seeReports: 'showReports',
+};
+
+const ROLE_DEFAULT = { showAllExpenses: true, showOtherUnits: false, showReports: true };
+
+export const DEFAULT_VISIBILITY = { owner: ROLE_DEFAULT, resident: ROLE_DEFAULT };
+
+export const ROLES = Object.keys(ROLE_CAPABILITIES);
+
+/** A role that this version does not know may do nothing. */
+export function roleCan(role, capability, visibility) {
+  if (!CAPABILITIES[capability]) throw new TypeError(`No such capability: ${capability}`);
+  return Boolean(
+    ROLE_CAPABILITIES[role]?.includes(capability) || visibility?.[role]?.[SWITCHES[capability]],
+  );
+}
+
+export const rolesThatCan = (capability) => ROLES.filter((role) => roleCan(role, capability));

@@ -1,0 +1,105 @@
+import { sumOf } from './money.js';
+import { hasBegun, isInstalment, leftOf, openDebts } from './unit-book.js';
+
+// A link says that from its `day` on, `amount` of some money covers a debt. One with no
+// `paymentId` is from the opening credit, and one with no `chargeId` or `refundId` is to the
+// opening debt. An instalment covered before its due date has that date as `earlyUntil`.
+
+export const moneyKey = ({ paymentId }) => paymentId ?? 'opening';
+export const debtKey = ({ chargeId, refundId }) => chargeId ?? `refund ${refundId ?? 'none'}`;
+
+function link({ unitId }, { paymentId = null }, debt, amount, day) {
+  const { chargeId = null, refundId = null, dueDate } = debt;
+  const earlyUntil = isInstalment(debt) && day < dueDate ? dueDate : null;
+  return { unitId, paymentId, chargeId, refundId, amount, day, earlyUntil };
+}
+
+/** What `amount` does to these open debts, in their order, and how much is left as `advance`. */
+export function coverage(open, amount) {
+  const covers = [];
+  let advance = amount;
+  for (const { chargeId, kind, period, name, left } of open) {
+    if (advance === 0) break;
+    const part = Math.min(left, advance);
+    covers.push({ chargeId, kind, period, name, amount: part, settled: part === left });
+    advance -= part;
+  }
+  return { covers, advance };
+}
+
+const spend = (book, money, open, day) =>
+  coverage(open, money.left).covers.map(({ amount }, i) => link(book, money, open[i], amount, day));
+
+/** The book once these links are added to it. */
+export function withLinks(book, links) {
+  const lessLinks = (items, keyOf) => {
+    const sums = new Map();
+    for (const one of links) sums.set(keyOf(one), (sums.get(keyOf(one)) ?? 0) + one.amount);
+    return items.map((item) =>
+      sums.has(keyOf(item)) ? { ...item, left: item.left - sums.get(keyOf(item)) } : item,
+    );
+  };
+  return {
+    ...book,
+    debts: lessLinks(book.debts, debtKey),
+    money: lessLinks(book.money, moneyKey),
+    early: [...book.early, ...links.filter(({ earlyUntil }) => earlyUntil)],
+  };
+}
+
+/** The links that put spare money to the open debts that have begun, oldest first. */
+export function settle(book, today) {
+  const links = [];
+  let rest = book;
+  for (const money of book.money.filter(({ left }) => left > 0)) {
+    const begun = openDebts(rest).filter((debt) => hasBegun(debt, today));
+    const spent = spend(rest, money, begun, today);
+    links.push(...spent);
+    rest = withLinks(rest, spent);
+  }
+  return links;
+}
+
+/** The open debts in the order that a payment covers them: what it is for, and then the oldest. */
+export function payingOrder(open, { collectionId, chargeIds, paysAhead }, today) {
+  const isChosen = (debt) =>
+    (isInstalment(debt) && debt.sourceId === collectionId) || chargeIds?.includes(debt.chargeId);
+  const isLeftAlone = (debt) => paysAhead && isInstalment(debt) && !hasBegun(debt, today);
+  return [
+    ...open.filter(isChosen),
+    ...open.filter((debt) => !isChosen(debt) && !isLeftAlone(debt)),
+  ];
+}
+
+/** What a form asks for a collection: its open instalments that have begun, or else the next. */
+export function nextInstalments(open, collectionId, today) {
+  const own = open.filter((debt) => isInstalment(debt) && debt.sourceId === collectionId);
+  return sumOf(
+    own.filter((debt, i) => i === 0 || hasBegun(debt, today)),
+    leftOf,
+  );
+}
+
+/** Confirms a payment: gives its `links`, the `book` after it, and its receipt's `coverage`. */
+export function receive(book, payment, today) {
+  const money = { paymentId: payment.id, date: payment.date, left: payment.amount };
+  const open = payingOrder(openDebts(book), payment, today);
+  const links = spend(book, money, open, payment.date);
+  return {
+    links,
+    book: withLinks({ ...book, money: [...book.money, money] }, links),
+    coverage: coverage(open, payment.amount),
+  };
+}
+
+/** The links by which a refund takes the newest spare money that was there on its day. */
+export function takeSpare(book, { id: refundId, amount, date }) {
+  const spare = book.money.filter(({ left }) => left > 0).reverse();
+  const inOrder = [
+    ...spare.filter((one) => one.date <= date),
+    ...spare.filter((one) => one.date > date),
+  ];
+  return coverage(inOrder, amount).covers.map((part, i) =>
+    link(book, inOrder[i], { refundId }, part.amount, date),
+  );
+}

@@ -1,0 +1,76 @@
+import { periodOf } from './days.js';
+import { netOf, sumOf } from './money.js';
+
+// A unit's book is all that settling and its standing need to know of it:
+//   debts    charges, an opening debt and refunds, oldest first, each with what is `left` to cover
+//   money    payments and an opening credit, oldest first, each with what is `left` as spare
+//   early    the links to its instalments that were covered early; see settle.js
+//   pending  the sum of its payments that await confirmation
+//   bills    what it will go on being billed; see coming-bills.js
+// `left` is negative after a correction, until the excess has been released.
+
+/** The charges that are part of a month's "collected against expected". */
+export const MONTHLY_KINDS = ['dues', 'recurring'];
+
+export const isInstalment = ({ kind }) => kind === 'collection';
+
+/** Whether a debt is asked for yet: it is due, or its month has begun. */
+export const hasBegun = ({ period, dueDate }, today) =>
+  dueDate <= today || period <= periodOf(today);
+
+export const leftOf = ({ left }) => left;
+
+export const unpaidOf = (charge) => (charge.voidReason ? 0 : netOf(charge)) - charge.covered;
+
+export const openDebts = (book) => book.debts.filter(({ left }) => left > 0);
+
+export const oldBalanceOf = (left) => ({ kind: 'opening', period: null, name: null, left });
+
+const oldestFirst = (day) => (a, b) =>
+  a[day] === b[day] ? a.seq - b.seq : a[day] < b[day] ? -1 : 1;
+
+/** `rows` are the unit's `{ charges, payments, refunds, early }`. Those long settled may be left out. */
+export function unitBookOf(
+  unit,
+  { charges = [], payments = [], refunds = [], early = [] },
+  openedOn,
+) {
+  const { id: unitId, openingBalance, openingDebtCovered, openingCreditUsed, bills } = unit;
+  const oldDebt = Math.max(0, -openingBalance);
+  const opening = {
+    ...oldBalanceOf(oldDebt - openingDebtCovered),
+    amount: oldDebt,
+    dueDate: openedOn,
+  };
+  const debts = [
+    ...charges.map(({ id, ...charge }) => ({ ...charge, chargeId: id, left: unpaidOf(charge) })),
+    // A refund is covered by the money that it paid back. If that is voided, it is owed.
+    ...refunds.map((refund) => ({
+      refundId: refund.id,
+      seq: refund.seq,
+      kind: 'refund',
+      name: null,
+      period: periodOf(refund.date),
+      dueDate: refund.date,
+      amount: refund.amount,
+      left: unpaidOf(refund),
+    })),
+  ];
+  const money = payments.map(({ id, seq, date, amount, status, used }) => ({
+    paymentId: id,
+    seq,
+    date,
+    left: (status === 'confirmed' ? amount : 0) - used,
+  }));
+  return {
+    unitId,
+    bills,
+    early,
+    debts: [opening, ...debts.sort(oldestFirst('dueDate'))],
+    money: [
+      { date: openedOn, left: Math.max(0, openingBalance) - openingCreditUsed },
+      ...money.sort(oldestFirst('date')),
+    ],
+    pending: sumOf(payments.filter(({ status }) => status === 'pending')),
+  };
+}

@@ -1,0 +1,35 @@
+import { FIRST_DAY, periodOf } from '@sullam/ledger';
+
+const CHARGE = 'id, seq, unit_id, kind, source_id, name, period, due_date, amount, waived, covered';
+
+export const unitBookStore = (db) => ({
+  /**
+   * These units' live rows that are not settled, and their charges of this month on, or from the
+   * last month that had one due. That is the same few rows after ten years as after one.
+   */
+  async currentRows(buildingId, unitIds, today) {
+    const [charges, payments, refunds] = await Promise.all([
+      db.rows(
+        `SELECT ${CHARGE} FROM charges
+         WHERE building_id = $1 AND unit_id = ANY($2) AND void_reason IS NULL AND covered <> amount - waived
+         UNION
+         SELECT ${CHARGE} FROM unnest($2::uuid[]) unit, LATERAL (
+           SELECT * FROM charges WHERE unit_id = unit AND void_reason IS NULL AND later_month(period, due_date) >= least($4, (
+             SELECT to_char(coalesce(max(due_date), '${FIRST_DAY}'), 'YYYY-MM') FROM charges
+             WHERE unit_id = unit AND due_date <= $3 AND void_reason IS NULL AND kind <> 'collection'))
+           OFFSET 0) recent`,
+        [buildingId, unitIds, today, periodOf(today)],
+      ),
+      db.rows(
+        `SELECT id, seq, unit_id, date, amount, status, used FROM payments
+         WHERE unit_id = ANY($1) AND status IN ('pending', 'confirmed') AND used <> amount`,
+        [unitIds],
+      ),
+      db.rows(
+        'SELECT * FROM refunds WHERE unit_id = ANY($1) AND void_reason IS NULL AND covered <> amount',
+        [unitIds],
+      ),
+    ]);
+    return { charges, payments, refunds };
+  },
+});

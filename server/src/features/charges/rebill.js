@@ -1,0 +1,36 @@
+import { keyBy, partition } from 'es-toolkit';
+import { changeEntries } from '../../books/entries.js';
+import { refuse } from '../../shared/refusals.js';
+import { voidCharges } from '../corrections/charges.js';
+import { announceCharges, raiseCharges } from './service.js';
+
+/**
+ * Turns a source's live `charges`, one for each unit, into these `drafts`. A charge is changed in
+ * place, so that it keeps its payments and its waivers, which must still fit.
+ */
+export async function rebill(ctx, units, source, { charges, drafts, voidReason }) {
+  const wanted = keyBy(
+    drafts.filter(({ amount }) => amount > 0),
+    ({ unitId }) => unitId,
+  );
+  const tooSmall = charges.find(({ unitId, waived }) => waived > (wanted[unitId]?.amount ?? 0));
+  if (tooSmall) {
+    const { label } = units.find(({ id }) => id === tooSmall.unitId);
+    refuse('waiver_exceeds_share', { field: 'amount', label });
+  }
+  const [kept, dropped] = partition(charges, ({ unitId }) => wanted[unitId]);
+  const differing = kept.filter(({ unitId, amount }) => wanted[unitId].amount !== amount);
+  const billed = new Set(charges.map(({ unitId }) => unitId));
+
+  await voidCharges(ctx, dropped, voidReason);
+  const changed = await changeEntries(ctx, 'charges', differing, ({ unitId }) => ({
+    amount: wanted[unitId].amount,
+  }));
+  announceCharges(ctx, 'charge_changed', units, changed);
+  await raiseCharges(
+    ctx,
+    units,
+    source,
+    drafts.filter(({ unitId }) => !billed.has(unitId)),
+  );
+}

@@ -1,0 +1,168 @@
+// A second, naive telling of the money rules. It shares no code with the product.
+export const sum = (rows, pick = (row) => row.amount) =>
+  rows.reduce((total, row) => total + pick(row), 0);
+export const monthOf = (day) => day.slice(0, 7);
+
+const ALWAYS = '9';
+const byDay = (a, b) => a.day.localeCompare(b.day) || a.seq - b.seq;
+const counts = (row) => !row.voided && !row.pending;
+
+export const waivedBy = (debt, day = ALWAYS) =>
+  sum((debt.waivers ?? []).filter((one) => counts(one) && one.day <= day));
+export const net = (debt) => debt.amount - waivedBy(debt);
+export const hasBegun = (debt, today) => debt.day <= today || debt.period <= monthOf(today);
+const isInstalment = (debt) => debt.kind === 'collection';
+
+export class Model {
+  charges = [];
+  payments = [];
+  refunds = [];
+  expenses = [];
+  incomes = [];
+  collections = [];
+  /** Each `{ money, debt, amount, day }`. */
+  covers = [];
+
+  constructor({ openings, openedOn, openingFund, today }) {
+    const opening = (sign) =>
+      Object.entries(openings).map(([unit, balance]) => ({
+        unit,
+        kind: 'opening',
+        period: '',
+        day: openedOn,
+        seq: 0,
+        amount: Math.max(0, sign * balance),
+      }));
+    Object.assign(this, {
+      openedOn,
+      openingFund,
+      today,
+      units: Object.keys(openings),
+      oldDebts: opening(-1),
+      oldCredits: opening(1),
+    });
+  }
+
+  live(kind, unit, day = ALWAYS) {
+    return this[kind].filter(
+      (row) => counts(row) && (!unit || row.unit === unit) && row.day <= day,
+    );
+  }
+  debts(unit) {
+    return ['oldDebts', 'charges', 'refunds'].flatMap((kind) => this.live(kind, unit)).sort(byDay);
+  }
+  money(unit) {
+    return ['oldCredits', 'payments'].flatMap((kind) => this.live(kind, unit)).sort(byDay);
+  }
+  coversOf(row) {
+    return this.covers.filter(
+      ({ money, debt }) => (money === row || debt === row) && counts(money) && counts(debt),
+    );
+  }
+  left(row) {
+    return net(row) - sum(this.coversOf(row));
+  }
+  open(unit) {
+    return this.debts(unit).filter((debt) => this.left(debt) > 0);
+  }
+
+  cover(money, debts, day) {
+    for (const debt of debts) {
+      const amount = Math.min(this.left(money), this.left(debt));
+      if (amount > 0) this.covers.push({ money, debt, amount, day });
+    }
+  }
+  /** Takes up to `wanted` off a row, the latest cover first, and gives what is still wanted. */
+  uncover(row, wanted) {
+    const isEarly = ({ debt, day }) => isInstalment(debt) && day < debt.day;
+    for (const cover of this.coversOf(row).reverse()) {
+      const { money, debt, early = isEarly(cover) } = cover;
+      const alike = this.coversOf(row).filter(
+        (one) => one.money === money && one.debt === debt && (one.early ?? isEarly(one)) === early,
+      );
+      const amount = Math.min(wanted, sum(alike));
+      if (amount > 0) this.covers.push({ money, debt, amount: -amount, day: this.today, early });
+      wanted -= Math.max(0, amount);
+    }
+    return wanted;
+  }
+
+  confirm(payment) {
+    const { collectionId, chargeIds, paysAhead } = payment.purpose;
+    const open = this.open(payment.unit);
+    payment.pending = false;
+    this.cover(
+      payment,
+      open.filter(
+        (debt) => (collectionId && debt.source === collectionId) || chargeIds?.includes(debt.id),
+      ),
+      payment.day,
+    );
+    this.cover(
+      payment,
+      open.filter((debt) => !paysAhead || !isInstalment(debt) || hasBegun(debt, this.today)),
+      payment.day,
+    );
+  }
+  refund(refund) {
+    const money = this.money(refund.unit).reverse();
+    let lacking = refund.amount - sum(money, (one) => this.left(one));
+    for (const debt of this.debts(refund.unit).reverse())
+      if (debt.day > this.today && !isInstalment(debt)) lacking = this.uncover(debt, lacking);
+    this.refunds.push(refund);
+    for (const one of [...money.filter(({ day }) => day <= refund.day), ...money])
+      this.cover(one, [refund], refund.day);
+  }
+  settle() {
+    for (const unit of this.units) {
+      for (const row of [...this.debts(unit), ...this.money(unit)])
+        this.uncover(row, -this.left(row));
+      const begun = this.debts(unit).filter((debt) => hasBegun(debt, this.today));
+      for (const money of this.money(unit)) this.cover(money, begun, this.today);
+    }
+  }
+
+  balance(unit, day = this.today) {
+    const total = (kind) =>
+      sum(this.live(kind, unit, day), (row) => row.amount - waivedBy(row, day));
+    const early = this.live('charges', unit)
+      .filter((debt) => isInstalment(debt) && debt.day > day)
+      .flatMap((debt) => this.coversOf(debt).filter((cover) => cover.day <= day));
+    return (
+      total('oldCredits') +
+      total('payments') -
+      total('oldDebts') -
+      total('refunds') -
+      total('charges') -
+      sum(early)
+    );
+  }
+  fund(day = this.today) {
+    const total = (kind) => sum(this.live(kind, null, day));
+    return (
+      this.openingFund + total('payments') + total('incomes') - total('expenses') - total('refunds')
+    );
+  }
+  status(unit) {
+    const { today } = this;
+    const charges = this.live('charges', unit).sort(byDay);
+    const prepaid = (debt) =>
+      isInstalment(debt)
+        ? sum(this.coversOf(debt).filter(({ day }) => day < monthOf(debt.day)))
+        : 0;
+    const due = charges.filter(
+      (debt) => debt.day <= today && (!prepaid(debt) || prepaid(debt) < net(debt)),
+    );
+    const latest = sum(
+      due.filter(({ day }) => monthOf(day) === monthOf(due.at(-1).day)),
+      (debt) => net(debt) - prepaid(debt),
+    );
+    const ahead = sum(
+      charges.filter((debt) => debt.day > today && hasBegun(debt, today)),
+      (debt) => (isInstalment(debt) ? this.left(debt) : net(debt)),
+    );
+    const now = this.balance(unit);
+    if (now < 0) return -now < latest ? 'partial' : 'behind';
+    return now < ahead ? 'upcoming' : now === ahead ? 'paid' : 'credit';
+  }
+}

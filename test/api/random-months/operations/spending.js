@@ -1,0 +1,64 @@
+import { addDays } from '@sullam/ledger';
+import { monthOf, waivedBy } from '../model.js';
+import { attempt, voiding } from '../support.js';
+
+export async function spend({ b, model, below, amount, pastDay }) {
+  const day = addDays(model.today, below(40));
+  const isSplit = below(2) === 0;
+  const total = amount * model.units.length;
+  const { id } = await b.spend(total, {
+    date: pastDay,
+    ...(isSplit && { splitMode: 'equal', dueDate: day }),
+  });
+  model.expenses.push({ id, day: pastDay, amount: total, category: 'repairs' });
+  for (const unit of isSplit ? model.units : [])
+    model.charges.push({
+      unit,
+      kind: 'expenseShare',
+      source: id,
+      name: 'repairs',
+      period: monthOf(day),
+      day,
+      amount,
+    });
+}
+spend.weight = 2;
+
+export async function changeExpense({ b, model, any, amount, pastDay: day }) {
+  const expense = any(model.live('expenses'));
+  if (!expense) return;
+  const path = `/expenses/${expense.id}`;
+  const shares = model.live('charges').filter(({ source }) => source === expense.id);
+  const changes = { amount: amount * model.units.length, category: any(['water', 'repairs']) };
+  const body = { ...changes, date: day, version: (await b.get(path)).version };
+  if (
+    !(await attempt(
+      b,
+      shares.every((share) => waivedBy(share) <= amount),
+      path,
+      body,
+      'PATCH',
+    ))
+  )
+    return;
+  Object.assign(expense, changes, { day });
+  for (const share of shares)
+    Object.assign(share, {
+      wasLowered: share.wasLowered || amount < share.amount,
+      amount,
+      name: changes.category,
+    });
+}
+
+export async function earn({ b, model, amount, pastDay: day }) {
+  const { id } = await b.post('/incomes', { amount, date: day, source: 'Roof' });
+  model.incomes.push({ id, day, amount });
+}
+
+export async function changeOpeningFund({ b, model, any }) {
+  model.openingFund = any([-400, 0, 900]);
+  await b.patch('', { openingFund: model.openingFund });
+}
+
+export const voidExpense = voiding('expenses');
+export const voidIncome = voiding('incomes');

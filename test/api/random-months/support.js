@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+
+export const because = { reason: 'A slip' };
+
+/** Sends a write that the model says must or must not go through, and gives its answer if it did. */
+export async function attempt(client, allowed, path, body, method = 'POST') {
+  const answer = await client.call(method, path, body);
+  assert.equal(
+    Math.floor(answer.status / 100),
+    allowed ? 2 : 4,
+    `${path} ${JSON.stringify(answer.body)}`,
+  );
+  return allowed && answer.body;
+}
+
+/** The operation that voids one row of a kind, and with it the charges that came from it. */
+export const voiding =
+  (kind) =>
+  async ({ b, model, any }) => {
+    const row = any(model[kind]);
+    if (
+      !row ||
+      !(await attempt(b, !row.voided && !row.pending, `/${kind}/${row.id}/void`, because))
+    )
+      return;
+    for (const one of [row, ...model.charges.filter(({ source }) => source === row.id)])
+      one.voided = true;
+  };
