@@ -4,6 +4,7 @@ import { expect, test } from './support/test.js';
 import { tourOf, wordsIn } from './support/tour.js';
 
 // `SHOTS=1` walks every combination and saves the pictures in e2e/.shots, to look through.
+// `ONLY` is a pattern for the names of the screens to walk.
 const LOOKS = process.env.SHOTS
   ? ['ar', 'en'].flatMap((language) =>
       ['light', 'dark'].flatMap((theme) => [390, 320].map((width) => [language, theme, width])),
@@ -72,6 +73,7 @@ for (const [language, theme, width] of LOOKS) {
       await seedDemo(server),
       await server.signIn('Nour'),
     )) {
+      if (!name.match(process.env.ONLY)) continue;
       if (!phones.has(who))
         phones.set(
           who,

@@ -1,1 +1,4 @@
-export { buildWebApp as default } from '../../dev/harness/web-build.js';
+import { buildWebApp } from '../../dev/harness/web-build.js';
+
+/** `BUILT=1` reuses the last build. */
+export default () => void (process.env.BUILT || buildWebApp());
