@@ -1,7 +1,4 @@
-import { omit, sumBy } from 'es-toolkit';
-
 const LIVE = { voidReason: null };
-const NEWEST_FIRST = { order: ['date', 'seq'], descending: true };
 
 const accessJoins = ({ sessions, users, memberships, buildings, rateLimits, notifications }) => ({
   async callerOf(tokenHash, buildingId) {
@@ -46,14 +43,7 @@ const accessJoins = ({ sessions, users, memberships, buildings, rateLimits, noti
 
 /** What each area's `store.js` does in SQL, done over the memory tables. */
 export function joinsOver(tables) {
-  const { charges, payments, refunds, expenses, incomes, unitEntries } = tables;
-  const seenIn = ({ unitId, from, recordedBy }, page) =>
-    unitEntries.find(
-      { unitId, anyOf: [{ date: { gte: from } }, { recordedBy }] },
-      { ...NEWEST_FIRST, ...page },
-    );
-  const effectOf = async (entries) => sumBy(await entries, ({ effect }) => effect);
-
+  const { charges, payments, refunds, expenses, incomes } = tables;
   return {
     ...accessJoins(tables),
     // More rows than are needed do no harm.
@@ -62,14 +52,6 @@ export function joinsOver(tables) {
       payments: await payments.find({ unitId }),
       refunds: await refunds.find({ unitId, ...LIVE }),
     }),
-    ledgerPage: async (scope, page) =>
-      (await seenIn(scope, page)).map((entry) =>
-        omit(entry, ['buildingId', 'unitId', 'recordedBy']),
-      ),
-    effectUpTo: async (scope, after) =>
-      (await effectOf(unitEntries.find({ unitId: scope.unitId }))) -
-      (await effectOf(seenIn(scope))) +
-      (await effectOf(seenIn(scope, { after }))),
     async firstEntryDay(buildingId) {
       const live = [charges, refunds, expenses, incomes].map((table) =>
         table.find({ buildingId, ...LIVE }),

@@ -12,10 +12,11 @@ const ENTRY = {
   voidReason: null,
   recordedBy: null,
   early: false,
+  chargeId: null,
 };
 const SHARED = [...Object.keys(ENTRY), 'buildingId', 'unitId', 'date', 'seq', 'id', 'amount'];
 
-function unitEntries({ charges, coverage, payments, waivers, refunds }) {
+function unitEffects({ charges, coverage, payments, waivers, refunds }) {
   const entry = (row, type, effect, own) => ({
     ...ENTRY,
     ...pick(row, SHARED),
@@ -28,7 +29,9 @@ function unitEntries({ charges, coverage, payments, waivers, refunds }) {
     sumBy(early, ({ chargeId, amount }) => (chargeId === id ? amount : 0));
   const chargeOf = keyBy(charges, ({ id }) => id);
   return [
-    ...charges.map((row) => entry(row, 'charge', earlyOn(row) - row.amount, { date: row.dueDate })),
+    ...charges.map((row) =>
+      entry(row, 'charge', earlyOn(row) - row.amount, { date: row.dueDate, chargeId: row.id }),
+    ),
     ...early.map(({ id, seq, chargeId, amount, day }) =>
       entry(chargeOf[chargeId], 'charge', -amount, {
         id,
@@ -37,6 +40,7 @@ function unitEntries({ charges, coverage, payments, waivers, refunds }) {
         date: day,
         waived: 0,
         early: true,
+        chargeId,
       }),
     ),
     ...payments.map((row) =>
@@ -50,8 +54,18 @@ function unitEntries({ charges, coverage, payments, waivers, refunds }) {
   ];
 }
 
+function unitEntries(data) {
+  const chargeOf = keyBy(data.charges, ({ id }) => id);
+  return unitEffects(data).map((entry) => {
+    const { months = null, reading = null, ...own } = chargeOf[entry.chargeId] ?? {};
+    const charge =
+      entry.type === 'waiver' ? { ...pick(own, ['kind', 'name', 'period']), months } : null;
+    return { ...entry, months, reading, charge };
+  });
+}
+
 const openCharges = ({ charges }) =>
   charges.filter(unpaidOf).map((charge) => ({ ...charge, amount: unpaidOf(charge) }));
 
 /** The rows of each of the database's views, from those of its tables. */
-export const VIEWS = { unitEntries, openCharges };
+export const VIEWS = { unitEffects, unitEntries, openCharges };

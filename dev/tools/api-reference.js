@@ -17,7 +17,8 @@ function typeOf(schema) {
       : schema.enum.map((value) => `"${value}"`).join(', ');
   if (schema.items) return `list of ${typeOf(schema.items)}`;
   if (schema.properties) return `{ ${fieldsOf(schema)} }`;
-  if (schema.type === 'object') return `unit id to ${typeOf(schema.additionalProperties)}`;
+  if (schema.type === 'object')
+    return schema.title ?? `unit id to ${typeOf(schema.additionalProperties)}`;
   return FORMATS[schema.format] ?? schema.title ?? schema.type;
 }
 

@@ -135,24 +135,25 @@ CREATE VIEW unit_entries AS
             WHERE v.charge_id = charges.id AND v.day < v.early_until) - amount
     END AS effect,
     kind, period::text, name, waived, NULL::text AS status, NULL::text AS receipt_no,
-    NULL::text AS reason, void_reason, NULL::uuid AS recorded_by, false AS early
+    NULL::text AS reason, void_reason, NULL::uuid AS recorded_by, false AS early,
+    id AS charge_id
   FROM charges
   UNION ALL
   SELECT v.building_id, v.unit_id, v.day, v.seq, v.id, 'charge', abs(v.amount), -v.amount,
-    c.kind, c.period, c.name, 0, NULL, NULL, NULL, NULL, NULL, true
+    c.kind, c.period, c.name, 0, NULL, NULL, NULL, NULL, NULL, true, c.id
   FROM coverage v JOIN charges c ON c.id = v.charge_id WHERE v.day < v.early_until
   UNION ALL
   SELECT building_id, unit_id, date, seq, id, 'payment', amount::bigint,
     CASE WHEN status = 'confirmed' THEN amount ELSE 0 END,
-    method, NULL, NULL, NULL, status, receipt_no, reject_reason, void_reason, recorded_by, false
+    method, NULL, NULL, NULL, status, receipt_no, reject_reason, void_reason, recorded_by, false, NULL
   FROM payments
   UNION ALL
   SELECT building_id, unit_id, date, seq, id, 'waiver', amount::bigint,
     CASE WHEN void_reason IS NULL THEN amount ELSE 0 END,
-    NULL, NULL, NULL, NULL, NULL, NULL, reason, void_reason, NULL, false
+    NULL, NULL, NULL, NULL, NULL, NULL, reason, void_reason, NULL, false, charge_id
   FROM waivers
   UNION ALL
   SELECT building_id, unit_id, date, seq, id, 'refund', amount::bigint,
     CASE WHEN void_reason IS NULL THEN -amount ELSE 0 END,
-    NULL, NULL, NULL, NULL, NULL, NULL, reason, void_reason, NULL, false
+    NULL, NULL, NULL, NULL, NULL, NULL, reason, void_reason, NULL, false, NULL
   FROM refunds;

@@ -26,7 +26,7 @@ export function buildApp(parts, stopping = new AbortController().signal) {
   app.use(requestLog(parts.logger));
   app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: WEB_APP_POLICY } }));
   // Any origin may call: the session is a bearer token, never a cookie.
-  app.use(cors({ exposedHeaders: ['Date'], maxAge: 7200 }));
+  app.use(cors({ exposedHeaders: ['Date', 'Revision', 'Recent-Keys'], maxAge: 7200 }));
 
   for (const route of ROUTES) mountRoute(app, route, { ...parts, waitFor });
   if (parts.settings.webDir) app.use(express.static(parts.settings.webDir));

@@ -9,11 +9,13 @@ import { dashboardRoutes } from './features/dashboard/routes.js';
 import { duesRoutes } from './features/dues/routes.js';
 import { expenseRoutes } from './features/expenses/routes.js';
 import { exportRoutes } from './features/export/routes.js';
+import { feePlanRoutes } from './features/fee-plan/routes.js';
 import { fileRoutes } from './features/files/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { incomeRoutes } from './features/incomes/routes.js';
 import { inviteRoutes } from './features/invites/routes.js';
 import { memberRoutes } from './features/members/routes.js';
+import { meterRoutes } from './features/meters/routes.js';
 import { notebookRoutes } from './features/notebook/routes.js';
 import { notificationRoutes } from './features/notifications/routes.js';
 import { paymentRoutes } from './features/payments/routes.js';
@@ -34,7 +36,8 @@ export const ROUTE_GROUPS = {
   Units: [...unitRoutes, ...unitLedgerRoutes, ...notebookRoutes],
   'Payments and receipts': [...paymentRoutes, ...receiptRoutes],
   'Expenses and other income': [...expenseRoutes, ...incomeRoutes, ...fileRoutes],
-  'Dues and charges': [...duesRoutes, ...chargeRoutes, ...correctionRoutes],
+  'The fee plan': feePlanRoutes,
+  'Dues and charges': [...duesRoutes, ...chargeRoutes, ...meterRoutes, ...correctionRoutes],
   'Recurring charges and collections': [...recurringRoutes, ...collectionRoutes],
   Reports: [...reportRoutes, ...exportRoutes],
   'Members and invites': [...memberRoutes, ...inviteRoutes],

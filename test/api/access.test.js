@@ -11,7 +11,7 @@ const server = testServer();
 // Written out here, apart from the routes, so that loosening a route's own rule fails this test.
 const PUBLIC =
   /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|updates|app|join|\.well-known)/;
-const FOR_MEMBERS = /^GET B($|\/(dashboard|units|charges|payments|expenses|incomes)$)/;
+const FOR_MEMBERS = /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes)$)/;
 const ABOUT_UNIT_A = /^GET B\/(units|payments)\/:|withdraw$|^GET \/files/;
 const ENDS_THE_CALLER = /sign-out|DELETE \/me|B\/leave/;
 
@@ -104,6 +104,8 @@ test('a unit id from another building is refused in every request body', async (
     name: 'x',
     reason: 'x',
     period: '2027-05',
+    from: '2027-05',
+    factor: 2,
     date,
     dueDate: date,
     startDate: date,
@@ -123,12 +125,18 @@ test('a unit id from another building is refused in every request body', async (
     unitIds: [own, foreign],
     customAmounts: keyed,
     overrides: keyed,
+    fixedFees: keyed,
+    amounts: keyed,
+    readings: [{ unitId: foreign, previous: 0, current: 1 }],
     previewed: keyed,
     moveIns: { [foreign]: null },
     payments: [other.payment('A', 5)],
   };
   const params = {
     ruleId: (await b.post('/recurring-charges', base)).id,
+    typeId: (await b.post('/unit-types', { ...base, name: 'Shop' })).id,
+    groupId: (await b.post('/unit-groups', { ...base, name: 'Lift' })).id,
+    period: (await b.bill('2027-04', 5)).dueDate.slice(0, 7),
     membershipId: (await b.admit('owner', ['B'])).building.membershipId,
   };
 

@@ -107,29 +107,6 @@ test('a split that has become impossible pauses, tells the admins, and catches u
   assert.deepEqual(await history(), ['2027-05-01', '2027-06-01']);
 });
 
-test('automatic dues repeat the last run, name new units, and skip a voided month', async () => {
-  const b = await server.building();
-  await b.subscribe();
-  assert.equal(
-    await b.refusal('PUT', '/dues/automatic', { enabled: true }),
-    '409 no_dues_to_repeat',
-  );
-  await b.bill('2027-05', 500, { overrides: { [b.ids.D]: 800 } });
-  await b.put('/dues/automatic', { enabled: true });
-  await b.post('/units', { label: 'E' });
-  await b.bill('2027-07', 9999);
-  await b.post('/dues/2027-07/void', { reason: 'A free month' });
-
-  await jobsOn('2027-06-01');
-  assert.deepEqual(
-    (await b.inbox()).map(({ details }) => details),
-    [{ period: '2027-06', amount: 2300, leftOut: ['E'], count: 1 }],
-  );
-  await b.bill('2027-06', 300);
-  await jobsOn('2027-08-01');
-  assert.deepEqual(await b.balances(), { A: -1500, B: -1500, C: -1500, D: -2400, E: -600 });
-});
-
 test("a collection's instalments add up to each share, and the shares to the total", async () => {
   const b = await server.building();
   const { id } = await b.post('/collections', {

@@ -38,7 +38,12 @@ function cairosNotebookNow(notebook) {
 }
 
 /** What release 1.0.0 answered, with the changes that the changelog lists. */
-export function expectedNow(path, answer) {
+export function expectedNow(path, then) {
+  // Unit 8 has never been billed, and no longer counts as paid.
+  const answer =
+    path.includes(cairo.id) && then.statusCounts
+      ? { ...then, statusCounts: { ...then.statusCounts, paid: 1, unbilled: 1 } }
+      : then;
   if (path.endsWith('/units')) return { items: answer.items.map(unitNow) };
   if (path.includes(`${cairo.id}/notebook`)) return cairosNotebookNow(answer);
   if (path.includes(`${cairo.ids[3]}/statement`))

@@ -1,4 +1,5 @@
 import { addMonths, monthsBetween, periodOf } from './days.js';
+import { lastMonthOf } from './fee-plan.js';
 import { sumOf } from './money.js';
 import { hasBegun, isInstalment, leftOf } from './unit-book.js';
 
@@ -15,7 +16,10 @@ function unbilledIn({ bills, debts }, period) {
   const isBilled = ({ kind, sourceId }) =>
     debts.some(
       (debt) =>
-        debt.period === period && debt.kind === kind && (!sourceId || debt.sourceId === sourceId),
+        debt.kind === kind &&
+        debt.period <= period &&
+        period <= lastMonthOf(debt) &&
+        (!sourceId || debt.sourceId === sourceId),
     );
   return bills.filter((bill) => fallsIn(bill, period) && !isBilled(bill));
 }

@@ -1,68 +1,56 @@
-import { addMonths, dayOfMonth, periodOf } from './days.js';
-import { sumOf } from './money.js';
-import { billableUnits, previewOf, splitAmong } from './split.js';
+import {
+  addMonths,
+  dayOfMonth,
+  monthsBetween,
+  periodOf,
+  periodRuns,
+  periodsBetween,
+} from './days.js';
+import { cycleOf, feesUnder, lastMonthOf } from './fee-plan.js';
 
 /** Opening figures taken mid-month already hold that month's dues. */
 export const firstDuesPeriod = (openedOn) =>
   addMonths(periodOf(openedOn), dayOfMonth(openedOn) === 1 ? 0 : 1);
 
-/** The month to offer: the first unbilled one, from this month or from where billing stopped. */
-export function nextDuesPeriod({ billedPeriods, openedOn, today }) {
+/** The month to offer: the first of the first unbilled cycle, from now or from where billing stopped. */
+export function nextDuesPeriod({ billedPeriods, openedOn, today, cycles = [] }) {
   const month = periodOf(today);
   const lastPast = billedPeriods
     .filter((period) => period <= month)
     .sort()
     .pop();
-  const first = firstDuesPeriod(openedOn);
-  let period = lastPast ?? (first > month ? first : month);
+  let period =
+    lastPast ?? [month, firstDuesPeriod(openedOn), cycles[0]?.from ?? month].sort().pop();
   while (billedPeriods.includes(period)) period = addMonths(period, 1);
-  return period;
+  return cycleOf(cycles, period).period;
 }
 
-/** What a run remembers. Units in neither list are new since: nobody has decided on them yet. */
-export function choicesOf(
-  units,
-  { unitIds, amountPerUnit, overrides, total, splitMode, customAmounts },
-) {
-  const billed = new Set(billableUnits(units, unitIds).map((unit) => unit.id));
-  const leftOut = billableUnits(units)
-    .map((unit) => unit.id)
-    .filter((id) => !billed.has(id));
-  return {
-    unitIds: [...billed],
-    leftOut,
-    amountPerUnit,
-    overrides,
-    total,
-    splitMode,
-    customAmounts,
-  };
+export const monthsOf = (charge) => periodsBetween(charge.period, lastMonthOf(charge));
+
+export const hasAmounts = (request) => Boolean(request.amountPerUnit || request.total);
+
+/** Each chosen unit's fee for a cycle: by the request's own amounts if it has any, or by the plan. */
+export function feesAskedFor(units, plan, request) {
+  const chosen = request.unitIds && new Set(request.unitIds);
+  return feesUnder(units, hasAmounts(request) ? request : plan)
+    .filter(({ unitId }) => !chosen || chosen.has(unitId))
+    .map(({ unitId, amount }) => ({ unitId, amount: request.overrides?.[unitId] ?? amount }));
 }
 
-/** The units that repeating these choices would not bill, though nobody chose to leave them out. */
-export function overlookedUnits(units, choices) {
-  const decided = new Set([
-    ...Object.keys(previewOf(splitAmong(units, choices))),
-    ...choices.leftOut,
-  ]);
-  const isFree = (id) => ({ ...choices.overrides, ...choices.customAmounts })[id] === 0;
-  return billableUnits(units).filter(({ id }) => !decided.has(id) && !isFree(id));
-}
-
-/** The choices once these units have been billed by hand, late or for a corrected amount. */
-export function choicesWith(choices, shares) {
-  const billed = previewOf(shares);
-  const wider = {
-    ...choices,
-    unitIds: [...new Set([...choices.unitIds, ...Object.keys(billed)])],
-    leftOut: choices.leftOut.filter((id) => !billed[id]),
-  };
-  if (choices.splitMode === 'custom') {
-    const customAmounts = { ...choices.customAmounts, ...billed };
-    return { ...wider, customAmounts, total: sumOf(wider.unitIds, (id) => customAmounts[id] ?? 0) };
-  }
-  const unusual = Object.entries({ ...choices.overrides, ...billed }).filter(
-    ([, amount]) => amount !== choices.amountPerUnit,
+/**
+ * The charges that these fees come to, as `{ unitId, amount, period, months }`. A unit pays for those
+ * of the cycle's months that its `billed` dues do not hold, in proportion unless it has an override.
+ */
+export function duesDrafts(fees, cycle, billed, overrides = {}) {
+  const taken = new Set(
+    billed.flatMap((charge) => monthsOf(charge).map((period) => charge.unitId + period)),
   );
-  return choices.splitMode ? wider : { ...wider, overrides: Object.fromEntries(unusual) };
+  const periods = monthsOf(cycle);
+  return fees.flatMap(({ unitId, amount: fee }) => {
+    const [run] = periodRuns(periods.filter((period) => !taken.has(unitId + period)));
+    if (!run) return [];
+    const months = monthsBetween(...run) + 1;
+    const amount = overrides[unitId] ?? Math.floor((fee * months) / (cycle.plan?.cycleMonths ?? 1));
+    return [{ unitId, amount, period: run[0], months }];
+  });
 }

@@ -3,6 +3,8 @@ export const LIMITS = Object.freeze({
   units: 2000,
   buildings: 200,
   rules: 50,
+  unitTypes: 50,
+  unitGroups: 50,
   pendingPayments: 20,
   invites: 100,
   invitesPerUnit: 4,

@@ -1,5 +1,5 @@
 import { sumOf } from './money.js';
-import { hasBegun, isInstalment, leftOf, openDebts } from './unit-book.js';
+import { hasBegun, isInstalment, leftOf, lessCovered, openDebts } from './unit-book.js';
 
 // A link says that from its `day` on, `amount` of some money covers a debt. One with no
 // `paymentId` is from the opening credit, and one with no `chargeId` or `refundId` is to the
@@ -18,10 +18,10 @@ function link({ unitId }, { paymentId = null }, debt, amount, day) {
 export function coverage(open, amount) {
   const covers = [];
   let advance = amount;
-  for (const { chargeId, kind, period, name, left } of open) {
+  for (const { chargeId, kind, period, months, name, left } of open) {
     if (advance === 0) break;
     const part = Math.min(left, advance);
-    covers.push({ chargeId, kind, period, name, amount: part, settled: part === left });
+    covers.push({ chargeId, kind, period, months, name, amount: part, settled: part === left });
     advance -= part;
   }
   return { covers, advance };
@@ -35,9 +35,12 @@ export function withLinks(book, links) {
   const lessLinks = (items, keyOf) => {
     const sums = new Map();
     for (const one of links) sums.set(keyOf(one), (sums.get(keyOf(one)) ?? 0) + one.amount);
-    return items.map((item) =>
-      sums.has(keyOf(item)) ? { ...item, left: item.left - sums.get(keyOf(item)) } : item,
-    );
+    const changed = new Map();
+    for (const [key, amount] of sums) {
+      const parts = items.filter((item) => keyOf(item) === key);
+      lessCovered(parts, amount).forEach((part, i) => changed.set(parts[i], part));
+    }
+    return items.map((item) => changed.get(item) ?? item);
   };
   return {
     ...book,

@@ -6,6 +6,13 @@ export const SPLIT_MODES = ['equal', 'area', 'shares', 'custom'];
 
 const scaled = (weight) => Math.round((weight ?? 0) * WEIGHT_SCALE);
 
+// Only dues are given units that have a `factor`.
+const hundredths = ({ factor = 1 }) => Math.round(factor * 100);
+
+/** A fee times the unit's factor, rounded down. */
+export const timesFactor = (fee, unit) =>
+  Number((BigInt(minor(fee)) * BigInt(hundredths(unit))) / 100n);
+
 const WEIGHT_OF = {
   equal: () => 1,
   area: (unit) => scaled(unit.areaM2),
@@ -40,9 +47,9 @@ export function splitAmong(units, plan) {
   if (billed.length === 0) throw new RuleError('no_units_chosen');
 
   if (plan.amountPerUnit != null) {
-    return billed.map(({ id }) => {
-      const amount = minor(plan.overrides?.[id] ?? plan.amountPerUnit);
-      return { unitId: id, amount, weight: amount };
+    return billed.map((unit) => {
+      const amount = minor(plan.overrides?.[unit.id] ?? timesFactor(plan.amountPerUnit, unit));
+      return { unitId: unit.id, amount, weight: amount };
     });
   }
 
@@ -51,12 +58,20 @@ export function splitAmong(units, plan) {
     const entered = weights.reduce((sum, weight) => sum + weight, 0);
     if (entered !== plan.total) throw new RuleError('custom_mismatch', { entered });
   }
-  const amounts = splitByWeights(plan.total, weights);
+  const factored = (weight, i) =>
+    plan.splitMode === 'custom' || !('factor' in billed[i])
+      ? weight
+      : weight * hundredths(billed[i]);
+  const amounts = splitByWeights(plan.total, weights.map(factored));
   return billed.map(({ id }, i) => ({ unitId: id, amount: amounts[i], weight: weights[i] }));
 }
 
-/** Why a share was voided with its expense. The admin's own words might name a hidden vendor. */
-export const SHARE_REASONS = { replaced: '#replaced', expenseVoided: '#expenseVoided' };
+/** Why a charge was voided along with something else. The admin's own words might name a hidden vendor. */
+export const SHARE_REASONS = {
+  replaced: '#replaced',
+  expenseVoided: '#expenseVoided',
+  unitArchived: '#unitArchived',
+};
 
 /** A split expense's shares for a new total, from its saved weights. A voided share stays void. */
 export function reshare(shares, total) {

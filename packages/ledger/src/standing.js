@@ -1,5 +1,7 @@
 import { comingBills } from './coming-bills.js';
 import { firstDayOf, monthsAfter, periodOf } from './days.js';
+import { monthsOf } from './dues.js';
+import { lastMonthOf } from './fee-plan.js';
 import { minor, netOf, sumOf } from './money.js';
 import { MONTHLY_KINDS, hasBegun, isInstalment, leftOf, openDebts } from './unit-book.js';
 
@@ -66,9 +68,13 @@ function statusOf(balance, latest, ahead) {
 function debtCaption(arrears, status) {
   if (arrears[0].kind === 'opening') return { kind: 'oldBalance' };
   if (arrears[0].kind === 'refund') return { kind: 'refundOwed', day: arrears[0].dueDate };
-  const periods = [...new Set(arrears.map(({ period }) => period))].sort();
+  const periods = [...new Set(arrears.filter(({ period }) => period).flatMap(monthsOf))].sort();
   return status === 'partial'
-    ? { kind: 'restOf', period: periods[0] }
+    ? {
+        kind: 'restOf',
+        period: periods[0],
+        ...(arrears[0].months > 1 && { months: arrears[0].months }),
+      }
     : { kind: 'since', period: periods[0], count: periods.length };
 }
 
@@ -80,23 +86,20 @@ function captionOf({ pending, status, balance, ahead, coming }, { arrears, asked
   if (status === 'credit')
     return coming.covered > 0 ? { kind: 'covers', count: coming.covered } : { kind: 'advance' };
   if (begun.length === 0) return { kind: 'nothingBilled' };
-  const period = begun
-    .map((charge) => charge.period)
-    .sort()
-    .at(-1);
+  const period = begun.map(lastMonthOf).sort().at(-1);
   return { kind: ahead > 0 ? 'paidEarly' : 'paidThrough', period };
 }
 
 /**
  * A unit's balance, status and caption today. `toPay` is what is open and asked for by now. `ages`
  * splits its arrears into under 1 month, 1–3, 3–6 and over 6. `expected` and `collected` are for
- * this month.
+ * this month, with the dues of the cycle that holds it.
  */
 export function standingOf(book, today) {
   const begun = book.debts.filter((debt) => debt.chargeId && hasBegun(debt, today));
   const asked = openDebts(book).filter((debt) => hasBegun(debt, today));
   const monthly = begun.filter(
-    (charge) => charge.period === periodOf(today) && MONTHLY_KINDS.includes(charge.kind),
+    (charge) => monthsOf(charge).includes(periodOf(today)) && MONTHLY_KINDS.includes(charge.kind),
   );
   const balance = balanceOf(book, today);
   const latest = latestOf(begun, book.early, today);
@@ -112,7 +115,7 @@ export function standingOf(book, today) {
     toPay: sumOf(asked, leftOf),
     spare: sumOf(book.money, leftOf),
     pending: book.pending,
-    usual: book.bills.find(({ kind }) => kind === 'dues')?.amount ?? latest,
+    usual: book.bills.find(({ kind, until }) => kind === 'dues' && !until)?.amount ?? latest,
     coming: comingBills(book, today),
     since: arrears[0]?.dueDate ?? null,
     ages: balance < 0 ? agesOf(arrears, today) : null,

@@ -1,4 +1,4 @@
-import { periodOf } from './days.js';
+import { firstDayOf, periodOf } from './days.js';
 import { netOf, sumOf } from './money.js';
 
 // A unit's book is all that settling and its standing need to know of it:
@@ -29,19 +29,44 @@ export const oldBalanceOf = (left) => ({ kind: 'opening', period: null, name: nu
 const oldestFirst = (day) => (a, b) =>
   a[day] === b[day] ? a.seq - b.seq : a[day] < b[day] ? -1 : 1;
 
+/** The opening debt in parts, oldest first: what is known of no month, and then month by month. */
+export function openingDebtsOf({ openingBalance, openingMonths, openingDebtCovered }, openedOn) {
+  let undated = Math.max(0, -openingBalance);
+  const dated = [];
+  for (const month of [...(openingMonths ?? [])].sort(oldestFirst('period')).reverse()) {
+    const amount = Math.min(month.amount, undated);
+    const dueDate = [firstDayOf(month.period), openedOn].sort()[0];
+    if (amount > 0)
+      dated.unshift({ kind: 'dues', name: null, period: month.period, dueDate, amount });
+    undated -= amount;
+  }
+  const parts = [
+    { ...oldBalanceOf(), amount: undated, dueDate: dated[0]?.dueDate ?? openedOn },
+    ...dated,
+  ];
+  return lessCovered(
+    parts.map((part) => ({ ...part, left: part.amount })),
+    openingDebtCovered,
+  );
+}
+
+/** These parts of one debt or sum of money, once `amount` more is covered, the first of them first. */
+export function lessCovered(parts, amount) {
+  let rest = amount;
+  return parts.map((part, i) => {
+    const taken = i < parts.length - 1 ? Math.min(part.left, rest) : rest;
+    rest -= taken;
+    return { ...part, left: part.left - taken };
+  });
+}
+
 /** `rows` are the unit's `{ charges, payments, refunds, early }`. Those long settled may be left out. */
 export function unitBookOf(
   unit,
   { charges = [], payments = [], refunds = [], early = [] },
   openedOn,
 ) {
-  const { id: unitId, openingBalance, openingDebtCovered, openingCreditUsed, bills } = unit;
-  const oldDebt = Math.max(0, -openingBalance);
-  const opening = {
-    ...oldBalanceOf(oldDebt - openingDebtCovered),
-    amount: oldDebt,
-    dueDate: openedOn,
-  };
+  const { id: unitId, openingBalance, openingCreditUsed, bills } = unit;
   const debts = [
     ...charges.map(({ id, ...charge }) => ({ ...charge, chargeId: id, left: unpaidOf(charge) })),
     // A refund is covered by the money that it paid back. If that is voided, it is owed.
@@ -66,7 +91,7 @@ export function unitBookOf(
     unitId,
     bills,
     early,
-    debts: [opening, ...debts.sort(oldestFirst('dueDate'))],
+    debts: [...openingDebtsOf(unit, openedOn), ...debts.sort(oldestFirst('dueDate'))],
     money: [
       { date: openedOn, left: Math.max(0, openingBalance) - openingCreditUsed },
       ...money.sort(oldestFirst('date')),

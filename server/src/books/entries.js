@@ -1,6 +1,6 @@
 import { movementsOf } from '@sullam/ledger';
 import { compact } from 'es-toolkit';
-import { findLiveRow } from '../shared/rows.js';
+import { findRowToVoid } from '../shared/rows.js';
 import { unlink } from './coverage.js';
 import { post } from './journal.js';
 
@@ -57,4 +57,4 @@ export const changeEntry = async (ctx, table, row, patch) =>
 
 /** Voids a row, once, for the reason in the request. */
 export const voidEntry = async (ctx, table, id) =>
-  changeEntry(ctx, table, await findLiveRow(ctx, table, id), { voidReason: ctx.body.reason });
+  changeEntry(ctx, table, await findRowToVoid(ctx, table, id), { voidReason: ctx.body.reason });

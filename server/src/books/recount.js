@@ -1,13 +1,15 @@
 import {
   FLOWS,
+  cyclesOf,
   movementsOf,
   netFlow,
   openingEntryOf,
-  periodRuns,
   searchText,
   sumOf,
 } from '@sullam/ledger';
 import { chunk, groupBy, isEqual } from 'es-toolkit';
+import { billedRunsOf } from '../features/dues/runs.js';
+import { plansOf } from '../features/fee-plan/plans.js';
 import { changesTo } from '../shared/changes.js';
 import { inPages } from '../shared/in-pages.js';
 import { KEPT_SUMS } from './coverage.js';
@@ -80,7 +82,6 @@ async function recountJournal(ctx) {
 async function recountBuilding(ctx, before) {
   const { store, building } = ctx;
   const where = { buildingId: building.id };
-  const runs = await store.duesRuns.find({ ...where, voidReason: null }, { fields: ['period'] });
   const right = {
     fundBalance: sumOf(await store.cashAccounts.find(where), ({ balance }) => balance),
     pendingCount: await store.payments.count({ ...where, status: 'pending' }),
@@ -89,7 +90,8 @@ async function recountBuilding(ctx, before) {
       building.receiptCount,
       await store.payments.count({ ...where, receiptNo: { isSet: true } }),
     ),
-    billedRuns: periodRuns(runs.map(({ period }) => period)),
+    billedRuns: await billedRunsOf(ctx),
+    cycles: cyclesOf(await plansOf(ctx)),
   };
   ctx.change(right);
   const expenses = await store.expenses.find(where, {

@@ -1,6 +1,7 @@
-import { FIRST_DAY, periodOf } from '@sullam/ledger';
+import { FIRST_DAY, addMonths, periodOf } from '@sullam/ledger';
 
-const CHARGE = 'id, seq, unit_id, kind, source_id, name, period, due_date, amount, waived, covered';
+const CHARGE =
+  'id, seq, unit_id, kind, source_id, name, period, months, due_date, amount, waived, covered';
 
 export const unitBookStore = (db) => ({
   /**
@@ -17,8 +18,11 @@ export const unitBookStore = (db) => ({
            SELECT * FROM charges WHERE unit_id = unit AND void_reason IS NULL AND later_month(period, due_date) >= least($4, (
              SELECT to_char(coalesce(max(due_date), '${FIRST_DAY}'), 'YYYY-MM') FROM charges
              WHERE unit_id = unit AND due_date <= $3 AND void_reason IS NULL AND kind <> 'collection'))
-           OFFSET 0) recent`,
-        [buildingId, unitIds, today, periodOf(today)],
+           OFFSET 0) recent
+         UNION
+         SELECT ${CHARGE} FROM charges
+         WHERE unit_id = ANY($2) AND months > 1 AND period >= $5 AND void_reason IS NULL`,
+        [buildingId, unitIds, today, periodOf(today), addMonths(today, -11)],
       ),
       db.rows(
         `SELECT id, seq, unit_id, date, amount, status, used FROM payments

@@ -1,5 +1,6 @@
 import { isInstalment, unitBookOf } from '@sullam/ledger';
 import { groupBy, mapValues } from 'es-toolkit';
+import { found } from '../shared/refusals.js';
 
 /** Each of these units of the building with its `book`, in the building's order. */
 export async function readUnitBooks({ store, building, today }, unitIds) {
@@ -20,3 +21,5 @@ export async function readUnitBooks({ store, building, today }, unitIds) {
     ),
   }));
 }
+
+export const readUnitBook = async (ctx, unitId) => found((await readUnitBooks(ctx, [unitId]))[0]);

@@ -20,13 +20,17 @@ export function idempotentWrite(route, req, outer) {
       admit(route, req, locked),
       locked.store.idempotencyKeys.findOne(claim),
     ]);
+    if (first && first.fingerprint !== fingerprint) refuse('idempotency_conflict');
     if (first)
-      return first.fingerprint === fingerprint ? first.answer : refuse('idempotency_conflict');
+      return { answer: first.answer, revision: first.revision ?? locked.building?.revision };
     if (buildingId && !route.whenExpired && isExpired(locked)) refuse('building_read_only');
 
     const answer = await route.run({ ...locked, user, membership, viewer });
-    await locked.store.idempotencyKeys.insertMany([{ ...claim, buildingId, fingerprint, answer }]);
-    return answer;
+    const revision = locked.building?.revision ?? null;
+    await locked.store.idempotencyKeys.insertMany([
+      { ...claim, buildingId, fingerprint, answer, revision },
+    ]);
+    return { answer, revision };
   }
 
   const write = (ctx) =>

@@ -47,12 +47,18 @@ export function mountRoute(app, route, parts) {
     ctx.body = parseInput(route.body, req.body);
     if (ctx.building && isNewDay(ctx)) await startDayNow(parts, ctx.building);
     if (isWrite) return idempotentWrite(route, req, ctx);
-    return ctx.building && !route.waitsFirst ? atOneMoment(ctx, route.run) : route.run(ctx);
+    if (!ctx.building) return { answer: await route.run(ctx) };
+    return route.waitsFirst ? route.run(ctx) : atOneMoment(ctx, route.run);
   }
 
   app[method](path, async (req, res) => {
-    const result = await within(route.seconds ?? USUAL_SECONDS, serve(req, res));
-    if (route.send) await route.send(res, result, res.locals.ctx);
-    else res.status(route.status ?? 200).json(result);
+    const { answer, revision, keys } = await within(
+      route.seconds ?? USUAL_SECONDS,
+      serve(req, res),
+    );
+    if (revision != null) res.set('Revision', revision);
+    if (keys) res.set('Recent-Keys', keys.join());
+    if (route.send) await route.send(res, answer, res.locals.ctx);
+    else res.status(route.status ?? 200).json(answer);
   });
 }

@@ -15,11 +15,13 @@ function readCursor(after, order) {
   return cursor.data ?? refuse('invalid_input', { fields: { after: 'invalid' } });
 }
 
+export const cursorOf = (row, { order }) => order.map((key) => row[key]).join('_');
+
 /** One page, as `{ items, next }`, of what `find(options)` gives in the order of `sort`. */
 export async function pageOf(find, sort, { limit, after }) {
   const rows = await find({ ...sort, after: readCursor(after, sort.order), limit: limit + 1 });
   const items = rows.slice(0, limit);
-  const next = rows.length > limit ? sort.order.map((key) => items.at(-1)[key]).join('_') : null;
+  const next = rows.length > limit ? cursorOf(items.at(-1), sort) : null;
   return { items, next };
 }
 

@@ -62,17 +62,16 @@ export async function withBuilding(outer, buildingId, work) {
     change: (patch) => Object.assign(building, patch),
     touch: (unitIds) => unitIds.forEach((id) => touched.add(id)),
     touchAll: () => touched.add(EVERY_UNIT),
-    log: (action, { reason = null, ...details } = {}) =>
-      activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details }),
+    log(action, { reason = null, ...details } = {}) {
+      building.revision = Math.max(building.revision, stored.revision + 1);
+      activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details });
+    },
     notify: (kind, notice) => notices.push({ kind, ...notice }),
   };
 
   const result = await work(ctx);
   await settleTouched(ctx);
-  if (activity.length > 0) {
-    building.revision += 1;
-    ctx.wake([buildingId]);
-  }
+  if (activity.length > 0) ctx.wake([buildingId]);
   await Promise.all([
     store.buildings.update({ id: buildingId }, changesTo(stored, building)?.after ?? {}),
     store.activity.insertMany(activity),

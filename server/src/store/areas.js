@@ -3,17 +3,9 @@ import { authStore } from '../features/auth/store.js';
 import { buildingStore } from '../features/buildings/store.js';
 import { notificationStore } from '../features/notifications/store.js';
 import { restoreStore } from '../features/restores/store.js';
-import { unitLedgerStore } from '../features/unit-ledger/store.js';
 import { tableOn } from './table.js';
 
-const AREAS = [
-  authStore,
-  buildingStore,
-  notificationStore,
-  restoreStore,
-  unitBookStore,
-  unitLedgerStore,
-];
+const AREAS = [authStore, buildingStore, notificationStore, restoreStore, unitBookStore];
 
 export const TABLES = {
   activity: 'activity',
@@ -25,6 +17,7 @@ export const TABLES = {
   devices: 'devices',
   duesRuns: 'dues_runs',
   expenses: 'expenses',
+  feePlans: 'fee_plans',
   files: 'files',
   formerAdmins: 'former_admins',
   idempotencyKeys: 'idempotency_keys',
@@ -32,6 +25,7 @@ export const TABLES = {
   invites: 'invites',
   memberships: 'memberships',
   messages: 'messages',
+  meterBills: 'meter_bills',
   movements: 'movements',
   notifications: 'notifications',
   openCharges: 'open_charges',
@@ -43,7 +37,10 @@ export const TABLES = {
   reminders: 'reminders',
   sessions: 'sessions',
   signInCodes: 'sign_in_codes',
+  unitEffects: 'unit_effects',
   unitEntries: 'unit_entries',
+  unitGroups: 'unit_groups',
+  unitTypes: 'unit_types',
   units: 'units',
   updates: 'updates',
   users: 'users',

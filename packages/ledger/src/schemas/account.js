@@ -36,6 +36,7 @@ export const profileSchema = z
     displayName: field.name,
     locale: z.enum(LANGUAGES),
     mutedTopics: field.bounded(z.array(z.enum(TOPICS)), 'invalid'),
+    topics: z.partialRecord(z.enum(TOPICS), z.boolean()).meta({ title: 'topic to boolean' }),
   })
   .partial();
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { decimalsOf } from '../currency.js';
 import { isTimeZone } from '../days.js';
+import { LIMITS } from '../limits.js';
+import { feePlanSchema, unitTypeSchema } from './fee-plan.js';
 import * as field from './fields.js';
 
 export const unitSchema = z.object({
@@ -11,14 +13,34 @@ export const unitSchema = z.object({
   ownerName: field.optionalName,
   phone: field.optionalName,
   openingBalance: field.signedAmount.optional(),
+  openingMonths: z
+    .array(z.object({ period: field.period, amount: field.amount }))
+    .max(240)
+    .nullish(),
+  typeId: field.id.nullish(),
+  beforeId: field.id.nullish(),
 });
 
-export const unitListSchema = z.object({ units: field.perUnit(unitSchema) });
-
 export const unitChangeSchema = unitSchema
-  .omit({ id: true })
-  .extend({ archived: z.boolean(), reason: field.reason })
+  .omit({ id: true, beforeId: true })
+  .extend({ archived: z.boolean(), reason: field.reason, voidAhead: z.boolean(), seen: field.seen })
   .partial();
+
+const withUnits = {
+  units: field.perUnit(unitSchema),
+  unitTypes: z
+    .array(unitTypeSchema.omit({ unitIds: true }))
+    .max(LIMITS.unitTypes)
+    .optional(),
+  feePlan: feePlanSchema.optional(),
+};
+
+export const unitListSchema = z.object({
+  ...withUnits,
+  changes: field.perUnit(unitChangeSchema.extend({ id: field.id })).optional(),
+});
+
+export const unitOrderSchema = z.object({ unitIds: field.unitIds });
 
 const details = z.object({
   name: field.name,
@@ -28,13 +50,13 @@ const details = z.object({
     .refine((code) => decimalsOf(code) !== undefined, 'currency_unknown'),
   country: field.country.nullish(),
   timeZone: z.string().max(64).refine(isTimeZone, 'time_zone_unknown'),
-  dueDay: z.int('due_day_range').min(1, 'due_day_range').max(31, 'due_day_range').optional(),
+  dueDay: field.dueDay.optional(),
   openingFund: field.signedAmount.optional(),
   openedOn: field.day.optional(),
 });
 
-export const buildingSchema = details.extend({ id: field.id.optional(), ...unitListSchema.shape });
+export const buildingSchema = details.extend({ id: field.id.optional(), ...withUnits });
 
 export const buildingChangeSchema = details
-  .extend({ howToPay: field.note, reason: field.reason })
+  .extend({ howToPay: field.note, reason: field.reason, seen: field.seen })
   .partial();

@@ -3,6 +3,8 @@ import * as field from './fields.js';
 
 export const reasonSchema = z.object({ reason: field.reason });
 
+export const voidSchema = reasonSchema.extend({ seen: field.seen });
+
 export const waiverSchema = reasonSchema.extend({ id: field.id.optional(), amount: field.amount });
 
 export const refundSchema = waiverSchema.extend({ unitId: field.id, date: field.day });

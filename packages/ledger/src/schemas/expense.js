@@ -27,8 +27,14 @@ export const expenseSchema = details.extend({
   ...field.splitting,
 });
 
-/** `version` is the one that the editor saw, so that a later edit never overwrites unseen. */
-export const expenseChangeSchema = details.partial().extend({ version: z.int32() });
+/** An edit names the values that its author has `seen`, or the whole expense's `version`. */
+export const expenseChangeSchema = details
+  .partial()
+  .extend({ version: z.int32().optional(), seen: field.seen })
+  .refine(({ version, seen }) => seen || version !== undefined, {
+    path: ['version'],
+    error: 'required',
+  });
 
 export const incomeSchema = z.object({
   id: field.id.optional(),

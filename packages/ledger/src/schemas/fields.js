@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { COUNTRIES } from '../contact.js';
 import { FIRST_DAY, LAST_DAY, firstDayOf } from '../days.js';
 import { withoutMarks } from '../digits.js';
+import { CYCLE_MONTHS } from '../fee-plan.js';
 import { LIMITS } from '../limits.js';
 import { SPLIT_MODES } from '../split.js';
 import { WEIGHT_SCALE } from '../typed-number.js';
@@ -52,6 +53,19 @@ export const period = z
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
   .refine((value) => inRange(firstDayOf(value)), 'day_out_of_range')
   .meta({ title: 'period' });
+
+export const dueDay = z.int('due_day_range').min(1, 'due_day_range').max(31, 'due_day_range');
+export const cycleMonths = z.literal(CYCLE_MONTHS);
+
+/** A weight with fewer decimals: at most as many as `scale` has zeros. */
+export const decimal = (scale) =>
+  weight.refine((value) => Math.round(value * scale) / scale === value, 'too_many_decimals');
+
+/** The values that the user saw, by field, so that nobody's work is undone unseen. */
+export const seen = z
+  .record(z.string().max(40), z.unknown())
+  .meta({ title: 'field to value' })
+  .optional();
 
 export const country = z.enum(COUNTRIES);
 export const splitMode = z.enum(SPLIT_MODES);

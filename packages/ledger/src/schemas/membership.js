@@ -28,6 +28,7 @@ export const membershipChangeSchema = z
     role,
     unitIds: field.unitIds,
     moveIns: field.bounded(z.record(field.id, field.day.nullable())),
+    seen: field.seen,
   })
   .partial();
 
@@ -36,3 +37,5 @@ export const visibilitySchema = z.object({
   showOtherUnits: z.boolean(),
   showReports: z.boolean(),
 });
+
+export const visibilityEditSchema = visibilitySchema.partial().extend({ seen: field.seen });

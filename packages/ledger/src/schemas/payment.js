@@ -17,6 +17,9 @@ export const paymentSchema = z.object({
   collectionId: field.id.nullish(),
   chargeIds: field.bounded(z.array(field.id), 'invalid').nullish(),
   paysAhead: z.boolean().optional(),
+  // Its author meant it to be confirmed at once, and has been shown these payments like it.
+  confirmed: z.boolean().optional(),
+  notTwinOf: z.array(field.id).max(50).optional(),
 });
 
 export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSchema) });

@@ -3,6 +3,8 @@ import * as field from './fields.js';
 
 export const pageQuerySchema = z.object(field.paging);
 
+export const offsetQuerySchema = z.object({ after: z.coerce.number().int().min(0).default(0) });
+
 export const statementQuerySchema = z
   .object({ from: field.day, to: field.day })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'ends_before_start' });

@@ -17,6 +17,8 @@ export const ruleSchema = namedSplit
     startDate: field.day,
     endDate: field.day.nullish(),
     active: z.boolean().optional(),
+    dueDay: field.dueDay.nullish(),
+    groupId: field.id.nullish(),
   })
   .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
     path: ['endDate'],
@@ -25,13 +27,17 @@ export const ruleSchema = namedSplit
 
 export const ruleChangeSchema = namedSplit
   .omit({ id: true })
-  .extend({ endDate: field.day.nullish() });
+  .extend({ endDate: field.day.nullish(), groupId: field.id.nullish() });
+
+export const ruleEditSchema = ruleChangeSchema.partial().extend({ seen: field.seen });
 
 export const collectionSchema = namedSplit.extend({
   dueDate: field.day,
   instalments: z
     .int('not_whole')
-    .min(1, 'month_range')
-    .max(LIMITS.monthsAtOnce, 'month_range')
+    .min(1, 'instalment_range')
+    .max(LIMITS.monthsAtOnce, 'instalment_range')
     .default(1),
+  everyMonths: field.cycleMonths.optional(),
+  dueDay: field.dueDay.nullish(),
 });

@@ -11,11 +11,11 @@ import {
   trialEndFrom,
 } from '@sullam/ledger';
 import { post } from '../../books/journal.js';
-import { changesTo } from '../../shared/changes.js';
+import { changesTo, editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
-import { insertUnits } from '../units/service.js';
+import { bringUnits } from '../units/adding.js';
 import { checkCurrencyFree, checkOpeningFits } from './opening.js';
 import { presentBuilding } from './present.js';
 
@@ -41,7 +41,15 @@ export async function listBuildings({ store, user, now }) {
 
 export async function createBuilding(ctx) {
   const { store, user, now } = ctx;
-  const { id = randomUUID(), units, dueDay = 1, openingFund = 0, ...details } = ctx.body;
+  const {
+    id = randomUUID(),
+    units,
+    unitTypes,
+    feePlan,
+    dueDay = 1,
+    openingFund = 0,
+    ...details
+  } = ctx.body;
   const today = dayIn(details.timeZone, now);
   checkOpenedOn(details.openedOn, today);
   if ((await store.buildings.count({ createdBy: user.id })) >= LIMITS.buildings)
@@ -59,6 +67,7 @@ export async function createBuilding(ctx) {
     trialEndsAt: trialEndFrom(today),
     fundBalance: 0,
     billedRuns: [],
+    cycles: [],
     settledOn: today,
     pendingCount: 0,
     receiptCount: 0,
@@ -75,9 +84,9 @@ export async function createBuilding(ctx) {
     createdAt: now,
   });
   return withBuilding({ ...ctx, membership }, id, async (inner) => {
-    await post(inner, [], openingMovements(inner.building));
-    await insertUnits(inner, units);
     inner.log('building.created', { name: details.name, count: units.length });
+    await post(inner, [], openingMovements(inner.building));
+    await bringUnits(inner, { units, unitTypes, feePlan });
     return presentBuilding(inner);
   });
 }
@@ -91,8 +100,8 @@ export function saveBuilding(ctx, patch, action, logged) {
 }
 
 export async function changeBuilding(ctx) {
-  const { reason, ...patch } = ctx.body;
-  const { currency, openingFund, openedOn } = changesTo(ctx.building, patch)?.after ?? {};
+  const { reason, seen, ...patch } = ctx.body;
+  const { currency, openingFund, openedOn } = editOf(ctx.building, { ...patch, seen })?.after ?? {};
   checkOpenedOn(openedOn, ctx.today);
   if (currency) {
     await checkCurrencyFree(ctx);

@@ -1,8 +1,20 @@
-import { keyBy, partition } from 'es-toolkit';
+import { isEqual, keyBy, partition } from 'es-toolkit';
 import { changeEntries } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
-import { voidCharges } from '../corrections/charges.js';
-import { announceCharges, raiseCharges } from './service.js';
+import { voidCharges, waiverDate } from '../corrections/charges.js';
+import { scheduleReminders } from '../reminders/schedule.js';
+import { announceCharges, checkCharges, raiseCharges } from './service.js';
+
+async function redateWaivers(ctx, charges) {
+  const chargeOf = keyBy(charges, ({ id }) => id);
+  const waivers = await ctx.store.waivers.find({
+    chargeId: Object.keys(chargeOf),
+    voidReason: null,
+  });
+  await changeEntries(ctx, 'waivers', waivers, ({ chargeId, givenOn }) => ({
+    date: waiverDate(chargeOf[chargeId], givenOn),
+  }));
+}
 
 /**
  * Turns a source's live `charges`, one for each unit, into these `drafts`. A charge is changed in
@@ -19,13 +31,19 @@ export async function rebill(ctx, units, source, { charges, drafts, voidReason }
     refuse('waiver_exceeds_share', { field: 'amount', label });
   }
   const [kept, dropped] = partition(charges, ({ unitId }) => wanted[unitId]);
-  const differing = kept.filter(({ unitId, amount }) => wanted[unitId].amount !== amount);
+  const termsOf = ({ amount, dueDate }) => ({ amount, dueDate });
+  const differing = kept.filter(
+    (charge) => !isEqual(termsOf(charge), termsOf(wanted[charge.unitId])),
+  );
   const billed = new Set(charges.map(({ unitId }) => unitId));
 
   await voidCharges(ctx, dropped, voidReason);
-  const changed = await changeEntries(ctx, 'charges', differing, ({ unitId }) => ({
-    amount: wanted[unitId].amount,
-  }));
+  const changed = await changeEntries(ctx, 'charges', differing, ({ unitId }) =>
+    termsOf(wanted[unitId]),
+  );
+  await checkCharges(ctx, changed);
+  await redateWaivers(ctx, changed);
+  await scheduleReminders(ctx, changed);
   announceCharges(ctx, 'charge_changed', units, changed);
   await raiseCharges(
     ctx,

@@ -1,5 +1,5 @@
-import { chargeQuerySchema } from '@sullam/ledger';
-import { listCharges } from './service.js';
+import { chargeQuerySchema, singleChargeSchema } from '@sullam/ledger';
+import { addCharge, listCharges } from './service.js';
 
 export const chargeRoutes = [
   {
@@ -9,5 +9,13 @@ export const chargeRoutes = [
     access: 'member',
     query: chargeQuerySchema,
     run: listCharges,
+  },
+  {
+    on: 'POST B/charges',
+    summary: 'Charges one unit, such as for a key, and gives the charge.',
+    access: 'keepBooks',
+    body: singleChargeSchema,
+    status: 201,
+    run: addCharge,
   },
 ];

@@ -1,4 +1,4 @@
-import { collectionSchema, reasonSchema } from '@sullam/ledger';
+import { collectionSchema, voidSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
 import { showCollection } from './progress.js';
 import { listCollections, raiseCollection, voidCollection } from './service.js';
@@ -29,7 +29,7 @@ export const collectionRoutes = [
     on: 'POST B/collections/:collectionId/void',
     summary: 'Voids a collection and its charges, and gives it.',
     access: 'keepBooks',
-    body: reasonSchema,
+    body: voidSchema,
     run: voidCollection,
   },
 ];

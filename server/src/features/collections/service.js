@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { instalmentsOf } from '@sullam/ledger';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
-import { findLiveRow } from '../../shared/rows.js';
+import { findRowToVoid } from '../../shared/rows.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
 import { liveCharges, voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
@@ -16,9 +16,9 @@ export const listCollections = async ({ store, building }) =>
   wholeList(await store.collections.find({ buildingId: building.id }, LATEST_FIRST));
 
 export async function raiseCollection(ctx) {
-  const { id = randomUUID(), name, total, dueDate, instalments } = ctx.body;
+  const { id = randomUUID(), name, total, dueDate, instalments, everyMonths = 1 } = ctx.body;
   const units = await allUnits(ctx);
-  const drafts = instalmentsOf(sharesFor(units, ctx.body), dueDate, instalments);
+  const drafts = instalmentsOf(sharesFor(units, ctx.body), dueDate, instalments, ctx.body);
   await raiseCharges(ctx, units, { kind: 'collection', sourceId: id, name }, drafts);
   ctx.log('collection.raised', { name, amount: total });
   return ctx.store.collections.insert({
@@ -28,12 +28,13 @@ export async function raiseCollection(ctx) {
     total,
     dueDate,
     instalments,
+    everyMonths,
   });
 }
 
 export async function voidCollection(ctx) {
   const { reason } = ctx.body;
-  const collection = await findLiveRow(ctx, 'collections', ctx.params.collectionId);
+  const collection = await findRowToVoid(ctx, 'collections', ctx.params.collectionId);
   await ctx.store.collections.update({ id: collection.id }, { voidReason: reason });
   await voidCharges(ctx, await liveCharges(ctx, instalmentsIn(collection)), reason);
   ctx.log('collection.voided', { name: collection.name, amount: collection.total, reason });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { netOf } from '@sullam/ledger';
 import { addEntry, changeEntries, changeEntry, voidEntry } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
-import { findLiveRow, findRow } from '../../shared/rows.js';
+import { findLiveRow, findRow, findRowToVoid } from '../../shared/rows.js';
 import { findUnit } from '../units/lookup.js';
 
 export const liveCharges = ({ store, building }, where) =>
@@ -18,25 +18,27 @@ export async function voidCharges(ctx, charges, voidReason) {
   return changeEntries(ctx, 'charges', charges, () => ({ voidReason }));
 }
 
-async function logFor(ctx, action, { unitId, kind, name, period }, amount) {
+async function logFor(ctx, action, { unitId, kind, name, period, months }, amount) {
   const { label } = await findUnit(ctx, unitId);
   ctx.log(action, {
     unitId,
     label,
     amount,
-    charge: { kind, name, period },
+    charge: { kind, name, period, months },
     reason: ctx.body.reason,
   });
 }
 
 export async function voidCharge(ctx) {
-  const charge = await findLiveRow(ctx, 'charges', ctx.params.chargeId);
+  const charge = await findRowToVoid(ctx, 'charges', ctx.params.chargeId);
   await voidCharges(ctx, [charge], ctx.body.reason);
   await logFor(ctx, 'charge.voided', charge, charge.amount);
   return findRow(ctx, 'charges', charge.id);
 }
 
 /** A waiver counts from the day that it is given, or from its charge's due date if that is later. */
+export const waiverDate = ({ dueDate }, givenOn) => (givenOn > dueDate ? givenOn : dueDate);
+
 export async function waiveCharge(ctx) {
   const { today } = ctx;
   const { id = randomUUID(), amount, reason } = ctx.body;
@@ -50,7 +52,7 @@ export async function waiveCharge(ctx) {
     unitId: charge.unitId,
     chargeId: charge.id,
     givenOn: today,
-    date: charge.dueDate > today ? charge.dueDate : today,
+    date: waiverDate(charge, today),
     amount,
     reason,
   });

@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isInstalment, leftOf, release, sumOf, takeSpare } from '@sullam/ledger';
 import { saveLinks } from '../../books/coverage.js';
 import { addEntry, voidEntry } from '../../books/entries.js';
-import { readUnitBooks } from '../../books/unit-books.js';
-import { found, refuse } from '../../shared/refusals.js';
+import { readUnitBook } from '../../books/unit-books.js';
+import { refuse } from '../../shared/refusals.js';
 import { checkCashDay } from '../buildings/opening.js';
 import { findUnit } from '../units/lookup.js';
-
-const readUnitBook = async (ctx, unitId) => found((await readUnitBooks(ctx, [unitId]))[0]);
 
 async function logAndPresent(ctx, action, { covered, ...refund }) {
   const { unitId, amount } = refund;
@@ -22,7 +20,7 @@ async function logAndPresent(ctx, action, { covered, ...refund }) {
 
 /** The credit must have been there on the refund's day, and must not have been used since. */
 async function checkCredit({ store, body }, unit) {
-  const [then] = await store.unitEntries.sums(
+  const [then] = await store.unitEffects.sums(
     { unitId: unit.id, date: { lte: body.date } },
     { of: ['effect'] },
   );

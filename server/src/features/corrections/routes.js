@@ -1,8 +1,8 @@
-import { reasonSchema, refundSchema, waiverSchema } from '@sullam/ledger';
+import { voidSchema, refundSchema, waiverSchema } from '@sullam/ledger';
 import { voidCharge, voidWaiver, waiveCharge } from './charges.js';
 import { refundCredit, voidRefund } from './refunds.js';
 
-const voiding = { access: 'keepBooks', body: reasonSchema };
+const voiding = { access: 'keepBooks', body: voidSchema };
 
 export const correctionRoutes = [
   {

@@ -1,6 +1,7 @@
 import { isListed, periodOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
 import { latestExpenses } from '../expenses/reading.js';
+import { unsettledTwins } from '../payments/twins.js';
 import { allUnits } from '../units/lookup.js';
 import { ownUnits } from '../units/reading.js';
 
@@ -17,7 +18,12 @@ async function figuresOf(ctx) {
   if (!viewer.can('seeReports')) return WITHHELD;
   const units = await allUnits(ctx, ['id', 'archived', 'standing']);
   const listed = units
-    .map(({ id, archived, standing: { balance, status } }) => ({ id, archived, balance, status }))
+    .map(({ id, archived, standing: { balance, status, caption } }) => ({
+      id,
+      archived,
+      balance,
+      status: caption.kind === 'nothingBilled' ? 'unbilled' : status,
+    }))
     .filter(isListed);
   if (!viewer.seesTotals(listed)) return WITHHELD;
   const statusCounts = viewer.can('seeOtherUnits') ? countBy(listed, ({ status }) => status) : null;
@@ -25,10 +31,11 @@ async function figuresOf(ctx) {
 }
 
 export async function showDashboard(ctx) {
-  const [{ expected, collected, ...figures }, myUnits, latest] = await Promise.all([
+  const [{ expected, collected, ...figures }, myUnits, latest, twins] = await Promise.all([
     figuresOf(ctx),
     ownUnits(ctx),
     latestExpenses(ctx),
+    unsettledTwins(ctx),
   ]);
   return {
     fundBalance: ctx.building.fundBalance,
@@ -36,5 +43,6 @@ export async function showDashboard(ctx) {
     month: { period: periodOf(ctx.today), expected, collected },
     latestExpenses: latest,
     myUnits,
+    twins,
   };
 }

@@ -6,11 +6,13 @@ import {
   previewOf,
   sumOf,
 } from '@sullam/ledger';
-import { groupBy } from 'es-toolkit';
+import { attempt, groupBy, omit } from 'es-toolkit';
 import { wholeList } from '../../shared/paging.js';
 import { found } from '../../shared/refusals.js';
-import { allUnits, inUnitOrder } from '../units/lookup.js';
-import { duesOf } from './service.js';
+import { billingOf } from '../fee-plan/plans.js';
+import { inUnitOrder } from '../units/lookup.js';
+import { readBilledMonth } from './correcting.js';
+import { stillToBill } from './month.js';
 
 async function monthsOf(ctx, first, last) {
   const { store, building } = ctx;
@@ -20,7 +22,7 @@ async function monthsOf(ctx, first, last) {
     store.duesRuns.find(where, {
       order: ['period', 'seq'],
       descending: true,
-      fields: ['period', 'dueDate', 'voidReason'],
+      fields: ['period', 'months', 'dueDate', 'voidReason'],
     }),
     store.charges.sums(
       { ...monthly, voidReason: null },
@@ -49,18 +51,21 @@ export async function listDuesMonths(ctx) {
 }
 
 export async function showDuesMonth(ctx) {
-  const { period } = ctx.params;
-  const [units, [month], dues] = await Promise.all([
-    allUnits(ctx),
-    monthsOf(ctx, period, period),
-    duesOf(ctx, period),
-  ]);
-  const billed = previewOf(dues);
+  const billing = await billingOf(ctx);
+  const billed = await readBilledMonth(ctx, billing.plans, ctx.params.period);
+  const month = found((await monthsOf(ctx, billed.cycle.period, billed.cycle.period))[0]);
+  const amounts = previewOf(billed.charges);
   return {
-    ...found(month),
+    ...month,
+    version: billed.version,
+    charges: billed.charges.map((charge) =>
+      omit(charge, ['sourceId', 'kind', 'name', 'voidReason']),
+    ),
     unpaid: await inUnitOrder(ctx, month.unpaid),
-    unbilled: billableUnits(units)
+    unbilled: billableUnits(billing.units)
       .map(({ id }) => id)
-      .filter((id) => !billed[id]),
+      .filter((id) => !amounts[id]),
+    missing: attempt(() => stillToBill(billing, billed))[1] ?? [],
+    voidedAmounts: previewOf(billed.lastVoided),
   };
 }

@@ -1,108 +1,105 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addMonths,
   billableUnits,
-  choicesOf,
-  choicesWith,
-  dueDateIn,
-  periodOf,
-  periodRuns,
-  periodsBetween,
-  periodsIn,
+  cycleOf,
+  duesDrafts,
+  feesAskedFor,
+  hasAmounts,
+  matchesPreview,
   previewOf,
-  sumOf,
+  splitAmong,
 } from '@sullam/ledger';
+import { isEqual, partition, pickBy } from 'es-toolkit';
 import { refuse } from '../../shared/refusals.js';
-import { raiseCharges, sharesFor } from '../charges/service.js';
-import { liveCharges, voidCharges } from '../corrections/charges.js';
-import { allUnits } from '../units/lookup.js';
+import { billingOf } from '../fee-plan/plans.js';
+import { checkUnitIds } from '../units/lookup.js';
+import { readMonth } from './month.js';
+import { rememberRun } from './remember.js';
+import { dueDateOf, saveRun } from './runs.js';
 
-export const duesOf = ({ store, building }, period) =>
-  store.charges.find(
-    { buildingId: building.id, period, kind: 'dues', voidReason: null },
-    { fields: ['unitId', 'amount'] },
+/** A plan as the fields of a request that would bill the same. */
+function choicesOf(units, { fixedFees, amountPerUnit, total, splitMode, customAmounts }) {
+  const [leftOut, unitIds] = partition(
+    billableUnits(units).map(({ id }) => id),
+    (id) => fixedFees[id] === 0,
   );
-
-/** The newest run that billed a whole month and still stands, among these periods or all. */
-export const lastRun = ({ store, building }, period = {}) =>
-  store.duesRuns.findOne(
-    { buildingId: building.id, period, voidReason: null, choices: { isSet: true } },
-    { order: ['period', 'seq'], descending: true },
-  );
+  const own = { [splitMode ? 'fixedFees' : 'overrides']: pickBy(fixedFees, Boolean) };
+  return {
+    unitIds,
+    leftOut,
+    ...own,
+    ...pickBy({ amountPerUnit, total, splitMode, customAmounts }, Boolean),
+  };
+}
 
 export async function showDuesDraft(ctx) {
   const { period } = ctx.query;
-  const [run, billed] = await Promise.all([lastRun(ctx), period ? duesOf(ctx, period) : []]);
-  return { choices: run?.choices ?? null, billed: previewOf(billed) };
-}
-
-/** Next month repeats what the latest month came to in the end. */
-async function enrol(ctx, charges) {
-  const run = await lastRun(ctx, charges[0].period);
-  if (run)
-    await ctx.store.duesRuns.update({ id: run.id }, { choices: choicesWith(run.choices, charges) });
-}
-
-export async function billMonth(
-  ctx,
-  plan,
-  { id = randomUUID(), period, dueDate, choices: kept, except = [] },
-) {
-  const { store, building } = ctx;
-  const [units, existing] = await Promise.all([allUnits(ctx), duesOf(ctx, period)]);
-  const billed = previewOf([...existing, ...except]);
-  const shares = sharesFor(units, plan);
-  const missing = shares.filter((share) => !billed[share.unitId]);
-  const drafts = missing.map(({ unitId, amount }) => ({ unitId, amount, period, dueDate }));
-  const charges = await raiseCharges(ctx, units, { kind: 'dues', sourceId: id }, drafts);
-
-  if (charges.length > 0) {
-    // A few units billed ahead of the rest say nothing about how the building is billed.
-    const isAdvance =
-      period > periodOf(ctx.today) && charges.length * 2 < billableUnits(units).length;
-    const choices = kept ?? (existing.length > 0 || isAdvance ? null : choicesOf(units, plan));
-    if (!choices) await enrol(ctx, charges);
-    await store.duesRuns.insertMany([{ id, buildingId: building.id, period, dueDate, choices }]);
-    building.billedRuns = periodRuns([...periodsIn(building.billedRuns), period]);
-    ctx.touchAll();
-    ctx.log('dues.generated', { period, count: charges.length, amount: sumOf(charges) });
-  }
+  const { plans, units } = await billingOf(ctx);
+  const month = period && (await readMonth(ctx, cycleOf(plans, period)));
+  const plan = month?.cycle.plan ?? plans.at(-1);
   return {
-    created: charges.length,
-    skipped: shares.length - missing.length,
-    amount: sumOf(charges),
+    choices: plan ? choicesOf(units, plan) : null,
+    billed: previewOf(month?.charges ?? []),
+    excused: [...(month?.excused ?? [])],
+    dueDate: month?.dueDate ?? null,
+    version: month?.version ?? null,
   };
 }
 
-export async function generateDues(ctx, plan) {
-  const usualDate = (period) => dueDateIn(period, ctx.building.dueDay);
-  const { id, period, through = period, dueDate = usualDate(period) } = plan;
-  const results = [await billMonth(ctx, plan, { id, period, dueDate })];
-  for (const later of periodsBetween(period, through).slice(1)) {
-    results.push(await billMonth(ctx, plan, { period: later, dueDate: usualDate(later) }));
-  }
-  return {
-    created: sumOf(results, (r) => r.created),
-    skipped: sumOf(results, (r) => r.skipped),
-    dueDate,
-  };
+/** The request's fees. What was previewed is what is saved, or nothing is. */
+function checkedFees(units, { cycle, charges, version }, request) {
+  checkUnitIds(units, request);
+  if (!cycle.plan && !hasAmounts(request)) refuse('no_dues_to_repeat');
+  if (request.splitMode === 'custom' && !request.fixedFees) splitAmong(units, request);
+  const fees = feesAskedFor(units, cycle.plan, request);
+  if (fees.length === 0) refuse('no_units_chosen');
+
+  const [theirs, yours] = [previewOf(charges), request.previewed ?? previewOf(fees)];
+  const isUnseen = version && request.seen && request.seen.version !== version;
+  if (isUnseen && !isEqual(theirs, request.seen.version ? { ...theirs, ...yours } : yours))
+    refuse('dues_conflict', { period: cycle.period, version, theirs, yours });
+  if (request.previewed && !matchesPreview(fees, request.previewed)) refuse('units_changed');
+  return fees;
 }
 
-export async function voidDues(ctx) {
-  const {
-    store,
-    building,
-    params: { period },
-    body: { reason },
-  } = ctx;
-  const billed = periodsIn(building.billedRuns);
-  if (!billed.includes(period)) refuse('already_voided');
-  await store.duesRuns.update(
-    { buildingId: building.id, period, voidReason: null },
-    { voidReason: reason },
+async function billCycle(ctx, period, request, { id = randomUUID(), dueDate }) {
+  const billing = await billingOf(ctx);
+  const month = await readMonth(ctx, cycleOf(billing.plans, period));
+  const fees = checkedFees(billing.units, month, request);
+  const missing = duesDrafts(fees, month.cycle, month.charges, request.overrides);
+  // Someone whom an admin has excused is billed only by name, or with amounts.
+  const isNamed = (unitId) =>
+    hasAmounts(request) || request.unitIds || unitId in (request.overrides ?? {});
+  const drafts = missing.filter(({ unitId, amount }) =>
+    month.excused.has(unitId) ? amount > 0 && isNamed(unitId) : amount > 0 || isNamed(unitId),
   );
-  const charges = await voidCharges(ctx, await liveCharges(ctx, { kind: 'dues', period }), reason);
-  ctx.touchAll();
-  building.billedRuns = periodRuns(billed.filter((other) => other !== period));
-  ctx.log('dues.voided', { period, amount: sumOf(charges), reason });
-  return { voided: charges.length };
+  if (drafts.length > 0) {
+    await rememberRun(ctx, billing, month, request, { id, drafts });
+    await saveRun(ctx, billing.units, month, { id, drafts, dueDate });
+  }
+  return {
+    month,
+    created: drafts.filter(({ amount }) => amount > 0).length,
+    skipped: fees.length - missing.length,
+  };
+}
+
+export async function generateDues(ctx) {
+  const { body } = ctx;
+  const { through = body.period } = body;
+  const outcome = { created: 0, skipped: 0, dueDate: body.dueDate };
+  for (let { period } = body; period <= through;) {
+    const { month, created, skipped } = await billCycle(
+      ctx,
+      period,
+      body,
+      period === body.period ? body : {},
+    );
+    outcome.created += created;
+    outcome.skipped += skipped;
+    outcome.dueDate ??= dueDateOf(ctx, month);
+    period = addMonths(month.cycle.period, month.cycle.months);
+  }
+  return outcome;
 }

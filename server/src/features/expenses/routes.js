@@ -1,9 +1,4 @@
-import {
-  expenseChangeSchema,
-  expenseQuerySchema,
-  expenseSchema,
-  reasonSchema,
-} from '@sullam/ledger';
+import { expenseChangeSchema, expenseQuerySchema, expenseSchema, voidSchema } from '@sullam/ledger';
 import { listExpenses, showExpense } from './reading.js';
 import { changeExpense, recordExpense, voidExpense } from './service.js';
 
@@ -42,7 +37,7 @@ export const expenseRoutes = [
     on: 'POST B/expenses/:expenseId/void',
     summary: 'Voids an expense and its shares, and gives it.',
     access: 'keepBooks',
-    body: reasonSchema,
+    body: voidSchema,
     run: voidExpense,
   },
 ];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SHARE_REASONS, searchText } from '@sullam/ledger';
 import { addEntry, changeEntries, changeEntry, voidEntry } from '../../books/entries.js';
-import { changesTo } from '../../shared/changes.js';
+import { editOf } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow } from '../../shared/rows.js';
 import { checkCashDay } from '../buildings/opening.js';
@@ -34,9 +34,9 @@ export async function recordExpense(ctx) {
 export async function changeExpense(ctx) {
   const { version, ...patch } = ctx.body;
   const expense = await findLiveRow(ctx, 'expenses', ctx.params.expenseId);
-  if (version !== expense.version)
+  if (!patch.seen && version !== expense.version)
     refuse('edit_conflict', { current: presentExpense(ctx, expense) });
-  const changes = changesTo(expense, patch);
+  const changes = editOf(expense, patch);
   if (!changes) return presentExpense(ctx, expense);
 
   const { amount, date, category, receiptFileId } = changes.after;
@@ -47,7 +47,7 @@ export async function changeExpense(ctx) {
     await changeEntries(ctx, 'charges', await chargesOf(ctx, expense), () => ({ name: category }));
   const saved = await changeEntry(ctx, 'expenses', expense, {
     ...changes.after,
-    version: version + 1,
+    version: expense.version + 1,
     searchText: searchText(edited.vendor, edited.note),
     split: expense.split && amount ? await resplitExpense(ctx, edited) : expense.split,
   });

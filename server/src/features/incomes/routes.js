@@ -1,4 +1,4 @@
-import { bookQuerySchema, incomeSchema, reasonSchema } from '@sullam/ledger';
+import { bookQuerySchema, incomeSchema, voidSchema } from '@sullam/ledger';
 import { listIncomes, recordIncome, voidIncome } from './service.js';
 
 export const incomeRoutes = [
@@ -21,7 +21,7 @@ export const incomeRoutes = [
     on: 'POST B/incomes/:incomeId/void',
     summary: 'Voids other income, and gives it.',
     access: 'keepBooks',
-    body: reasonSchema,
+    body: voidSchema,
     run: voidIncome,
   },
 ];

@@ -1,7 +1,19 @@
-import { membershipChangeSchema, unitRoleSchema, visibilitySchema } from '@sullam/ledger';
+import {
+  membershipChangeSchema,
+  unitRoleSchema,
+  visibilityEditSchema,
+  visibilitySchema,
+} from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
 import { changeMember, leaveBuilding, listMembers, removeMember } from './service.js';
 import { setVisibility } from './visibility.js';
+
+const switching = {
+  access: 'manageMembers',
+  params: unitRoleSchema,
+  whenExpired: true,
+  run: setVisibility,
+};
 
 export const memberRoutes = [
   {
@@ -33,12 +45,15 @@ export const memberRoutes = [
     run: leaveBuilding,
   },
   {
+    ...switching,
     on: 'PUT B/visibility/:role',
     summary: 'Sets what owners or residents see, and gives it back.',
-    access: 'manageMembers',
-    params: unitRoleSchema,
     body: visibilitySchema,
-    whenExpired: true,
-    run: setVisibility,
+  },
+  {
+    ...switching,
+    on: 'PATCH B/visibility/:role',
+    summary: 'Sets some of those switches, and gives all three.',
+    body: visibilityEditSchema,
   },
 ];

@@ -1,6 +1,6 @@
 import { roleCan, rolesThatCan } from '@sullam/ledger';
 import { difference, keyBy, pick } from 'es-toolkit';
-import { changesTo } from '../../shared/changes.js';
+import { editOf } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
@@ -54,7 +54,11 @@ export async function changeMember(ctx) {
     role: ctx.body.role ?? member.role,
     unitIds: [...new Set(ctx.body.unitIds ?? member.unitIds)],
   };
-  const changes = changesTo(member, { ...next, moveIns: moveInsOf(ctx, member, next) });
+  const changes = editOf(member, {
+    ...next,
+    seen: ctx.body.seen,
+    moveIns: moveInsOf(ctx, member, next),
+  });
   if (!changes) return member;
 
   const { role, moveIns } = changes.after;

@@ -1,8 +1,9 @@
-import { DUPLICATE_DAYS, addDays, receiptSuffix } from '@sullam/ledger';
+import { receiptSuffix } from '@sullam/ledger';
 import { given } from '../../shared/changes.js';
 import { NEWEST_FIRST, mapPage, pageOf, wholeList } from '../../shared/paging.js';
 import { found } from '../../shared/refusals.js';
 import { ownRows } from '../units/lookup.js';
+import { daysAround } from './twins.js';
 
 export function presentPayment({ viewer, user, settings }, payment) {
   const { seq, used, proofFileId, ...shown } = payment;
@@ -38,10 +39,7 @@ export async function listPayments(ctx) {
 }
 
 export async function listNearbyPayments({ store, building, query }) {
-  const date = {
-    gte: addDays(query.date, -DUPLICATE_DAYS),
-    lte: addDays(query.date, DUPLICATE_DAYS),
-  };
+  const date = daysAround(query.date);
   const where = { buildingId: building.id, status: ['confirmed', 'pending'], date };
   return wholeList(
     await store.payments.find(where, { fields: ['id', 'unitId', 'amount', 'date'] }),

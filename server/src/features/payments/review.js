@@ -1,6 +1,6 @@
 import { saveLinks } from '../../books/coverage.js';
 import { changeEntry } from '../../books/entries.js';
-import { changesTo } from '../../shared/changes.js';
+import { changesTo, checkSeen } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { findUnit } from '../units/lookup.js';
 import { announce } from './announce.js';
@@ -10,7 +10,12 @@ import { findPayment, presentPayment } from './reading.js';
 /** The payment, about to leave `status`. The building's lock lets only one such move win. */
 async function takeFrom(ctx, status) {
   const payment = await findPayment(ctx);
-  if (payment.status !== status) refuse('payment_moved_on', { status: payment.status });
+  if (payment.status !== status)
+    refuse('payment_moved_on', {
+      status: payment.status,
+      reason: payment.voidReason ?? payment.rejectReason,
+    });
+  checkSeen(payment, ctx.body);
   if (status === 'pending') ctx.building.pendingCount -= 1;
   return payment;
 }
@@ -63,4 +68,12 @@ export async function voidPayment(ctx) {
     { status: 'voided', voidReason: ctx.body.reason },
     { kind: 'payment_voided' },
   );
+}
+
+export async function keepPayment(ctx) {
+  const payment = await changeEntry(ctx, 'payments', await takeFrom(ctx, 'confirmed'), {
+    twinId: null,
+  });
+  announce(ctx, 'payment.kept', payment, {});
+  return presentPayment(ctx, payment);
 }

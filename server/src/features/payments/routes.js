@@ -4,10 +4,16 @@ import {
   paymentBatchSchema,
   paymentQuerySchema,
   paymentSchema,
-  reasonSchema,
+  voidSchema,
 } from '@sullam/ledger';
 import { listNearbyPayments, listPayments, showPayment } from './reading.js';
-import { confirmPayment, rejectPayment, voidPayment, withdrawPayment } from './review.js';
+import {
+  confirmPayment,
+  keepPayment,
+  rejectPayment,
+  voidPayment,
+  withdrawPayment,
+} from './review.js';
 import { recordPayment, recordPayments } from './service.js';
 
 export const paymentRoutes = [
@@ -60,15 +66,21 @@ export const paymentRoutes = [
     on: 'POST B/payments/:paymentId/reject',
     summary: 'Rejects a pending payment, and gives it.',
     access: 'keepBooks',
-    body: reasonSchema,
+    body: voidSchema,
     run: rejectPayment,
   },
   {
     on: 'POST B/payments/:paymentId/void',
     summary: 'Voids a confirmed payment, which keeps its receipt number, and gives it.',
     access: 'keepBooks',
-    body: reasonSchema,
+    body: voidSchema,
     run: voidPayment,
+  },
+  {
+    on: 'POST B/payments/:paymentId/keep',
+    summary: 'Says that a payment and its `twinId` are both real, and gives it.',
+    access: 'keepBooks',
+    run: keepPayment,
   },
   {
     on: 'POST B/payments/:paymentId/withdraw',

@@ -11,6 +11,7 @@ import { findUnit } from '../units/lookup.js';
 import { announce } from './announce.js';
 import { issueReceipts } from './issue-receipts.js';
 import { presentPayment } from './reading.js';
+import { withTwins } from './twins.js';
 
 const BLANK = {
   payerName: null,
@@ -36,7 +37,7 @@ async function draftsOf(ctx, entries) {
     await attachFile(ctx, entry.proofFileId, 'proofFileId');
     await checkPurpose(ctx, entry);
   }
-  return entries.map(({ id = timeOrderedId(), ...entry }) => ({
+  return entries.map(({ id = timeOrderedId(), confirmed, ...entry }) => ({
     id,
     ...BLANK,
     ...entry,
@@ -46,7 +47,10 @@ async function draftsOf(ctx, entries) {
 }
 
 async function recordConfirmed(ctx, entries) {
-  const { payments, links } = await issueReceipts(ctx, await draftsOf(ctx, entries));
+  const { payments, links } = await issueReceipts(
+    ctx,
+    await withTwins(ctx, await draftsOf(ctx, entries)),
+  );
   await addEntries(ctx, 'payments', payments);
   await saveLinks(ctx, links);
   for (const payment of payments)
@@ -56,11 +60,12 @@ async function recordConfirmed(ctx, entries) {
 
 async function submitForReview(ctx) {
   const { store, viewer, user, body } = ctx;
+  if (body.confirmed || !viewer.can('sendMoney')) refuse('forbidden');
   found(viewer.holds(body.unitId));
   if (!body.proofFileId) refuse('proof_required', { field: 'proofFileId' });
   const waiting = { unitId: body.unitId, status: 'pending', recordedBy: user.id };
   if ((await store.payments.count(waiting)) >= LIMITS.pendingPayments) refuse('too_many_pending');
-  const [draft] = await draftsOf(ctx, [body]);
+  const [{ notTwinOf, ...draft }] = await draftsOf(ctx, [body]);
   const payment = await addEntry(ctx, 'payments', {
     ...draft,
     status: 'pending',

@@ -1,8 +1,9 @@
-import { ruleChangeSchema, ruleSchema } from '@sullam/ledger';
+import { ruleChangeSchema, ruleEditSchema, ruleSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
 import {
   changeRule,
   createRule,
+  editRule,
   listRules,
   pauseRule,
   resumeRule,
@@ -39,6 +40,13 @@ export const recurringRoutes = [
     access: 'keepBooks',
     body: ruleChangeSchema,
     run: changeRule,
+  },
+  {
+    on: `PATCH ${RULE}`,
+    summary: 'The same, for only the fields that it names.',
+    access: 'keepBooks',
+    body: ruleEditSchema,
+    run: editRule,
   },
   {
     on: `POST ${RULE}/pause`,

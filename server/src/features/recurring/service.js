@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, datesDue, netOf, splitAmong } from '@sullam/ledger';
-import { changesTo } from '../../shared/changes.js';
+import { editOf } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { checkAfterOpening } from '../buildings/opening.js';
 import { sharesFor } from '../charges/service.js';
 import { allUnits } from '../units/lookup.js';
-import { billRule, billWhatIsDue, saveRule } from './billing.js';
+import { billRule, saveRule } from './billing.js';
 
 const present = ({ seq, ...rule }) => ({ ...rule, active: rule.state === 'active' });
 
@@ -35,11 +35,16 @@ export async function showRule(ctx) {
   return { ...present(rule), history: history.sort((a, b) => b.dueDate.localeCompare(a.dueDate)) };
 }
 
+const withGroup = async (ctx, terms) =>
+  terms.groupId
+    ? { ...terms, unitIds: (await findRow(ctx, 'unitGroups', terms.groupId)).unitIds }
+    : terms;
+
 export async function createRule(ctx) {
-  const { id = randomUUID(), previewed, active = true, ...terms } = ctx.body;
+  const { id = randomUUID(), previewed, active = true, ...terms } = await withGroup(ctx, ctx.body);
   const running = { buildingId: ctx.building.id, state: ['active', 'paused'] };
   if ((await ctx.store.recurringCharges.count(running)) >= LIMITS.rules) refuse('too_many_rules');
-  const shares = sharesFor(await allUnits(ctx), ctx.body);
+  const shares = sharesFor(await allUnits(ctx), { ...terms, previewed });
   const { due } = datesDue(terms, terms.startDate, ctx.today);
   if (due.length * shares.length > LIMITS.backCharges)
     refuse('too_many_back_charges', { field: 'startDate' });
@@ -57,9 +62,7 @@ export async function createRule(ctx) {
   return present(await findRule(ctx, id));
 }
 
-/** A date that has come is billed on the old terms first, even if the job has not run yet. */
 async function alter(ctx, action, work) {
-  await billWhatIsDue(ctx);
   const rule = await findRule(ctx);
   if (rule.state === 'stopped') refuse('rule_stopped');
   const save = (patch) => saveRule(ctx, rule, patch);
@@ -67,17 +70,25 @@ async function alter(ctx, action, work) {
   return present(await findRule(ctx));
 }
 
-export const changeRule = (ctx) =>
+export const editRule = (ctx) =>
   alter(ctx, 'rule.changed', async (rule, save) => {
-    const { previewed, ...given } = ctx.body;
-    const terms = { unitIds: null, customAmounts: null, endDate: null, ...given };
-    sharesFor(await allUnits(ctx), ctx.body);
-    if (terms.endDate && terms.endDate < rule.startDate)
+    const { previewed, ...patch } = ctx.body;
+    // Choosing units by hand ends following a group.
+    const changes = editOf(rule, {
+      ...(patch.unitIds !== undefined && { groupId: null }),
+      ...(await withGroup(ctx, patch)),
+    });
+    const edited = { ...rule, ...changes?.after };
+    sharesFor(await allUnits(ctx), { ...edited, previewed });
+    if (edited.endDate && edited.endDate < rule.startDate)
       refuse('invalid_input', { fields: { endDate: 'ends_before_start' } });
-    await save(terms);
-    if (rule.state === 'active') await billRule(ctx, { ...rule, ...terms });
-    return changesTo(rule, terms);
+    await save(changes?.after ?? {});
+    if (rule.state === 'active') await billRule(ctx, edited);
+    return changes;
   });
+
+export const changeRule = (ctx) =>
+  editRule({ ...ctx, body: { unitIds: null, customAmounts: null, endDate: null, ...ctx.body } });
 
 export const pauseRule = (ctx) => alter(ctx, 'rule.paused', (_, save) => save({ state: 'paused' }));
 

@@ -17,7 +17,7 @@ export async function closingOn(ctx, day) {
   const [units, flows, effects] = await Promise.all([
     allUnits(ctx, UNIT),
     store.movements.sums({ buildingId: building.id, day: days }, { by: ['fromId', 'toId'] }),
-    store.unitEntries.sums(
+    store.unitEffects.sums(
       { buildingId: building.id, date: days, voidReason: null },
       { by: ['unitId'], of: ['effect'] },
     ),

@@ -1,55 +1,60 @@
-import { openDebts, periodRuns, sumOf } from '@sullam/ledger';
-import { readUnitBooks } from '../../books/unit-books.js';
-import { NEWEST_FIRST, pageOf } from '../../shared/paging.js';
+import { addMonths, firstDayOf, sumOf } from '@sullam/ledger';
+import { groupBy } from 'es-toolkit';
+import { readUnitBook, readUnitBooks } from '../../books/unit-books.js';
+import { NEWEST_FIRST, cursorOf, pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
-import { findUnit } from '../units/lookup.js';
+import { allUnits } from '../units/lookup.js';
+import { openChargesOf } from '../units/reading.js';
+import { ledgerOf, lineFor } from './entries.js';
 
-const scopeOf = ({ params: { unitId }, viewer, user }) => ({
-  unitId,
-  from: viewer.seesFrom(unitId),
-  recordedBy: user.id,
-});
+const RECENT = { months: 2, entries: 12, units: 200 };
 
-const lineFor = (balance) => ({ amount: Math.abs(balance), effect: balance, balance });
-
-/** The oldest line: the opening balance, or everything before a resident moved in, folded. */
-async function firstLine(ctx, unit, balance) {
-  const line = { id: unit.id, seq: 0, ...lineFor(balance) };
-  const movedIn = ctx.viewer.movedInOn(unit.id);
-  if (!movedIn)
-    return balance === 0 ? [] : [{ ...line, type: 'opening', date: ctx.building.openedOn }];
-
-  const [{ book }] = await readUnitBooks(ctx, [unit.id]);
-  const unpaid = openDebts(book).filter(({ chargeId, dueDate }) => chargeId && dueDate < movedIn);
-  return [
-    {
-      ...line,
-      type: 'earlier',
-      date: movedIn,
-      unpaidRuns: periodRuns(unpaid.map((charge) => charge.period)),
-    },
-  ];
-}
-
-async function entriesWithBalances(ctx, { after, limit }) {
-  const { store, today } = ctx;
-  const scope = scopeOf(ctx);
-  const [unit, rows, effect] = await Promise.all([
-    findUnit(ctx, scope.unitId),
-    store.ledgerPage(scope, { after, limit }),
-    store.effectUpTo(scope, after),
+async function wholeLedger(ctx) {
+  const { unitId } = ctx.params;
+  const [own, rows] = await Promise.all([
+    readUnitBook(ctx, unitId),
+    ctx.store.unitEntries.find({ unitId }, NEWEST_FIRST),
   ]);
-  let balance = unit.openingBalance + effect;
-  for (const row of rows) {
-    // A charge that is not due yet is in no balance.
-    row.balance = row.date > today ? null : balance;
-    balance -= row.effect;
-  }
-  return rows.length === limit ? rows : [...rows, ...(await firstLine(ctx, unit, balance))];
+  return ledgerOf(ctx, own, rows, { whole: true });
 }
 
 export function listEntries(ctx) {
-  return pageOf((options) => entriesWithBalances(ctx, options), NEWEST_FIRST, ctx.query);
+  async function find({ after: [date, seq] = [], limit }) {
+    const isOlder = (entry) =>
+      !date || entry.seq === 0 || entry.date < date || (entry.date === date && entry.seq < seq);
+    return (await wholeLedger(ctx)).filter(isOlder).slice(0, limit);
+  }
+  return pageOf(find, NEWEST_FIRST, ctx.query);
+}
+
+/** Each unit's open charges and last few entries, for an app to have at hand with no signal. */
+export async function listRecentLedgers(ctx) {
+  const { store, building, viewer, query, today } = ctx;
+  const all = (await allUnits(ctx, ['id'])).map(({ id }) => id).filter(viewer.opens);
+  const end = query.after + RECENT.units;
+  const unitId = all.slice(query.after, end);
+  const from = firstDayOf(addMonths(today, -RECENT.months));
+  const [books, rows, firstDay] = await Promise.all([
+    readUnitBooks(ctx, unitId),
+    store.unitEntries.find({ unitId, date: { gte: from } }, NEWEST_FIRST),
+    store.firstEntryDay(building.id),
+  ]);
+  const rowsOf = groupBy(rows, (row) => row.unitId);
+  const whole = !(firstDay < from);
+
+  const items = books.map((own) => {
+    const entries = ledgerOf(ctx, own, rowsOf[own.unit.id] ?? [], { whole });
+    const shown = entries.slice(
+      0,
+      RECENT.entries + entries.filter(({ date }) => date > today).length,
+    );
+    const next =
+      whole && shown.length === entries.length
+        ? null
+        : cursorOf(shown.at(-1) ?? { date: from, seq: 0 }, NEWEST_FIRST);
+    return { unitId: own.unit.id, open: openChargesOf(ctx, own), ledger: { items: shown, next } };
+  });
+  return { items, next: end < all.length ? String(end) : null };
 }
 
 export async function showStatement(ctx) {
@@ -58,7 +63,7 @@ export async function showStatement(ctx) {
   const movedIn = ctx.viewer.seesFrom(ctx.params.unitId);
   if (to < movedIn) refuse('before_move_in', { field: 'to', day: movedIn });
   if (from > to) refuse('day_in_future', { field: 'from' });
-  const entries = (await entriesWithBalances(ctx, {})).filter(
+  const entries = (await wholeLedger(ctx)).filter(
     (entry) => entry.effect !== 0 || entry.type === 'earlier',
   );
   // An opening balance counts in every period, so it is never a line of its own.
@@ -76,6 +81,7 @@ export async function showStatement(ctx) {
     from,
     to,
     openingBalance,
+    openingMonths: entries.find(isBefore)?.openingMonths ?? [],
     closingBalance: items.at(-1)?.balance ?? openingBalance,
     items,
   };

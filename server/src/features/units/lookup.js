@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { found } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 
-const FOR_BILLING = ['id', 'label', 'areaM2', 'shares', 'archived'];
+const FOR_BILLING = ['id', 'label', 'areaM2', 'shares', 'archived', 'typeId'];
 
 export const allUnits = ({ store, building }, fields = FOR_BILLING) =>
   store.units.find({ buildingId: building.id }, { order: ['position'], fields });
@@ -16,9 +16,19 @@ export async function inUnitOrder(ctx, rows) {
 }
 
 /** Refuses a request that names a unit of another building anywhere in it. */
-export function checkUnitIds(units, { unitIds, customAmounts, overrides, previewed, moveIns }) {
+export function checkUnitIds(
+  units,
+  { unitIds, customAmounts, overrides, fixedFees, amounts, previewed, moveIns },
+) {
   const known = new Set(units.map((unit) => unit.id));
-  const keyed = Object.keys({ ...customAmounts, ...overrides, ...previewed, ...moveIns });
+  const keyed = Object.keys({
+    ...customAmounts,
+    ...overrides,
+    ...fixedFees,
+    ...amounts,
+    ...previewed,
+    ...moveIns,
+  });
   found([...(unitIds ?? []), ...keyed].every((id) => known.has(id)));
 }
 

@@ -1,8 +1,7 @@
 import { leftOf, oldBalanceOf, openDebts, sumOf } from '@sullam/ledger';
 import { partition, pick } from 'es-toolkit';
-import { readUnitBooks } from '../../books/unit-books.js';
+import { readUnitBook } from '../../books/unit-books.js';
 import { wholeList } from '../../shared/paging.js';
-import { found } from '../../shared/refusals.js';
 
 const LISTED = [
   'id',
@@ -13,6 +12,7 @@ const LISTED = [
   'phone',
   'openingBalance',
   'archived',
+  'typeId',
   'standing',
 ];
 const OPEN = [
@@ -21,6 +21,7 @@ const OPEN = [
   'sourceId',
   'name',
   'period',
+  'months',
   'dueDate',
   'amount',
   'waived',
@@ -28,11 +29,22 @@ const OPEN = [
 ];
 
 function presentUnit(viewer, unit) {
-  const { id, label, areaM2, shares, ownerName, archived, standing } = unit;
+  const { id, label, areaM2, shares, ownerName, archived, typeId, standing } = unit;
   if (!viewer.opens(id)) return { id, label, balance: standing.balance, status: standing.status };
   const phone = viewer.can('manageMembers') ? unit.phone : null;
   const openingBalance = viewer.can('readBooks') ? unit.openingBalance : null;
-  return { id, label, areaM2, shares, ownerName, archived, phone, openingBalance, ...standing };
+  return {
+    id,
+    label,
+    areaM2,
+    shares,
+    ownerName,
+    archived,
+    typeId,
+    phone,
+    openingBalance,
+    ...standing,
+  };
 }
 
 /** The building's units that match, as the caller may see them, in the building's order. */
@@ -54,18 +66,21 @@ export const visibleUnits = (ctx) =>
 
 export const listUnits = async (ctx) => wholeList(await visibleUnits(ctx));
 
-export async function showUnit(ctx) {
-  const { building, viewer, params } = ctx;
-  const { unit, book } = found((await readUnitBooks(ctx, [params.unitId]))[0]);
+export function openChargesOf({ viewer }, { unit, book }) {
   // What is unpaid from before a resident moved in is, to them, one old balance.
   const [own, old] = partition(
     openDebts(book),
     ({ dueDate }) => dueDate >= viewer.seesFrom(unit.id),
   );
   const open = [...(old.length > 0 ? [oldBalanceOf(sumOf(old, leftOf))] : []), ...own];
+  return open.map((debt) => pick(debt, OPEN));
+}
+
+export async function showUnit(ctx) {
+  const own = await readUnitBook(ctx, ctx.params.unitId);
   return {
-    ...presentUnit(viewer, unit),
-    buildingId: building.id,
-    open: open.map((debt) => pick(debt, OPEN)),
+    ...presentUnit(ctx.viewer, own.unit),
+    buildingId: ctx.building.id,
+    open: openChargesOf(ctx, own),
   };
 }

@@ -1,5 +1,7 @@
-import { unitChangeSchema, unitListSchema, unitSchema } from '@sullam/ledger';
-import { addUnit, addUnits, changeUnit } from './service.js';
+import { unitChangeSchema, unitListSchema, unitOrderSchema, unitSchema } from '@sullam/ledger';
+import { addUnit, addUnits } from './adding.js';
+import { changeUnit } from './changing.js';
+import { reorderUnits } from './order.js';
 import { listUnits, showUnit } from './reading.js';
 
 export const unitRoutes = [
@@ -19,11 +21,19 @@ export const unitRoutes = [
   },
   {
     on: 'POST B/units/batch',
-    summary: 'Adds several units, all or none, and lists them.',
+    summary:
+      'Adds several units, and lists them. With them, all or none, come any types, `changes` to other units and fee plan.',
     access: 'keepBooks',
     body: unitListSchema,
     status: 201,
     run: addUnits,
+  },
+  {
+    on: 'PUT B/units/order',
+    summary: 'Puts the units in this order. Those not named go last.',
+    access: 'keepBooks',
+    body: unitOrderSchema,
+    run: reorderUnits,
   },
   {
     on: 'GET B/units/:unitId',
@@ -33,7 +43,8 @@ export const unitRoutes = [
   },
   {
     on: 'PATCH B/units/:unitId',
-    summary: 'Changes or archives a unit, and gives it.',
+    summary:
+      'Changes or archives a unit, and gives it. Archiving with `voidAhead` voids its dues for later months.',
     access: 'keepBooks',
     body: unitChangeSchema,
     run: changeUnit,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { addDays, addMonths } from '@sullam/ledger';
-import { monthOf } from '../model.js';
-import { because, voiding } from '../support.js';
+import { monthOf, waivedBy } from '../model.js';
+import { attempt, because, voiding } from '../support.js';
 
 export async function billDues({ b, model, below, amount }) {
   const period = addMonths(model.today, below(5) - 2);
@@ -78,3 +78,36 @@ export async function addRule({ b, model, onNewDay }) {
 }
 
 export const voidCollection = voiding('collections');
+
+export async function correctDues({ b, model, any, below, amount }) {
+  const dues = model.live('charges').filter(({ kind }) => kind === 'dues');
+  const charge = any(dues);
+  if (!charge) return;
+  const { period, unit } = charge;
+  const dueDate = addDays(`${period}-01`, below(35));
+  const body = { amounts: { [b.ids[unit]]: amount }, dueDate, ...because };
+  if (!(await attempt(b, amount >= waivedBy(charge), `/dues/${period}`, body, 'PUT'))) return;
+  Object.assign(charge, { wasLowered: charge.wasLowered || amount < charge.amount, amount });
+  for (const one of dues.filter((other) => other.period === period)) {
+    one.day = dueDate;
+    for (const waiver of one.waivers ?? []) waiver.day = [dueDate, waiver.givenOn].sort()[1];
+  }
+}
+
+export async function addCharge({ b, model, unit, amount, below }) {
+  const day = addDays(model.today, below(60) - 20);
+  await b.post('/charges', { unitId: b.ids[unit], name: 'Key', amount, dueDate: day });
+  model.charges.push({ unit, kind: 'single', name: 'Key', period: monthOf(day), day, amount });
+}
+
+export async function billMeter({ b, model, unit, amount, pastDay: day }) {
+  const [name, period] = [`Meter ${model.charges.length}`, monthOf(day)];
+  await b.post('/meter-bills', {
+    name,
+    period,
+    dueDate: day,
+    rate: 2,
+    readings: [{ unitId: b.ids[unit], previous: 0.5, current: amount }],
+  });
+  model.charges.push({ unit, kind: 'meter', name, period, day, amount: 2 * amount - 1 });
+}

@@ -7,7 +7,12 @@ export async function waive({ b, model, any, amount }) {
   const waiver =
     charge && (await attempt(b, fits, `/charges/${charge.id}/waivers`, { amount, ...because }));
   if (!waiver) return;
-  (charge.waivers ??= []).push({ id: waiver.id, amount, day: [charge.day, model.today].sort()[1] });
+  (charge.waivers ??= []).push({
+    id: waiver.id,
+    givenOn: model.today,
+    amount,
+    day: [charge.day, model.today].sort()[1],
+  });
   charge.wasLowered = true;
 }
 waive.weight = 2;

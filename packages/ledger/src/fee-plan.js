@@ -1,0 +1,80 @@
+import { addMonths, monthsBetween } from './days.js';
+import { sumOf } from './money.js';
+import { billableUnits, previewOf, splitAmong, timesFactor } from './split.js';
+
+// A plan is `{ from, cycleMonths, fixedFees }` with `amountPerUnit`, or with `total`, `splitMode` and
+// `customAmounts`. A building's plans are in the order of their first months.
+
+export const CYCLE_MONTHS = [1, 3, 6, 12];
+
+/** The last month of a charge, a run or a cycle. */
+export const lastMonthOf = ({ period, months }) => addMonths(period, (months ?? 1) - 1);
+
+/** The cycle that holds this month, and its `plan`. The next plan cuts it short. */
+export function cycleOf(plans, period) {
+  const plan = plans.findLast(({ from }) => from <= period);
+  if (!plan) return { period, months: 1 };
+  const first = addMonths(period, -(monthsBetween(plan.from, period) % plan.cycleMonths));
+  const next = plans.find(({ from }) => from > period);
+  return {
+    plan,
+    period: first,
+    months: Math.min(plan.cycleMonths, next ? monthsBetween(first, next.from) : Infinity),
+  };
+}
+
+/** Only the plans that start another run of cycles, as `{ from, cycleMonths }`. */
+export function cyclesOf(plans) {
+  const cycles = [];
+  for (const { from, cycleMonths } of plans) {
+    const before = cycleOf(cycles, from);
+    if (before.plan?.cycleMonths !== cycleMonths || before.period !== from)
+      cycles.push({ from, cycleMonths });
+  }
+  return cycles;
+}
+
+export const withFactors = (units, types) =>
+  units.map((unit) => ({
+    ...unit,
+    factor: types.find(({ id }) => id === unit.typeId)?.factor ?? 1,
+  }));
+
+/** What each unit pays for a whole cycle, as `{ unitId, amount }`. `terms` may name its `unitIds`. */
+export function feesUnder(units, terms) {
+  const { fixedFees = {}, splitMode, customAmounts } = terms;
+  const billed = billableUnits(units, terms.unitIds);
+  const sharing = billed.filter(({ id }) => !(id in fixedFees));
+  const shares =
+    splitMode === 'custom' || sharing.length === 0
+      ? customAmounts
+      : previewOf(splitAmong(sharing, { ...terms, overrides: null }));
+  return billed.map(({ id }) => ({ unitId: id, amount: fixedFees[id] ?? shares?.[id] ?? 0 }));
+}
+
+/**
+ * The plan once these units pay these `amounts` from now on. Nobody else's fee moves: a total gives
+ * up their shares, unless they are `newcomers`, who were billed after the others had shared it.
+ */
+export function withOwnFees(units, plan, amounts, newcomers = []) {
+  if (plan.splitMode === 'custom') {
+    const customAmounts = { ...plan.customAmounts, ...plan.fixedFees, ...amounts };
+    return {
+      ...plan,
+      customAmounts,
+      fixedFees: {},
+      total: sumOf(Object.values(customAmounts), Number),
+    };
+  }
+  const fixedFees = { ...plan.fixedFees, ...amounts };
+  if (!plan.splitMode) {
+    const isUsual = (unit) => amounts[unit.id] === timesFactor(plan.amountPerUnit, unit);
+    for (const { id } of units.filter(isUsual)) delete fixedFees[id];
+    return { ...plan, fixedFees };
+  }
+  const leaving = feesUnder(
+    units.filter(({ id }) => !newcomers.includes(id)),
+    plan,
+  ).filter(({ unitId }) => unitId in amounts && !(unitId in plan.fixedFees));
+  return { ...plan, fixedFees, total: plan.total - sumOf(leaving) };
+}

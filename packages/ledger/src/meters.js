@@ -1,0 +1,44 @@
+import { minor } from './money.js';
+import { RuleError } from './rule-error.js';
+import { splitByWeights } from './split.js';
+import { WEIGHT_SCALE } from './typed-number.js';
+
+export const READING_SCALE = 1000;
+const JUMP_TIMES = 3;
+
+const scaled = (reading) => Math.round(reading * READING_SCALE);
+
+/** What a meter has counted. A `replaced` one ran to `oldEnd`, and its successor from `newStart`. */
+export function usageOf({ unitId, previous, current, replaced }) {
+  const spans = replaced
+    ? [
+        [previous, replaced.oldEnd],
+        [replaced.newStart, current],
+      ]
+    : [[previous, current]];
+  if (spans.some(([from, to]) => to < from)) throw new RuleError('reading_too_low', { unitId });
+  return spans.reduce((sum, [from, to]) => sum + scaled(to) - scaled(from), 0) / READING_SCALE;
+}
+
+function atRate(usage, rate) {
+  const whole = BigInt(READING_SCALE * WEIGHT_SCALE);
+  return minor(
+    Number((BigInt(scaled(usage)) * BigInt(Math.round(rate * WEIGHT_SCALE)) + whole / 2n) / whole),
+  );
+}
+
+/** Each reading with its `usage` and `amount`: at a `rate`, rounded half up, or as a share of a `total`. */
+export function meterCharges({ rate, total, readings }) {
+  const usages = readings.map(usageOf);
+  const amounts = total
+    ? splitByWeights(total, usages.map(scaled))
+    : usages.map((usage) => atRate(usage, rate));
+  return readings.map((reading, i) => ({
+    ...reading,
+    usage: usages[i],
+    amount: amounts[i] + (reading.fixedFee ?? 0),
+  }));
+}
+
+/** Three times the last usage is more often a slip of the finger than a leak. */
+export const isJump = (usage, lastUsage) => lastUsage > 0 && usage >= JUMP_TIMES * lastUsage;

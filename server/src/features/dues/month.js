@@ -1,0 +1,71 @@
+import { addMonths, duesDrafts, feesUnder, lastMonthOf } from '@sullam/ledger';
+import { partition } from 'es-toolkit';
+import { digest } from '../../shared/hash.js';
+
+const CHARGE = [
+  'id',
+  'unitId',
+  'sourceId',
+  'kind',
+  'name',
+  'period',
+  'months',
+  'dueDate',
+  'amount',
+  'waived',
+  'covered',
+  'voidReason',
+];
+
+/** Stands for these charges, so that a correction can name the month as its author saw it. */
+const versionOf = (charges) =>
+  charges.length > 0
+    ? digest(String(charges.map(({ id, amount, dueDate }) => id + amount + dueDate).sort())).slice(
+        0,
+        12,
+      )
+    : null;
+
+/** A cycle's `runs`, its live `charges`, and the units that an admin has `excused` from it. */
+export async function readMonth({ store, building }, cycle) {
+  const anyOf = [
+    { period: { gte: cycle.period, lte: lastMonthOf(cycle) } },
+    { period: { gte: addMonths(cycle.period, -11), lt: cycle.period }, months: { gt: 1 } },
+  ];
+  const reaching = async (table, where, options) =>
+    (
+      await store[table].find(
+        { buildingId: building.id, anyOf, ...where },
+        { order: ['seq'], ...options },
+      )
+    ).filter((row) => lastMonthOf(row) >= cycle.period);
+  const [runs, all] = await Promise.all([
+    reaching('duesRuns'),
+    reaching('charges', { kind: 'dues' }, { fields: CHARGE }),
+  ]);
+
+  const [voided, charges] = partition(all, ({ voidReason }) => voidReason);
+  const live = runs.filter(({ voidReason }) => !voidReason);
+  const voidedAlone = voided.filter(({ sourceId }) => live.some(({ id }) => id === sourceId));
+  return {
+    cycle,
+    runs,
+    charges,
+    excused: new Set([
+      ...live.flatMap((run) => run.excused),
+      ...voidedAlone.map(({ unitId }) => unitId),
+    ]),
+    dueDate: live.find(({ period }) => period === cycle.period)?.dueDate ?? null,
+    version: versionOf(charges),
+    lastVoided: voided.filter(({ voidReason }) => voidReason === runs.at(-1)?.voidReason),
+  };
+}
+
+/** What the plan would still bill in a cycle, to the units that nobody has billed or excused. */
+export function stillToBill({ units }, { cycle, charges, excused }) {
+  if (!cycle.plan) return [];
+  const fees = feesUnder(units, cycle.plan).filter(
+    ({ unitId, amount }) => amount > 0 && !excused.has(unitId),
+  );
+  return duesDrafts(fees, cycle, charges);
+}

@@ -1,0 +1,62 @@
+import { billableUnits, hasAmounts, periodsIn, withOwnFees } from '@sullam/ledger';
+import { isEqual } from 'es-toolkit';
+import { addPlan, termsOf } from '../fee-plan/plans.js';
+
+async function saveIfNew(ctx, before, after, runId) {
+  if (!before || !isEqual(termsOf(before), termsOf(after))) await addPlan(ctx, after, { runId });
+}
+
+/** Gives these units these fees from this cycle on, under the plans already set for later months too. */
+export async function keepOwnFees(ctx, { plans, units }, month, amounts, runId) {
+  const { plan, period } = month.cycle;
+  const billed = new Set(month.charges.map(({ unitId }) => unitId));
+  const newcomers = billed.size > 0 ? Object.keys(amounts).filter((id) => !billed.has(id)) : [];
+  const affected = [
+    ...(plan ? [{ ...plan, from: period }] : []),
+    ...plans.filter(({ from }) => from > period),
+  ];
+  for (const one of affected)
+    await saveIfNew(ctx, one, withOwnFees(units, one, amounts, newcomers), runId);
+}
+
+function planFrom(request, units, { period, plan }) {
+  const chosen = request.unitIds && new Set(request.unitIds);
+  const leftOut = billableUnits(units).filter(({ id }) => chosen && !chosen.has(id));
+  const fixedFees = {
+    ...request.fixedFees,
+    ...Object.fromEntries(leftOut.map(({ id }) => [id, 0])),
+  };
+  const terms = termsOf({ ...request, fixedFees, cycleMonths: plan?.cycleMonths });
+  const overrides = Object.entries(request.overrides ?? {}).filter(
+    ([id]) => !chosen || chosen.has(id),
+  );
+  return withOwnFees(units, { from: period, ...terms }, Object.fromEntries(overrides));
+}
+
+function amountsBecomePlan({ building }, { plans }, month, request) {
+  if (!hasAmounts(request)) return false;
+  if (plans.length === 0) return true;
+  if (request.unitIds || request.once || month.charges.length > 0) return false;
+  return (
+    request.fromNowOn ||
+    periodsIn(building.billedRuns).every((period) => period < month.cycle.period)
+  );
+}
+
+/** Carries into the plan whatever of a run is meant to last. Call it before the run is saved. */
+export async function rememberRun(ctx, billing, month, request, { id, drafts }) {
+  const { cycle } = month;
+  if (amountsBecomePlan(ctx, billing, month, request))
+    return saveIfNew(ctx, cycle.plan, planFrom(request, billing.units, cycle), id);
+  if (!request.fromNowOn) return undefined;
+  const typed = drafts.filter(
+    ({ unitId }) => hasAmounts(request) || unitId in (request.overrides ?? {}),
+  );
+  return keepOwnFees(
+    ctx,
+    billing,
+    month,
+    Object.fromEntries(typed.map(({ unitId, amount }) => [unitId, amount])),
+    id,
+  );
+}

@@ -1,0 +1,48 @@
+import { billableUnits, cycleOf, feesUnder, sumOf } from '@sullam/ledger';
+import { changesTo, checkSeen } from '../../shared/changes.js';
+import { found, refuse } from '../../shared/refusals.js';
+import { setAutoDues } from '../dues/automatic.js';
+import { checkUnitIds } from '../units/lookup.js';
+import { addPlan, billingOf, plansOf, removePlans, termsOf } from './plans.js';
+import { showFeePlan } from './reading.js';
+
+function checkBillable(units, plan) {
+  if (billableUnits(units).length === 0) return;
+  const fees = feesUnder(units, plan);
+  const entered = sumOf(fees.filter(({ unitId }) => !(unitId in plan.fixedFees)));
+  if (plan.splitMode === 'custom' && entered !== plan.total) refuse('custom_mismatch', { entered });
+}
+
+/** A change is a new plan from its month on. It keeps the cycle and the fixed fees unless it names them. */
+export async function setFeePlan(ctx, request) {
+  const { id, from, automatic } = request;
+  const { plans, units } = await billingOf(ctx);
+  checkSeen({ id: plans.at(-1)?.id ?? null }, request);
+  checkUnitIds(units, request);
+  const before = termsOf(cycleOf(plans, from).plan ?? {});
+  const terms = termsOf({
+    cycleMonths: before.cycleMonths,
+    fixedFees: before.fixedFees,
+    ...request,
+  });
+  checkBillable(units, terms);
+  await addPlan(ctx, { from, ...terms }, { id });
+  ctx.log('feePlan.changed', {
+    period: from,
+    amount: terms.amountPerUnit ?? terms.total,
+    ...changesTo(before, terms),
+  });
+  if (automatic !== undefined) await setAutoDues(ctx, automatic);
+}
+
+export async function changeFeePlan(ctx) {
+  await setFeePlan(ctx, ctx.body);
+  return showFeePlan(ctx, ctx.body.from);
+}
+
+export async function cancelFeePlan(ctx) {
+  const { from } = found((await plansOf(ctx)).find(({ id }) => id === ctx.params.planId));
+  if (!(await removePlans(ctx, { firstPeriod: from }))) refuse('only_fee_plan');
+  ctx.log('feePlan.cancelled', { period: from });
+  return showFeePlan(ctx);
+}

@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { testServer } from './support.js';
+
+const server = testServer();
+
+test('a read says which writes it includes, also one whose answer was lost', async () => {
+  const b = await server.building();
+  const key = { 'Idempotency-Key': randomUUID() };
+  const pay = async () =>
+    (await b.call('POST', '/payments', b.payment('A', 5), key)).headers.get('revision');
+  const [revision, { headers }] = [await pay(), await b.call('GET', '/units')];
+  await b.spend(1);
+  assert.deepEqual(
+    [headers.get('revision'), headers.get('recent-keys'), await pay()],
+    [revision, key['Idempotency-Key'], revision],
+  );
+});
+
+test('edits of different fields merge, and edits of one field show both values', async () => {
+  const b = await server.building();
+  const rule = await b.post('/recurring-charges', {
+    name: 'Lift',
+    total: 400,
+    splitMode: 'equal',
+    frequency: 'monthly',
+    startDate: '2027-06-01',
+  });
+  for (const [path, field, was, other] of [
+    [`/units/${b.ids.A}`, 'areaM2', 100, { ownerName: 'Nour' }],
+    [`/expenses/${(await b.spend(400)).id}`, 'amount', 400, { note: 'Paid late' }],
+    [`/recurring-charges/${rule.id}`, 'total', 400, { name: 'Lifts' }],
+    ['', 'dueDay', 1, { name: 'Rose House' }],
+  ]) {
+    const seen = { [field]: was };
+    await b.patch(path, { [field]: 12, seen });
+    assert.equal((await b.patch(path, { ...other, seen }))[field], 12);
+    const { body } = await b.call('PATCH', path, { [field]: 20, seen });
+    assert.deepEqual(body.error.details.conflicts, { [field]: { theirs: 12, yours: 20 } });
+  }
+});
+
+test('dues that someone has billed differently meanwhile are shown, and the same dues create 0', async () => {
+  const b = await server.building();
+  await b.bill('2027-05', 500);
+  const seen = { version: null };
+  assert.equal((await b.bill('2027-05', 500, { seen })).created, 0);
+  for (const more of [{ amountPerUnit: 600 }, { unitIds: [b.ids.A] }])
+    await assert.rejects(b.bill('2027-05', 500, { seen, ...more }), /dues_conflict/);
+});
+
+test('the same cash from two treasurers is kept twice, and flagged until one of them settles it', async () => {
+  const b = await server.building();
+  const other = await b.admit('admin');
+  const flagged = async () => (await b.get('/dashboard')).twins.map(({ label }) => label);
+  const firsts = [await b.pay('A', 500), await b.pay('B', 500), await b.pay('C', 500)];
+  const again = await other.pay('A', 500);
+  await other.pay('B', 500);
+  await other.pay('C', 500, { notTwinOf: [firsts[2].id] });
+  assert.deepEqual(await flagged(), ['A', 'B']);
+  await b.post(`/payments/${again.id}/keep`);
+  await b.post(`/payments/${firsts[1].id}/void`, { reason: 'Twice' });
+  assert.deepEqual(await flagged(), []);
+});
+
+test("every unit's recent ledger is the start of its own", async () => {
+  const b = await server.building();
+  await b.bill('2026-10', 500, { through: '2027-06' });
+  await b.pay('A', 700);
+  const [{ unitId, open, ledger }] = (await b.get('/ledgers')).items;
+  const rest = await b.get(`/units/${unitId}/ledger?after=${ledger.next}`);
+  assert.deepEqual(
+    [...ledger.items, ...rest.items],
+    (await b.get(`/units/${unitId}/ledger`)).items,
+  );
+  assert.deepEqual(open, (await b.get(`/units/${unitId}`)).open);
+});
