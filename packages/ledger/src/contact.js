@@ -1,4 +1,5 @@
-import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js';
+// The smaller builds check little but length, and accept a mobile number that is a digit short.
+import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { compactDigits, withoutMarks } from './digits.js';
 

@@ -2,53 +2,110 @@ import { normalisePhone } from '../contact.js';
 import { CURRENCIES } from '../currency.js';
 import { toLatinDigits } from '../digits.js';
 import { LIMITS } from '../limits.js';
+import { foldText } from '../search.js';
 import { parseAmount, parseWeight } from '../typed-number.js';
+import { oneOf } from './words.js';
 
-const NOTHING = /^([-–—_]*|n\/?a|null|none|لا يوجد|لا شيء)$/i;
 const WEIGHT_UNITS = /(m²|m2|sq\.? ?m|م²|م2|متر مربع|متر|م|m|%|٪|سهم|حصة)$/i;
-// Only marks of money are dropped. Any other word ("5k", "300 CR") changes the meaning.
-const MONEY_MARKS =
-  /[$€£﷼]|L\.?E\.?|جنيه\S*|ريال\S*|دينار\S*|درهم\S*|ليرة|[جردل]\. ?[\u0621-\u064a]\.?|ج$/gi;
 
-export const isBlank = (cell) => NOTHING.test(cell ?? '');
+// In folded spelling. Only marks of money are dropped: any other word ("5k") changes the meaning.
+const MONEY_WORDS =
+  /(جنيه|ريال|دينار|دنانير|درهم|دراهم|ليره|ليرات|شيكل)[ا-ي]*( [ا-ي]{3,}ي[اه]?)?|(pound|riyal|dinar|dirham)s?|(?<![ا-ي])[جردل]\.? [ا-ي]\.?(?![ا-ي])/g;
+const MONEY_MARK = /^(e?£e?|₪|le|sr|qr|kd|bd|jd|dhs?|d[at]|ج[مه]?|[ردل][ا-ي]?)$/;
+const FOREIGN = { USD: /^(\$|us\$|dollars?|دولار)$/, EUR: /^(€|euros?|يورو)$/ };
+const OTHER_DOLLARS = ['CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN', 'ARS', 'CLP', 'COP'];
 
-function readText(cell) {
+const saysNothing = oneOf('n/a,na,null,none,néant,aucun,rien,لا يوجد,لا شيء,لا شئ,بدون');
+export const isBlank = (cell) => !cell || /^[-–—_ـ\s]*$/.test(cell) || saysNothing(cell);
+
+export const isPaidMark = oneOf(
+  `✓,✔,✅,☑,√,ü,paid,paid up,paid in full,fully paid,settled,cleared,done,ok,up to date,payé,payée,
+   réglé,soldé,à jour,خالص,خالصة,مسدد,مسددة,سدد,سددت,مسدد بالكامل,تم,تم السداد,تم الدفع,تم التحصيل,
+   دفع,دفعت,مدفوع,مدفوعة,واصل,مؤدى`,
+);
+export const isExemptMark = oneOf('exempt,waived,free,exonéré,معفى,معفي,معفاة,معاف,إعفاء');
+const saysZero = oneOf('nil,zero,صفر');
+
+const SIDES = [
+  [-1, oneOf('dr,debit,débiteur,owes,owed,due,عليه,عليها,مدين')],
+  [1, oneOf('cr,credit,créditeur,advance,avance,له,لها,دائن,مقدم,مقدما')],
+];
+
+/** −1 for a word that says "debt", and 1 for one that says "credit". */
+export const sideIn = (text) => SIDES.find(([, says]) => says(text))?.[0];
+
+/** A formula's result comes with more decimals than anything has: 87.53999999999999. */
+function withoutTail(text, places) {
+  if (/^\d([.,]\d+)?e-\d\d$/i.test(text)) return '0';
+  const [, whole, tail] = /^(\d+)[.,٫](\d{4,})$/.exec(text) ?? [];
+  if (!tail || (text.includes(',') && tail.length < 6)) return text;
+  const scaled = Math.round(Number(`${whole}.${tail}e${places}`));
+  return (scaled / 10 ** places).toFixed(places).replace('.', '٫');
+}
+
+export function readText(cell) {
   if (/\p{Cc}/u.test(cell)) return { error: 'bad_characters' };
   return cell.length > LIMITS.name ? { error: 'name_too_long' } : { value: cell };
 }
 
-const readWeight = (cell) => parseWeight(toLatinDigits(cell).replace(WEIGHT_UNITS, ''));
+const readWeight = (cell) =>
+  parseWeight(withoutTail(toLatinDigits(cell).replace(WEIGHT_UNITS, '').trim(), 4));
 
-function readPhone(cell, { country }) {
-  // A spreadsheet drops the plus sign of a number that it takes for a figure.
-  const value = normalisePhone(cell, country) ?? normalisePhone(`+${cell}`);
-  return value ? { value } : { error: 'phone_invalid' };
+/** Of two numbers in a cell, the first is kept. */
+export function readPhone(cell, { country }) {
+  const text = toLatinDigits(cell).replace(/^'|\.0+$/g, '');
+  const parts = [text, ...text.split(/[/\\,;،؛|&]| - |\p{L}+:?/u), ...(text.match(/\+?\d{8,}/g) ?? [])];
+  for (const part of parts) {
+    // A spreadsheet drops the plus sign of a number that it takes for a figure.
+    const value =
+      normalisePhone(part, country) ?? (/^\d{11,}$/.test(part) && normalisePhone(`+${part}`));
+    if (value) return { value };
+  }
+  return { error: 'phone_invalid' };
 }
 
-function readMoney(cell, building) {
-  const code = /[A-Z]{3}/.exec(cell.toUpperCase())?.[0];
-  if (CURRENCIES.includes(code) && code !== building.currency) return { error: 'other_currency' };
-  const text = cell.replace(new RegExp(building.currency, 'i'), '').replace(MONEY_MARKS, '').trim();
-  if (isBlank(text)) return { value: 0 };
-  const negative = /^[-−](.*)$|^(.*)[-−]$|^\((.*)\)$/.exec(text);
+function currencyIn(word, own) {
+  if (word === '$' && OTHER_DOLLARS.includes(own)) return own;
+  const code = word.toUpperCase();
+  return CURRENCIES.includes(code) ? code : Object.keys(FOREIGN).find((key) => FOREIGN[key].test(word));
+}
+
+/** `{ value }` with the sign that the cell has, and its `side` if it says so in a word. */
+export function readMoney(cell, building) {
+  if (isPaidMark(cell) || isExemptMark(cell) || saysZero(cell)) return { value: 0 };
+  let side;
+  let isForeign = false;
+  const text = foldText(cell)
+    .replace(MONEY_WORDS, '')
+    .replace(/^'|\/[-=]$|(?<=\d)['’](?=\d{3})/g, '')
+    .replace(/(?<!\d(?=e[-+]\d))[\p{L}\p{Sc}][\p{L}\p{Sc}.]*/gu, (found) => {
+      const word = found.replaceAll('.', '');
+      const currency = currencyIn(word, building.currency);
+      isForeign ||= Boolean(currency) && currency !== building.currency;
+      side ??= sideIn(word);
+      return currency || sideIn(word) || MONEY_MARK.test(word) ? '' : found;
+    })
+    .trim();
+  if (isForeign) return { error: 'other_currency' };
+  if (isBlank(text)) return side ? { error: 'not_a_number' } : { value: 0 };
+
+  const negative = /^[-−–](.*)$|^(.*)[-−]$|^\((.*)\)$/.exec(text);
   const digits = negative ? negative.slice(1).join('') : text.replace(/^\+/, '');
-  const parsed = parseAmount(digits, building);
-  return negative && parsed.value ? { value: -parsed.value } : parsed;
+  const { value, error } = parseAmount(withoutTail(digits.trim(), building.decimals), building);
+  return error ? { error } : { value: negative ? 0 - value : value, side };
 }
 
-/** A minus under "Debt" may mean a debt or its opposite, so it is never guessed. */
-function readOneWay(cell, building) {
-  const parsed = readMoney(cell, building);
-  return parsed.value < 0 ? { error: 'sign_unclear' } : parsed;
+function readFee(cell, building) {
+  if (isPaidMark(cell)) return { error: 'not_a_number' };
+  const read = readMoney(cell, building);
+  return read.value < 0 ? { error: 'negative' } : read;
 }
 
-export const CELL_READERS = {
-  label: readText,
+export const FIELD_READERS = {
   ownerName: readText,
+  typeName: readText,
   areaM2: readWeight,
   shares: readWeight,
   phone: readPhone,
-  debt: readOneWay,
-  credit: readOneWay,
-  balance: readMoney,
+  fee: readFee,
 };

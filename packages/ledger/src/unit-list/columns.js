@@ -1,78 +1,87 @@
-import { foldText } from '../search.js';
+import { readPhone, sideIn } from './cells.js';
+import { toLatinDigits } from '../digits.js';
+import { cycleIn } from './headings.js';
+import { partLabel } from './label-cells.js';
+import { isMost, namesUnit, wordsOf } from './words.js';
 
+/** What the admin can say that a column holds. */
 export const UNIT_COLUMNS = [
   'label',
+  'place',
   'ownerName',
+  'phone',
   'areaM2',
   'shares',
-  'phone',
+  'typeName',
+  'fee',
   'debt',
   'credit',
   'balance',
 ];
 
-const HEADER_WITHIN = 20;
+const REPEATABLE = [null, 'place', 'debt', 'credit', 'month'];
+const SAMPLE_ROWS = 40;
+const STATUS = /^(owner|tenant|propriétaire|locataire|مالك|مست[أا]جر)$/i;
+// Under any other heading, such as "Arrears to December", a month's name makes no grid.
+const GRID_KINDS = [undefined, 'paid', 'fee', 'amount'];
 
-// Words are in folded spelling. The first match wins, so «رقم هاتف المالك» is a phone and
-// "Unit area" an area. A null role is a column that is known not to be ours.
-const HEADINGS = [
-  [
-    null,
-    'type floor email mail date month monthly months note notes national نوع دور طابق بريد تاريخ شهر شهري اشهر ملاحظات قومي هويه',
-  ],
-  ['phone', 'phone mobile tel telephone whatsapp cell هاتف موبايل جوال تليفون تلفون محمول واتساب'],
-  ['areaM2', 'area size sqm m2 مساحه متر م2'],
-  ['shares', 'share shares حصه حصص اسهم سهم نسبه'],
-  [
-    'debt',
-    'debt debts arrears owed owes owing overdue outstanding متاخرات متاخر مديونيه دين ديون مدين عليه',
-  ],
-  ['credit', 'credit advance prepaid دائن مقدم مقدما له'],
-  ['balance', 'balance رصيد'],
-  ['ownerName', 'owner owners resident tenant مالك ملاك ساكن صاحب مستاجر'],
-  ['label', 'unit units flat flats apartment apt label door shop وحده وحدات شقه شقق محل'],
-  ['name', 'name اسم'],
-  ['number', 'no number # رقم'],
-].map(([role, words]) => [role, new Set(foldText(words).split(' '))]);
+/** Each column's role, but for the balance, which `chooseBalance` finds once the units are known. */
+export function guessColumns({ headings, kinds, months, body }, building) {
+  const inGrid = kinds.map((kind, i) => Boolean(months[i]) && GRID_KINDS.includes(kind));
+  const isGrid = inGrid.filter(Boolean).length > 1;
+  const columns = inGrid.map((isMonth) => (isGrid && isMonth ? 'month' : null));
 
-// "Name" and "No." mean the owner and the unit only when no other column says so.
-const WEAK = { name: 'ownerName', number: 'label' };
+  const sample = (i) => body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[i]).filter(Boolean);
+  const headed = (kind) => (i) => kinds[i] === kind;
+  const holding = (test, ...among) => (i) =>
+    [undefined, ...among].includes(kinds[i]) && isMost(sample(i), test);
+  const hasNoHeader = !headings.some(Boolean);
+  const isSerial = (i) => isMost(sample(i), (cell, row) => toLatinDigits(cell) === String(row + 1));
+  function give(role, ...tests) {
+    const firsts = tests.map((test) => columns.findIndex((taken, i) => !taken && test(i)));
+    const at = firsts.find((i) => i >= 0);
+    if (at !== undefined) columns[at] = role;
+  }
 
-function roleOf(heading) {
-  const words = foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .split(/[^a-z0-9#\u0621-\u064a]+/)
-    .flatMap((word) => [word, word.replace(/^ال/, '')]);
-  const role = HEADINGS.find(([, known]) => words.some((word) => known.has(word)))?.[0];
-  // «شقة ١» and "120 m2" are data, but "Arrears 2026" is a heading.
-  const isData =
-    words.some((word) => /^\d+$/.test(word)) && !['debt', 'credit', 'balance'].includes(role);
-  return isData ? undefined : role;
-}
-
-function columnsOf(roles, width) {
-  const strong = roles.map((role) =>
-    WEAK[role] && roles.includes(WEAK[role]) ? null : (WEAK[role] ?? role),
+  give(
+    'label',
+    (i) => kinds[i] === 'label' && isMost(sample(i), (cell) => /[\d٠-٩]/.test(cell)),
+    headed('label'),
+    (i) => kinds[i] === 'number' && !isSerial(i),
+    holding((cell) => namesUnit(wordsOf(cell)) && wordsOf(cell).length > 1, 'name'),
+    holding(partLabel, 'ownerName', 'occupant', 'name'),
+    holding((cell) => /^[A-Z]{1,2}-?\d{1,4}$/i.test(cell)),
+    headed('number'),
+    headed('floor'),
+    (i) => !headings.slice(0, i + 1).some(Boolean) && sample(i).length > 0,
   );
-  return Array.from(
-    { length: width },
-    (_, i) => (strong.indexOf(strong[i]) === i && strong[i]) || null,
+  give('phone', headed('phone'), holding((cell) => /^[+0٠]/.test(cell) && readPhone(cell, building).value));
+  give('side', holding(sideIn, 'other', 'typeName', 'balance'));
+  give(
+    'ownerName',
+    ...['ownerName', 'name', 'occupant'].map(
+      // A column of "Owner" and "Tenant" says who lives there, and names nobody.
+      (kind) => (i) => kinds[i] === kind && !isMost(sample(i), (cell) => STATUS.test(cell)),
+    ),
+    (i) => hasNoHeader && holding((cell) => /^\p{L}\D{2,}$/u.test(cell))(i),
   );
+  for (const role of ['areaM2', 'shares']) give(role, headed(role));
+  give('fee', (i) => kinds[i] === 'fee' && cycleIn(headings[i]) === 1, (i) => kinds[i] === 'fee' && !isGrid);
+  if (columns.includes('fee')) give('typeName', headed('typeName'));
+  for (const kind of ['block', 'floor']) give('place', headed(kind));
+  return columns;
 }
 
-/** Finds the header among the first rows: `{ headerRow, columns }`, with -1 when there is none. */
-export function guessLayout(rows) {
-  const width = rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
-  const candidates = rows.slice(0, HEADER_WITHIN).map(({ cells }) => cells.map(roleOf));
-  const scores = candidates.map((roles, index) => {
-    const { cells } = rows[index];
-    if (cells.some((cell) => /^[\d.,٫٬ ]+$/.test(foldText(cell)))) return 0;
-    const known = roles.filter((role) => role !== undefined).length;
-    // One known word is weak evidence: «محل أ» and "Flat B" are units.
-    const looksLikeUnit = index > 0 || /\s\S$|\d/.test(foldText(cells[0]).replace('#', 'no'));
-    return known === 1 && looksLikeUnit ? 0 : known;
-  });
-  const best = Math.max(...scores);
-  if (best === 0) return { headerRow: -1, columns: columnsOf(['label'], width) };
-  const headerRow = scores.indexOf(best);
-  return { headerRow, columns: columnsOf(candidates[headerRow], width) };
+/** The admin's choices, `{ index: role }`, over the guess. A role moves to where she puts it. */
+export function withChoices(columns, chosen = {}) {
+  const moved = Object.values(chosen).filter((role) => !REPEATABLE.includes(role));
+  return columns.map((role, i) => (i in chosen ? chosen[i] : moved.includes(role) ? null : role));
 }
+
+/** Her choices after one more. */
+export const chooseColumn = (chosen, index, role) => ({
+  ...Object.fromEntries(
+    Object.entries(chosen ?? {}).map(([i, old]) => [i, old === role && !REPEATABLE.includes(role) ? null : old]),
+  ),
+  [index]: role,
+});

@@ -1,63 +1,90 @@
 import { LIMITS } from '../limits.js';
-import { foldText } from '../search.js';
 import { WEIGHT_SCALE } from '../typed-number.js';
-import { CELL_READERS, isBlank } from './cells.js';
+import { leftOutOf } from './balance.js';
+import { readEntries } from './entries.js';
+import { monthFigures, openingOf } from './grid.js';
+import { cycleIn } from './headings.js';
 import { labelKey } from './label.js';
+import { gridQuestions } from './questions.js';
+import { layOut, likeliest, withOtherYears } from './sheet.js';
 
-const TOTAL = /^((grand |sub-? ?)?totals?|sum|(ال)?(اجمالي|مجموع|جمله))(?![a-z\u0621-\u064a])/;
-
-function isTotalsRow(cells, labelAt) {
-  const lead = cells[labelAt] || cells.find(Boolean);
-  return TOTAL.test(foldText(lead));
+/** One entry a unit. A later year's balance brought forward is already in the earlier months. */
+function acrossYears(entries) {
+  const byLabel = new Map();
+  for (const entry of entries) {
+    const key = labelKey(entry.fields.label);
+    const earlier = byLabel.get(key);
+    if (!earlier) byLabel.set(key, entry);
+    else {
+      Object.assign(earlier.fields, entry.fields);
+      earlier.months.push(...entry.months);
+    }
+  }
+  return [...byLabel.values()];
 }
 
-function readRow({ line, cells }, columns, building) {
-  const values = {};
-  const problems = [];
-  columns.forEach((column, index) => {
-    if (!column || isBlank(cells[index])) return;
-    const { value, error } = CELL_READERS[column](cells[index], building);
-    if (error) problems.push({ line, index, text: cells[index], code: error });
-    else values[column] = value;
-  });
-  const { debt = 0, credit = 0, balance = 0, ...unit } = values;
-  return { unit: { ...unit, openingBalance: balance + credit - debt }, problems };
+function faultOf({ columns, rows, isCut }) {
+  if (isCut || rows.length > LIMITS.units) return 'too_many_units';
+  if (!columns.includes('label')) return 'import_no_label';
+  return rows.length === 0 && 'import_empty';
+}
+
+function unitOf({ fields, balance = 0, months }, answers) {
+  const fee = fields.fee ?? answers.fee;
+  const figures = months.map((month) => monthFigures(month, answers));
+  return { ...fields, ...(fee !== undefined && { fee }), ...openingOf(balance, figures) };
 }
 
 /**
- * Reads table rows as units under a layout from `guessLayout`. A row with a problem gives no
- * unit, and each problem names its line, column index, text and cause.
+ * Reads `sheets` of `{ name, rows }` as units. docs/importing.md has the rules and the result.
+ *
+ * `options` holds the building's `currency`, `decimals` and `country`; `latest`, the last month
+ * that may count; the answers to any questions; the `sheet` to read, and whether `alone`; and
+ * `edits`, by sheet: `{ hasHeader, columns: { index: role }, mended: { line: { index: text } }, kept }`.
  */
-export function readUnits(rows, { headerRow, columns }, building, takenLabels = []) {
-  const labelAt = columns.indexOf('label');
-  if (labelAt < 0) return { units: [], problems: [{ code: 'import_no_label' }] };
+export function readUnitList(sheets, options) {
+  const all = sheets.map((sheet, index) => layOut(sheet, index, options));
+  const chosen = all[options.sheet] ?? likeliest(all, options.latest);
+  const years = withOtherYears(chosen, all);
+  const tables = options.alone ? [chosen] : years;
+  const fault = tables.map(faultOf).find(Boolean);
+  const read = fault ? [] : tables.map((table) => readEntries(table, options));
+  const entries = acrossYears(read.flatMap((result) => result.entries));
 
-  const header = rows[headerRow]?.cells;
-  const body = rows
-    .slice(headerRow + 1)
-    .filter(({ cells }) => cells.join() !== header?.join() && !isTotalsRow(cells, labelAt));
-  if (body.length === 0) return { units: [], problems: [{ code: 'import_empty' }] };
-  if (body.length + takenLabels.length > LIMITS.units) {
-    return { units: [], problems: [{ code: 'too_many_units' }] };
-  }
+  const doubt = read.find((result) => result.doubt)?.doubt;
+  const asked = [
+    ...(doubt ? [{ about: 'positiveIs', ...doubt }] : []),
+    ...(chosen.grid.length > 0 && !fault ? gridQuestions(tables, entries, options) : []),
+  ];
+  const answers = Object.fromEntries(asked.map(({ about, suggested }) => [about, options[about] ?? suggested]));
+  const units = entries.map((entry) => unitOf(entry, answers));
+  const { sheet, headings, columns, rows, months } = chosen;
+  const fromEach = (list) => tables.flatMap((table) => list(table).map((item) => ({ sheet: table.sheet, ...item })));
 
-  const seen = new Set(takenLabels.map(labelKey));
-  const result = { units: [], problems: [] };
-  for (const row of body) {
-    const { unit, problems } = readRow(row, columns, building);
-    const flag = (index, code) =>
-      problems.push({ line: row.line, index, text: row.cells[index] ?? '', code });
-    const last = row.cells.length - 1;
-    // An unquoted "1,500" spills into the next cell, and would be read as 1.
-    if (header && last >= header.length && !columns[last]) flag(last, 'extra_cell');
-    if (isBlank(row.cells[labelAt])) flag(labelAt, 'label_missing');
-    else if (seen.has(labelKey(row.cells[labelAt]))) flag(labelAt, 'label_taken');
-    else seen.add(labelKey(row.cells[labelAt]));
-
-    if (problems.length > 0) result.problems.push(...problems);
-    else result.units.push(unit);
-  }
-  return result;
+  return {
+    units,
+    questions: asked.filter(({ about }) => options[about] === undefined),
+    problems: fault ? [{ code: fault }] : read.flatMap(({ problems }) => problems),
+    asked,
+    through: answers.through,
+    cycleMonths: columns.includes('fee') ? cycleIn(headings[columns.indexOf('fee')]) : undefined,
+    totals: unitListTotals(units),
+    withoutBalance: entries
+      .filter((entry) => entry.balance === undefined && entry.months.length === 0)
+      .map(({ fields }) => fields.label),
+    leftOut: fault ? [] : fromEach((table) => leftOutOf(table, options)),
+    skipped: fromEach(({ skipped }) =>
+      skipped.map(({ line, cells, reason }) => ({ line, reason, text: cells.filter(Boolean).join('  ') })),
+    ),
+    sheet,
+    yearSheets: years.map((table) => table.sheet),
+    columns: columns.map((role, i) => ({
+      role,
+      heading: headings[i],
+      sample: rows.find(({ cells }) => cells[i])?.cells[i],
+      isMonth: Boolean(months[i]),
+    })),
+  };
 }
 
 /** The figures to check against the paper before saving. */
@@ -68,6 +95,8 @@ export function unitListTotals(units) {
     count: units.length,
     areaM2: weight('areaM2'),
     shares: weight('shares'),
+    fees: add((unit) => unit.fee ?? 0),
+    owing: units.filter((unit) => unit.openingBalance < 0).length,
     debt: add((unit) => Math.max(0, -(unit.openingBalance ?? 0))),
     credit: add((unit) => Math.max(0, unit.openingBalance ?? 0)),
   };
