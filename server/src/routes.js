@@ -12,6 +12,7 @@ import { exportRoutes } from './features/export/routes.js';
 import { feePlanRoutes } from './features/fee-plan/routes.js';
 import { fileRoutes } from './features/files/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { importRoutes } from './features/imports/routes.js';
 import { incomeRoutes } from './features/incomes/routes.js';
 import { inviteRoutes } from './features/invites/routes.js';
 import { memberRoutes } from './features/members/routes.js';
@@ -33,7 +34,7 @@ import { webRoutes } from './features/web/routes.js';
 export const ROUTE_GROUPS = {
   Health: healthRoutes,
   Buildings: [...buildingRoutes, ...dashboardRoutes, ...activityRoutes, ...subscriptionRoutes],
-  Units: [...unitRoutes, ...unitLedgerRoutes, ...notebookRoutes],
+  Units: [...unitRoutes, ...unitLedgerRoutes, ...notebookRoutes, ...importRoutes],
   'Payments and receipts': [...paymentRoutes, ...receiptRoutes],
   'Expenses and other income': [...expenseRoutes, ...incomeRoutes, ...fileRoutes],
   'The fee plan': feePlanRoutes,

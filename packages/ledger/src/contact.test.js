@@ -16,6 +16,6 @@ test('phones become E.164 however they are typed', () => {
 });
 
 test('anything else is no identifier', () => {
-  for (const typed of ['mona@', '12', 'a@b.c\nbcc: x@y.z'])
+  for (const typed of ['mona@', '12', '0100000001', 'a@b.c\nbcc: x@y.z'])
     assert.equal(parseIdentifier(typed, 'EG'), null);
 });

@@ -28,11 +28,7 @@ export * from './typed-number.js';
 export * from './unit-book.js';
 export * from './viewer.js';
 
-export * from './unit-list/columns.js';
-export * from './unit-list/generate.js';
-export * from './unit-list/import.js';
-export * from './unit-list/label.js';
-export * from './unit-list/table.js';
+export * from './unit-list/index.js';
 
 export * as field from './schemas/fields.js';
 export * from './schemas/account.js';

@@ -25,12 +25,13 @@ export function addressOf({ on }) {
  *   status         201 for a create
  *   seconds        how long it may take before the answer is 503
  *   whenExpired    a write that goes on working in a read-only building
+ *   storesNothing  a POST that only answers, and so needs no idempotency key
  *   waitsFirst     a read of a building that calls `atOneMoment` itself, after waiting its turn
  */
 export function mountRoute(app, route, parts) {
   if (!ACCESS_RULES.includes(route.access)) throw new Error(`${route.on} declares no access rule`);
   const { method, path } = addressOf(route);
-  const isWrite = method !== 'get' && !path.startsWith('/auth/');
+  const isWrite = method !== 'get' && !route.storesNothing && !path.startsWith('/auth/');
   const steps = [route.body ? readBody : [], route.before?.(parts) ?? []].flat();
 
   async function serve(req, res) {

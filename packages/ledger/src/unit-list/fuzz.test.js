@@ -4,22 +4,18 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import {
   RuleError,
-  guessLayout,
   parseAmount,
   readTable,
-  readUnits,
+  readUnitList,
   toArabicDigits,
   toLatinDigits,
   unitSchema,
 } from '../index.js';
 
-const EGP = { currency: 'EGP', decimals: 2, country: 'EG' };
+const EGP = { currency: 'EGP', decimals: 2, country: 'EG', latest: '2027-05' };
 const madeOf = (...parts) => fc.string({ unit: fc.constantFrom(...parts), maxLength: 30 });
 
-function read(text) {
-  const rows = readTable(text);
-  return readUnits(rows, guessLayout(rows), EGP);
-}
+const read = (text) => readUnitList(readTable(text), EGP);
 
 test('whatever is typed as an amount, a value holds exactly the digits that were typed', () => {
   const significant = (text) =>
@@ -40,7 +36,7 @@ test('whatever is typed as an amount, a value holds exactly the digits that were
 test('any text gives valid units, named problems or a named refusal', () => {
   fc.assert(
     fc.property(
-      madeOf('Unit', 'Debt', 'Area', 'Phone', 'Total', 'شقة', '1', '٢', '0', ...',;\t\n\n"-.( '),
+      madeOf('Unit', 'Debt', 'Area', 'Phone', 'Total', 'Jan', 'Feb', 'Fee', 'Balance', '✓', 'شقة', '1', '٢', '0', ...',;\t\n\n"-.( '),
       (text) => {
         try {
           for (const unit of read(text).units) unitSchema.parse(unit);

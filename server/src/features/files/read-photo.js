@@ -12,6 +12,7 @@ import { Unavailable } from '../../shared/unavailable.js';
 import { receiveFile } from './receive.js';
 import { UNREADABLE, imageAt, redraw } from './redraw.js';
 
+const UPLOAD = { bytes: LIMITS.photoBytes, tooLarge: 'photo_too_large', unreadable: 'not_a_photo' };
 const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
 // The most that the app itself sends. Only such a JPEG is cheap enough to redraw in this process.
 const SMALL_PIXELS = 4_000_000;
@@ -57,7 +58,7 @@ async function inspect(path) {
 export async function readPhoto(req, res) {
   const { ctx } = res.locals;
   ctx.photo = await ctx.files.withDraft(async (path) => {
-    await receiveFile(req, res, path);
+    await receiveFile(req, res, path, UPLOAD);
     const { format, isSmall } = await inspect(path);
     const [takeTurn, draw] = isSmall ? [smallsTurn, redrawHere] : [largesTurn, redrawApart];
     return takeTurn(async () => ({
