@@ -34,7 +34,10 @@ export const REFUSALS = {
   proof_required: [400, 'Attach a photo of the transfer.'],
   not_a_photo: [400, 'Send one JPEG, PNG or WebP image as the field "file".'],
   import_unreadable: [400, 'Send one .xlsx, .xls, .ods or text file, with no password, as "file".'],
-  import_not_utf8: [400, 'The text is not UTF-8. Send the workbook itself, or save as "CSV UTF-8".'],
+  import_not_utf8: [
+    400,
+    'The text is not UTF-8. Send the workbook itself, or save as "CSV UTF-8".',
+  ],
   import_quotes: [400, 'A quotation mark on `details.line` is not closed.'],
   import_too_wide: [400, 'A row holds at most 200 columns.'],
   import_empty: [400, 'The file has no rows.'],

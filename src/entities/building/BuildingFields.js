@@ -1,9 +1,11 @@
 import { CURRENCIES, isTimeZone } from '@sullam/ledger';
 import { getAllTimezones, getCountry, getCountryForTimezone } from 'countries-and-timezones';
 import { once } from 'es-toolkit';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../shared/i18n';
 import { currencyOf, deviceCountry, deviceTimeZone } from '../../shared/i18n/device';
-import { Bound, Card, Columns, NumberField, SelectField, TextField } from '../../shared/ui';
+import { Bound, Button, Card, Columns, NumberField, SelectField, TextField } from '../../shared/ui';
 import { CountryField } from '../country/CountryField';
 
 const timeZones = once(() =>
@@ -21,6 +23,8 @@ const zoneOf = (country) =>
 /** A building's details. For a new one, the country suggests its currency and time zone. */
 export function BuildingFields({ form, isNew, onCurrency }) {
   const { t, code, facts } = useFormat();
+  const timeZone = useWatch({ control: form.control, name: 'timeZone' });
+  const [showsZone, showZone] = useState(!isNew);
   const describeCurrency = (currency) => ({
     title: t(`names.currency.${currency}`),
     caption: currency,
@@ -76,15 +80,26 @@ export function BuildingFields({ form, isNew, onCurrency }) {
           hint={t('building.dueDayHint')}
           inputMode="numeric"
         />
-        <Bound
-          form={form}
-          name="timeZone"
-          as={SelectField}
-          label={t('building.timeZone')}
-          values={timeZones()}
-          describe={describeZone}
-        />
+        {showsZone && (
+          <Bound
+            form={form}
+            name="timeZone"
+            as={SelectField}
+            label={t('building.timeZone')}
+            values={timeZones()}
+            describe={describeZone}
+          />
+        )}
       </Columns>
+      {!showsZone && (
+        <Button
+          look="plain"
+          icon="clock-outline"
+          title={describeZone(timeZone).title}
+          label={`${t('building.timeZone')}: ${describeZone(timeZone).title}`}
+          onPress={() => showZone(true)}
+        />
+      )}
     </Card>
   );
 }

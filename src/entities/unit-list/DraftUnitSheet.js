@@ -2,6 +2,7 @@ import { labelKey, normalisePhone, unitSchema } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
 import { FormSheet, useLedgerForm } from '../../shared/ui';
 import { UnitFields, unitValues } from '../unit/UnitFields';
+import { withBalance } from './drafts';
 
 export function DraftUnitSheet({ unit, building, takenLabels, onDone, onClose }) {
   const { t } = useFormat();
@@ -20,7 +21,9 @@ export function DraftUnitSheet({ unit, building, takenLabels, onDone, onClose })
     <FormSheet
       title={t(unit ? 'units.edit' : 'units.addOne')}
       form={form}
-      onSave={(values) => onDone([values])}
+      onSave={(values) =>
+        onDone([{ ...withBalance(unit ?? values, values.openingBalance), ...values }])
+      }
       onClose={onClose}
     >
       <UnitFields form={form} openedOn={building.openedOn} />

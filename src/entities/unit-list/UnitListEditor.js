@@ -1,26 +1,39 @@
 import { useFormat } from '../../shared/i18n';
-import { Blank, IconButton, List, Tile, Tiles, useSheet } from '../../shared/ui';
-import { unitValues } from '../unit/UnitFields';
-import { DraftLine, DraftTotals } from './drafts';
+import { Blank, IconButton, List, Notice, Tile, Tiles, useSheet } from '../../shared/ui';
+import { DraftLine, totalsText } from './DraftLine';
+import { draftOf, withDrafts, withSaved } from './drafts';
 import { DraftUnitSheet } from './DraftUnitSheet';
 import { GenerateSheet } from './GenerateSheet';
-import { ImportSheet } from './ImportSheet';
+import { ImportSheet } from './import/ImportSheet';
+import { TypingSheet } from './typing/TypingSheet';
 
-/** Units that are not saved yet: typed, generated, pasted or picked as a file. */
-export function UnitListEditor({ value: units, onChange, building, savedLabels = [] }) {
+/**
+ * Drafts of new units, and of changes to the `saved` ones: typed, generated, pasted or picked.
+ * `terms` are the dues behind the opening figures: `{ fee, cycleMonths, through, latest }`, where
+ * `through` is the last month that they count and `latest` the last that a list may. `onTerms`
+ * hears what a list says of them.
+ */
+export function UnitListEditor({
+  value: drafts,
+  onChange,
+  building,
+  saved = [],
+  terms,
+  onTerms,
+  notice,
+}) {
   const f = useFormat();
   const { t } = f;
   const [sheet, show] = useSheet();
 
   function open(Component, unit) {
-    const takenLabels = [...savedLabels, ...units.map(({ label }) => label)];
-    const onDone = (made) =>
-      onChange(
-        unit
-          ? units.map((old) => (old.id === unit.id ? made[0] : old))
-          : [...units, ...made.map(unitValues)],
-      );
-    show(Component, { unit, building, takenLabels, onDone });
+    const units = withSaved(drafts, saved);
+    function onDone(made, said = {}) {
+      onChange(withDrafts(drafts, made.map(draftOf)));
+      onTerms(said);
+    }
+    const takenLabels = units.map(({ label }) => label);
+    show(Component, { unit, units, building, terms, takenLabels, onDone });
   }
 
   const header = (
@@ -47,16 +60,26 @@ export function UnitListEditor({ value: units, onChange, building, savedLabels =
           caption={t('unitList.importHint')}
           onPress={() => open(ImportSheet)}
         />
+        {drafts.length + saved.length > 0 && (
+          <Tile
+            tone="orange"
+            icon="notebook-edit-outline"
+            title={t('unitList.fromPaper')}
+            caption={t('unitList.fromPaperHint')}
+            onPress={() => open(TypingSheet)}
+          />
+        )}
       </Tiles>
-      {units.length > 0 && <DraftTotals units={units} />}
+      {drafts.length > 0 && <Notice icon="sigma">{totalsText(f, drafts)}</Notice>}
+      {drafts.length > 0 && notice}
     </>
   );
   const remover = (unit) => (
     <IconButton
-      icon="close"
+      icon={unit.before ? 'undo' : 'close'}
       tone="muted"
-      label={t('unitList.remove', { unit: f.unit(unit.label) })}
-      onPress={() => onChange(units.filter(({ id }) => id !== unit.id))}
+      label={t(unit.before ? 'unitList.undo' : 'unitList.remove', { unit: f.unit(unit.label) })}
+      onPress={() => onChange(drafts.filter(({ id }) => id !== unit.id))}
     />
   );
   return (
@@ -64,7 +87,7 @@ export function UnitListEditor({ value: units, onChange, building, savedLabels =
       <List
         still
         header={header}
-        items={units}
+        items={drafts}
         empty={
           <Blank
             icon="office-building-outline"
@@ -77,8 +100,7 @@ export function UnitListEditor({ value: units, onChange, building, savedLabels =
             unit={unit}
             place={place}
             action={remover(unit)}
-            role="button"
-            onPress={() => open(DraftUnitSheet, unit)}
+            {...(!unit.before && { role: 'button', onPress: () => open(DraftUnitSheet, unit) })}
           />
         )}
       />

@@ -1,16 +1,8 @@
 import { LIMITS } from '@sullam/ledger';
-import { useState } from 'react';
 import { newId } from '../../shared/api/new-id';
 import { useFormat } from '../../shared/i18n';
-import {
-  AmountField,
-  Bound,
-  Choices,
-  Columns,
-  NumberField,
-  Stack,
-  TextField,
-} from '../../shared/ui';
+import { Bound, Columns, NumberField, TextField } from '../../shared/ui';
+import { SidedAmountField } from '../building/SidedAmountField';
 
 /** A unit as its form holds it, with every field present. */
 export const unitValues = ({
@@ -22,32 +14,6 @@ export const unitValues = ({
   shares = null,
   openingBalance = 0,
 } = {}) => ({ id, label, ownerName, phone, areaM2, shares, openingBalance });
-
-/** Debt or credit is chosen in words, so that nobody has to know which sign means which. */
-function OpeningField({ value, onChange, ...props }) {
-  const { t } = useFormat();
-  const [sign, setSign] = useState(value > 0 ? 1 : -1);
-  const options = [
-    { value: -1, title: t('units.openingDebt') },
-    { value: 1, title: t('units.openingCredit') },
-  ];
-  const report = (amount, direction) => onChange(amount === 0 ? 0 : amount * direction);
-  const turn = (direction) => {
-    setSign(direction);
-    report(Math.abs(value), direction);
-  };
-  return (
-    <Stack gap="xxs">
-      <AmountField
-        {...props}
-        blank={0}
-        value={Math.abs(value)}
-        onChange={(amount) => report(amount, sign)}
-      />
-      <Choices options={options} value={sign} onChange={turn} />
-    </Stack>
-  );
-}
 
 export function UnitFields({ form, openedOn }) {
   const { t, day } = useFormat();
@@ -83,7 +49,11 @@ export function UnitFields({ form, openedOn }) {
       <Bound
         form={form}
         name="openingBalance"
-        as={OpeningField}
+        as={SidedAmountField}
+        sides={[
+          { value: -1, title: t('units.openingDebt') },
+          { value: 1, title: t('units.openingCredit') },
+        ]}
         label={t('units.openingOn', { day: day(openedOn) })}
       />
     </>

@@ -7,10 +7,12 @@ import { isMost, namesTotal, wordsOf } from './words.js';
 const SIGNS = { debt: -1, owed: -1, credit: 1 };
 export const BALANCE_ROLES = ['debt', 'credit', 'balance'];
 
-const figureAt = ({ cells }, i, building) => (isBlank(cells[i]) ? {} : readMoney(cells[i], building));
+const figureAt = ({ cells }, i, building) =>
+  isBlank(cells[i]) ? {} : readMoney(cells[i], building);
 const sumAt = (row, indexes, building) =>
   indexes.reduce((sum, i) => sum + (figureAt(row, i, building).value ?? 0), 0);
-const headed = ({ kinds }, ...wanted) => kinds.flatMap((kind, i) => (wanted.includes(kind) ? [i] : []));
+const headed = ({ kinds }, ...wanted) =>
+  kinds.flatMap((kind, i) => (wanted.includes(kind) ? [i] : []));
 const as = (role, indexes) => Object.fromEntries(indexes.map((i) => [i, role]));
 
 /** Which columns make a unit's balance, as `{ index: role }`. */
@@ -23,7 +25,8 @@ export function chooseBalance(table, building) {
   // Beside a grid, only what was brought forward counts: the rest is worked out from the months.
   if (columns.includes('month')) {
     const gridYear = months[columns.indexOf('month')].year ?? table.year ?? Infinity;
-    const brought = (...kinds) => free(...kinds).filter((i) => isEarlier(i) || yearIn(headings[i]) < gridYear);
+    const brought = (...kinds) =>
+      free(...kinds).filter((i) => isEarlier(i) || yearIn(headings[i]) < gridYear);
     return {
       ...as('debt', brought('arrears', 'remaining', 'due')),
       ...as('credit', brought('credit')),
@@ -35,7 +38,10 @@ export function chooseBalance(table, building) {
   function totalOr(parts) {
     const isSum = (i) => {
       const others = parts.filter((other) => other !== i);
-      return others.length > 1 && rows.every((row) => sumAt(row, [i], building) === sumAt(row, others, building));
+      return (
+        others.length > 1 &&
+        rows.every((row) => sumAt(row, [i], building) === sumAt(row, others, building))
+      );
     };
     const isFilled = (i) => rows.some(({ cells }) => cells[i]);
     const unnamed = [...parts.filter((i) => !yearIn(headings[i]) && !months[i]), ...free('total')];
@@ -62,9 +68,10 @@ export function chooseBalance(table, building) {
     return { ...as('debt', debts), ...credits, ...as('credit', paid), ...as('balance', opening) };
   }
   if (free('balance').length > 0) return as('balance', free('balance').slice(-1));
-  // Under the title "Arrears", a plain "Amount" or "2026" is one.
+  // Under the title "Arrears", or beside the months late, a plain "Amount" or "2026" is one.
   const plain = [...free('amount', 'total'), ...free(undefined).filter((i) => yearIn(headings[i]))];
-  return saysArrears(wordsOf(title)) ? as('debt', totalOr(plain)) : {};
+  const isOfArrears = saysArrears(wordsOf(title)) || free('count').some(says(saysArrears));
+  return isOfArrears ? as('debt', totalOr(plain)) : {};
 }
 
 /** For each row, the side that the sheet's own debits and credits put its balance on. */
@@ -73,7 +80,9 @@ function workedSides(table, at, building) {
     (indexes) => indexes.filter((i) => i !== at),
   );
   if (debits.length === 0) return undefined;
-  const nets = table.rows.map((row) => sumAt(row, credits, building) - sumAt(row, debits, building));
+  const nets = table.rows.map(
+    (row) => sumAt(row, credits, building) - sumAt(row, debits, building),
+  );
   const agrees = (row, i) => Math.abs(sumAt(row, [at], building)) === Math.abs(nets[i]);
   return table.rows.every(agrees) ? nets.map(Math.sign) : undefined;
 }

@@ -62,7 +62,8 @@ test('a column of amounts that is left out is named, until she gives it a role',
 });
 
 test('a band over two columns is part of both headings', () => {
-  const balancesOf = (text) => readUnitList(readTable(text), EGP).units.map((unit) => unit.openingBalance);
+  const balancesOf = (text) =>
+    readUnitList(readTable(text), EGP).units.map((unit) => unit.openingBalance);
   assert.deepEqual(balancesOf('Lot|Solde|\n|Débit|Crédit\n1|7|\n2||3'), [-700, 300]);
   assert.deepEqual(balancesOf('الشقة|المتأخرات|\n|2025|2026\n1|7|3'), [-1000]);
   assert.deepEqual(balancesOf('||Arrears\nFlat|Owner|2025|2026\n1|Mona|7|3'), [-1000]);

@@ -54,7 +54,11 @@ const readWeight = (cell) =>
 /** Of two numbers in a cell, the first is kept. */
 export function readPhone(cell, { country }) {
   const text = toLatinDigits(cell).replace(/^'|\.0+$/g, '');
-  const parts = [text, ...text.split(/[/\\,;،؛|&]| - |\p{L}+:?/u), ...(text.match(/\+?\d{8,}/g) ?? [])];
+  const parts = [
+    text,
+    ...text.split(/[/\\,;،؛|&]| - |\p{L}+:?/u),
+    ...(text.match(/\+?\d{8,}/g) ?? []),
+  ];
   for (const part of parts) {
     // A spreadsheet drops the plus sign of a number that it takes for a figure.
     const value =
@@ -67,7 +71,9 @@ export function readPhone(cell, { country }) {
 function currencyIn(word, own) {
   if (word === '$' && OTHER_DOLLARS.includes(own)) return own;
   const code = word.toUpperCase();
-  return CURRENCIES.includes(code) ? code : Object.keys(FOREIGN).find((key) => FOREIGN[key].test(word));
+  return CURRENCIES.includes(code)
+    ? code
+    : Object.keys(FOREIGN).find((key) => FOREIGN[key].test(word));
 }
 
 /** `{ value }` with the sign that the cell has, and its `side` if it says so in a word. */

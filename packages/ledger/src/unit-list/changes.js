@@ -28,8 +28,10 @@ export function layOver(existing, { units, withoutBalance }) {
       continue;
     }
     // A list that shows today's balance, as our own export does, would count every entry twice.
-    const isKnown = !openingMonths && [before.openingBalance, before.balance].includes(openingBalance);
-    const opening = !unstated.has(label) && !isKnown && { openingBalance, openingMonths: openingMonths ?? [] };
+    const isKnown =
+      !openingMonths && [before.openingBalance, before.balance].includes(openingBalance);
+    const opening = !unstated.has(label) &&
+      !isKnown && { openingBalance, openingMonths: openingMonths ?? [] };
     result.matched.push({ before, after: { ...before, ...details, ...opening } });
   }
   return result;

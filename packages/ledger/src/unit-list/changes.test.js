@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changedFields, layOver, placesAmong, typesFromFees, unpaidSince, usualFee } from '../index.js';
+import {
+  changedFields,
+  layOver,
+  placesAmong,
+  typesFromFees,
+  unpaidSince,
+  usualFee,
+} from '../index.js';
 
 test('a second list fills in what it gives, and erases nothing', () => {
   const saved = [
@@ -38,7 +45,8 @@ test('fees become types where a factor gives them exactly, and fixed fees where 
 });
 
 test('"unpaid since November" is one fee for each cycle since', () => {
-  const since = (cycleMonths) => unpaidSince('2026-11', { through: '2027-04', fee: 50, cycleMonths });
+  const since = (cycleMonths) =>
+    unpaidSince('2026-11', { through: '2027-04', fee: 50, cycleMonths });
   assert.equal(since(1).openingBalance, -300);
   assert.deepEqual(since(3).openingMonths, [
     { period: '2026-11', amount: 50 },

@@ -31,10 +31,16 @@ export function guessColumns({ headings, kinds, months, body }, building) {
   const isGrid = inGrid.filter(Boolean).length > 1;
   const columns = inGrid.map((isMonth) => (isGrid && isMonth ? 'month' : null));
 
-  const sample = (i) => body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[i]).filter(Boolean);
+  const sample = (i) =>
+    body
+      .slice(0, SAMPLE_ROWS)
+      .map(({ cells }) => cells[i])
+      .filter(Boolean);
   const headed = (kind) => (i) => kinds[i] === kind;
-  const holding = (test, ...among) => (i) =>
-    [undefined, ...among].includes(kinds[i]) && isMost(sample(i), test);
+  const holding =
+    (test, ...among) =>
+    (i) =>
+      [undefined, ...among].includes(kinds[i]) && isMost(sample(i), test);
   const hasNoHeader = !headings.some(Boolean);
   const isSerial = (i) => isMost(sample(i), (cell, row) => toLatinDigits(cell) === String(row + 1));
   function give(role, ...tests) {
@@ -55,7 +61,11 @@ export function guessColumns({ headings, kinds, months, body }, building) {
     headed('floor'),
     (i) => !headings.slice(0, i + 1).some(Boolean) && sample(i).length > 0,
   );
-  give('phone', headed('phone'), holding((cell) => /^[+0٠]/.test(cell) && readPhone(cell, building).value));
+  give(
+    'phone',
+    headed('phone'),
+    holding((cell) => /^[+0٠]/.test(cell) && readPhone(cell, building).value),
+  );
   give('side', holding(sideIn, 'other', 'typeName', 'balance'));
   give(
     'ownerName',
@@ -66,7 +76,11 @@ export function guessColumns({ headings, kinds, months, body }, building) {
     (i) => hasNoHeader && holding((cell) => /^\p{L}\D{2,}$/u.test(cell))(i),
   );
   for (const role of ['areaM2', 'shares']) give(role, headed(role));
-  give('fee', (i) => kinds[i] === 'fee' && cycleIn(headings[i]) === 1, (i) => kinds[i] === 'fee' && !isGrid);
+  give(
+    'fee',
+    (i) => kinds[i] === 'fee' && cycleIn(headings[i]) === 1,
+    (i) => kinds[i] === 'fee' && !isGrid,
+  );
   if (columns.includes('fee')) give('typeName', headed('typeName'));
   for (const kind of ['block', 'floor']) give('place', headed(kind));
   return columns;
@@ -81,7 +95,10 @@ export function withChoices(columns, chosen = {}) {
 /** Her choices after one more. */
 export const chooseColumn = (chosen, index, role) => ({
   ...Object.fromEntries(
-    Object.entries(chosen ?? {}).map(([i, old]) => [i, old === role && !REPEATABLE.includes(role) ? null : old]),
+    Object.entries(chosen ?? {}).map(([i, old]) => [
+      i,
+      old === role && !REPEATABLE.includes(role) ? null : old,
+    ]),
   ),
   [index]: role,
 });

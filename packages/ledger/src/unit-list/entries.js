@@ -14,7 +14,9 @@ function labelFault(label, seen) {
 function spillIn(cells, headings) {
   const width = headings.findLastIndex(Boolean) + 1;
   if (width === 0 || cells.length <= width) return -1;
-  return cells.findLastIndex((cell, i) => i < width && /\d$/.test(cell) && /^\d{2,3}(\D|$)/.test(cells[i + 1]));
+  return cells.findLastIndex(
+    (cell, i) => i < width && /\d$/.test(cell) && /^\d{2,3}(\D|$)/.test(cells[i + 1]),
+  );
 }
 
 /**
@@ -23,14 +25,24 @@ function spillIn(cells, headings) {
  */
 export function readEntries(table, options) {
   const { sheet, columns, headings, rows, grid } = table;
-  const directions = columns.map((role, i) => BALANCE_ROLES.includes(role) && directionOf(table, i, options));
+  const directions = columns.map(
+    (role, i) => BALANCE_ROLES.includes(role) && directionOf(table, i, options),
+  );
   const readMark = monthReader(table, options);
   const seen = new Set();
   const problems = [];
 
   const entries = rows.flatMap(({ line, cells, label, ownerName }, rowIndex) => {
     const flag = (index, code) =>
-      problems.push({ sheet, line, index, label, heading: headings[index], text: cells[index] ?? '', code });
+      problems.push({
+        sheet,
+        line,
+        index,
+        label,
+        heading: headings[index],
+        text: cells[index] ?? '',
+        code,
+      });
     const fault = labelFault(label, seen);
     if (fault) flag(columns.indexOf('label'), fault);
     if (fault) return [];
@@ -38,7 +50,8 @@ export function readEntries(table, options) {
 
     const spill = options.edits?.[sheet]?.mended?.[line] ? -1 : spillIn(cells, headings);
     function read(index, reader) {
-      const result = index === spill ? { error: 'extra_cell' } : reader(cells[index] ?? '', options);
+      const result =
+        index === spill ? { error: 'extra_cell' } : reader(cells[index] ?? '', options);
       if (result.error) flag(index, result.error);
       return result.error ? undefined : result;
     }
@@ -48,7 +61,8 @@ export function readEntries(table, options) {
       const reader = directions[index] ? readMoney : FIELD_READERS[role];
       const result = reader && !isBlank(cells[index]) && read(index, reader);
       if (!result) return;
-      if (directions[index]) entry.balance = (entry.balance ?? 0) + directions[index].signed(result, rowIndex);
+      if (directions[index])
+        entry.balance = (entry.balance ?? 0) + directions[index].signed(result, rowIndex);
       else entry.fields[role] = result.value;
     });
     // A month that cannot be read is held against nobody.
@@ -64,6 +78,10 @@ export function readEntries(table, options) {
   return {
     entries,
     problems,
-    doubt: doubt && { line: rows[doubt.index].line, label: rows[doubt.index].label, amount: doubt.value },
+    doubt: doubt && {
+      line: rows[doubt.index].line,
+      label: rows[doubt.index].label,
+      amount: doubt.value,
+    },
   };
 }

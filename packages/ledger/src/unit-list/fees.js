@@ -15,17 +15,21 @@ function kindName({ typeName, label }) {
 }
 
 /**
- * Turns units' own fees into types under a plan of `amountPerUnit`. Gives the new `unitTypes`,
- * `typeIds` by unit, and `fixedFees` for those that no factor gives exactly.
+ * Turns units' own fees into types, as factors of the usual fee. Gives the new `unitTypes`,
+ * `typeIds` by unit, and `fixedFees` for those that no factor gives exactly. Under a plan whose
+ * `amountPerUnit` is another than the list's, every unit keeps its proportion.
  */
 export function typesFromFees(units, { amountPerUnit, known = [], newId, nameFor }) {
-  const others = units.filter(({ fee }) => Number.isInteger(fee) && fee !== amountPerUnit);
+  const usual = units.some(({ fee }) => fee === amountPerUnit)
+    ? amountPerUnit
+    : (usualFee(units) ?? amountPerUnit);
+  const others = units.filter(({ fee }) => Number.isInteger(fee) && fee !== usual);
   const fees = [...new Set(others.map(({ fee }) => fee))];
   const result = { unitTypes: [], typeIds: {}, fixedFees: {} };
 
   function typeFor(fee, group) {
-    const factor = Math.round((fee * 100) / amountPerUnit) / 100;
-    if ((fee * 100) % amountPerUnit !== 0 || factor > MOST_FACTOR) return undefined;
+    const factor = Math.round((fee * 100) / usual) / 100;
+    if ((fee * 100) % usual !== 0 || factor > MOST_FACTOR) return undefined;
     const existing = known.find((type) => type.factor === factor);
     if (existing || fees.length > MOST_TYPES) return existing;
 
@@ -43,7 +47,7 @@ export function typesFromFees(units, { amountPerUnit, known = [], newId, nameFor
     const type = typeFor(fee, group);
     for (const { id } of group) {
       if (type) result.typeIds[id] = type.id;
-      else result.fixedFees[id] = fee;
+      else result.fixedFees[id] = Math.round(fee * (amountPerUnit / usual));
     }
   }
   return result;

@@ -36,7 +36,23 @@ test('whatever is typed as an amount, a value holds exactly the digits that were
 test('any text gives valid units, named problems or a named refusal', () => {
   fc.assert(
     fc.property(
-      madeOf('Unit', 'Debt', 'Area', 'Phone', 'Total', 'Jan', 'Feb', 'Fee', 'Balance', '✓', 'شقة', '1', '٢', '0', ...',;\t\n\n"-.( '),
+      madeOf(
+        'Unit',
+        'Debt',
+        'Area',
+        'Phone',
+        'Total',
+        'Jan',
+        'Feb',
+        'Fee',
+        'Balance',
+        '✓',
+        'شقة',
+        '1',
+        '٢',
+        '0',
+        ...',;\t\n\n"-.( ',
+      ),
       (text) => {
         try {
           for (const unit of read(text).units) unitSchema.parse(unit);

@@ -9,7 +9,8 @@ const owed = (...given) =>
   read(...given).units.map(({ openingBalance, openingMonths = [] }) =>
     [openingBalance, ...openingMonths.map(({ period, amount }) => `${period}:${amount}`)].join(' '),
   );
-const asked = (...given) => read(...given).questions.map(({ about, suggested }) => [about, suggested]);
+const asked = (...given) =>
+  read(...given).questions.map(({ about, suggested }) => [about, suggested]);
 
 for (const months of [
   'أكتوبر|نوفمبر|ديسمبر',
@@ -43,7 +44,10 @@ test('a payment pays its own month, and what is over covers the oldest gaps', ()
     '4|50||200|||200|-50',
   );
   assert.deepEqual(owed(grid), ['-30 2027-02:30', '-110 2027-02:50', '-50 2027-02:50', '50']);
-  assert.deepEqual(read(grid).leftOut.map(({ heading }) => heading), ['Total paid', 'Remaining']);
+  assert.deepEqual(
+    read(grid).leftOut.map(({ heading }) => heading),
+    ['Total paid', 'Remaining'],
+  );
 });
 
 test('months count up to the last that has begun, and later payments are credit', () => {
@@ -55,7 +59,12 @@ test('months count up to the last that has begun, and later payments are credit'
 
 test('what a grid does not say is asked: its year, its fee, and what its marks mean', () => {
   const crosses = sheet('', 'Flat|Nov|Dec|Jan', '1|x|x|');
-  assert.deepEqual(asked(crosses), [['year', 2026], ['crossIs', undefined], ['fee', undefined], ['through', '2027-01']]);
+  assert.deepEqual(asked(crosses), [
+    ['year', 2026],
+    ['crossIs', undefined],
+    ['fee', undefined],
+    ['through', '2027-01'],
+  ]);
   assert.deepEqual(owed(crosses, { year: 2025, crossIs: 'paid', fee: 40 }), ['-40 2026-01:40']);
 
   const arrears = sheet('', 'كشف المتأخرات 2027', 'الشقة|يناير|فبراير', '1|40|', '2||40');
@@ -65,7 +74,12 @@ test('what a grid does not say is asked: its year, its fee, and what its marks m
 });
 
 test('a month over an amount and a receipt number is read from the amount', () => {
-  const grid = sheet('2027', 'الشقة|الاشتراك|يناير||فبراير|', '||المبلغ|رقم الإيصال|المبلغ|رقم الإيصال', '1|50|50|881|20|902');
+  const grid = sheet(
+    '2027',
+    'الشقة|الاشتراك|يناير||فبراير|',
+    '||المبلغ|رقم الإيصال|المبلغ|رقم الإيصال',
+    '1|50|50|881|20|902',
+  );
   assert.deepEqual(owed(grid), ['-30 2027-02:30']);
 });
 

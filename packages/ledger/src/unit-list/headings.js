@@ -1,4 +1,4 @@
-import { isYear } from './months.js';
+import { isYear, namedMonth } from './months.js';
 import { anyOf, namesBlock, namesFloor, namesTotal, namesUnit, oneOf, wordsOf } from './words.js';
 
 const both = (first, second) => (words) => first(words) && second(words);
@@ -28,7 +28,9 @@ const saysPaid = anyOf(
 const saysBalance = anyOf('balance bal solde رصيد');
 // «dû» folds to "du", which is also an article.
 const endsInDu = (words) => ['du', 'dus', 'payer'].includes(words.at(-1)) && words[0] !== 'payer';
-const isSerial = oneOf('م,ت,ر.ت,مسلسل,المسلسل,تسلسل,رقم مسلسل,الرقم الترتيبي,s/n,sn,sr,sr no,s no,serial,serial no,ordre');
+const isSerial = oneOf(
+  'م,ت,ر.ت,مسلسل,المسلسل,تسلسل,رقم مسلسل,الرقم الترتيبي,s/n,sn,sr,sr no,s no,serial,serial no,ordre',
+);
 
 // The first match wins, so «رقم هاتف المالك» is a phone, and "Unit area" an area.
 const KINDS = [
@@ -75,7 +77,16 @@ const KINDS = [
   ['number', anyOf('no n num number numéro # code ref id رقم كود')],
 ];
 
-export const MONEY_KINDS = ['remaining', 'arrears', 'credit', 'due', 'balance', 'paid', 'total', 'amount'];
+export const MONEY_KINDS = [
+  'remaining',
+  'arrears',
+  'credit',
+  'due',
+  'balance',
+  'paid',
+  'total',
+  'amount',
+];
 
 const saysMinus = anyOf('minus negative négatif سالب');
 const saysPlus = anyOf('plus positive positif موجب');
@@ -84,9 +95,21 @@ const saysPlus = anyOf('plus positive positif موجب');
 export function statedDirection(heading) {
   const words = wordsOf(heading);
   const at = words.findIndex((word) => saysMinus([word]) || saysPlus([word]));
-  const side = words.slice(at).find((word) => [saysArrears, saysDue, saysCredit].some((says) => says([word])));
+  const side = words
+    .slice(at)
+    .find((word) => [saysArrears, saysDue, saysCredit].some((says) => says([word])));
   if (at < 0 || !side) return undefined;
   return saysCredit([side]) === saysPlus([words[at]]) ? 'credit' : 'owed';
+}
+
+const saysWhen = anyOf(
+  'this last current previous until through to end ce حتى هذا حالي سابق سابقة نهاية آخر عن',
+);
+
+/** «شهور المتأخرات» counts months; «المتأخرات حتى شهر 12» and "Due this month" do not. */
+function isCount(words) {
+  if (!saysTime(words) || saysAmount(words) || saysBalance(words)) return false;
+  return !namedMonth(words.join(' ')) && (saysTime(words.slice(0, 1)) || !saysWhen(words));
 }
 
 /** What a heading says that its column holds, or undefined if it is no heading that we know. */
@@ -98,11 +121,7 @@ export function kindOf(heading) {
 
   const kind = KINDS.find(([, says]) => says(words))?.[0];
   const numbers = words.filter((word) => /^\d+$/.test(word) && !isYear(word));
-  const isCount = saysTime(words) && !saysAmount(words) && !saysBalance(words);
-  if (MONEY_KINDS.includes(kind)) {
-    // «شهور المتأخرات» counts months; «المتأخرات حتى شهر 12» does not.
-    return isCount && !/\d/.test(words.join('')) && words.length <= 3 ? 'count' : kind;
-  }
+  if (MONEY_KINDS.includes(kind)) return isCount(words) ? 'count' : kind;
   // «شقة ١» and "120 m2" are data, but "Phone 2" is a heading.
   return numbers.length > 0 && kind !== 'phone' ? undefined : kind;
 }

@@ -56,10 +56,13 @@ export function readUnitList(sheets, options) {
     ...(doubt ? [{ about: 'positiveIs', ...doubt }] : []),
     ...(chosen.grid.length > 0 && !fault ? gridQuestions(tables, entries, options) : []),
   ];
-  const answers = Object.fromEntries(asked.map(({ about, suggested }) => [about, options[about] ?? suggested]));
+  const answers = Object.fromEntries(
+    asked.map(({ about, suggested }) => [about, options[about] ?? suggested]),
+  );
   const units = entries.map((entry) => unitOf(entry, answers));
   const { sheet, headings, columns, rows, months } = chosen;
-  const fromEach = (list) => tables.flatMap((table) => list(table).map((item) => ({ sheet: table.sheet, ...item })));
+  const fromEach = (list) =>
+    tables.flatMap((table) => list(table).map((item) => ({ sheet: table.sheet, ...item })));
 
   return {
     units,
@@ -74,7 +77,11 @@ export function readUnitList(sheets, options) {
       .map(({ fields }) => fields.label),
     leftOut: fault ? [] : fromEach((table) => leftOutOf(table, options)),
     skipped: fromEach(({ skipped }) =>
-      skipped.map(({ line, cells, reason }) => ({ line, reason, text: cells.filter(Boolean).join('  ') })),
+      skipped.map(({ line, cells, reason }) => ({
+        line,
+        reason,
+        text: cells.filter(Boolean).join('  '),
+      })),
     ),
     sheet,
     yearSheets: years.map((table) => table.sheet),

@@ -63,7 +63,9 @@ test('a serial-number column does not take the place of the unit', () => {
 test('a serial number alone is no label, and a flat and a name in one cell are parted', () => {
   assert.deepEqual(problemsOf('م|الاسم|المتأخرات\n1|فؤاد|70'), [[undefined, 'import_no_label']]);
   assert.deepEqual(labelsOf('#|Code|Name\n1|G2|Mona\n2|G7|Sami'), ['G2', 'G7']);
-  const { units } = read('م|الاسم\n1|شقة 12 - فؤاد زكي\n2|14/ د. رانيا\n3|Mona Aziz (Flat 3)\n4|5A Sami');
+  const { units } = read(
+    'م|الاسم\n1|شقة 12 - فؤاد زكي\n2|14/ د. رانيا\n3|Mona Aziz (Flat 3)\n4|5A Sami',
+  );
   assert.deepEqual(
     units.map(({ label, ownerName }) => `${label}=${ownerName}`),
     ['شقة 12=فؤاد زكي', '14=د. رانيا', 'Flat 3=Mona Aziz', '5A=Sami'],
@@ -73,11 +75,24 @@ test('a serial number alone is no label, and a flat and a name in one cell are p
 
 test('labels that repeat are joined to their block, merged floor cell or heading', () => {
   assert.deepEqual(labelsOf('Bât|Étage|Lot\nC|1|7\nD|1|7'), ['C-7', 'D-7']);
-  assert.deepEqual(labelsOf('الدور|الشقة\nالأول|يمين\n|شمال\nالثاني|يمين'), ['الأول يمين', 'الأول شمال', 'الثاني يمين']);
-  assert.deepEqual(labelsOf('Flat|Owner\nBlock A\n1|Mona\nBlock B\n1|Sami'), ['Block A 1', 'Block B 1']);
-  assert.deepEqual(labelsOf('Block A\nFlat|Owner\n1|Mona\nBlock B\nFlat|Owner\n1|Sami'), ['Block A 1', 'Block B 1']);
+  assert.deepEqual(labelsOf('الدور|الشقة\nالأول|يمين\n|شمال\nالثاني|يمين'), [
+    'الأول يمين',
+    'الأول شمال',
+    'الثاني يمين',
+  ]);
+  assert.deepEqual(labelsOf('Flat|Owner\nBlock A\n1|Mona\nBlock B\n1|Sami'), [
+    'Block A 1',
+    'Block B 1',
+  ]);
+  assert.deepEqual(labelsOf('Block A\nFlat|Owner\n1|Mona\nBlock B\nFlat|Owner\n1|Sami'), [
+    'Block A 1',
+    'Block B 1',
+  ]);
   assert.deepEqual(labelsOf('Floor|Flat\n1|11\n2|21'), ['11', '21']);
-  assert.deepEqual(labelsOf('الوحدة|المالك\nالدور الأول|منى\nالدور الثاني'), ['الدور الأول', 'الدور الثاني']);
+  assert.deepEqual(labelsOf('الوحدة|المالك\nالدور الأول|منى\nالدور الثاني'), [
+    'الدور الأول',
+    'الدور الثاني',
+  ]);
 });
 
 test('what is no unit is skipped and listed, and can be taken back', () => {
@@ -105,9 +120,18 @@ test('what is no unit is skipped and listed, and can be taken back', () => {
 });
 
 test('the first of two phones is kept, and one that is a digit short is refused', () => {
-  const cells = ['01110000007 - 01220000008', '1110000007', '201110000007', '0111 000 0007 أو 0122 000 0008', '01110000007 01220000008'];
+  const cells = [
+    '01110000007 - 01220000008',
+    '1110000007',
+    '201110000007',
+    '0111 000 0007 أو 0122 000 0008',
+    '01110000007 01220000008',
+  ];
   const text = `Flat\tPhone\n${cells.map((cell, i) => `${i + 1}\t${cell}`).join('\n')}`;
-  assert.deepEqual(fieldOf('phone', text), cells.map(() => '+201110000007'));
+  assert.deepEqual(
+    fieldOf('phone', text),
+    cells.map(() => '+201110000007'),
+  );
   assert.deepEqual(problemsOf('Flat|Phone\n1|0111000007'), [[2, 'phone_invalid']]);
 });
 

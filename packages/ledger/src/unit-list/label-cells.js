@@ -2,8 +2,14 @@ import { labelKey } from './label.js';
 import { anyOf, namesBlock, namesFloor, namesUnit, wordsOf } from './words.js';
 
 const CODE = '[A-Za-z]?-?[\\d٠-٩]+(?:[-/][\\d٠-٩]+)?(?: ?\\p{L}(?![\\p{L}./]))?';
-const LABEL_FIRST = new RegExp(`^((?:(\\p{L}+)\\.? (?:رقم )?)?${CODE})[-–—:/،,( ]+(\\p{L}[^()\\d٠-٩]{2,})\\)?$`, 'u');
-const NAME_FIRST = new RegExp(`^(\\p{L}[^()\\d٠-٩]{2,}?)( ?[-–—:/،,(] ?| )((?:(\\p{L}+)\\.? )?${CODE})\\)?$`, 'u');
+const LABEL_FIRST = new RegExp(
+  `^((?:(\\p{L}+)\\.? (?:رقم )?)?${CODE})[-–—:/،,( ]+(\\p{L}[^()\\d٠-٩]{2,})\\)?$`,
+  'u',
+);
+const NAME_FIRST = new RegExp(
+  `^(\\p{L}[^()\\d٠-٩]{2,}?)( ?[-–—:/،,(] ?| )((?:(\\p{L}+)\\.? )?${CODE})\\)?$`,
+  'u',
+);
 const LONGEST = 120;
 
 const saysWhere = anyOf(
@@ -35,7 +41,9 @@ export function tellApart(labels, places) {
   const choices = [[], ...places.map((place) => [place]), places];
   return choices
     .map((chosen) =>
-      labels.map((label, i) => label && join([...chosen.map((place) => place[i]), label].filter(Boolean))),
+      labels.map(
+        (label, i) => label && join([...chosen.map((place) => place[i]), label].filter(Boolean)),
+      ),
     )
     .reduce((best, next) => (distinct(next) > distinct(best) ? next : best));
 }

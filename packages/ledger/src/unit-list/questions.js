@@ -21,11 +21,13 @@ export function gridQuestions(tables, entries, { latest, amountsAre }) {
   const months = entries.flatMap((entry) => entry.months);
   const questions = [];
 
-  if (!tables[0].isDated) questions.push({ about: 'year', suggested: Number(periods[0].slice(0, 4)) });
+  if (!tables[0].isDated)
+    questions.push({ about: 'year', suggested: Number(periods[0].slice(0, 4)) });
 
   const hasTicks = Boolean(example(entries, (mark) => mark === 'paid'));
   const cross = example(entries, (mark) => mark === 'cross');
-  if (cross && !hasTicks) questions.push({ about: 'crossIs', label: cross.label, period: cross.period });
+  if (cross && !hasTicks)
+    questions.push({ about: 'crossIs', label: cross.label, period: cross.period });
 
   const { mark: amount, ...cell } = example(entries, isAmount) ?? {};
   if (amount && !hasTicks && tables.some(({ title }) => saysArrears(wordsOf(title))))

@@ -19,14 +19,19 @@ const saysSummary = anyOf(
 
 const hasDigit = (text) => /[\d٠-٩۰-۹]/.test(text);
 const isPlace = (words) => (namesFloor(words) || namesBlock(words)) && !namesUnit(words);
-const startsAsTotal = (words) => namesTotal(words.slice(0, saysGrand(words) || isPlace(words) ? 4 : 1));
+const startsAsTotal = (words) =>
+  namesTotal(words.slice(0, saysGrand(words) || isPlace(words) ? 4 : 1));
 const isOnlyTotal = (words) =>
   namesTotal(words) && words.every((word) => namesTotal([word]) || saysGrand([word]));
 
 function repeatsHeader({ cells, label, filled }, headings) {
   if (cells.every((cell, i) => foldText(cell) === foldText(headings[i]))) return true;
   if (filled.length < 2 || filled.some(isFigure) || /\s\p{L}$/u.test(label)) return false;
-  return ['label', 'number'].includes(kindOf(label)) && isMost(filled, kindOf) && new Set(filled.map(kindOf)).size > 1;
+  return (
+    ['label', 'number'].includes(kindOf(label)) &&
+    isMost(filled, kindOf) &&
+    new Set(filled.map(kindOf)).size > 1
+  );
 }
 
 /** Why a row is no unit, going by the row alone. */
@@ -42,7 +47,8 @@ function reasonOf(row, { headings, columns }) {
   if (saysSummary(lead.slice(0, 1))) return 'total';
   if (filled.length > 1) return undefined;
   if (lead[0] === '#' && !hasDigit(lead[1] ?? '')) return 'note';
-  if (lead.length >= SENTENCE_WORDS && headings.length > 1 && !namesUnit(lead.slice(0, 1))) return 'note';
+  if (lead.length >= SENTENCE_WORDS && headings.length > 1 && !namesUnit(lead.slice(0, 1)))
+    return 'note';
   return isPlace(lead) ? 'place' : undefined;
 }
 
@@ -51,7 +57,8 @@ function addsUp({ cells, label, filled }, above, building) {
   if (label || !filled.every(hasDigit)) return false;
   const figure = (cell) => (cell && readMoney(cell, building).value) || 0;
   return cells.some(
-    (cell, i) => figure(cell) && figure(cell) === above.reduce((sum, row) => sum + figure(row.cells[i]), 0),
+    (cell, i) =>
+      figure(cell) && figure(cell) === above.reduce((sum, row) => sum + figure(row.cells[i]), 0),
   );
 }
 
@@ -64,23 +71,30 @@ export function sortRows(table, building, isKept) {
   const labelAt = columns.indexOf('label');
   const isCounter = (i) => !columns[i] && ['serial', 'number'].includes(kinds[i]);
   const all = body.map(({ line, cells }) => {
-    const filled = cells.filter((cell, i) => cell && !isCounter(i) && (i === labelAt || !/^[-0]$/.test(cell)));
+    const filled = cells.filter(
+      (cell, i) => cell && !isCounter(i) && (i === labelAt || !/^[-0]$/.test(cell)),
+    );
     const row = { line, cells, filled, label: isBlank(cells[labelAt]) ? '' : cells[labelAt] };
     return { ...row, reason: reasonOf(row, table) };
   });
 
   const units = all.filter(({ reason }) => !reason);
   // Where each floor is one flat, the floors are the units.
-  const floorsAreUnits = units.length === 0 || isMost(units, ({ label }) => isPlace(wordsOf(label)));
+  const floorsAreUnits =
+    units.length === 0 || isMost(units, ({ label }) => isPlace(wordsOf(label)));
   const last = units.findLast(({ filled }) => filled.some(hasDigit));
-  if (units.length > 2 && last && addsUp(last, units.slice(0, units.indexOf(last)), building)) last.reason = 'total';
+  if (units.length > 2 && last && addsUp(last, units.slice(0, units.indexOf(last)), building))
+    last.reason = 'total';
   const end = all.findLastIndex(({ reason }) => reason === 'total');
 
   const sorted = { rows: [], skipped: [] };
-  let section;
+  // The first block's heading may stand above the header.
+  const above = table.titles.at(-1)?.cells.find(Boolean) ?? '';
+  let section = isPlace(wordsOf(above)) ? above : undefined;
   all.forEach(({ line, cells, filled, label, reason }, i) => {
     const isAfterEnd = end >= 0 && i > end && !filled.some(hasDigit) && !namesUnit(wordsOf(label));
-    const why = reason === 'place' && floorsAreUnits ? undefined : (reason ?? (isAfterEnd && 'note'));
+    const why =
+      reason === 'place' && floorsAreUnits ? undefined : (reason ?? (isAfterEnd && 'note'));
     if (!why || isKept(line)) return void sorted.rows.push({ line, cells, section });
     if (why === 'place') [section] = filled;
     sorted.skipped.push({ line, cells, reason: why });

@@ -39,7 +39,11 @@ function withLabels(rows, columns) {
 /** A grid's months in order, as `{ period, indexes }`. */
 function gridOf({ columns, months, year }, options) {
   const indexes = columns.flatMap((role, i) => (role === 'month' ? [i] : []));
-  const from = (first) => periodsOf(indexes.map((i) => months[i]), first);
+  const from = (first) =>
+    periodsOf(
+      indexes.map((i) => months[i]),
+      first,
+    );
   const thisYear = Number(options.latest.slice(0, 4));
   const hasBegun = from(thisYear).some((period) => period <= options.latest);
   const periods = from(year ?? options.year ?? (hasBegun ? thisYear : thisYear - 1));
@@ -60,7 +64,14 @@ export function layOut({ name, rows: all }, sheet, options) {
   const title = [name, ...titles.flatMap(({ cells }) => cells)].join(' ');
   // A day in a title is when the sheet was printed, which may be in the year after.
   const year = yearIn(title.replace(/([\d٠-٩]{1,4}[-/.]){2}[\d٠-٩]{1,4}/g, ''));
-  const table = { headings, body, title, year, kinds: headings.map(kindOf), months: monthsOf(headings) };
+  const table = {
+    headings,
+    body,
+    title,
+    year,
+    kinds: headings.map(kindOf),
+    months: monthsOf(headings),
+  };
 
   const guessed = guessColumns(table, options);
   const known = withChoices(guessed, chosen);

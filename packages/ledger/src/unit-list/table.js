@@ -33,7 +33,10 @@ function rowsOf(data) {
 
 /** Each table's `data`, which is rows of texts, as `rows` of `{ line, cells }`. Empty ones go. */
 export function sheetsOf(tables) {
-  const cells = sumOf(tables.flatMap(({ data }) => data), (row) => row.length);
+  const cells = sumOf(
+    tables.flatMap(({ data }) => data),
+    (row) => row.length,
+  );
   if (cells > LIMITS.importCells) throw new RuleError('import_too_large');
   const sheets = tables
     .map(({ data, ...sheet }) => ({ ...sheet, rows: rowsOf(data) }))

@@ -4,9 +4,9 @@ const ARTICLE = /^(و?ال|لل|بال)(?=..)/;
 
 /** A text's words and numbers, in folded spelling and without the Arabic article. */
 export const wordsOf = (text) =>
-  (foldText(text.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[mم]2(?!\d)|\p{L}+|\d+|#/gu) ?? []).map(
-    (word) => word.replace(ARTICLE, ''),
-  );
+  (
+    foldText(text.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[mم]2(?!\d)|\p{L}+|\d+|#/gu) ?? []
+  ).map((word) => word.replace(ARTICLE, ''));
 
 /** Gives a test of whether some words hold one of these. */
 export function anyOf(known) {

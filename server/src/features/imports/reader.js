@@ -32,7 +32,9 @@ function ask(child, request) {
     const fail = (cause) => reject(new Unavailable(`The import's process failed: ${cause}`));
     child.on('message', resolve).on('error', fail);
     // Both the deadline and a full heap end it with a signal.
-    child.on('exit', (code, signal) => (signal ? resolve({ code: 'import_too_large' }) : fail(code)));
+    child.on('exit', (code, signal) =>
+      signal ? resolve({ code: 'import_too_large' }) : fail(code),
+    );
     child.send(request);
   }).finally(() => {
     clearTimeout(deadline);

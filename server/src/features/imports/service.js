@@ -16,6 +16,10 @@ export async function readUpload(req, res) {
     await receiveFile(req, res, path, UPLOAD);
     const given = parseInput(importPreviewSchema, pickBy(req.body, Boolean));
     const latest = periodOf(dayIn('UTC', ctx.now.getTime()));
-    return previewApart(path, { ...given, decimals: decimalsOf(given.currency), latest }, ctx.user.id);
+    return previewApart(
+      path,
+      { ...given, decimals: decimalsOf(given.currency), latest },
+      ctx.user.id,
+    );
   });
 }

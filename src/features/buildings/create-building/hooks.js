@@ -1,62 +1,94 @@
-import { buildingSchema, decimalsOf, firstDayOf, periodOf } from '@sullam/ledger';
+import {
+  addMonths,
+  buildingSchema,
+  decimalsOf,
+  field,
+  firstDayOf,
+  firstDuesPeriod,
+  periodOf,
+} from '@sullam/ledger';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { withFeePlan } from '../../../entities/unit-list/drafts';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { currencyOf, deviceCountry, deviceTimeZone } from '../../../shared/i18n/device';
 import { useToday } from '../../../shared/session/today';
 import { toast, useLedgerForm } from '../../../shared/ui';
 import { createBuilding } from './api';
+import { rescaled } from './rescale';
+
+const setupSchema = buildingSchema.extend({ fee: field.amount.nullable() });
+
+const lastCountedOn = (day) => addMonths(firstDuesPeriod(day), -1);
 
 export function useBuildingSetup() {
-  const { t } = useFormat();
-  const form = useLedgerForm(buildingSchema, () => ({
+  const f = useFormat();
+  const form = useLedgerForm(setupSchema, () => ({
     id: newId(),
     name: '',
     country: deviceCountry(),
     currency: currencyOf(deviceCountry()),
     timeZone: deviceTimeZone(),
     dueDay: 1,
+    fee: null,
     openingFund: 0,
     units: [],
   }));
-  const [currency, country, timeZone] = useWatch({
+  const [currency, country, timeZone, fee] = useWatch({
     control: form.control,
-    name: ['currency', 'country', 'timeZone'],
+    name: ['currency', 'country', 'timeZone', 'fee'],
   });
   const today = useToday(timeZone);
   const [chosenDay, setOpenedOn] = useState(null);
+  const [cycleMonths, setCycleMonths] = useState(1);
+  const [listedThrough, setListedThrough] = useState(null);
   const openedOn = chosenDay ?? firstDayOf(periodOf(today));
 
-  // Minor units typed in one currency would be another sum in one with other decimals.
   function onCurrency(next) {
-    const { openingFund, units } = form.getValues();
-    const hasFigures = openingFund !== 0 || units.some((unit) => unit.openingBalance !== 0);
-    if (!hasFigures || decimalsOf(next) === decimalsOf(currency)) return;
-    const shift = decimalsOf(next) - decimalsOf(currency);
-    const rescale = (amount) => (shift > 0 ? amount * 10 ** shift : amount / 10 ** -shift);
-    if (
-      ![openingFund, ...units.map((unit) => unit.openingBalance)]
-        .map(rescale)
-        .every(Number.isSafeInteger)
-    ) {
-      form.setValue('currency', currency);
-      toast(t('building.figuresDoNotFit'), { tone: 'red' });
-      return;
-    }
-    form.setValue('openingFund', rescale(openingFund));
-    form.setValue(
-      'units',
-      units.map((unit) => ({ ...unit, openingBalance: rescale(unit.openingBalance) })),
-    );
+    const figures = rescaled(form.getValues(), decimalsOf(next) - decimalsOf(currency));
+    if (!figures) toast(f.t('building.figuresDoNotFit'), { tone: 'red' });
+    for (const [name, value] of Object.entries(figures ?? { currency })) form.setValue(name, value);
+  }
+
+  /** The books open where the list's months end, so that no month is billed twice or never. */
+  function openAfter(through) {
+    const next = firstDayOf(addMonths(through, 1));
+    setListedThrough(through);
+    if (through !== lastCountedOn(openedOn)) setOpenedOn(next < today ? next : today);
+  }
+
+  function onTerms(said) {
+    if (said.through) openAfter(said.through);
+    // A fee that she typed is today's, and her sheet's may be last year's.
+    if (!said.fee || fee) return;
+    form.setValue('fee', said.fee);
+    setCycleMonths(said.cycleMonths ?? 1);
+  }
+
+  function create(values) {
+    const plan = { from: firstDuesPeriod(openedOn), cycleMonths, amountPerUnit: fee };
+    const units = withFeePlan(f, form.getValues('units'), plan);
+    return createBuilding(buildingSchema.parse({ ...values, openedOn, ...units }));
   }
 
   return {
     form,
     today,
     building: { currency, decimals: decimalsOf(currency), country, openedOn },
+    terms: {
+      isNew: true,
+      fee,
+      cycleMonths,
+      through: lastCountedOn(openedOn),
+      latest: lastCountedOn(today),
+    },
+    listedThrough,
     setOpenedOn,
+    setCycleMonths,
+    openAfter,
     onCurrency,
-    create: form.submit((values) => createBuilding({ ...values, openedOn })),
+    onTerms,
+    create: form.submit(create),
   };
 }

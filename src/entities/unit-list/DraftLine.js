@@ -1,0 +1,64 @@
+import { changedFields, unitListTotals } from '@sullam/ledger';
+import { useFormat } from '../../shared/i18n';
+import { CardSlice, Text } from '../../shared/ui';
+import { UnitLine } from '../unit/parts';
+import { weightsOf } from '../unit/status';
+
+export const monthsOwed = (f, { openingMonths }) =>
+  f.months((openingMonths ?? []).map(({ period }) => period));
+
+function changesText(f, unit) {
+  const shows = {
+    ownerName: f.text,
+    phone: f.code,
+    areaM2: f.number,
+    shares: f.number,
+    openingBalance: f.balance,
+  };
+  return changedFields(unit.before, unit)
+    .filter((name) => shows[name])
+    .map((name) => {
+      const [was, now] = [unit.before, unit].map(
+        (version) => version[name] && shows[name](version[name]),
+      );
+      const field = f.t(`unitList.role.${name === 'openingBalance' ? 'balance' : name}`);
+      return f.t(was ? 'unitList.changed' : 'unitList.filledIn', {
+        field,
+        was,
+        now: now || f.t('unitList.none'),
+      });
+    });
+}
+
+export function DraftLine({ unit, place, action, ...props }) {
+  const f = useFormat();
+  const { before, openingBalance, fee } = unit;
+  const facts = f.facts(
+    ...(before ? [] : [...weightsOf(f, unit), f.code(unit.phone)]),
+    fee !== undefined && f.t('unitList.feeOf', { amount: f.amount(fee) }),
+    monthsOwed(f, unit),
+  );
+  const caption = [...(before ? changesText(f, unit) : []), facts].filter(Boolean).join('\n');
+  const balance = !before && openingBalance !== 0 && (
+    <Text variant="label" align="end" tone={openingBalance < 0 ? 'red' : 'blue'}>
+      {f.balance(openingBalance)}
+    </Text>
+  );
+  return (
+    <CardSlice {...place} action={action}>
+      <UnitLine unit={unit} caption={caption} end={balance} {...props} />
+    </CardSlice>
+  );
+}
+
+export function totalsText(f, units) {
+  const totals = unitListTotals(units);
+  const opening = (side) =>
+    totals[side] > 0 && f.t(`unitList.total.${side}`, { amount: f.money(totals[side]) });
+  return f.facts(
+    f.t('units.count', totals),
+    ...weightsOf(f, totals),
+    opening('debt'),
+    opening('credit'),
+  );
+}

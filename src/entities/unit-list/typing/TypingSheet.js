@@ -1,0 +1,119 @@
+import { normalisePhone } from '@sullam/ledger';
+import { useRef, useState } from 'react';
+import { useFormat } from '../../../shared/i18n';
+import {
+  Button,
+  Caption,
+  List,
+  Segments,
+  Sheet,
+  confirmDiscard,
+  useSheet,
+} from '../../../shared/ui';
+import { totalsText } from '../DraftLine';
+import { TypingLine } from './TypingLine';
+import { UnpaidSinceSheet } from './UnpaidSinceSheet';
+
+const COLUMNS = ['ownerName', 'phone', 'debt'];
+
+function faultIn({ phone, openingBalance, before }, column, { country }) {
+  if (column === 'debt') return Number.isNaN(openingBalance) && 'not_a_number';
+  const isTyped = column === 'phone' && phone && phone !== before?.phone;
+  return isTyped && !normalisePhone(phone, country) && 'phone_invalid';
+}
+
+/** Copies a paper list one column at a time: the Next key goes straight down. */
+export function TypingSheet({ building, units: given, terms, onDone, onClose }) {
+  const f = useFormat();
+  const { t } = f;
+  const [sheet, show] = useSheet();
+  const [column, setColumn] = useState(COLUMNS[0]);
+  const [typed, setTyped] = useState({});
+  const [lastFee, setLastFee] = useState(null);
+  const [isChecked, setChecked] = useState(false);
+  const list = useRef(null);
+  const inputs = useRef({});
+  const units = given
+    .filter(({ before }) => !before?.archived)
+    .map((unit) => typed[unit.id] ?? unit);
+  const change = (unit) => setTyped((old) => ({ ...old, [unit.id]: unit }));
+  const scrollTo = (index) => list.current.scrollToIndex({ index, viewPosition: 0.4 });
+
+  function goDown(from) {
+    const index = units.indexOf(from) + 1;
+    if (index === units.length) return inputs.current[from.id]?.blur();
+    inputs.current[units[index].id]?.focus();
+    return scrollTo(index);
+  }
+
+  function askSince(unit) {
+    function choose(opening, fee) {
+      change({ ...unit, ...opening });
+      setLastFee(fee);
+    }
+    show(UnpaidSinceSheet, {
+      unit,
+      terms: { ...terms, fee: terms.fee ?? lastFee },
+      onDone: choose,
+    });
+  }
+
+  function finish() {
+    for (const name of COLUMNS) {
+      const index = units.findIndex((unit) => faultIn(unit, name, building));
+      if (index < 0) continue;
+      setChecked(true);
+      setColumn(name);
+      return void scrollTo(index);
+    }
+    onDone(Object.values(typed), lastFee ? { through: terms.through } : {});
+    return onClose();
+  }
+  const leave = async () =>
+    (Object.keys(typed).length === 0 || (await confirmDiscard(t))) && onClose();
+
+  const header = (
+    <>
+      <Segments
+        value={column}
+        onChange={setColumn}
+        options={COLUMNS.map((value) => ({ value, title: t(`unitList.typing.${value}`) }))}
+      />
+      {column === 'debt' && (
+        <Caption>{t('unitList.debtsOn', { day: f.day(building.openedOn) })}</Caption>
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      <Caption align="center">{totalsText(f, units)}</Caption>
+      <Button title={t('common.done')} onPress={finish} />
+    </>
+  );
+  function line(unit, place) {
+    const code = isChecked && faultIn(unit, column, building);
+    return (
+      <TypingLine
+        key={`${unit.id} ${column}`}
+        ref={(input) => void (inputs.current[unit.id] = input)}
+        unit={unit}
+        place={place}
+        column={column}
+        error={code ? f.error({ code }) : undefined}
+        onChange={change}
+        onSince={() => askSince(unit)}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => goDown(unit)}
+      />
+    );
+  }
+  return (
+    <>
+      <Sheet list title={t('unitList.fromPaper')} onClose={leave} footer={footer}>
+        <List still ref={list} header={header} items={units} renderItem={line} />
+      </Sheet>
+      {sheet}
+    </>
+  );
+}
