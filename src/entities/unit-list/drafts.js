@@ -10,7 +10,6 @@ export const draftOf = (unit) => ({ ...unit, ...unitValues(unit) });
 
 export const draftOfSaved = (before) => ({
   ...unitValues(before),
-  openingMonths: before.openingMonths,
   balance: before.balance,
   before,
 });
@@ -46,19 +45,26 @@ export function draftsFrom(result, units, { hasPlan }) {
 
 /** Typing another balance ends the months that made up the old one. */
 export const withBalance = (draft, openingBalance) =>
-  openingBalance === draft.openingBalance ? draft : { ...draft, openingBalance, openingMonths: [] };
+  openingBalance === draft.openingBalance
+    ? draft
+    : { ...draft, openingBalance, openingMonths: null };
 
 /** The drafts with their `typeId`, and the `unitTypes` and `feePlan` that their fees come to. */
-export function withFeePlan(f, drafts, plan) {
+export function withFeePlan(f, drafts, plan, known) {
   if (!plan.amountPerUnit) return { units: drafts };
   const nameFor = (factor) =>
     f.t([`unitList.type.${factor * 100}`, 'unitList.type.other'], {
       percent: Math.round(factor * 100),
     });
-  const { unitTypes, typeIds, fixedFees } = typesFromFees(drafts, { ...plan, newId, nameFor });
+  const { unitTypes, typeIds, fixedFees } = typesFromFees(drafts, {
+    ...plan,
+    known,
+    newId,
+    nameFor,
+  });
   return {
     units: drafts.map((draft) => ({ ...draft, typeId: typeIds[draft.id] })),
     unitTypes,
-    feePlan: { ...omit(plan, ['known']), fixedFees },
+    feePlan: { ...plan, fixedFees },
   };
 }

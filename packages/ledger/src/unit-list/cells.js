@@ -34,12 +34,11 @@ const SIDES = [
 /** −1 for a word that says "debt", and 1 for one that says "credit". */
 export const sideIn = (text) => SIDES.find(([, says]) => says(text))?.[0];
 
-/** A formula's result comes with more decimals than anything has: 87.53999999999999. */
+/** A formula's result comes with more decimals than anything has: 87.53999999999999, 1.1E-13. */
 function withoutTail(text, places) {
-  if (/^\d([.,]\d+)?e-\d\d$/i.test(text)) return '0';
-  const [, whole, tail] = /^(\d+)[.,٫](\d{4,})$/.exec(text) ?? [];
-  if (!tail || (text.includes(',') && tail.length < 6)) return text;
-  const scaled = Math.round(Number(`${whole}.${tail}e${places}`));
+  if (!/^(\d+([.٫]\d{4,}|,\d{6,})|\d([.,]\d+)?e[-+]\d\d)$/i.test(text)) return text;
+  const [figure, power = 0] = text.replace(/[,٫]/, '.').split(/e/i);
+  const scaled = Math.round(Number(`${figure}e${Number(power) + places}`));
   return (scaled / 10 ** places).toFixed(places).replace('.', '٫');
 }
 

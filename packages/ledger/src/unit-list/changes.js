@@ -1,14 +1,11 @@
 import { labelKey } from './label.js';
 
 const DETAILS = ['ownerName', 'phone', 'areaM2', 'shares'];
-const monthsText = (unit) =>
-  (unit.openingMonths ?? []).map(({ period, amount }) => `${period} ${amount}`).join();
 
 /** The fields in which `draft` differs from the saved `unit`. The opening figures go together. */
 export function changedFields(unit, draft) {
   const details = DETAILS.filter((name) => (draft[name] || null) !== (unit[name] || null));
-  const isSameOpening =
-    draft.openingBalance === unit.openingBalance && monthsText(draft) === monthsText(unit);
+  const isSameOpening = draft.openingBalance === unit.openingBalance;
   return isSameOpening ? details : [...details, 'openingBalance', 'openingMonths'];
 }
 
@@ -31,7 +28,7 @@ export function layOver(existing, { units, withoutBalance }) {
     const isKnown =
       !openingMonths && [before.openingBalance, before.balance].includes(openingBalance);
     const opening = !unstated.has(label) &&
-      !isKnown && { openingBalance, openingMonths: openingMonths ?? [] };
+      !isKnown && { openingBalance, openingMonths: openingMonths ?? null };
     result.matched.push({ before, after: { ...before, ...details, ...opening } });
   }
   return result;

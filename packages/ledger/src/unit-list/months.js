@@ -1,4 +1,4 @@
-import { addMonths } from '../days.js';
+import { addDays, addMonths } from '../days.js';
 import { anyOf, wordsOf } from './words.js';
 
 // English, French, Egyptian and Gulf, Maghreb, then Levantine.
@@ -41,7 +41,9 @@ export function namedMonth(text) {
   return undefined;
 }
 
-function figuresOf(text) {
+function figuresOf(heading) {
+  // A date cell that has lost its format is a count of days.
+  const text = /^[45]\d{4}$/.test(heading) ? addDays('1899-12-30', Number(heading)) : heading;
   const words = wordsOf(text.replace(/[ T]\d\d?:\d\d.*/, '')).filter(isNumber);
   const full = words.findIndex(isYear);
   const hasShortYear = words.length === 3 || (words.length === 2 && words[1] > 12);

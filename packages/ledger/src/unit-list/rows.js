@@ -45,6 +45,8 @@ function reasonOf(row, { headings, columns }) {
   if (repeatsHeader(row, headings)) return 'header';
   if (saysFootnote(lead.slice(0, 2))) return 'note';
   if (saysSummary(lead.slice(0, 1))) return 'total';
+  const isUnread = cells.every((cell, i) => !cell || !columns[i]) && !filled.some(isFigure);
+  if (isUnread && !isPlace(lead) && columns.includes('label')) return 'note';
   if (filled.length > 1) return undefined;
   if (lead[0] === '#' && !hasDigit(lead[1] ?? '')) return 'note';
   if (lead.length >= SENTENCE_WORDS && headings.length > 1 && !namesUnit(lead.slice(0, 1)))
@@ -90,7 +92,8 @@ export function sortRows(table, building, isKept) {
   const sorted = { rows: [], skipped: [] };
   // The first block's heading may stand above the header.
   const above = table.titles.at(-1)?.cells.find(Boolean) ?? '';
-  let section = isPlace(wordsOf(above)) ? above : undefined;
+  const hasSections = all.some(({ reason }) => reason === 'place');
+  let section = hasSections && isPlace(wordsOf(above)) ? above : undefined;
   all.forEach(({ line, cells, filled, label, reason }, i) => {
     const isAfterEnd = end >= 0 && i > end && !filled.some(hasDigit) && !namesUnit(wordsOf(label));
     const why =

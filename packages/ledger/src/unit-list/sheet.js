@@ -26,7 +26,11 @@ function withLabels(rows, columns) {
   const parted = rows.map(({ cells }) => {
     const cell = cells[columns.indexOf('label')];
     if (isBlank(cell)) return { label: '' };
-    return (!columns.includes('ownerName') && partLabel(cell)) || { label: cell };
+    return (
+      (!columns.includes('ownerName') && partLabel(cell)) || {
+        label: cell.replace(/^(\d+)\.0+$/, '$1'),
+      }
+    );
   });
   const places = columns.flatMap((role, i) => (role === 'place' ? [filledDown(rows, i)] : []));
   const labels = tellApart(
@@ -76,7 +80,7 @@ export function layOut({ name, rows: all }, sheet, options) {
   const guessed = guessColumns(table, options);
   const known = withChoices(guessed, chosen);
   const { rows, skipped } = sortRows(
-    { ...table, columns: known, body: body.map((row) => mend(row, mended)) },
+    { ...table, titles, columns: known, body: body.map((row) => mend(row, mended)) },
     options,
     (line) => kept.includes(line),
   );

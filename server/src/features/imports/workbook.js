@@ -44,7 +44,8 @@ export async function readWorkbook(bytes) {
   let book;
   try {
     if (bytes.toString('latin1', 0, 2) === 'PK') await checkInflatedSize(bytes);
-    book = read(bytes, READING);
+    // The library writes into its options.
+    book = read(bytes, { ...READING });
   } catch (error) {
     throw error instanceof RuleError ? error : new RuleError('import_unreadable');
   }

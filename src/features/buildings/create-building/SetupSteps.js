@@ -1,4 +1,4 @@
-import { dayOfMonth, firstDayOf, firstDuesPeriod, periodOf } from '@sullam/ledger';
+import { CYCLE_MONTHS, dayOfMonth, firstDayOf, firstDuesPeriod, periodOf } from '@sullam/ledger';
 import { useState } from 'react';
 import { BuildingFields } from '../../../entities/building/BuildingFields';
 import { OpeningFundField } from '../../../entities/building/SidedAmountField';
@@ -19,12 +19,10 @@ import {
 } from '../../../shared/ui';
 import { useBuildingSetup } from './hooks';
 
-const CYCLES = [1, 3, 6, 12];
-
 function FeeCard({ form, terms: { fee, cycleMonths }, setCycleMonths }) {
   const { t } = useFormat();
   const [isOpen, open] = useState(cycleMonths !== 1);
-  const cycles = CYCLES.map((value) => ({ value, title: t(`unitList.cycle.${value}`) }));
+  const cycles = CYCLE_MONTHS.map((value) => ({ value, title: t(`unitList.cycle.${value}`) }));
   return (
     <Card gap="xs">
       <Bound

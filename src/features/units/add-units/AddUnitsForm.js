@@ -1,32 +1,37 @@
-import { useState } from 'react';
-import { useBuilding, usePaths } from '../../../entities/building/hooks';
+import { useBuilding } from '../../../entities/building/hooks';
 import { UnitListEditor } from '../../../entities/unit-list/UnitListEditor';
-import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Footer, useFinish } from '../../../shared/ui';
-import { addUnits } from './api';
+import { Button, Footer, Notice } from '../../../shared/ui';
+import { useUnitBatch } from './hooks';
 
 export function AddUnitsForm({ saved, refused }) {
-  const { t } = useFormat();
-  const paths = usePaths();
-  const finish = useFinish();
-  const [id] = useState(refused?.id ?? newId);
-  const [units, setUnits] = useState(refused?.body.units ?? []);
+  const { t, day, money, month } = useFormat();
+  const building = useBuilding();
+  const { drafts, plan, save, ...editor } = useUnitBatch(saved, refused);
+  const hasOpenings = drafts.some(
+    ({ before, openingBalance }) => openingBalance !== (before?.openingBalance ?? 0),
+  );
+  const remarks = [
+    hasOpenings &&
+      building.billedRuns.length > 0 &&
+      t('unitList.openingsOn', { day: day(building.openedOn) }),
+    plan.amountPerUnit &&
+      t('unitList.duesFrom', {
+        amount: money(plan.amountPerUnit),
+        cycle: t(`unitList.cycle.${plan.cycleMonths}`),
+        month: month(plan.from),
+      }),
+  ].filter(Boolean);
   return (
     <>
       <UnitListEditor
-        value={units}
-        onChange={setUnits}
-        building={useBuilding()}
-        savedLabels={saved.map(({ label }) => label)}
+        {...editor}
+        value={drafts}
+        building={building}
+        notice={remarks.length > 0 && <Notice icon="calendar-start">{remarks.join(' ')}</Notice>}
       />
-      <Footer dirty={units.length > 0}>
-        <Button
-          writes
-          disabled={units.length === 0}
-          title={t('common.save')}
-          onPress={() => addUnits(paths, id, units).then(finish)}
-        />
+      <Footer dirty={drafts.length > 0}>
+        <Button writes disabled={drafts.length === 0} title={t('common.save')} onPress={save} />
       </Footer>
     </>
   );

@@ -22,6 +22,14 @@ export function batchOf({ units: drafts, ...plan }, saved) {
   };
 }
 
+/** The listed units without what this waiting batch has laid over them. */
+export function withoutBatch(listed, { units, changes = [] }) {
+  const [added, changed] = [units, changes].map((rows) => new Set(rows.map(({ id }) => id)));
+  return listed
+    .filter(({ id }) => !added.has(id))
+    .map((unit) => (changed.has(unit.id) && unit.saved) || unit);
+}
+
 /** The drafts of a batch that was not saved, to be edited again. */
 export function draftsIn({ units, changes = [], unitTypes = [], feePlan }, saved) {
   function withFee(draft) {
