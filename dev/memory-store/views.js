@@ -13,6 +13,7 @@ const ENTRY = {
   recordedBy: null,
   early: false,
   chargeId: null,
+  householdId: null,
 };
 const SHARED = [...Object.keys(ENTRY), 'buildingId', 'unitId', 'date', 'seq', 'id', 'amount'];
 
@@ -57,10 +58,17 @@ function unitEffects({ charges, coverage, payments, waivers, refunds }) {
 function unitEntries(data) {
   const chargeOf = keyBy(data.charges, ({ id }) => id);
   return unitEffects(data).map((entry) => {
-    const { months = null, reading = null, ...own } = chargeOf[entry.chargeId] ?? {};
-    const charge =
-      entry.type === 'waiver' ? { ...pick(own, ['kind', 'name', 'period']), months } : null;
-    return { ...entry, months, reading, charge };
+    const {
+      months = null,
+      reading = null,
+      ownersPay = null,
+      ...own
+    } = chargeOf[entry.chargeId] ?? {};
+    const charge = entry.chargeId && {
+      ...pick(own, ['kind', 'name', 'period', 'dueDate']),
+      months,
+    };
+    return { ...entry, months, reading, ownersPay, charge };
   });
 }
 

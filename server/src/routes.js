@@ -3,6 +3,7 @@ import { activityRoutes } from './features/activity/routes.js';
 import { authRoutes } from './features/auth/routes.js';
 import { buildingRoutes } from './features/buildings/routes.js';
 import { chargeRoutes } from './features/charges/routes.js';
+import { clearanceRoutes } from './features/clearances/routes.js';
 import { collectionRoutes } from './features/collections/routes.js';
 import { correctionRoutes } from './features/corrections/routes.js';
 import { dashboardRoutes } from './features/dashboard/routes.js';
@@ -12,6 +13,7 @@ import { exportRoutes } from './features/export/routes.js';
 import { feePlanRoutes } from './features/fee-plan/routes.js';
 import { fileRoutes } from './features/files/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { householdRoutes } from './features/households/routes.js';
 import { importRoutes } from './features/imports/routes.js';
 import { incomeRoutes } from './features/incomes/routes.js';
 import { inviteRoutes } from './features/invites/routes.js';
@@ -41,6 +43,7 @@ export const ROUTE_GROUPS = {
   'Dues and charges': [...duesRoutes, ...chargeRoutes, ...meterRoutes, ...correctionRoutes],
   'Recurring charges and collections': [...recurringRoutes, ...collectionRoutes],
   Reports: [...reportRoutes, ...exportRoutes],
+  'Owners and tenants': [...householdRoutes, ...clearanceRoutes],
   'Members and invites': [...memberRoutes, ...inviteRoutes],
   Notifications: [...notificationRoutes, ...reminderRoutes],
   'Signing in and the account': [...authRoutes, ...accountRoutes],

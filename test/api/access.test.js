@@ -10,13 +10,16 @@ const server = testServer();
 
 // Written out here, apart from the routes, so that loosening a route's own rule fails this test.
 const PUBLIC =
-  /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|updates|app|join|\.well-known)/;
+  /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|clearances|updates|app|join|\.well-known)/;
 const FOR_MEMBERS = /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes)$)/;
 const ABOUT_UNIT_A = /^GET B\/(units|payments)\/:|withdraw$|^GET \/files/;
+const FOR_ADMINS_OF_A_UNIT = /\/(households|clearances)$/;
 const ENDS_THE_CALLER = /sign-out|DELETE \/me|B\/leave/;
 
 function statusForMember({ on }, { showAllExpenses, showReports }) {
   if (FOR_MEMBERS.test(on)) return 200;
+  if (FOR_ADMINS_OF_A_UNIT.test(on)) return 403;
+  if (on === 'POST B/payments/batch') return 400;
   if (ABOUT_UNIT_A.test(on) || on === 'POST B/payments') return 404;
   if (on === 'GET B/expenses/:expenseId') return showAllExpenses ? 200 : 403;
   if (on.startsWith('GET B/reports')) return showReports ? 200 : 403;
@@ -90,7 +93,9 @@ test('under all eight settings, nobody gets more than their role allows from any
         ),
         ...members.map(
           ({ person }) =>
-            route.on.startsWith('GET B/units/:') && check(person, route, 200, hidden, ownUnit),
+            route.on.startsWith('GET B/units/:') &&
+            !FOR_ADMINS_OF_A_UNIT.test(route.on) &&
+            check(person, route, 200, hidden, ownUnit),
         ),
       ]);
     }
@@ -134,6 +139,7 @@ test('a unit id from another building is refused in every request body', async (
   };
   const params = {
     ruleId: (await b.post('/recurring-charges', base)).id,
+    paymentId: (await b.pay('A', 5)).id,
     typeId: (await b.post('/unit-types', { ...base, name: 'Shop' })).id,
     groupId: (await b.post('/unit-groups', { ...base, name: 'Lift' })).id,
     period: (await b.bill('2027-04', 5)).dueDate.slice(0, 7),

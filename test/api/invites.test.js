@@ -96,7 +96,7 @@ test("a removed admin's write that was already on its way is refused, and so are
     (await b.get('/invites')).items.map(({ role }) => role),
     ['owner'],
   );
-  assert.equal(await redeem(removed.person, code), '404 invite_invalid');
+  assert.equal(await redeem(removed.person, code), '409 invite_seen_as_admin');
   assert.equal(await redeem(removed.person, (await b.invite('owner', ['A'])).code), OK);
 });
 

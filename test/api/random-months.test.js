@@ -32,6 +32,8 @@ const OPERATIONS = (await exportsIn('operations')).flatMap((entry) =>
   Array(entry[1].weight ?? 1).fill(entry),
 );
 
+const idle = new Set(OPERATIONS.map(([name]) => name));
+
 /** Holds the live charges to those that the model expects, and tells the model their ids. */
 async function matchCharges(b, model) {
   const stored = [];
@@ -83,7 +85,9 @@ async function live(server, seed) {
       pastDay: addDays(model.today, -any([0, 0, below(70)])),
     };
     try {
+      const before = (await b.get('')).revision + model.today;
       await operation(step);
+      if ((await b.get('')).revision + model.today !== before) idle.delete(name);
       const stored = await matchCharges(b, model);
       model.settle();
       await Promise.all(CHECKS.map(([, check]) => check({ ...step, stored })));
@@ -98,6 +102,7 @@ async function live(server, seed) {
 describe('random months on PostgreSQL', () => {
   const server = testServer();
   for (const seed of SEEDS) test(`agree with the model, seed ${seed}`, () => live(server, seed));
+  test('have given every operation something to do', () => assert.deepEqual([...idle], []));
 });
 
 describe('random months on the memory store', () => {

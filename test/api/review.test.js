@@ -37,8 +37,8 @@ test('confirming for less, after a bank fee, leaves the rest owed and nothing pe
   const { receipt } = await b.post(`${at}/confirm`, { amount: 495 });
   const [{ balance, pending }] = await b.units();
   assert.deepEqual(
-    [balance, pending, receipt.payerName, receipt.confirmedBy],
-    [-5, 0, 'Sami', 'Hala'],
+    [balance, pending, receipt.balanceAfter, receipt.payerName, receipt.confirmedBy],
+    [-5, 0, -5, 'Sami', 'Hala'],
   );
 });
 
@@ -66,8 +66,11 @@ test('a receipt is valid, then voided, and invalid with any other token or numbe
   const page = String(
     (await server.visitor.call('GET', path, undefined, { Accept: 'text/html' })).body,
   );
-  assert.match(page, /إيصال ملغى[^]*Voided receipt[^]*EGP 5\.00[^]*&lt;b&gt;7/);
-  assert.doesNotMatch(page, /Sami|Hala|Jasmine|Wrong account/);
+  assert.match(
+    page,
+    /إيصال ملغى[^]*Voided receipt[^]*Jasmine House[^]*EGP 5\.00[^]*&lt;b&gt;7[^]*Hala/,
+  );
+  assert.doesNotMatch(page, /Sami|Wrong account/);
 });
 
 test('a payment is found by its number, however it is typed', async () => {

@@ -58,6 +58,10 @@ export async function furnishedBuilding(server) {
       rate: 2,
       readings: [{ unitId: b.ids.C, previous: 0, current: 4 }],
     }),
+    householdId: await idOf(`/units/${b.ids.E}/households`, {
+      role: 'tenant',
+      firstDay: '2027-05-01',
+    }),
     year: '2027',
     period: '2027-05',
     role: 'owner',
@@ -88,6 +92,8 @@ export const SAMPLE_QUERY = {
   date: '2027-05-10',
   from: '2027-01-01',
   to: '2027-12-31',
+  first: '2027-01',
+  last: '2027-06',
 };
 
 /** The method and path of a route, aimed at the furnished building's rows. */

@@ -37,10 +37,11 @@ test('other units show as label, status and balance only', async () => {
   assert.equal((await owner.get('/dashboard')).totalArrears, null);
 });
 
-test("rows before a resident's move-in fold into one line, and the balance is unchanged", async () => {
+test('for someone who joins a household, earlier rows fold into one line, and the balance is unchanged', async () => {
   const b = await server.building();
   await b.bill('2027-01', 500, { through: '2027-05' });
   const earlier = await b.pay('B', 1000, { date: '2027-02-01' });
+  await b.admit('resident', ['B'], { movedInOn: null });
   const resident = await b.admit('resident', ['B'], { movedInOn: '2027-05-01' });
   const own = await resident.transfer('B', 40, { date: '2027-04-29' });
 

@@ -37,6 +37,16 @@ function cairosNotebookNow(notebook) {
   return { months, rows };
 }
 
+/** The transfers pending for unit 2 are its owner's, so they no longer show as the tenant's. */
+export function forTenantNow(answer) {
+  const own = (unit) => (unit.pending ? { ...unit, pending: 0, caption: { kind: 'since' } } : unit);
+  const lists = ['myUnits', 'items'].filter((name) => answer[name]);
+  return {
+    ...own(answer),
+    ...Object.fromEntries(lists.map((name) => [name, answer[name].map(own)])),
+  };
+}
+
 /** What release 1.0.0 answered, with the changes that the changelog lists. */
 export function expectedNow(path, then) {
   // Unit 8 has never been billed, and no longer counts as paid.

@@ -31,9 +31,10 @@ const itemsAt = (ending) =>
 test('old sessions read the same balances, ledgers, reports and receipts', async (t) => {
   const { server, ...people } = await upgradedServer(t);
   for (const { who, path, answer } of reads) {
-    const [then, now] = [expectedNow(path, answer), await people[who].get(path)].map((one) =>
-      comparable(path, one),
-    );
+    const [then, now] = [
+      expectedNow(path, who === 'resident' ? forTenantNow(answer) : answer),
+      await people[who].get(path),
+    ].map((one) => comparable(path, one));
     assert.deepEqual(differences(then, now, `${who} ${path} `), []);
   }
   assert.deepEqual(await COMMANDS.recount.run(server.parts), ['Recounted 4, mended 0']);

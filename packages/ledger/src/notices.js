@@ -2,6 +2,7 @@
 export const TOPIC_OF = {
   payment_pending: 'review',
   payment_confirmed: 'payments',
+  payment_amended: 'payments',
   payment_rejected: 'payments',
   payment_voided: 'payments',
   charge_raised: 'charges',
@@ -12,6 +13,8 @@ export const TOPIC_OF = {
   rule_paused: 'billing',
   plan_ending: 'plan',
   books_restored: null,
+  made_treasurer: null,
+  codes_revoked: null,
 };
 
 export const TOPICS = [...new Set(Object.values(TOPIC_OF).filter(Boolean))];

@@ -1,10 +1,11 @@
-import { compactDigits } from './digits.js';
+import { toLatinDigits, withoutMarks } from './digits.js';
 
-export const receiptNumber = (confirmedOn, count) =>
-  `B-${confirmedOn.slice(0, 4)}-${String(count).padStart(4, '0')}`;
+export const receiptNumber = (confirmedOn, count, series = 'B') =>
+  `${series}-${confirmedOn.slice(0, 4)}-${String(count).padStart(4, '0')}`;
 
-/** The end that every way of typing one number shares: "42" and "b-2027-0042" give "-0042". */
+/** How the number that was typed ends: "42" gives "-0042", and "b 2027 42" gives "-2027-0042". */
 export function receiptSuffix(typed) {
-  const count = /(\d{1,9})$/.exec(compactDigits(typed).replace(/^b\d{4}(?=\d{4})/i, ''))?.[1];
-  return count ? receiptNumber('', Number(count)).slice(2) : null;
+  const [, year, count] =
+    /^\D*(?:(\d{4})(?:\D+|(?=\d{4})))?(\d{1,9})\s*$/.exec(toLatinDigits(withoutMarks(typed))) ?? [];
+  return count ? receiptNumber(year ?? '', Number(count)).replace(/^B-?-/, '-') : null;
 }

@@ -14,9 +14,10 @@ export function release(links, amount, day) {
     const held = sumOf([...links, ...undone].filter((other) => pairOf(other) === pairOf(link)));
     const part = Math.min(wanted, held);
     if (part <= 0) continue;
-    const { unitId, paymentId, chargeId, refundId, earlyUntil } = link;
+    const { unitId, householdId, paymentId, chargeId, refundId, earlyUntil } = link;
     undone.push({
       unitId,
+      householdId,
       paymentId,
       chargeId,
       refundId,

@@ -3,7 +3,7 @@ export const CAPABILITIES = {
   seeExpenses: 'see expenses and other income',
   seeOtherUnits: "see other units' labels and balances",
   seeReports: 'see reports and totals',
-  seeHistory: "see a unit's entries from before moving in",
+  seeHistory: "see a unit's whole time with its owner, and its tenants' entries in outline",
   sendMoney: 'hold units, and send in their payments for review',
   takeMoney: 'record payments that are confirmed at once',
   readBooks: "read and export every unit's entries, the billing and the log",

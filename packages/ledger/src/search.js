@@ -25,3 +25,26 @@ export function searchFor(query) {
     return words.every((word) => haystack.includes(word));
   };
 }
+
+const UNIT_WORD = /^(flat|apartment|apt|unit|no|(ال)?(شقه|وحده)|رقم)\.?$/;
+const PHONE_DIGITS = 6;
+
+/** A query's words, less those such as "flat" that only introduce a label. */
+export function labelWords(query) {
+  const words = searchWords(query.replace(/([a-zء-ي]{3})(?=[\d٠-٩])/gi, '$1 '));
+  const telling = words.filter((word) => !UNIT_WORD.test(word));
+  return { words: telling.length > 0 ? telling : words, namesUnit: telling.length < words.length };
+}
+
+/** Returns a test for a unit: by its label, its owner's or tenants' names, or a phone however it is typed. */
+export function unitSearchFor(query) {
+  const matches = searchFor(labelWords(query).words.join(' '));
+  const digits = foldText(query)
+    .replace(/[\s()+-]/g, '')
+    .replace(/^0+/, '');
+  const isPhone = /^\d+$/.test(digits) && digits.length >= PHONE_DIGITS;
+  return ({ label, ownerName, phone, tenants = [] }) =>
+    matches(label, ownerName, ...tenants.map(({ name }) => name)) ||
+    (isPhone &&
+      [phone, ...tenants.map((tenant) => tenant.phone)].some((number) => number?.includes(digits)));
+}

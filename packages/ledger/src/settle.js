@@ -1,3 +1,4 @@
+import { isTenancy } from './households.js';
 import { sumOf } from './money.js';
 import { hasBegun, isInstalment, leftOf, lessCovered, openDebts } from './unit-book.js';
 
@@ -8,10 +9,10 @@ import { hasBegun, isInstalment, leftOf, lessCovered, openDebts } from './unit-b
 export const moneyKey = ({ paymentId }) => paymentId ?? 'opening';
 export const debtKey = ({ chargeId, refundId }) => chargeId ?? `refund ${refundId ?? 'none'}`;
 
-function link({ unitId }, { paymentId = null }, debt, amount, day) {
+function link({ unitId }, { paymentId = null, householdId = null }, debt, amount, day) {
   const { chargeId = null, refundId = null, dueDate } = debt;
   const earlyUntil = isInstalment(debt) && day < dueDate ? dueDate : null;
-  return { unitId, paymentId, chargeId, refundId, amount, day, earlyUntil };
+  return { unitId, householdId, paymentId, chargeId, refundId, amount, day, earlyUntil };
 }
 
 /** What `amount` does to these open debts, in their order, and how much is left as `advance`. */
@@ -46,8 +47,16 @@ export function withLinks(book, links) {
     ...book,
     debts: lessLinks(book.debts, debtKey),
     money: lessLinks(book.money, moneyKey),
-    early: [...book.early, ...links.filter(({ earlyUntil }) => earlyUntil)],
+    links: [...book.links, ...links],
   };
+}
+
+/** The open debts that this money may cover: a tenant's own, or any for the owner. */
+function openTo(book, { householdId }) {
+  const isBound = book.households.some(
+    (one) => one.id === householdId && isTenancy(one) && !one.leftSpare,
+  );
+  return openDebts(book).filter(({ tenantId }) => !isBound || tenantId === householdId);
 }
 
 /** The links that put spare money to the open debts that have begun, oldest first. */
@@ -55,7 +64,7 @@ export function settle(book, today) {
   const links = [];
   let rest = book;
   for (const money of book.money.filter(({ left }) => left > 0)) {
-    const begun = openDebts(rest).filter((debt) => hasBegun(debt, today));
+    const begun = openTo(rest, money).filter((debt) => hasBegun(debt, today));
     const spent = spend(rest, money, begun, today);
     links.push(...spent);
     rest = withLinks(rest, spent);
@@ -63,11 +72,16 @@ export function settle(book, today) {
   return links;
 }
 
-/** The open debts in the order that a payment covers them: what it is for, and then the oldest. */
-export function payingOrder(open, { collectionId, chargeIds, paysAhead }, today) {
-  const isChosen = (debt) =>
+/** Gives a test for the debts that a payment says it is for. */
+export const isChosenBy =
+  ({ collectionId, chargeIds }) =>
+  (debt) =>
     (isInstalment(debt) && debt.sourceId === collectionId) || chargeIds?.includes(debt.chargeId);
-  const isLeftAlone = (debt) => paysAhead && isInstalment(debt) && !hasBegun(debt, today);
+
+/** The open debts in the order that a payment covers them: what it is for, and then the oldest. */
+export function payingOrder(open, payment, today) {
+  const isChosen = isChosenBy(payment);
+  const isLeftAlone = (debt) => payment.paysAhead && isInstalment(debt) && !hasBegun(debt, today);
   return [
     ...open.filter(isChosen),
     ...open.filter((debt) => !isChosen(debt) && !isLeftAlone(debt)),
@@ -85,8 +99,13 @@ export function nextInstalments(open, collectionId, today) {
 
 /** Confirms a payment: gives its `links`, the `book` after it, and its receipt's `coverage`. */
 export function receive(book, payment, today) {
-  const money = { paymentId: payment.id, date: payment.date, left: payment.amount };
-  const open = payingOrder(openDebts(book), payment, today);
+  const money = {
+    paymentId: payment.id,
+    householdId: payment.householdId,
+    date: payment.date,
+    left: payment.amount,
+  };
+  const open = payingOrder(openTo(book, money), payment, today);
   const links = spend(book, money, open, payment.date);
   return {
     links,

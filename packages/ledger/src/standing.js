@@ -78,8 +78,7 @@ function debtCaption(arrears, status) {
     : { kind: 'since', period: periods[0], count: periods.length };
 }
 
-function captionOf({ pending, status, balance, ahead, coming }, { arrears, asked, begun }) {
-  if (pending) return { kind: 'pending', amount: pending };
+function captionOf({ status, balance, ahead, coming }, { arrears, asked, begun }) {
   if (balance < 0) return debtCaption(arrears, status);
   if (asked.length > 0)
     return { kind: 'dueOn', amount: sumOf(asked, leftOf), day: asked[0].dueDate };
@@ -87,6 +86,10 @@ function captionOf({ pending, status, balance, ahead, coming }, { arrears, asked
     return coming.covered > 0 ? { kind: 'covers', count: coming.covered } : { kind: 'advance' };
   if (begun.length === 0) return { kind: 'nothingBilled' };
   const period = begun.map(lastMonthOf).sort().at(-1);
+  const isWaived = begun.every(
+    (charge) => lastMonthOf(charge) < period || (charge.waived > 0 && netOf(charge) === 0),
+  );
+  if (isWaived) return { kind: 'waived', period };
   return { kind: ahead > 0 ? 'paidEarly' : 'paidThrough', period };
 }
 
@@ -102,7 +105,11 @@ export function standingOf(book, today) {
     (charge) => monthsOf(charge).includes(periodOf(today)) && MONTHLY_KINDS.includes(charge.kind),
   );
   const balance = balanceOf(book, today);
-  const latest = latestOf(begun, book.early, today);
+  const latest = latestOf(
+    begun,
+    book.links.filter(({ earlyUntil }) => earlyUntil),
+    today,
+  );
   const ahead = sumOf(
     begun.filter(({ dueDate }) => dueDate > today),
     (charge) => (isInstalment(charge) ? charge.left : netOf(charge)),
@@ -114,7 +121,7 @@ export function standingOf(book, today) {
     ahead,
     toPay: sumOf(asked, leftOf),
     spare: sumOf(book.money, leftOf),
-    pending: book.pending,
+    pending: sumOf(book.pending),
     usual: book.bills.find(({ kind, until }) => kind === 'dues' && !until)?.amount ?? latest,
     coming: comingBills(book, today),
     since: arrears[0]?.dueDate ?? null,

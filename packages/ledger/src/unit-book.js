@@ -1,11 +1,13 @@
 import { firstDayOf, periodOf } from './days.js';
-import { netOf, sumOf } from './money.js';
+import { householdsOf, isTenancy, tenantOf } from './households.js';
+import { netOf } from './money.js';
 
 // A unit's book is all that settling and its standing need to know of it:
 //   debts    charges, an opening debt and refunds, oldest first, each with what is `left` to cover
 //   money    payments and an opening credit, oldest first, each with what is `left` as spare
-//   early    the links to its instalments that were covered early; see settle.js
-//   pending  the sum of its payments that await confirmation
+//   links    those to its instalments and, if it has tenants, to what is not due yet; see settle.js
+//   pending  its payments that await confirmation
+//   households  its owners and tenants. A debt has the `tenantId` that owes it, or null.
 //   bills    what it will go on being billed; see coming-bills.js
 // `left` is negative after a correction, until the excess has been released.
 
@@ -60,18 +62,20 @@ export function lessCovered(parts, amount) {
   });
 }
 
-/** `rows` are the unit's `{ charges, payments, refunds, early }`. Those long settled may be left out. */
+/** `rows` are the unit's `{ charges, payments, refunds, links, households }`. Those long settled may be left out. */
 export function unitBookOf(
   unit,
-  { charges = [], payments = [], refunds = [], early = [] },
+  { charges = [], payments = [], refunds = [], links = [], households = [] },
   openedOn,
 ) {
   const { id: unitId, openingBalance, openingCreditUsed, bills } = unit;
+  const tenancies = households.filter(isTenancy);
   const debts = [
     ...charges.map(({ id, ...charge }) => ({ ...charge, chargeId: id, left: unpaidOf(charge) })),
     // A refund is covered by the money that it paid back. If that is voided, it is owed.
     ...refunds.map((refund) => ({
       refundId: refund.id,
+      tenantId: tenancies.find(({ id }) => id === refund.householdId)?.id ?? null,
       seq: refund.seq,
       kind: 'refund',
       name: null,
@@ -81,21 +85,27 @@ export function unitBookOf(
       left: unpaidOf(refund),
     })),
   ];
-  const money = payments.map(({ id, seq, date, amount, status, used }) => ({
-    paymentId: id,
-    seq,
-    date,
-    left: (status === 'confirmed' ? amount : 0) - used,
-  }));
+  const money = payments
+    .filter(({ status }) => status === 'confirmed')
+    .map(({ id, seq, householdId, date, amount, used }) => ({
+      paymentId: id,
+      seq,
+      householdId,
+      date,
+      left: amount - used,
+    }));
   return {
     unitId,
     bills,
-    early,
-    debts: [...openingDebtsOf(unit, openedOn), ...debts.sort(oldestFirst('dueDate'))],
+    links,
+    households: householdsOf(unit, households),
+    debts: [...openingDebtsOf(unit, openedOn), ...debts.sort(oldestFirst('dueDate'))].map(
+      (debt) => ({ tenantId: tenantOf(debt, tenancies), ...debt }),
+    ),
     money: [
       { date: openedOn, left: Math.max(0, openingBalance) - openingCreditUsed },
       ...money.sort(oldestFirst('date')),
     ],
-    pending: sumOf(payments.filter(({ status }) => status === 'pending')),
+    pending: payments.filter(({ status }) => status === 'pending'),
   };
 }

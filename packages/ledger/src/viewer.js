@@ -5,21 +5,47 @@ import { roleCan } from './roles.js';
 export const isListed = (unit) => !unit.archived || unit.balance !== 0;
 
 /** What one member may see of one building. Every route, file and notification asks this. */
-export function viewerOf({ role, unitIds, moveIns }, { visibility }) {
+export function viewerOf({ role, unitIds, moveIns, households }, { visibility }) {
   const can = (capability) => roleCan(role, capability, visibility);
   const holds = (unitId) => unitIds.includes(unitId);
-  const movedInOn = (unitId) => (!can('seeHistory') && moveIns?.[unitId]) || null;
+  const movedInOn = (unitId) => (!can('readBooks') && moveIns?.[unitId]) || null;
   const seesFrom = (unitId) => movedInOn(unitId) ?? FIRST_DAY;
+  const householdIn = (unitId) => households?.[unitId]?.id ?? unitId;
+  const tenancyIn = (unitId) => (households?.[unitId]?.isTenant ? householdIn(unitId) : null);
+  const isForThem = ({ unitId, tenantId }) =>
+    holds(unitId) && [null, tenantId].includes(tenancyIn(unitId));
+
+  /** Of a payment, refund or waiver: `all`, only the `outline` that an owner sees of a tenant's, or nothing. */
+  function sightOf({ unitId, householdId, byTenant, date, recordedBy, status }, userId) {
+    if (can('readBooks')) return 'all';
+    if (!holds(unitId)) return null;
+    if (householdId === householdIn(unitId))
+      return date >= seesFrom(unitId) || recordedBy === userId ? 'all' : null;
+    const hasCounted = !['pending', 'rejected', 'withdrawn'].includes(status);
+    return can('seeHistory') && byTenant && hasCounted && date >= seesFrom(unitId)
+      ? 'outline'
+      : null;
+  }
+
   return {
     can,
     holds,
     movedInOn,
     seesFrom,
-    seesPayment: ({ unitId, date, recordedBy }, userId) =>
-      can('readBooks') || (holds(unitId) && (recordedBy === userId || date >= seesFrom(unitId))),
+    householdIn,
+    tenancyIn,
+    sightOf,
+    /** Whether the unit's whole balance is theirs, and not only a tenancy's part of it. */
+    owesFor: (unitId) =>
+      holds(unitId) && (!tenancyIn(unitId) || Boolean(households[unitId].inherits)),
+    seesCharge: (charge) =>
+      can('readBooks') || (isForThem(charge) && charge.dueDate >= seesFrom(charge.unitId)),
     /** The dues of the month that they moved in are theirs to hear of, whatever the due day. */
-    hearsOfCharge: ({ unitId, kind, period, dueDate }) =>
-      (kind === 'dues' ? lastDayOf(period) : dueDate) >= seesFrom(unitId),
+    hearsOfCharge: (charge) =>
+      isForThem(charge) &&
+      (charge.kind === 'dues' ? lastDayOf(charge.period) : charge.dueDate) >=
+        seesFrom(charge.unitId),
+    /** A transfer's photo, and why it was rejected, are for its sender alone. */
     seesProof: ({ recordedBy }, userId) => can('readBooks') || recordedBy === userId,
     /** The unit's rows and details, beyond its label, status and balance. */
     opens: (unitId) => can('readBooks') || holds(unitId),

@@ -37,6 +37,7 @@ export async function billsByUnit(ctx) {
     billsOf(() => splitAmong(untyped, rule), {
       kind: 'recurring',
       sourceId: rule.id,
+      ownersPay: rule.ownersPay,
       from: periodOf(rule.nextDate),
       until: lastPeriodOf(rule),
       every: MONTHS_APART[rule.frequency],

@@ -18,6 +18,8 @@ export const ENTRY_TYPES = {
 export const movementsIn = (table, rows) =>
   rows.flatMap((row) => movementsOf({ ...row, type: ENTRY_TYPES[table] }));
 
+const isPending = ({ status }) => status === 'pending';
+
 async function followUp(ctx, table, before, after) {
   await post(ctx, movementsIn(table, before), movementsIn(table, after));
   await unlink(
@@ -25,6 +27,7 @@ async function followUp(ctx, table, before, after) {
     table,
     after.filter(({ voidReason }) => voidReason),
   );
+  ctx.building.pendingCount += after.filter(isPending).length - before.filter(isPending).length;
   ctx.touch(compact(after.map(({ unitId }) => unitId)));
 }
 

@@ -1,4 +1,4 @@
-import { hasExcess, releaseExcess, settle, standingOf, withLinks } from '@sullam/ledger';
+import { hasExcess, releaseExcess, settle, standingWithTenants, withLinks } from '@sullam/ledger';
 import { chunk, groupBy, isEqual } from 'es-toolkit';
 import { billsByUnit } from './bills.js';
 import { saveLinks } from './coverage.js';
@@ -35,7 +35,7 @@ async function settleUnits(ctx, unitIds, newBills) {
       unit,
       links,
       bills,
-      standing: standingOf({ ...withLinks(book, links), bills }, ctx.today),
+      standing: standingWithTenants({ ...withLinks(book, links), bills }, ctx.today),
     };
   });
   const changed = settled.filter(

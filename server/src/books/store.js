@@ -1,7 +1,7 @@
 import { FIRST_DAY, addMonths, periodOf } from '@sullam/ledger';
 
 const CHARGE =
-  'id, seq, unit_id, kind, source_id, name, period, months, due_date, amount, waived, covered';
+  'id, seq, unit_id, kind, source_id, name, period, months, due_date, amount, waived, covered, owners_pay';
 
 export const unitBookStore = (db) => ({
   /**
@@ -25,7 +25,7 @@ export const unitBookStore = (db) => ({
         [buildingId, unitIds, today, periodOf(today), addMonths(today, -11)],
       ),
       db.rows(
-        `SELECT id, seq, unit_id, date, amount, status, used FROM payments
+        `SELECT id, seq, unit_id, household_id, date, amount, status, used FROM payments
          WHERE unit_id = ANY($1) AND status IN ('pending', 'confirmed') AND used <> amount`,
         [unitIds],
       ),

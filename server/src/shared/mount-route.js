@@ -38,7 +38,14 @@ export function mountRoute(app, route, parts) {
     const now = new Date(parts.clock.now());
     // Phones set their idea of "today" by this, whatever their own clock says.
     res.setHeader('Date', now.toUTCString()).setHeader('Cache-Control', 'no-store');
-    const ctx = { ...parts, now, ...(await admit(route, req, { ...parts, now })) };
+    const admitted = async () => ({
+      ...parts,
+      now,
+      ...(await admit(route, req, { ...parts, now })),
+    });
+    let ctx = await admitted();
+    // A new day may end the caller's tenancy.
+    if (ctx.building && isNewDay(ctx)) ctx = await startDayNow(parts, ctx.building).then(admitted);
     res.locals.ctx = ctx;
     for (const step of steps) await step(req, res);
 
@@ -46,7 +53,6 @@ export function mountRoute(app, route, parts) {
     // `?period=` with no value filters nothing.
     ctx.query = route.query && parseInput(route.query, pickBy(req.query, Boolean));
     ctx.body = parseInput(route.body, req.body);
-    if (ctx.building && isNewDay(ctx)) await startDayNow(parts, ctx.building);
     if (isWrite) return idempotentWrite(route, req, ctx);
     if (!ctx.building) return { answer: await route.run(ctx) };
     return route.waitsFirst ? route.run(ctx) : atOneMoment(ctx, route.run);

@@ -25,6 +25,12 @@ export const ar = {
     invalid: 'إيصال غير صحيح',
     advice: 'لا تعتمد على إيصال يخالف ما يظهر هنا.',
   },
+  clearance: {
+    valid: 'مخالصة صحيحة',
+    voided: 'لم تعد هذه المخالصة سارية',
+    invalid: 'مخالصة غير صحيحة',
+    advice: 'المخالصة تخص يوم صدورها وحده. لا تعتمد على مخالصة تخالف ما يظهر هنا.',
+  },
   sheets: {
     fund: 'الصندوق',
     units: 'الوحدات',
@@ -36,6 +42,9 @@ export const ar = {
     incomes: 'إيرادات أخرى',
   },
   columns: {
+    buildingName: 'العمارة',
+    number: 'الرقم',
+    issuedBy: 'صدر عن',
     label: 'الوحدة',
     ownerName: 'المالك',
     phone: 'الهاتف',

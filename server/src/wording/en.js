@@ -24,6 +24,12 @@ export const en = {
     invalid: 'Invalid receipt',
     advice: 'Do not rely on a receipt that differs from this page.',
   },
+  clearance: {
+    valid: 'Valid clearance letter',
+    voided: 'This letter no longer holds',
+    invalid: 'Invalid clearance letter',
+    advice: 'A letter speaks of its own day only. Do not rely on one that differs from this page.',
+  },
   sheets: {
     fund: 'Fund',
     units: 'Units',
@@ -35,6 +41,9 @@ export const en = {
     incomes: 'Other income',
   },
   columns: {
+    buildingName: 'Building',
+    number: 'Number',
+    issuedBy: 'Issued by',
     label: 'Unit',
     ownerName: 'Owner',
     phone: 'Phone',

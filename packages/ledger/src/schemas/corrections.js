@@ -7,4 +7,8 @@ export const voidSchema = reasonSchema.extend({ seen: field.seen });
 
 export const waiverSchema = reasonSchema.extend({ id: field.id.optional(), amount: field.amount });
 
-export const refundSchema = waiverSchema.extend({ unitId: field.id, date: field.day });
+export const refundSchema = waiverSchema.extend({
+  unitId: field.id,
+  date: field.day,
+  householdId: field.id.nullish(),
+});

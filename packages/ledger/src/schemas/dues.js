@@ -46,6 +46,7 @@ export const singleChargeSchema = z.object({
   name: field.name,
   amount: field.amount,
   dueDate: field.day,
+  ownersPay: z.boolean().optional(),
 });
 
 export const autoDuesSchema = z.object({ enabled: z.boolean() });

@@ -24,6 +24,7 @@ export const expenseSchema = details.extend({
   id: field.id.optional(),
   splitMode: field.splitMode.nullish(),
   dueDate: field.day.optional(),
+  ownersPay: z.boolean().optional(),
   ...field.splitting,
 });
 

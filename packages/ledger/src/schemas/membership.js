@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HOUSEHOLD_ROLES } from '../households.js';
 import { ROLES, roleCan, rolesThatCan } from '../roles.js';
 import * as field from './fields.js';
 
@@ -11,6 +12,7 @@ export const inviteSchema = z
     unitIds: field.unitIds.default([]),
     // Left out, it is today. Null means "has lived here all along".
     movedInOn: field.day.nullish(),
+    householdId: field.id.nullish(),
   })
   .refine((body) => !roleCan(body.role, 'sendMoney') || body.unitIds.length > 0, {
     path: ['unitIds'],
@@ -39,3 +41,28 @@ export const visibilitySchema = z.object({
 });
 
 export const visibilityEditSchema = visibilitySchema.partial().extend({ seen: field.seen });
+
+const person = { name: field.optionalName, phone: field.optionalName };
+
+export const householdSchema = z.object({
+  id: field.id.optional(),
+  role: z.enum(HOUSEHOLD_ROLES),
+  firstDay: field.day,
+  ...person,
+});
+
+export const householdChangeSchema = z.object({
+  ...person,
+  lastDay: field.day.nullish(),
+  leftSpare: z.literal(true).optional(),
+  seen: field.seen,
+});
+
+export const clearanceSchema = z.object({ id: field.id.optional() });
+
+export const clearanceCheckSchema = z.object({
+  number: z.string().catch(''),
+  token: z.string().catch(''),
+});
+
+export const closeBuildingSchema = z.object({ name: field.name });

@@ -17,6 +17,9 @@ export const paymentSchema = z.object({
   collectionId: field.id.nullish(),
   chargeIds: field.bounded(z.array(field.id), 'invalid').nullish(),
   paysAhead: z.boolean().optional(),
+  householdId: field.id.nullish(),
+  // A rejected payment that this one is sent in place of.
+  resends: field.id.nullish(),
   // Its author meant it to be confirmed at once, and has been shown these payments like it.
   confirmed: z.boolean().optional(),
   notTwinOf: z.array(field.id).max(50).optional(),
@@ -26,6 +29,10 @@ export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSche
 
 export const confirmationSchema = z.object({ amount: field.amount.optional() });
 
+export const paymentIdsSchema = z.object({ paymentIds: field.unitIds });
+
+export const reissueSchema = paymentSchema.partial().extend({ reason: field.reason });
+
 export const nearbyQuerySchema = z.object({ date: field.day });
 
 export const receiptCheckSchema = z.object({
@@ -33,11 +40,20 @@ export const receiptCheckSchema = z.object({
   token: z.string().catch(''),
 });
 
-export const reminderSchema = z.object({ unitIds: field.unitIds.optional() });
+export const reminderSchema = z.object({
+  unitIds: field.unitIds.optional(),
+  onItsWay: field.amountsByUnit.optional(),
+});
+
+export const openedSchema = z.object({ unitIds: field.unitIds });
 
 export const paymentQuerySchema = z.object({
   receiptNo: z.string().max(40).optional(),
   unitId: field.id.optional(),
   status: z.enum(PAYMENT_STATUSES).optional(),
+  method: z.enum(PAYMENT_METHODS).optional(),
+  period: field.period.optional(),
+  covers: field.period.optional(),
+  search: field.name.optional(),
   ...field.paging,
 });

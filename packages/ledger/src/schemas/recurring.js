@@ -8,6 +8,7 @@ const namedSplit = z.object({
   name: field.name,
   total: field.amount,
   splitMode: field.splitMode,
+  ownersPay: z.boolean().optional(),
   ...field.splitting,
 });
 

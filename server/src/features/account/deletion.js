@@ -1,19 +1,18 @@
 import { withBuilding } from '../../shared/write.js';
-import { saveBuilding } from '../buildings/service.js';
+import { closeBuilding } from '../buildings/closing-down.js';
 import { dropMember } from '../members/service.js';
 
 const PERSONAL_TABLES = ['devices', 'sessions', 'notifications', 'messages', 'idempotencyKeys'];
 
 async function leaveOrClose(ctx) {
-  const { store, building, user, now } = ctx;
+  const { store, building, user } = ctx;
   const where = { buildingId: building.id };
   // Read under the building's lock: they may have left, or been removed, while waiting for it.
   const members = await store.memberships.find(where);
   const own = members.find(({ userId }) => userId === user.id);
   if (!own) return;
   if (members.length > 1) return dropMember(ctx, own.id);
-  await Promise.all([store.memberships.remove(where), store.invites.remove(where)]);
-  return saveBuilding(ctx, { closedAt: now }, 'building.closed');
+  return closeBuilding(ctx);
 }
 
 /** The user's row stays, emptied, because the ledger's rows point at it. */

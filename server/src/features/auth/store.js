@@ -3,7 +3,7 @@ export const authStore = (db) => ({
   async callerOf(tokenHash, buildingId) {
     const row = await db.row(
       `SELECT b.*, s.expires_at, s.user_id,
-              u.display_name, m.id AS membership_id, m.role, m.unit_ids, m.move_ins
+              u.display_name, m.id AS membership_id, m.role, m.unit_ids, m.move_ins, m.households
        FROM sessions s
        JOIN users u ON u.id = s.user_id
        LEFT JOIN memberships m ON m.user_id = s.user_id AND m.building_id = $2
@@ -12,11 +12,24 @@ export const authStore = (db) => ({
       [tokenHash, buildingId],
     );
     if (!row) return null;
-    const { expiresAt, userId, displayName, membershipId, role, unitIds, moveIns, ...building } =
-      row;
+    const {
+      expiresAt,
+      userId,
+      displayName,
+      membershipId,
+      role,
+      unitIds,
+      moveIns,
+      households,
+      ...building
+    } = row;
     const caller = { expiresAt, user: { id: userId, displayName } };
     if (!building.id) return caller;
-    return { ...caller, building, membership: { id: membershipId, role, unitIds, moveIns } };
+    return {
+      ...caller,
+      building,
+      membership: { id: membershipId, role, unitIds, moveIns, households },
+    };
   },
 
   countHit: (key, now, resetsAt) =>

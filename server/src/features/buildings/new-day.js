@@ -1,11 +1,13 @@
 import { isExpired, takeWritersTurn, writeBuilding } from '../../shared/write.js';
+import { followHouseholds } from '../households/turnover.js';
 import { billWhatIsDue } from '../recurring/billing.js';
 
 export const isNewDay = ({ building, today }) => building.settledOn !== today;
 
-/** Bills what has come due since the building's last day, and renews every unit's standing. */
+/** Ends tenancies, bills what has come due since the building's last day, and renews every unit's standing. */
 export async function startDay(ctx) {
   if (!isNewDay(ctx)) return;
+  await followHouseholds(ctx);
   if (!isExpired(ctx)) await billWhatIsDue(ctx);
   ctx.change({ settledOn: ctx.today });
   ctx.touchAll();

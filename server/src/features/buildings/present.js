@@ -35,5 +35,6 @@ export function presentBuilding({ building, membership, now }) {
     membershipId: membership.id,
     role: membership.role,
     unitIds: membership.unitIds,
+    households: membership.households,
   };
 }

@@ -1,5 +1,6 @@
-import { buildingChangeSchema, buildingSchema } from '@sullam/ledger';
+import { buildingChangeSchema, buildingSchema, closeBuildingSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
+import { closeOwnBuilding } from './closing-down.js';
 import { presentBuilding } from './present.js';
 import { changeBuilding, createBuilding, listBuildings } from './service.js';
 
@@ -26,5 +27,14 @@ export const buildingRoutes = [
     access: 'manageBuilding',
     body: buildingChangeSchema,
     run: changeBuilding,
+  },
+  {
+    on: 'POST B/close',
+    summary:
+      'Closes a building whose only member is the caller, who types its `name`. The operator can restore it for 30 days.',
+    access: 'manageBuilding',
+    body: closeBuildingSchema,
+    whenExpired: true,
+    run: closeOwnBuilding,
   },
 ];

@@ -44,7 +44,7 @@ export async function rebill(ctx, units, source, { charges, drafts, voidReason }
   await checkCharges(ctx, changed);
   await redateWaivers(ctx, changed);
   await scheduleReminders(ctx, changed);
-  announceCharges(ctx, 'charge_changed', units, changed);
+  await announceCharges(ctx, 'charge_changed', units, changed);
   await raiseCharges(
     ctx,
     units,

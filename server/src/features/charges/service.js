@@ -15,8 +15,9 @@ import { pageOf } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { checkAfterOpening } from '../buildings/opening.js';
+import { withTenants } from '../households/lookup.js';
 import { scheduleReminders } from '../reminders/schedule.js';
-import { checkUnitIds, findUnit, ownRows } from '../units/lookup.js';
+import { checkUnitIds, findUnit } from '../units/lookup.js';
 
 /** Each unit's share under a request's plan. What was previewed is what is saved, or nothing is. */
 export function sharesFor(units, plan) {
@@ -26,23 +27,23 @@ export function sharesFor(units, plan) {
   return shares;
 }
 
-/** One notice for each unit, however many months were billed together. */
-export function announceCharges(ctx, notice, units, charges) {
-  const byUnit = groupBy(charges, (charge) => charge.unitId);
+/** One notice for each unit, however many months were billed together, of what is each member's to hear. */
+export async function announceCharges(ctx, notice, units, charges) {
+  const byUnit = groupBy(await withTenants(ctx, charges), (charge) => charge.unitId);
   for (const { id: unitId, label } of units.filter(({ id }) => byUnit[id])) {
-    const [{ kind, name, period, dueDate }] = byUnit[unitId];
-    const details = {
-      unitId,
-      label,
-      amount: sumOf(byUnit[unitId]),
-      day: dueDate,
-      charge: { kind, name, period, through: lastMonthOf(byUnit[unitId].at(-1)) },
+    const detailsFor = (viewer) => {
+      const heard = byUnit[unitId].filter(viewer.hearsOfCharge);
+      if (heard.length === 0) return null;
+      const [{ kind, name, period, dueDate }] = heard;
+      return {
+        unitId,
+        label,
+        amount: sumOf(heard),
+        day: dueDate,
+        charge: { kind, name, period, through: lastMonthOf(heard.at(-1)) },
+      };
     };
-    ctx.notify(notice, {
-      unitId,
-      details,
-      allows: (viewer) => viewer.hearsOfCharge({ unitId, kind, period, dueDate }),
-    });
+    ctx.notify(notice, { unitId, detailsFor });
   }
 }
 
@@ -57,7 +58,12 @@ export async function checkCharges(ctx, charges) {
  * The one way that charges are created. A draft is `{ unitId, amount, period, dueDate }`, and one
  * of zero is no charge.
  */
-export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, drafts) {
+export async function raiseCharges(
+  ctx,
+  units,
+  { kind, sourceId, name = null, ownersPay = false },
+  drafts,
+) {
   const charges = drafts
     .filter((draft) => draft.amount > 0)
     .map(
@@ -68,6 +74,7 @@ export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, 
         unitId,
         kind,
         sourceId,
+        ownersPay,
         name,
         period,
         dueDate,
@@ -79,27 +86,32 @@ export async function raiseCharges(ctx, units, { kind, sourceId, name = null }, 
   await checkCharges(ctx, charges);
   await addEntries(ctx, 'charges', charges);
   await scheduleReminders(ctx, charges);
-  announceCharges(ctx, 'charge_raised', units, charges);
+  await announceCharges(ctx, 'charge_raised', units, charges);
   return charges;
 }
 
 export async function addCharge(ctx) {
-  const { id = timeOrderedId(), unitId, name, amount, dueDate } = ctx.body;
+  const { id = timeOrderedId(), unitId, name, amount, dueDate, ownersPay } = ctx.body;
   const unit = await findUnit(ctx, unitId);
   const draft = { id, unitId, amount, dueDate, period: periodOf(dueDate) };
-  await raiseCharges(ctx, [unit], { kind: 'single', sourceId: id, name }, [draft]);
+  await raiseCharges(ctx, [unit], { kind: 'single', sourceId: id, name, ownersPay }, [draft]);
   ctx.log('charge.added', { unitId, label: unit.label, name, amount });
   return findRow(ctx, 'charges', id);
 }
 
-export function listCharges(ctx) {
-  const { store, building, query } = ctx;
-  const { period, unitId } = query;
-  const where = {
-    buildingId: building.id,
+async function ownChargeIds(ctx) {
+  const charges = await ctx.store.charges.find({
+    unitId: ctx.membership.unitIds,
     voidReason: null,
-    ...given({ period, unitId, anyOf: ownRows(ctx, 'dueDate') }),
-  };
+  });
+  return (await withTenants(ctx, charges)).filter(ctx.viewer.seesCharge).map(({ id }) => id);
+}
+
+export async function listCharges(ctx) {
+  const { store, building, viewer, query } = ctx;
+  const { period, unitId } = query;
+  const id = viewer.can('readBooks') ? undefined : await ownChargeIds(ctx);
+  const where = { buildingId: building.id, voidReason: null, ...given({ period, unitId, id }) };
   return pageOf(
     (options) => store.charges.find(where, options),
     { order: ['period', 'seq'] },

@@ -16,10 +16,18 @@ export const listCollections = async ({ store, building }) =>
   wholeList(await store.collections.find({ buildingId: building.id }, LATEST_FIRST));
 
 export async function raiseCollection(ctx) {
-  const { id = randomUUID(), name, total, dueDate, instalments, everyMonths = 1 } = ctx.body;
+  const {
+    id = randomUUID(),
+    name,
+    total,
+    dueDate,
+    instalments,
+    everyMonths = 1,
+    ownersPay = false,
+  } = ctx.body;
   const units = await allUnits(ctx);
   const drafts = instalmentsOf(sharesFor(units, ctx.body), dueDate, instalments, ctx.body);
-  await raiseCharges(ctx, units, { kind: 'collection', sourceId: id, name }, drafts);
+  await raiseCharges(ctx, units, { kind: 'collection', sourceId: id, name, ownersPay }, drafts);
   ctx.log('collection.raised', { name, amount: total });
   return ctx.store.collections.insert({
     id,
@@ -29,6 +37,7 @@ export async function raiseCollection(ctx) {
     dueDate,
     instalments,
     everyMonths,
+    ownersPay,
   });
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { netOf } from '@sullam/ledger';
+import { householdOn, isTenancy, netOf, tenantOf } from '@sullam/ledger';
 import { addEntry, changeEntries, changeEntry, voidEntry } from '../../books/entries.js';
+import { readUnitBook } from '../../books/unit-books.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow, findRow, findRowToVoid } from '../../shared/rows.js';
 import { findUnit } from '../units/lookup.js';
@@ -47,8 +48,11 @@ export async function waiveCharge(ctx) {
     refuse('waiver_too_large', { field: 'amount', amount: netOf(charge) });
   await changeEntry(ctx, 'charges', charge, { waived: charge.waived + amount });
   await logFor(ctx, 'charge.waived', charge, amount);
+  const { households } = (await readUnitBook(ctx, charge.unitId)).book;
   return addEntry(ctx, 'waivers', {
     id,
+    householdId:
+      tenantOf(charge, households.filter(isTenancy)) ?? householdOn(households, 'owner', today).id,
     unitId: charge.unitId,
     chargeId: charge.id,
     givenOn: today,

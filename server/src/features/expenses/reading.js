@@ -45,6 +45,7 @@ export async function showExpense(ctx) {
   const expense = await findRow(ctx, 'expenses', ctx.params.expenseId);
   return {
     ...presentExpense(ctx, expense),
+    ownersPay: Boolean(expense.split?.ownersPay),
     shares: ctx.viewer.can('readBooks') ? await sharesOf(ctx, expense) : [],
   };
 }

@@ -8,7 +8,12 @@ export const chargesOf = (ctx, { id, split }) =>
   liveCharges(ctx, { sourceId: id, kind: 'expenseShare', period: periodOf(split.dueDate) });
 
 // A share is named by its category alone, which a member may see even with expenses hidden.
-const sourceOf = ({ id, category }) => ({ kind: 'expenseShare', sourceId: id, name: category });
+const sourceOf = ({ id, category, split }) => ({
+  kind: 'expenseShare',
+  sourceId: id,
+  name: category,
+  ownersPay: split.ownersPay,
+});
 
 const draftsOf = ({ dueDate, shares }) =>
   shares.map(({ unitId, amount }) => ({ unitId, amount, dueDate, period: periodOf(dueDate) }));
@@ -16,8 +21,12 @@ const draftsOf = ({ dueDate, shares }) =>
 /** Charges a new expense to the units, and gives the `split` to keep with it. */
 export async function splitExpense(ctx, { id, category, amount, dueDate = ctx.today, ...plan }) {
   const units = await allUnits(ctx);
-  const split = { dueDate, shares: sharesFor(units, { ...plan, total: amount }) };
-  await raiseCharges(ctx, units, sourceOf({ id, category }), draftsOf(split));
+  const split = {
+    dueDate,
+    ownersPay: plan.ownersPay,
+    shares: sharesFor(units, { ...plan, total: amount }),
+  };
+  await raiseCharges(ctx, units, sourceOf({ id, category, split }), draftsOf(split));
   return split;
 }
 

@@ -1,7 +1,7 @@
 import { inviteAllSchema, inviteSchema, redeemSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
 import { byAddress, byUser, limiter } from '../../shared/rate-limit.js';
-import { redeemInvite } from './redeem.js';
+import { previewInvite, redeemInvite } from './redeem.js';
 import {
   createInvite,
   inviteEveryUnit,
@@ -9,6 +9,11 @@ import {
   renewInvite,
   revokeInvite,
 } from './service.js';
+
+const guessLimits = (parts) => [
+  limiter(parts, { name: 'redeem', limit: 15, by: byUser, failuresOnly: true }),
+  limiter(parts, { name: 'redeem-from', limit: 300, by: byAddress, failuresOnly: true }),
+];
 
 export const inviteRoutes = [
   {
@@ -20,7 +25,7 @@ export const inviteRoutes = [
   {
     on: 'POST B/invites',
     summary:
-      'Gives a new invite, with its `code`, `link` and `expiresAt`. A null `movedInOn` means "all along".',
+      'Gives a new invite, with its `code`, `link` and `expiresAt`. A null `movedInOn` means "all along". A day, which may be ahead, starts a tenancy in a unit with no resident. Any other invite joins the household that is there, or the one in `householdId`.',
     access: 'manageMembers',
     body: inviteSchema,
     status: 201,
@@ -28,7 +33,8 @@ export const inviteRoutes = [
   },
   {
     on: 'POST B/invites/all',
-    summary: 'Makes an invite for every unit with no member and no open invite, and lists them.',
+    summary:
+      'Makes an invite for every unit with no member and no open invite of this role, and lists them.',
     access: 'manageMembers',
     body: inviteAllSchema,
     status: 201,
@@ -50,13 +56,19 @@ export const inviteRoutes = [
   {
     on: 'POST /invites/redeem',
     summary:
-      'Joins by code, in any case and with any spaces or dashes. Gives `{ building, role }`.',
+      'Joins by code, in any case and with any spaces or dashes. Gives `{ building, role }`, also to the member who has already used it.',
     access: 'user',
     body: redeemSchema,
-    before: (parts) => [
-      limiter(parts, { name: 'redeem', limit: 15, by: byUser, failuresOnly: true }),
-      limiter(parts, { name: 'redeem-from', limit: 300, by: byAddress, failuresOnly: true }),
-    ],
+    before: guessLimits,
     run: redeemInvite,
+  },
+  {
+    on: 'POST /invites/preview',
+    summary:
+      'Refuses as joining would, or gives `{ buildingId, buildingName, role, labels, expiresAt, isJoined }` without spending the code.',
+    access: 'user',
+    body: redeemSchema,
+    before: guessLimits,
+    run: previewInvite,
   },
 ];

@@ -9,8 +9,9 @@ import {
   roleCan,
 } from '@sullam/ledger';
 import { wholeList } from '../../shared/paging.js';
-import { refuse } from '../../shared/refusals.js';
+import { found, refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
+import { isOnSideOf } from '../households/turnover.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 
 const newCode = () =>
@@ -41,8 +42,7 @@ async function checkRoomFor({ store, building }, count) {
 }
 
 async function issue(ctx, drafts) {
-  const { role, movedInOn = ctx.today } = ctx.body;
-  if (movedInOn > ctx.today) refuse('day_in_future', { field: 'movedInOn' });
+  const { role, householdId = null, movedInOn = householdId ? null : ctx.today } = ctx.body;
   await checkRoomFor(ctx, drafts.length);
   const invites = drafts.map(({ id = randomUUID(), unitIds }) => ({
     id,
@@ -53,6 +53,9 @@ async function issue(ctx, drafts) {
     movedInOn: roleCan(role, 'seeHistory') ? null : movedInOn,
     expiresAt: expiryFrom(ctx.now),
     usedBy: null,
+    householdId,
+    namesMoveIn: Boolean(ctx.body.movedInOn),
+    createdBy: ctx.user.id,
   }));
   await ctx.store.invites.insertMany(invites);
   if (invites.length > 0) ctx.log('invite.created', { role, count: invites.length });
@@ -61,13 +64,22 @@ async function issue(ctx, drafts) {
 
 export async function createInvite(ctx) {
   checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
+  const { householdId, role, unitIds } = ctx.body;
+  if (householdId) {
+    const household = await findRow(ctx, 'households', householdId);
+    found(unitIds.includes(household.unitId) && isOnSideOf(household, role));
+  }
   return (await issue(ctx, [ctx.body]))[0];
 }
 
 export async function inviteEveryUnit(ctx) {
   const members = await ctx.store.memberships.find({ buildingId: ctx.building.id });
   const open = (await unusedInvites(ctx)).filter(({ expiresAt }) => expiresAt > ctx.now);
-  const covered = new Set([...members, ...open].flatMap(({ unitIds }) => unitIds));
+  const covered = new Set(
+    [...members, ...open]
+      .filter(({ role }) => roleCan(role, 'seeHistory') === roleCan(ctx.body.role, 'seeHistory'))
+      .flatMap(({ unitIds }) => unitIds),
+  );
   const units = billableUnits(await allUnits(ctx, ['id', 'archived'])).filter(
     ({ id }) => !covered.has(id),
   );

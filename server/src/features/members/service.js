@@ -1,9 +1,10 @@
 import { roleCan, rolesThatCan } from '@sullam/ledger';
-import { difference, keyBy, pick } from 'es-toolkit';
+import { difference, intersection, keyBy, pick } from 'es-toolkit';
 import { editOf } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
+import { joinHouseholds } from '../households/joining.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 
 const CONTACT = ['displayName', 'email', 'phone'];
@@ -21,12 +22,17 @@ export async function listMembers({ store, building }) {
   return wholeList(members.map((member) => ({ ...member, ...pick(byId[member.userId], CONTACT) })));
 }
 
-async function stepDown({ store, building }, member) {
+async function stepDown({ store, building, now, notify }, member) {
   if (!roleCan(member.role, 'manageMembers')) return;
   const where = { buildingId: building.id, role: rolesThatCan('manageMembers') };
   if ((await store.memberships.count(where)) === 1) refuse('last_admin');
   // They have seen the open codes. Those for an admin go; the rest may be under people's doors.
-  await store.invites.remove({ ...where, usedBy: null });
+  const open = { ...where, usedBy: null };
+  const ending = await store.invites.find({ ...open, expiresAt: { gt: now } });
+  await store.invites.remove(open);
+  const detailsFor = (_, userId) =>
+    ending.some(({ createdBy }) => [null, userId].includes(createdBy)) && {};
+  notify('codes_revoked', { to: 'manageMembers', detailsFor });
   const last = await store.invites.findOne({ buildingId: building.id }, LATEST_FIRST);
   if (last)
     await store.formerAdmins.insertIfNew({
@@ -40,34 +46,54 @@ async function stepDown({ store, building }, member) {
 const forgetNotices = ({ store }, { userId, buildingId }) =>
   store.notifications.remove({ userId, buildingId });
 
-function moveInsOf({ today, body }, member, { role, unitIds }) {
-  if (roleCan(role, 'seeHistory')) return {};
-  const known = { ...(member.role === role && member.moveIns), ...body.moveIns };
-  const moveIns = Object.fromEntries(unitIds.map((id) => [id, id in known ? known[id] : today]));
-  return Object.values(moveIns).some((day) => day > today) ? refuse('day_in_future') : moveIns;
+/** The member's households and move-in days under this role and these units. */
+async function placeOf(ctx, member, { role, unitIds }) {
+  const named = roleCan(role, 'seeHistory') ? {} : pick(ctx.body.moveIns ?? {}, unitIds);
+  const staysOnSide = roleCan(role, 'seeHistory') === roleCan(member.role, 'seeHistory');
+  const kept = staysOnSide ? intersection(member.unitIds, unitIds) : [];
+  const joined = await joinHouseholds(
+    ctx,
+    { ...member, role },
+    difference(unitIds, kept),
+    (id) => ({
+      movedInOn: id in named || roleCan(role, 'seeHistory') ? named[id] : ctx.today,
+      namesMoveIn: Boolean(named[id]),
+    }),
+  );
+  return {
+    households: { ...pick(member.households, kept), ...joined.households },
+    moveIns: { ...pick({ ...member.moveIns, ...named }, kept), ...joined.moveIns },
+  };
 }
+
+const seesLess = (before, after) =>
+  before.role !== after.role ||
+  before.unitIds.some(
+    (id) => !after.unitIds.includes(id) || (after.moveIns[id] ?? '') > (before.moveIns[id] ?? ''),
+  );
 
 export async function changeMember(ctx) {
   const member = await findRow(ctx, 'memberships', ctx.params.membershipId);
   checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
-  const next = {
-    role: ctx.body.role ?? member.role,
-    unitIds: [...new Set(ctx.body.unitIds ?? member.unitIds)],
-  };
-  const changes = editOf(member, {
-    ...next,
-    seen: ctx.body.seen,
-    moveIns: moveInsOf(ctx, member, next),
-  });
+  const { role = member.role, seen } = ctx.body;
+  const unitIds = [...new Set(ctx.body.unitIds ?? member.unitIds)];
+  if (role !== member.role) await stepDown(ctx, member);
+  if (unitIds.length === 0 && !roleCan(role, 'seeHistory'))
+    refuse('no_units_chosen', { field: 'unitIds' });
+  const { households, moveIns } = await placeOf(ctx, member, { role, unitIds });
+  const changes = editOf(member, { role, unitIds, moveIns, seen });
   if (!changes) return member;
 
-  const { role, moveIns } = changes.after;
-  if (role) await stepDown(ctx, member);
-  if (role || moveIns || difference(member.unitIds, next.unitIds).length > 0)
-    await forgetNotices(ctx, member);
-  await ctx.store.memberships.update({ id: member.id }, changes.after);
+  const changed = { ...member, ...changes.after, households };
+  if (seesLess(member, changed)) await forgetNotices(ctx, member);
+  await ctx.store.memberships.update({ id: member.id }, { ...changes.after, households });
   ctx.log('member.changed', { userId: member.userId, ...changes });
-  return { ...member, ...changes.after };
+  if (role !== member.role)
+    ctx.notify('made_treasurer', {
+      to: 'manageMembers',
+      detailsFor: (_, userId) => userId === member.userId && {},
+    });
+  return changed;
 }
 
 export async function dropMember(ctx, membershipId) {

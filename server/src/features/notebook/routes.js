@@ -1,4 +1,4 @@
-import { yearSchema } from '@sullam/ledger';
+import { monthRangeSchema, periodsBetween, periodsOfYear, yearSchema } from '@sullam/ledger';
 import { showNotebook } from './service.js';
 
 export const notebookRoutes = [
@@ -8,6 +8,13 @@ export const notebookRoutes = [
       'Gives `{ months, rows }`: totals for each month, and for each unit its `earlier` debt, 12 `states` and what is `left`.',
     access: 'readBooks',
     params: yearSchema,
-    run: showNotebook,
+    run: (ctx) => showNotebook(ctx, periodsOfYear(ctx.params.year)),
+  },
+  {
+    on: 'GET B/notebook',
+    summary: 'The same, for up to 24 months.',
+    access: 'readBooks',
+    query: monthRangeSchema,
+    run: (ctx) => showNotebook(ctx, periodsBetween(ctx.query.first, ctx.query.last)),
   },
 ];

@@ -1,18 +1,19 @@
-import {
-  leftOf,
-  netOf,
-  notebookRow,
-  openDebts,
-  periodsOfYear,
-  sumOf,
-  unitBookOf,
-  unpaidOf,
-} from '@sullam/ledger';
+import { addMonths, leftOf, netOf, notebookRow, sumOf, unitBookOf, unpaidOf } from '@sullam/ledger';
 import { groupBy, partition } from 'es-toolkit';
 import { allUnits } from '../units/lookup.js';
 
-const UNIT = ['id', 'openingBalance', 'openingDebtCovered', 'standing'];
-const CHARGE = ['unitId', 'kind', 'name', 'period', 'dueDate', 'amount', 'waived', 'covered'];
+const UNIT = ['id', 'openingBalance', 'openingMonths', 'openingDebtCovered', 'standing'];
+const CHARGE = [
+  'unitId',
+  'kind',
+  'name',
+  'period',
+  'months',
+  'dueDate',
+  'amount',
+  'waived',
+  'covered',
+];
 
 const byUnit = (rows) => groupBy(rows, ({ unitId }) => unitId);
 
@@ -22,21 +23,30 @@ function monthOf(period, debts = []) {
     period,
     kind: own[0].kind,
     name: own[0].name,
+    months: own[0].months,
     amount: sumOf(own, netOf),
   }));
   const expected = sumOf(charges);
   return { period, charges, expected, collected: expected - sumOf(debts, leftOf) };
 }
 
-export async function showNotebook(ctx) {
-  const { store, building, params, today } = ctx;
-  const periods = periodsOfYear(params.year);
+export async function showNotebook(ctx, periods) {
+  const { store, building, today } = ctx;
   const [first, last] = [periods[0], periods.at(-1)];
   const live = { buildingId: building.id, voidReason: null };
   const [units, charges, older, refunds] = await Promise.all([
     allUnits(ctx, UNIT),
     store.charges
-      .find({ ...live, period: { gte: first, lte: last } }, { fields: CHARGE, order: ['seq'] })
+      .find(
+        {
+          ...live,
+          anyOf: [
+            { period: { gte: first, lte: last } },
+            { period: { gte: addMonths(first, -11), lt: first }, months: { gt: 1 } },
+          ],
+        },
+        { fields: CHARGE, order: ['seq'] },
+      )
       .then(byUnit),
     store.openCharges
       .sums({ buildingId: building.id, period: { lt: first } }, { by: ['unitId'] })
@@ -45,7 +55,9 @@ export async function showNotebook(ctx) {
   ]);
 
   const lines = units.map((unit) => {
-    const others = openDebts(unitBookOf(unit, { refunds: refunds[unit.id] }, building.openedOn));
+    const others = unitBookOf(unit, { refunds: refunds[unit.id] }, building.openedOn).debts.filter(
+      ({ refundId, left }) => !refundId || left > 0,
+    );
     const [since, before] = partition(others, ({ period }) => period && period >= first);
     const billed = (charges[unit.id] ?? []).map((charge) => ({
       left: unpaidOf(charge),

@@ -3,8 +3,9 @@ import { TOPIC_OF, rolesThatCan, viewerOf } from '@sullam/ledger';
 import { compact, groupBy, uniq } from 'es-toolkit';
 
 /**
- * Saves a write's notices. One goes `to` the members with a capability, or to those of its `unitId`
- * as far as its `allows` lets it. A unit's members are not told of their own action.
+ * Saves a write's notices. One goes `to` the members with a capability, or to those of its `unitId`,
+ * who are not told of their own action. It has `details`, or `detailsFor(viewer, userId)`, which
+ * gives nothing for someone who is not to hear of it.
  */
 export async function deliverNotices(ctx, notices) {
   if (notices.length === 0) return;
@@ -18,17 +19,16 @@ export async function deliverNotices(ctx, notices) {
   const rows = members.flatMap((member) => {
     const { userId, mutedTopics } = member;
     const viewer = viewerOf(member, building);
-    const audiences = [
-      ...(userId === user?.id ? [] : member.unitIds),
-      ...capabilities.filter(viewer.can),
-    ];
-    return audiences
+    return [...(userId === user?.id ? [] : member.unitIds), ...capabilities.filter(viewer.can)]
       .flatMap((audience) => byAudience[audience] ?? [])
-      .filter(
-        ({ kind, allows }) =>
-          !mutedTopics.includes(TOPIC_OF[kind]) && (!allows || allows(viewer, userId)),
-      )
-      .map(({ kind, details }) => ({ id: randomUUID(), userId, kind, details }));
+      .filter(({ kind }) => !mutedTopics.includes(TOPIC_OF[kind]))
+      .map(({ kind, details, detailsFor }) => ({
+        id: randomUUID(),
+        userId,
+        kind,
+        details: details ?? detailsFor(viewer, userId),
+      }))
+      .filter(({ details }) => details);
   });
   if (rows.length === 0) return;
   await store.addNotifications(building.id, now, rows);

@@ -2,7 +2,7 @@ export const notificationStore = (db) => ({
   /** The members who hold one of these units, or have one of these roles. */
   recipients: (buildingId, unitIds, roles) =>
     db.rows(
-      `SELECT m.user_id, m.role, m.unit_ids, m.move_ins, u.muted_topics, u.email, u.locale
+      `SELECT m.user_id, m.role, m.unit_ids, m.move_ins, m.households, u.muted_topics, u.email, u.locale
        FROM memberships m JOIN users u ON u.id = m.user_id
        WHERE m.building_id = $1 AND (m.unit_ids && $2 OR m.role = ANY($3))`,
       [buildingId, unitIds, roles],

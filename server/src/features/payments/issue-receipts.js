@@ -1,47 +1,84 @@
-import { randomBytes } from 'node:crypto';
-import { balanceOf, receiptNumber, receive } from '@sullam/ledger';
+import {
+  balanceOf,
+  householdOn,
+  isChosenBy,
+  isTenancy,
+  occupantOn,
+  openDebts,
+  receiptNumber,
+  receive,
+  tenantBookOf,
+} from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
+import { saveLinks } from '../../books/coverage.js';
 import { settleTouched } from '../../books/settling.js';
 import { readUnitBooks } from '../../books/unit-books.js';
 import { found } from '../../shared/refusals.js';
+import { newVerifyToken } from '../receipts/token.js';
 
-const TOKEN_BYTES = 16;
+/** Unless it says whose it is, a payment is the occupant's, or the owner's if it is for their charges. */
+function payerOf(book, payment) {
+  const { households } = book;
+  if (payment.householdId) return found(households.find(({ id }) => id === payment.householdId));
+  const chosen = openDebts(book).filter(isChosenBy(payment));
+  const isForOwner = chosen.length > 0 && chosen.every(({ tenantId }) => !tenantId);
+  return isForOwner
+    ? householdOn(households, 'owner', payment.date)
+    : occupantOn(households, payment.date);
+}
 
-function confirmationOf(ctx, unit, payment, { book, coverage }) {
+function confirm(ctx, unit, before, payment) {
   const { building, user, today } = ctx;
+  const payer = payerOf(before, payment);
+  const own = {
+    householdId: payer.id,
+    byTenant: isTenancy(payer),
+    paidBy: payment.payerName ?? payer.name,
+  };
+  const { book, links, coverage } = receive(before, { ...payment, ...own }, today);
   building.receiptCount += 1;
+  const receipt = {
+    ...coverage,
+    issuedOn: today,
+    buildingName: building.name,
+    unitLabel: unit.label,
+    payerName: own.paidBy,
+    confirmedBy: user.displayName,
+    balanceAfter: balanceOf(own.byTenant ? tenantBookOf(book, payer, today) : book, today),
+  };
+  const receiptNo = receiptNumber(today, building.receiptCount);
   return {
-    status: 'confirmed',
-    receiptNo: receiptNumber(today, building.receiptCount),
-    verifyToken: randomBytes(TOKEN_BYTES).toString('hex'),
-    receipt: {
-      ...coverage,
-      issuedOn: today,
-      buildingName: building.name,
-      unitLabel: unit.label,
-      payerName: payment.payerName ?? unit.ownerName,
-      confirmedBy: user.displayName,
-      balanceAfter: balanceOf(book, today),
+    book,
+    links,
+    payment: {
+      ...payment,
+      ...own,
+      status: 'confirmed',
+      receiptNo,
+      verifyToken: newVerifyToken(),
+      receipt,
     },
   };
 }
 
 /**
- * Confirms payments: works out what each covers, numbers it, and freezes what its receipt says. It
- * gives the confirmed `payments` and their `links` for the caller to save.
+ * Confirms payments: works out what each covers, numbers it, and freezes what its receipt says.
+ * `save(payments)` stores them, as new rows or over pending ones, and its result is given.
  */
-export async function issueReceipts(ctx, unconfirmed) {
+export async function issueReceipts(ctx, unconfirmed, save) {
   const byUnit = groupBy(unconfirmed, (payment) => payment.unitId);
-  const [payments, links] = [[], []];
+  const outcomes = [];
   await settleTouched(ctx);
   for (const { unit, book } of await readUnitBooks(ctx, Object.keys(byUnit))) {
-    let outcome = { book };
-    for (const payment of byUnit[unit.id]) {
-      outcome = receive(outcome.book, payment, ctx.today);
-      payments.push({ ...payment, ...confirmationOf(ctx, unit, payment, outcome) });
-      links.push(...outcome.links);
-    }
+    let last = { book };
+    for (const payment of byUnit[unit.id])
+      outcomes.push((last = confirm(ctx, unit, last.book, payment)));
   }
-  found(payments.length === unconfirmed.length);
-  return { payments, links };
+  found(outcomes.length === unconfirmed.length);
+  const saved = await save(outcomes.map(({ payment }) => payment));
+  await saveLinks(
+    ctx,
+    outcomes.flatMap(({ links }) => links),
+  );
+  return saved;
 }

@@ -1,46 +1,100 @@
-import { receiptSuffix } from '@sullam/ledger';
+import { lastMonthOf, paymentSearchFor, receiptSuffix, spanOf } from '@sullam/ledger';
+import { keyBy, mapValues, pick } from 'es-toolkit';
 import { given } from '../../shared/changes.js';
 import { NEWEST_FIRST, mapPage, pageOf, wholeList } from '../../shared/paging.js';
 import { found } from '../../shared/refusals.js';
-import { ownRows } from '../units/lookup.js';
+import { allUnits } from '../units/lookup.js';
 import { daysAround } from './twins.js';
 
-export function presentPayment({ viewer, user, settings }, payment) {
-  const { seq, used, proofFileId, ...shown } = payment;
-  const { receiptNo, verifyToken: token } = payment;
+const OUTLINE = ['id', 'buildingId', 'unitId', 'amount', 'date', 'method', 'status', 'byTenant'];
+const SEARCHED = [...OUTLINE, 'householdId', 'recordedBy', 'receiptNo', 'paidBy', 'note'];
+
+const outlineOf = (payment) => ({
+  ...mapValues(payment, () => null),
+  ...pick(payment, OUTLINE),
+  covers: payment.receipt?.covers,
+  isOutline: true,
+});
+
+/** A payment cut to what the caller may see of it, or nothing. */
+function seenBy({ viewer, user }, payment) {
+  const sight = viewer.sightOf(payment, user.id);
+  return sight && (sight === 'all' ? payment : outlineOf(payment));
+}
+
+export function presentPayment(ctx, payment) {
+  const { seq, used, ...shown } = seenBy(ctx, payment);
+  const { receiptNo, verifyToken: token } = shown;
   return {
     ...shown,
-    proofFileId: viewer.seesProof(payment, user.id) ? proofFileId : null,
+    ...(!ctx.viewer.seesProof(payment, ctx.user.id) && { proofFileId: null, rejectReason: null }),
     verifyUrl:
-      receiptNo && `${settings.publicUrl}/receipts/verify?receiptNo=${receiptNo}&token=${token}`,
+      receiptNo &&
+      `${ctx.settings.publicUrl}/receipts/verify?receiptNo=${receiptNo}&token=${token}`,
   };
 }
 
-export async function findPayment({ store, building, viewer, user, params }) {
-  const payment = await store.payments.findOne({ id: params.paymentId, buildingId: building.id });
-  return found(payment && viewer.seesPayment(payment, user.id) && payment);
+export async function findPayment(ctx, id = ctx.params.paymentId) {
+  const payment = await ctx.store.payments.findOne({ id, buildingId: ctx.building.id });
+  return found(payment && seenBy(ctx, payment) && payment);
 }
 
 export const showPayment = async (ctx) => presentPayment(ctx, await findPayment(ctx));
 
+/** The ids of the payments that the caller sees, and that what they see of each matches their search. */
+async function matchingIds(ctx, where) {
+  const { store, building, membership, viewer, query } = ctx;
+  const own = viewer.can('readBooks') ? where : { unitId: membership.unitIds, ...where };
+  const [payments, units] = await Promise.all([
+    store.payments.find(own, { fields: SEARCHED }),
+    allUnits(ctx, ['id', 'label', 'ownerName']),
+  ]);
+  const unitOf = keyBy(units, ({ id }) => id);
+  const matches = paymentSearchFor(query.search ?? '', building);
+  return payments
+    .map((payment) => seenBy(ctx, payment))
+    .filter((payment) => payment && matches({ ...unitOf[payment.unitId], ...payment }))
+    .map(({ id }) => id);
+}
+
+/** The ids of the payments that cover a unit's charges of one month. */
+async function coveringIds({ store, building, query: { unitId = null, covers } }) {
+  const charges = await store.charges.find(
+    { buildingId: building.id, unitId, period: { lte: covers } },
+    { fields: ['id', 'period', 'months'] },
+  );
+  const chargeId = charges.filter((charge) => lastMonthOf(charge) >= covers).map(({ id }) => id);
+  const sums = await store.coverage.sums(
+    { chargeId, paymentId: { isSet: true } },
+    { by: ['paymentId'] },
+  );
+  return sums.filter(({ amount }) => amount > 0).map(({ paymentId }) => paymentId);
+}
+
 export async function listPayments(ctx) {
-  const { store, building, user, query } = ctx;
-  const anyOf = ownRows(ctx, 'date')?.concat({
-    recordedBy: user.id,
-    unitId: ctx.membership.unitIds,
-  });
-  const receiptNo = query.receiptNo && { endsWith: receiptSuffix(query.receiptNo) ?? '?' };
-  const where = {
+  const { store, building, viewer, query } = ctx;
+  const [gte, lte] = query.period ? spanOf(query.period) : [];
+  const where = given({
     buildingId: building.id,
-    ...given({ status: query.status, unitId: query.unitId, receiptNo, anyOf }),
-  };
-  const page = await pageOf((options) => store.payments.find(where, options), NEWEST_FIRST, query);
-  return mapPage(page, (payment) => presentPayment(ctx, payment));
+    ...pick(query, ['status', 'unitId', 'method']),
+    date: { gte, lte },
+    receiptNo: query.receiptNo && { endsWith: receiptSuffix(query.receiptNo) ?? '?' },
+    id: query.covers && (await coveringIds(ctx)),
+  });
+  if (query.search || !viewer.can('readBooks')) where.id = await matchingIds(ctx, where);
+  const [page, [counted]] = await Promise.all([
+    pageOf((options) => store.payments.find(where, options), NEWEST_FIRST, query),
+    store.payments.sums({ status: 'confirmed', ...where }),
+  ]);
+  return { ...mapPage(page, (payment) => presentPayment(ctx, payment)), total: counted.amount };
 }
 
 export async function listNearbyPayments({ store, building, query }) {
-  const date = daysAround(query.date);
-  const where = { buildingId: building.id, status: ['confirmed', 'pending'], date };
+  const where = {
+    buildingId: building.id,
+    status: ['confirmed', 'pending'],
+    date: daysAround(query.date),
+  };
   return wholeList(
     await store.payments.find(where, { fields: ['id', 'unitId', 'amount', 'date'] }),
   );

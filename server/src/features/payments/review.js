@@ -1,22 +1,37 @@
-import { saveLinks } from '../../books/coverage.js';
+import { pick } from 'es-toolkit';
 import { changeEntry } from '../../books/entries.js';
 import { changesTo, checkSeen } from '../../shared/changes.js';
+import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findUnit } from '../units/lookup.js';
 import { announce } from './announce.js';
 import { issueReceipts } from './issue-receipts.js';
 import { findPayment, presentPayment } from './reading.js';
+import { draftsOf, recordConfirmed } from './service.js';
+
+// What a reissued payment keeps, and what it keeps only if it stays with its unit.
+const KEPT = [
+  'unitId',
+  'amount',
+  'date',
+  'method',
+  'payerName',
+  'note',
+  'proofFileId',
+  'collectionId',
+  'paysAhead',
+];
+const KEPT_IN_UNIT = ['chargeIds', 'householdId'];
 
 /** The payment, about to leave `status`. The building's lock lets only one such move win. */
-async function takeFrom(ctx, status) {
-  const payment = await findPayment(ctx);
+async function takeFrom(ctx, status, id) {
+  const payment = await findPayment(ctx, id);
   if (payment.status !== status)
     refuse('payment_moved_on', {
       status: payment.status,
       reason: payment.voidReason ?? payment.rejectReason,
     });
   checkSeen(payment, ctx.body);
-  if (status === 'pending') ctx.building.pendingCount -= 1;
   return payment;
 }
 
@@ -27,47 +42,60 @@ async function end(ctx, payment, patch, notice) {
   return presentPayment(ctx, ended);
 }
 
-export async function confirmPayment(ctx) {
-  const { body } = ctx;
-  const pending = await takeFrom(ctx, 'pending');
-  const correction = changesTo(pending, body);
-  const { payments, links } = await issueReceipts(ctx, [{ ...pending, ...body }]);
-  const payment = await changeEntry(
-    ctx,
-    'payments',
-    pending,
-    changesTo(pending, payments[0]).after,
+async function confirmOne(ctx, id, correction) {
+  const pending = await takeFrom(ctx, 'pending', id);
+  const changes = changesTo(pending, correction);
+  const payment = await issueReceipts(ctx, [{ ...pending, ...changes?.after }], ([confirmed]) =>
+    changeEntry(ctx, 'payments', pending, changesTo(pending, confirmed).after),
   );
-  await saveLinks(ctx, links);
-  announce(ctx, 'payment.confirmed', payment, { kind: 'payment_confirmed', ...correction });
+  announce(ctx, 'payment.confirmed', payment, {
+    kind: changes ? 'payment_amended' : 'payment_confirmed',
+    ...changes,
+  });
   return presentPayment(ctx, payment);
+}
+
+export const confirmPayment = (ctx) => confirmOne(ctx, ctx.params.paymentId, ctx.body);
+
+export async function confirmPayments(ctx) {
+  const payments = [];
+  for (const id of ctx.body.paymentIds) payments.push(await confirmOne(ctx, id, {}));
+  return wholeList(payments);
 }
 
 export async function rejectPayment(ctx) {
   const payment = await takeFrom(ctx, 'pending');
-  const audience = { unitId: payment.unitId, allows: (_, userId) => userId === payment.recordedBy };
   return end(
     ctx,
     payment,
     { status: 'rejected', rejectReason: ctx.body.reason },
-    { kind: 'payment_rejected', audience },
+    { kind: 'payment_rejected', onlyTo: payment.recordedBy },
   );
 }
 
 export async function withdrawPayment(ctx) {
-  const payment = await takeFrom(ctx, 'pending');
-  if (payment.recordedBy !== ctx.user.id) refuse('forbidden');
-  return end(ctx, payment, { status: 'withdrawn' });
+  if ((await findPayment(ctx)).recordedBy !== ctx.user.id) refuse('forbidden');
+  return end(ctx, await takeFrom(ctx, 'pending'), { status: 'withdrawn' });
 }
 
-export async function voidPayment(ctx) {
-  const payment = await takeFrom(ctx, 'confirmed');
-  return end(
+const voidIt = (ctx, payment, replacedBy = null) =>
+  end(
     ctx,
     payment,
-    { status: 'voided', voidReason: ctx.body.reason },
+    { status: 'voided', voidReason: ctx.body.reason, replacedBy },
     { kind: 'payment_voided' },
   );
+
+export const voidPayment = async (ctx) => voidIt(ctx, await takeFrom(ctx, 'confirmed'));
+
+export async function reissuePayment(ctx) {
+  const { reason, ...changes } = ctx.body;
+  const old = await takeFrom(ctx, 'confirmed');
+  const staysInUnit = (changes.unitId ?? old.unitId) === old.unitId;
+  const kept = pick(old, staysInUnit ? [...KEPT, ...KEPT_IN_UNIT] : KEPT);
+  const drafts = await draftsOf(ctx, [{ ...kept, ...changes }], old.proofFileId);
+  await voidIt(ctx, old, drafts[0].id);
+  return presentPayment(ctx, (await recordConfirmed(ctx, drafts))[0]);
 }
 
 export async function keepPayment(ctx) {

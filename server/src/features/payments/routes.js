@@ -2,14 +2,18 @@ import {
   confirmationSchema,
   nearbyQuerySchema,
   paymentBatchSchema,
+  paymentIdsSchema,
   paymentQuerySchema,
   paymentSchema,
+  reissueSchema,
   voidSchema,
 } from '@sullam/ledger';
 import { listNearbyPayments, listPayments, showPayment } from './reading.js';
 import {
   confirmPayment,
+  confirmPayments,
   keepPayment,
+  reissuePayment,
   rejectPayment,
   voidPayment,
   withdrawPayment,
@@ -20,7 +24,7 @@ export const paymentRoutes = [
   {
     on: 'GET B/payments',
     summary:
-      'Lists the payments that the caller may see, newest first. `receiptNo` may be the count alone.',
+      'Lists the payments that the caller may see, newest first. The `total` is of all that are confirmed, or have the `status` asked for. `search` looks at payer, owner, unit, amount, note and number. `covers` is a month of the unit in `unitId`. `receiptNo` may be the count alone.',
     access: 'member',
     query: paymentQuerySchema,
     run: listPayments,
@@ -36,8 +40,9 @@ export const paymentRoutes = [
   },
   {
     on: 'POST B/payments/batch',
-    summary: 'Records several payments, all or none, and lists them.',
-    access: 'takeMoney',
+    summary:
+      "Records several payments, all or none, and lists them. A member's may share one photo.",
+    access: 'member',
     body: paymentBatchSchema,
     status: 201,
     run: recordPayments,
@@ -61,6 +66,21 @@ export const paymentRoutes = [
     access: 'keepBooks',
     body: confirmationSchema,
     run: confirmPayment,
+  },
+  {
+    on: 'POST B/payments/confirm',
+    summary: 'Confirms several pending payments, all or none, and lists them.',
+    access: 'keepBooks',
+    body: paymentIdsSchema,
+    run: confirmPayments,
+  },
+  {
+    on: 'POST B/payments/:paymentId/reissue',
+    summary: 'Voids a payment and issues it again with these changes, and gives the new one.',
+    access: 'keepBooks',
+    body: reissueSchema,
+    status: 201,
+    run: reissuePayment,
   },
   {
     on: 'POST B/payments/:paymentId/reject',

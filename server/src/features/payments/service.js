@@ -1,7 +1,6 @@
 import { LIMITS } from '@sullam/ledger';
 import { v7 as timeOrderedId } from 'uuid';
-import { saveLinks } from '../../books/coverage.js';
-import { addEntries, addEntry } from '../../books/entries.js';
+import { addEntries, addEntry, changeEntry } from '../../books/entries.js';
 import { wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
@@ -10,7 +9,7 @@ import { attachFile } from '../files/service.js';
 import { findUnit } from '../units/lookup.js';
 import { announce } from './announce.js';
 import { issueReceipts } from './issue-receipts.js';
-import { presentPayment } from './reading.js';
+import { findPayment, presentPayment } from './reading.js';
 import { withTwins } from './twins.js';
 
 const BLANK = {
@@ -22,6 +21,7 @@ const BLANK = {
   paysAhead: false,
   rejectReason: null,
   voidReason: null,
+  replacedBy: null,
 };
 
 /** What a payment is for may be paid or voided by now, but it must be the unit's own. */
@@ -31,58 +31,74 @@ async function checkPurpose(ctx, { unitId, collectionId, chargeIds }) {
     found((await ctx.store.charges.count({ id: chargeIds, unitId })) === new Set(chargeIds).size);
 }
 
-async function draftsOf(ctx, entries) {
+/** A rejected payment can be sent again once. */
+async function markResent(ctx, { id, resends }) {
+  const rejected = await findPayment(ctx, resends);
+  if (rejected.status !== 'rejected' || rejected.replacedBy)
+    refuse('payment_moved_on', { status: rejected.status });
+  await changeEntry(ctx, 'payments', rejected, { replacedBy: id });
+}
+
+/** Checks a request's payments, and gives them as rows. One may keep the photo that it already has. */
+export async function draftsOf(ctx, given, keptFileId) {
+  const entries = given.map(({ id = timeOrderedId(), ...entry }) => ({ id, ...entry }));
   for (const day of new Set(entries.map((entry) => entry.date))) await checkCashDay(ctx, day);
   for (const entry of entries) {
-    await attachFile(ctx, entry.proofFileId, 'proofFileId');
+    if (entry.proofFileId !== keptFileId) await attachFile(ctx, entry.proofFileId, 'proofFileId');
     await checkPurpose(ctx, entry);
+    if (entry.resends) await markResent(ctx, entry);
   }
-  return entries.map(({ id = timeOrderedId(), confirmed, ...entry }) => ({
-    id,
+  return entries.map(({ confirmed, resends, ...entry }) => ({
     ...BLANK,
     ...entry,
-    buildingId: ctx.building.id,
     recordedBy: ctx.user.id,
   }));
 }
 
-async function recordConfirmed(ctx, entries) {
-  const { payments, links } = await issueReceipts(
-    ctx,
-    await withTwins(ctx, await draftsOf(ctx, entries)),
+export async function recordConfirmed(ctx, drafts) {
+  const payments = await issueReceipts(ctx, await withTwins(ctx, drafts), (confirmed) =>
+    addEntries(ctx, 'payments', confirmed),
   );
-  await addEntries(ctx, 'payments', payments);
-  await saveLinks(ctx, links);
   for (const payment of payments)
     announce(ctx, 'payment.recorded', payment, { kind: 'payment_confirmed' });
-  return payments.map((payment) => presentPayment(ctx, payment));
+  return payments;
 }
 
-async function submitForReview(ctx) {
-  const { store, viewer, user, body } = ctx;
-  if (body.confirmed || !viewer.can('sendMoney')) refuse('forbidden');
-  found(viewer.holds(body.unitId));
-  if (!body.proofFileId) refuse('proof_required', { field: 'proofFileId' });
-  const waiting = { unitId: body.unitId, status: 'pending', recordedBy: user.id };
-  if ((await store.payments.count(waiting)) >= LIMITS.pendingPayments) refuse('too_many_pending');
-  const [{ notTwinOf, ...draft }] = await draftsOf(ctx, [body]);
+async function submitForReview(ctx, entry) {
+  const { store, viewer, user } = ctx;
+  const { unitId } = entry;
+  if (entry.confirmed || !viewer.can('sendMoney')) refuse('forbidden');
+  found(viewer.holds(unitId));
+  if (!entry.proofFileId) refuse('proof_required', { field: 'proofFileId' });
+  if (
+    (await store.payments.count({ unitId, status: 'pending', recordedBy: user.id })) >=
+    LIMITS.pendingPayments
+  )
+    refuse('too_many_pending');
+
+  const [{ notTwinOf, ...draft }] = await draftsOf(ctx, [entry]);
+  const payerName = draft.payerName ?? (user.displayName || null);
   const payment = await addEntry(ctx, 'payments', {
     ...draft,
     status: 'pending',
-    payerName: draft.payerName ?? (user.displayName || null),
+    payerName,
+    paidBy: payerName,
+    householdId: viewer.householdIn(unitId),
+    byTenant: Boolean(viewer.tenancyIn(unitId)),
   });
-  ctx.building.pendingCount += 1;
-  const { label } = await findUnit(ctx, body.unitId);
-  announce(ctx, 'payment.submitted', payment, {
-    kind: 'payment_pending',
-    audience: { to: 'keepBooks' },
-    label,
-  });
-  return presentPayment(ctx, payment);
+  const { label } = await findUnit(ctx, unitId);
+  announce(ctx, 'payment.submitted', payment, { kind: 'payment_pending', to: 'keepBooks', label });
+  return payment;
 }
 
-export const recordPayment = async (ctx) =>
-  ctx.viewer.can('takeMoney') ? (await recordConfirmed(ctx, [ctx.body]))[0] : submitForReview(ctx);
+async function record(ctx, entries) {
+  const payments = [];
+  if (ctx.viewer.can('takeMoney'))
+    payments.push(...(await recordConfirmed(ctx, await draftsOf(ctx, entries))));
+  else for (const entry of entries) payments.push(await submitForReview(ctx, entry));
+  return payments.map((payment) => presentPayment(ctx, payment));
+}
 
-export const recordPayments = async (ctx) =>
-  wholeList(await recordConfirmed(ctx, ctx.body.payments));
+export const recordPayment = async (ctx) => (await record(ctx, [ctx.body]))[0];
+
+export const recordPayments = async (ctx) => wholeList(await record(ctx, ctx.body.payments));

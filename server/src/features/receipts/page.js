@@ -1,5 +1,5 @@
 import { MARK_PATH } from '@sullam/ledger';
-import { escape } from 'es-toolkit';
+import { escape, pickBy } from 'es-toolkit';
 import { WORDING, moneyText } from '../../wording/index.js';
 
 const { ar, en } = WORDING;
@@ -24,30 +24,35 @@ const STYLE = `
   p { margin: 12px 20px }`;
 
 function factsOf(check) {
-  if (check.result === 'invalid') return '';
   const facts = {
+    buildingName: check.buildingName,
     receiptNo: check.receiptNo,
-    amount: moneyText(check.amount, check),
+    number: check.number,
+    amount: check.amount && moneyText(check.amount, check),
     label: check.unitLabel,
     date: check.date,
+    issuedBy: check.issuedBy,
   };
   const line = ([name, value]) =>
     `<div><dt>${ar.columns[name]}<small lang="en">${en.columns[name]}</small></dt><dd dir="auto">${escape(value)}</dd></div>`;
-  return `<dl>${Object.entries(facts).map(line).join('')}</dl>`;
+  return `<dl>${Object.entries(pickBy(facts, Boolean)).map(line).join('')}</dl>`;
 }
 
-/** What any phone's camera opens from a receipt's QR, in both languages. */
-export function receiptPage(check) {
+/** What any phone's camera opens from the QR on a receipt or a clearance letter, in both languages. */
+function checkPage(paper, check) {
   const { result } = check;
   return `<!doctype html>
 <html lang="ar" dir="rtl">
 <meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><meta name="robots" content="noindex">
-<title>${ar.receipt[result]} | ${en.receipt[result]}</title><style>${STYLE}</style>
+<title>${ar[paper][result]} | ${en[paper][result]}</title><style>${STYLE}</style>
 <main>
   <header><svg viewBox="0 0 24 24" aria-hidden="true"><path d="${MARK_PATH}"/></svg>${ar.name} ${en.name}</header>
-  <h1 class="${result}"><b aria-hidden="true">${SIGNS[result]}</b>${ar.receipt[result]}<span lang="en">${en.receipt[result]}</span></h1>
+  <h1 class="${result}"><b aria-hidden="true">${SIGNS[result]}</b>${ar[paper][result]}<span lang="en">${en[paper][result]}</span></h1>
   ${factsOf(check)}
-  <p>${ar.receipt.advice}</p><p lang="en" dir="ltr">${en.receipt.advice}</p>
+  <p>${ar[paper].advice}</p><p lang="en" dir="ltr">${en[paper].advice}</p>
 </main>
 </html>`;
 }
+
+export const sendCheck = (paper) => (res, check) =>
+  res.req.accepts('json', 'html') === 'html' ? res.send(checkPage(paper, check)) : res.json(check);

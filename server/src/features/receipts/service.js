@@ -1,8 +1,8 @@
-const TOKEN = /^[0-9a-f]{32}$/;
+import { findByToken } from './token.js';
 
-/** Anyone who holds the receipt may ask, so the answer names no person and no building. */
+/** Anyone who holds the receipt may ask, so the answer does not name the payer. */
 export async function checkReceipt({ store, query: { receiptNo, token } }) {
-  const payment = TOKEN.test(token) && (await store.payments.findOne({ verifyToken: token }));
+  const payment = await findByToken(store.payments, token);
   if (!payment || payment.receiptNo !== receiptNo) return { result: 'invalid' };
   const { buildingId, amount, date, status, receipt } = payment;
   const { currency, decimals } = await store.buildings.findOne({ id: buildingId });
@@ -10,6 +10,8 @@ export async function checkReceipt({ store, query: { receiptNo, token } }) {
     result: status === 'voided' ? 'voided' : 'valid',
     receiptNo,
     buildingId,
+    buildingName: receipt.buildingName,
+    issuedBy: receipt.confirmedBy,
     unitLabel: receipt.unitLabel,
     amount,
     currency,

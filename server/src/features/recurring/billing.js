@@ -21,7 +21,7 @@ export async function billRule(ctx, rule) {
     const charges = await raiseCharges(
       ctx,
       units,
-      { kind: 'recurring', sourceId: rule.id, name: rule.name },
+      { kind: 'recurring', sourceId: rule.id, name: rule.name, ownersPay: rule.ownersPay },
       drafts,
     );
     ctx.log('rule.billed', { ruleId: rule.id, name: rule.name, amount: sumOf(charges) });

@@ -1,9 +1,9 @@
-import { addDays } from '@sullam/ledger';
-import { groupBy, partition } from 'es-toolkit';
+import { addDays, amountToRemindOf, viewerOf } from '@sullam/ledger';
+import { groupBy, keyBy, partition } from 'es-toolkit';
 import { settleTouched } from '../../books/settling.js';
 import { queueMessages } from '../messages/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
-import { amountToRemindOf, wantsReminders } from './mail.js';
+import { amountAskedOf, wantsReminders } from './mail.js';
 import { REMINDER_OFFSETS } from './schedule.js';
 
 // After downtime, a reminder is still worth sending until the next one would replace it.
@@ -14,28 +14,49 @@ const FOR_REMINDING = ['id', 'label', 'standing', 'remindedOn'];
 const idsOf = (units) => units.map(({ id }) => id);
 
 /** Reminds the members of those units that owe, each unit at most once a day. */
-async function remind(ctx, units) {
+async function remind(ctx, units, onItsWay = {}) {
   const { store, building, user, today } = ctx;
-  const owing = units
-    .map((unit) => ({ ...unit, amount: amountToRemindOf(unit.standing) }))
-    .filter(({ amount }) => amount > 0);
-  const listeners = (await store.recipients(building.id, idsOf(owing), []))
-    .filter((member) => member.userId !== user?.id && wantsReminders(member))
-    .flatMap(({ userId, email, unitIds }) => unitIds.map((unitId) => ({ userId, email, unitId })));
-  const listenersOf = groupBy(listeners, ({ unitId }) => unitId);
-  const [reached, unreached] = partition(owing, ({ id }) => listenersOf[id]);
+  const owes = ({ id, standing }) =>
+    [standing, ...(standing.tenants ?? [])].some((one) => amountToRemindOf(one, onItsWay[id]) > 0);
+  const owing = units.filter(owes);
+  const unitOf = keyBy(owing, ({ id }) => id);
+  const members = (await store.recipients(building.id, idsOf(owing), [])).filter(
+    (member) => member.userId !== user?.id && wantsReminders(member),
+  );
+  const asks = members.flatMap((member) =>
+    member.unitIds
+      .filter((id) => unitOf[id])
+      .map((id) => ({
+        member,
+        unitId: id,
+        amount: amountAskedOf(viewerOf(member, building), unitOf[id], onItsWay[id]),
+      })),
+  );
+  const asksOf = groupBy(
+    asks.filter(({ amount }) => amount > 0),
+    ({ unitId }) => unitId,
+  );
+  const [reached, unreached] = partition(owing, ({ id }) => asksOf[id]);
   const [already, due] = partition(reached, ({ remindedOn }) => remindedOn >= today);
 
-  for (const { id: unitId, label, amount } of due)
-    ctx.notify('reminder', { unitId, details: { unitId, label, amount } });
-  const mails = due.flatMap(({ id }) => listenersOf[id]).filter(({ email }) => email);
+  for (const { id: unitId, label } of due) {
+    const detailsFor = (_, userId) => {
+      const ask = asksOf[unitId].find(({ member }) => member.userId === userId);
+      return ask && { unitId, label, amount: ask.amount };
+    };
+    ctx.notify('reminder', { unitId, detailsFor });
+  }
+  const mails = due
+    .flatMap(({ id }) => asksOf[id])
+    .filter(({ member }) => member.email)
+    .map(({ member, unitId, amount }) => ({
+      userId: member.userId,
+      unitId,
+      details: onItsWay[unitId] ? { atMost: amount } : null,
+    }));
   await store.units.update({ id: idsOf(due) }, { remindedOn: today });
   await store.messages.remove({ kind: 'reminder', unitId: idsOf(due) });
-  await queueMessages(
-    ctx,
-    'reminder',
-    mails.map(({ userId, unitId }) => ({ userId, unitId })),
-  );
+  await queueMessages(ctx, 'reminder', mails);
   return { reminded: idsOf(due), alreadyReminded: idsOf(already), unreached: idsOf(unreached) };
 }
 
@@ -46,9 +67,18 @@ export async function remindNow(ctx) {
   const result = await remind(
     ctx,
     units.filter(({ id }) => !chosen || chosen.has(id)),
+    ctx.body.onItsWay,
   );
   if (result.reminded.length > 0) ctx.log('reminder.sent', { count: result.reminded.length });
   return result;
+}
+
+export async function noteOpened(ctx) {
+  const { unitIds } = ctx.body;
+  checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
+  await ctx.store.units.update({ id: unitIds }, { reminderOpenedOn: ctx.today });
+  ctx.log('reminder.opened', { count: unitIds.length });
+  return {};
 }
 
 /** Marks the days that have come as done, under the building's lock, so that each goes out once. */

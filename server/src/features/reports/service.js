@@ -6,7 +6,7 @@ import { closingOn } from './closing.js';
 const TERMS = { income: 'payment', otherIncome: 'income', expenses: 'expense', refunds: 'refund' };
 
 function arrearsFor(viewer, units, asOf) {
-  const wasTheirs = (id) => viewer.holds(id) && asOf >= viewer.seesFrom(id);
+  const wasTheirs = (id) => viewer.owesFor(id) && asOf >= viewer.seesFrom(id);
   return units
     .filter(({ id, balance }) => balance < 0 && (viewer.can('seeOtherUnits') || wasTheirs(id)))
     .map(({ id, label, ownerName, balance }) => ({
@@ -33,10 +33,15 @@ export async function showReport(ctx) {
   const { totalArrears = null, totalCredit = null } = viewer.seesTotals(closing.units)
     ? totalsOf(closing.units)
     : {};
-  const termsIn = (period) =>
-    mapValues(TERMS, (source) =>
+  function termsIn(period) {
+    const terms = mapValues(TERMS, (source) =>
       sumOf(cash.filter((sum) => sum.source === source && sum.day.startsWith(period))),
     );
+    // Other income is hidden along with the expenses, and the report must still add up.
+    return viewer.can('seeExpenses')
+      ? terms
+      : { ...terms, income: terms.income + terms.otherIncome, otherIncome: null };
+  }
 
   return {
     period: params.period,

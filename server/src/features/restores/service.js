@@ -15,10 +15,12 @@ async function recoverBuilding(ctx, minutesLost) {
   const at = await lastChangeIn(store, building.id);
   const details = { at, day: dayIn(building.timeZone, at) };
   // The minutes keep a second restore of the same backup clear of the numbers used after the first.
-  building.receiptCount +=
+  const skipped =
     RECEIPTS_SKIPPED.always +
     RECEIPTS_SKIPPED.perUnit * (await store.units.count(where)) +
     minutesLost;
+  building.receiptCount += skipped;
+  building.clearanceCount += skipped;
   building.revision = Math.max(building.revision, now.getTime());
   // A code may have been used or revoked since. An admin can renew it.
   await store.invites.update({ ...where, expiresAt: { gt: now } }, { expiresAt: now });

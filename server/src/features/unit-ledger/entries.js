@@ -1,31 +1,64 @@
-import { openDebts, openingDebtsOf, periodRuns, monthsOf } from '@sullam/ledger';
+import {
+  isTenancy,
+  monthsOf,
+  openDebts,
+  openingDebtsOf,
+  periodRuns,
+  standingFor,
+  tenantOf,
+} from '@sullam/ledger';
 
 export const lineFor = (balance) => ({ amount: Math.abs(balance), effect: balance, balance });
 
-export const openingMonthsOf = (unit, { openedOn }) =>
+const openingMonthsOf = (unit, { openedOn }) =>
   openingDebtsOf(unit, openedOn)
     .filter(({ period }) => period)
     .map(({ period, amount }) => ({ period, amount }));
 
-/** The oldest line: the opening balance, or everything before a member moved in, folded. */
-function firstLine({ viewer, building }, { unit, book }, balance) {
+/**
+ * The oldest line holds all that is not shown: the opening balance, what came before a member moved
+ * in or bought, or what `others` have paid of a tenant's charges.
+ */
+function firstLine({ viewer, building }, { unit, book }, balance, entries) {
   const line = { id: unit.id, seq: 0, ...lineFor(balance) };
   const movedIn = viewer.movedInOn(unit.id);
-  if (!movedIn) {
-    const opening = {
+  if (movedIn) {
+    const unpaid = openDebts(book).filter(
+      ({ refundId, period, dueDate }) => period && !refundId && dueDate < movedIn,
+    );
+    return [
+      { ...line, type: 'earlier', date: movedIn, unpaidRuns: periodRuns(unpaid.flatMap(monthsOf)) },
+    ];
+  }
+  if (balance === 0) return [];
+  if (viewer.tenancyIn(unit.id))
+    return [{ ...line, type: 'others', date: entries.at(-1)?.date ?? building.openedOn }];
+  return [
+    {
       ...line,
       type: 'opening',
       date: building.openedOn,
       openingMonths: openingMonthsOf(unit, building),
-    };
-    return balance === 0 ? [] : [opening];
-  }
-  const unpaid = openDebts(book).filter(
-    ({ refundId, period, dueDate }) => period && !refundId && dueDate < movedIn,
-  );
-  return [
-    { ...line, type: 'earlier', date: movedIn, unpaidRuns: periodRuns(unpaid.flatMap(monthsOf)) },
+    },
   ];
+}
+
+/** Of another household's entry, what its own people wrote or were told stays with them. */
+const outlineOf = (entry) => ({ ...entry, receiptNo: null, reason: null, isOutline: true });
+
+function sightOf({ viewer, user }, row, tenancies) {
+  const { unitId, ownersPay } = row;
+  const charge = row.charge && {
+    ...row.charge,
+    unitId,
+    tenantId: tenantOf({ ...row.charge, ownersPay }, tenancies),
+  };
+  if (row.type === 'charge') return viewer.seesCharge({ ...charge, dueDate: row.date }) && 'all';
+  const byTenant = tenancies.some(({ id }) => id === row.householdId);
+  return (
+    viewer.sightOf({ ...row, byTenant }, user.id) ??
+    (charge && viewer.seesCharge(charge) && 'outline')
+  );
 }
 
 /**
@@ -33,15 +66,17 @@ function firstLine({ viewer, building }, { unit, book }, balance) {
  * may stop short of the oldest, unless they are `whole`.
  */
 export function ledgerOf(ctx, { unit, book }, rows, { whole }) {
-  const { viewer, user, today } = ctx;
-  let { balance } = unit.standing;
-  const entries = rows
-    .filter(({ date, recordedBy }) => date >= viewer.seesFrom(unit.id) || recordedBy === user.id)
-    .map(({ buildingId, unitId, recordedBy, ...entry }) => {
-      // A charge that is not due yet is in no balance.
-      if (entry.date > today) return { ...entry, balance: null };
-      balance -= entry.effect;
-      return { ...entry, balance: balance + entry.effect };
-    });
-  return whole ? [...entries, ...firstLine(ctx, { unit, book }, balance)] : entries;
+  const tenancies = book.households.filter(isTenancy);
+  let { balance } = standingFor(unit.standing, ctx.viewer.tenancyIn(unit.id));
+  const entries = rows.flatMap((row) => {
+    const sight = sightOf(ctx, row, tenancies);
+    if (!sight || (sight === 'outline' && row.voidReason)) return [];
+    const { buildingId, unitId, recordedBy, ...entry } = sight === 'all' ? row : outlineOf(row);
+    if (row.status === 'rejected' && !ctx.viewer.seesProof(row, ctx.user.id)) entry.reason = null;
+    // A charge that is not due yet is in no balance.
+    if (entry.date > ctx.today) return { ...entry, balance: null };
+    balance -= entry.effect;
+    return { ...entry, balance: balance + entry.effect };
+  });
+  return whole ? [...entries, ...firstLine(ctx, { unit, book }, balance, entries)] : entries;
 }

@@ -19,7 +19,8 @@ export const unitLedgerRoutes = [
   },
   {
     on: 'GET B/units/:unitId/statement',
-    summary: 'Gives `{ from, to, openingBalance, closingBalance, items }`, oldest first.',
+    summary:
+      'Gives `{ from, to, openingBalance, openingMonths, closingBalance, items, notDue }`, oldest first. `notDue` is what is billed for after today.',
     access: 'unit',
     query: statementQuerySchema,
     run: showStatement,

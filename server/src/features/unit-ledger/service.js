@@ -84,5 +84,6 @@ export async function showStatement(ctx) {
     openingMonths: entries.find(isBefore)?.openingMonths ?? [],
     closingBalance: items.at(-1)?.balance ?? openingBalance,
     items,
+    notDue: to < ctx.today ? [] : entries.filter(({ date, seq }) => date > to && seq > 0).reverse(),
   };
 }

@@ -31,12 +31,3 @@ export function checkUnitIds(
   });
   found([...(unitIds ?? []), ...keyed].every((id) => known.has(id)));
 }
-
-/** Filters for the rows of a member's own units since they moved in. An admin needs none. */
-export function ownRows({ viewer, membership }, dayField) {
-  if (viewer.can('readBooks')) return undefined;
-  return membership.unitIds.map((unitId) => ({
-    unitId,
-    [dayField]: { gte: viewer.seesFrom(unitId) },
-  }));
-}

@@ -1,4 +1,11 @@
-import { leftOf, oldBalanceOf, openDebts, sumOf } from '@sullam/ledger';
+import {
+  captionWithPending,
+  leftOf,
+  oldBalanceOf,
+  openDebts,
+  standingFor,
+  sumOf,
+} from '@sullam/ledger';
 import { partition, pick } from 'es-toolkit';
 import { readUnitBook } from '../../books/unit-books.js';
 import { wholeList } from '../../shared/paging.js';
@@ -14,6 +21,8 @@ const LISTED = [
   'archived',
   'typeId',
   'standing',
+  'remindedOn',
+  'reminderOpenedOn',
 ];
 const OPEN = [
   'chargeId',
@@ -26,13 +35,27 @@ const OPEN = [
   'amount',
   'waived',
   'left',
+  'tenantId',
+  'ownersPay',
 ];
+
+/** For those who keep the books: the whole standing, and the tenants' own. */
+function booksOf(viewer, { standing, openingBalance, remindedOn, reminderOpenedOn }) {
+  const tenants = standing.tenants?.map((one) =>
+    viewer.can('manageMembers') ? one : { ...one, phone: null },
+  );
+  return { openingBalance, remindedOn, reminderOpenedOn, ...standing, tenants };
+}
 
 function presentUnit(viewer, unit) {
   const { id, label, areaM2, shares, ownerName, archived, typeId, standing } = unit;
-  if (!viewer.opens(id)) return { id, label, balance: standing.balance, status: standing.status };
+  const { balance, status } = standing;
+  if (!viewer.opens(id)) return { id, label, balance, status };
   const phone = viewer.can('manageMembers') ? unit.phone : null;
-  const openingBalance = viewer.can('readBooks') ? unit.openingBalance : null;
+  const own = viewer.can('readBooks')
+    ? booksOf(viewer, unit)
+    : standingFor(standing, viewer.householdIn(id));
+  const figures = { balance, ownBalance: own.balance, caption: captionWithPending(own) };
   return {
     id,
     label,
@@ -42,8 +65,9 @@ function presentUnit(viewer, unit) {
     archived,
     typeId,
     phone,
-    openingBalance,
-    ...standing,
+    openingBalance: null,
+    ...own,
+    ...figures,
   };
 }
 
@@ -69,7 +93,7 @@ export const listUnits = async (ctx) => wholeList(await visibleUnits(ctx));
 export function openChargesOf({ viewer }, { unit, book }) {
   // What is unpaid from before a resident moved in is, to them, one old balance.
   const [own, old] = partition(
-    openDebts(book),
+    openDebts(book).filter(({ tenantId }) => [null, tenantId].includes(viewer.tenancyIn(unit.id))),
     ({ dueDate }) => dueDate >= viewer.seesFrom(unit.id),
   );
   const open = [...(old.length > 0 ? [oldBalanceOf(sumOf(old, leftOf))] : []), ...own];

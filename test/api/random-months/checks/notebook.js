@@ -13,7 +13,16 @@ function cellOf(model, unit, period) {
   return {
     left,
     billed: sum(debts, net),
-    state: debts.length === 0 ? 'none' : left > 0 ? unpaid : isEarly ? 'ahead' : 'paid',
+    state:
+      debts.length === 0
+        ? 'none'
+        : sum(debts, net) === 0
+          ? 'waived'
+          : left > 0
+            ? unpaid
+            : isEarly
+              ? 'ahead'
+              : 'paid',
   };
 }
 

@@ -64,10 +64,12 @@ pay.weight = 8;
 
 export const sendTransfer = async (step) =>
   send(step.owner, step, { proofFileId: await uploadPhoto(step.owner.person) });
-sendTransfer.weight = 2;
+sendTransfer.weight = 3;
 
 export async function review({ b, owner, model, any, amount }) {
-  const payment = any(model.payments.filter(({ pending }) => pending));
+  const payment = any(
+    model.payments.filter(({ pending, voided }) => pending && (!voided || amount === 1)),
+  );
   if (!payment) return;
   const [client, move, body] = any([
     [b, 'confirm', {}],
@@ -79,6 +81,6 @@ export async function review({ b, owner, model, any, amount }) {
   if (move !== 'confirm') payment.voided = true;
   else if (answer) confirm(model, Object.assign(payment, body), answer);
 }
-review.weight = 2;
+review.weight = 4;
 
 export const voidPayment = voiding('payments');

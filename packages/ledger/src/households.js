@@ -1,0 +1,35 @@
+import { periodOf } from './days.js';
+
+export const HOUSEHOLD_ROLES = ['owner', 'tenant'];
+
+export const isTenancy = ({ role }) => role === 'tenant';
+
+/** A unit's households from its stored `rows`. The present owner's name and phone are the unit's. */
+export function householdsOf({ id, ownerName, phone }, rows = []) {
+  const first = { id, unitId: id, role: 'owner', firstDay: null, lastDay: null, state: 'present' };
+  return (rows.every(isTenancy) ? [first, ...rows] : rows).map((one) =>
+    !isTenancy(one) && one.state === 'present' ? { ...one, name: ownerName, phone } : one,
+  );
+}
+
+export const householdOn = (households, role, day) =>
+  households.findLast(
+    (one) =>
+      one.role === role &&
+      (!one.firstDay || one.firstDay <= day) &&
+      (!one.lastDay || day <= one.lastDay),
+  );
+
+export const occupantOn = (households, day) =>
+  householdOn(households, 'tenant', day) ?? householdOn(households, 'owner', day);
+
+/** The id of the tenant whose charge this is, or null for the owner's. A month's dues go to its first. */
+export function tenantOf({ kind, period, dueDate, ownersPay }, tenancies) {
+  const isWithin = ({ firstDay, lastDay, inherits }) => {
+    if (kind === 'opening') return inherits;
+    if (kind !== 'dues')
+      return (inherits || firstDay <= dueDate) && (!lastDay || dueDate <= lastDay);
+    return (inherits || periodOf(firstDay) <= period) && (!lastDay || period <= periodOf(lastDay));
+  };
+  return (!ownersPay && tenancies.find(isWithin)?.id) || null;
+}

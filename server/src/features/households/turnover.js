@@ -1,0 +1,75 @@
+import { isTenancy, roleCan, viewerOf } from '@sullam/ledger';
+import { omit } from 'es-toolkit';
+
+/** Whether people of this role are the ones that a new owner, or a new tenant, takes the place of. */
+export const isOnSideOf = (household, role) => isTenancy(household) !== roleCan(role, 'seeHistory');
+
+async function takeUnitFrom(ctx, member, unitId) {
+  const { store } = ctx;
+  const { id, userId, buildingId } = member;
+  const unitIds = member.unitIds.filter((held) => held !== unitId);
+  const isOnlyHolder = roleCan(member.role, 'sendMoney');
+  if (isOnlyHolder && unitIds.length === 0) {
+    await store.notifications.remove({ userId, buildingId });
+    await store.memberships.remove({ id });
+  } else {
+    await store.memberships.update(
+      { id },
+      {
+        unitIds,
+        moveIns: omit(member.moveIns, [unitId]),
+        households: omit(member.households, [unitId]),
+      },
+    );
+  }
+  ctx.log('member.moved', { userId, unitId });
+}
+
+/** Ends the access, and the open codes, of all on this household's side of the unit but the `staying`. */
+async function endAccess(ctx, household, staying) {
+  const { store, building } = ctx;
+  const { unitId } = household;
+  const isAffected = ({ unitIds, role }) => unitIds.includes(unitId) && isOnSideOf(household, role);
+  for (const member of await store.memberships.find({ buildingId: building.id })) {
+    const own = viewerOf(member, building).householdIn(unitId);
+    const isLeaving =
+      isAffected(member) || (member.unitIds.includes(unitId) && own === household.id);
+    if (isLeaving && !staying.includes(own)) await takeUnitFrom(ctx, member, unitId);
+  }
+  const open = await store.invites.find({ buildingId: building.id, usedBy: null });
+  const ending = open.filter(
+    (invite) =>
+      isAffected(invite) &&
+      roleCan(invite.role, 'sendMoney') &&
+      !staying.includes(invite.householdId),
+  );
+  await store.invites.remove({ id: ending.map(({ id }) => id) });
+}
+
+async function enter(ctx, household, state, staying) {
+  const { store } = ctx;
+  const { id, unitId, name, phone } = household;
+  await store.households.update({ id }, { state });
+  await endAccess(ctx, household, staying);
+  ctx.touch([unitId]);
+  if (isTenancy(household)) return;
+  const unit = await store.units.findOne({ id: unitId });
+  if (state === 'present') await store.units.update({ id: unitId }, { ownerName: name, phone });
+  else if (household.state === 'present')
+    await store.households.update({ id }, { name: unit.ownerName, phone: unit.phone });
+}
+
+export const stateOn = ({ firstDay, lastDay }, today) =>
+  lastDay && lastDay < today ? 'former' : firstDay > today ? 'coming' : 'present';
+
+/** Acts on each first or last day that has come: the old people go, and the new take their place. */
+export async function followHouseholds(ctx) {
+  const { store, building, today } = ctx;
+  const rows = await store.households.find(
+    { buildingId: building.id, state: ['coming', 'present'] },
+    { order: ['seq'] },
+  );
+  const staying = rows.filter((one) => stateOn(one, today) !== 'former').map(({ id }) => id);
+  for (const household of rows.filter((one) => stateOn(one, today) !== one.state))
+    await enter(ctx, household, stateOn(household, today), staying);
+}
