@@ -1,4 +1,4 @@
-import { expect, signUp, test } from './support/test.js';
+import { signUp, test } from './support/test.js';
 
 test('check 1: a new user creates a building of 4 units, with a balance of 0 and 60 trial days', async ({
   open,

@@ -61,6 +61,8 @@ export async function tourOf({ treasurer: b, resident, owner, expired, kuwait },
         );
       },
     ],
+    ['type-names', b, 'add-units', taps('unitList.fromPaper')],
+    ['type-debts', b, 'add-units', taps('unitList.fromPaper', 'unitList.typing.debt tab')],
     ['dues', b, 'dues'],
     ['dues-by-area', kuwait, 'dues'],
     ['dues-billed', b, 'dues?period=2027-05'],

@@ -3,6 +3,7 @@ import { getAllTimezones, getCountry, getCountryForTimezone } from 'countries-an
 import { once } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../shared/i18n';
 import { currencyOf, deviceCountry, deviceTimeZone } from '../../shared/i18n/device';
 import { Bound, Button, Card, Columns, NumberField, SelectField, TextField } from '../../shared/ui';
@@ -90,16 +91,19 @@ export function BuildingFields({ form, isNew, onCurrency }) {
             describe={describeZone}
           />
         )}
+        {!showsZone && (
+          <Button
+            look="plain"
+            icon="clock-outline"
+            title={describeZone(timeZone).title}
+            label={`${t('building.timeZone')}: ${describeZone(timeZone).title}`}
+            onPress={() => showZone(true)}
+            style={styles.zone}
+          />
+        )}
       </Columns>
-      {!showsZone && (
-        <Button
-          look="plain"
-          icon="clock-outline"
-          title={describeZone(timeZone).title}
-          label={`${t('building.timeZone')}: ${describeZone(timeZone).title}`}
-          onPress={() => showZone(true)}
-        />
-      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ zone: { flexGrow: 1 } });

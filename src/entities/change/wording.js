@@ -5,6 +5,7 @@ const DAYS = ['date', 'openedOn', 'endDate'];
 export function valueWords(f, name, value) {
   if (value === null || value === undefined) return f.t('activity.nothing');
   if (name === 'openingBalance') return f.balance(value, f.money);
+  if (name === 'openingMonths') return f.months(value.map(({ period }) => period));
   if (MONEY.includes(name)) return f.money(value);
   if (DAYS.includes(name)) return f.day(value);
   const term = {

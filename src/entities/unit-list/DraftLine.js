@@ -4,8 +4,10 @@ import { CardSlice, Text } from '../../shared/ui';
 import { UnitLine } from '../unit/parts';
 import { weightsOf } from '../unit/status';
 
-export const monthsOwed = (f, { openingMonths }) =>
-  f.months((openingMonths ?? []).map(({ period }) => period));
+export function monthsOwed(f, { openingMonths }) {
+  const month = openingMonths?.[0] && f.month(openingMonths[0].period);
+  return openingMonths?.length > 1 ? f.t('unitList.since', { month }) : month;
+}
 
 function changesText(f, unit) {
   const shows = {

@@ -5,7 +5,13 @@ import { savedAs } from '../storage/durable';
 /** `digits` is `device`, `arabic` or `latin`; `theme` is `system`, `light` or `dark`. */
 export const usePreferences = create(
   persist(
-    () => ({ language: 'ar', digits: 'device', theme: 'system', unitsView: 'list' }),
+    () => ({
+      language: 'ar',
+      digits: 'device',
+      theme: 'system',
+      unitsView: 'list',
+      setUpBuildingIds: [],
+    }),
     savedAs('preferences'),
   ),
 );

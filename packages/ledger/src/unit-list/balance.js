@@ -1,11 +1,15 @@
-import { isBlank, readMoney, sideIn } from './cells.js';
+import { isBlank, isPaidMark, readMoney, sideIn } from './cells.js';
 import { MONEY_KINDS, saysArrears, saysEarlier, statedDirection } from './headings.js';
 import { yearIn } from './months.js';
-import { isMost, namesTotal, wordsOf } from './words.js';
+import { anyOf, isMost, namesTotal, wordsOf } from './words.js';
 
 /** The sign that a role's positive figure has in a balance, where a debt is negative. */
 const SIGNS = { debt: -1, owed: -1, credit: 1 };
 export const BALANCE_ROLES = ['debt', 'credit', 'balance'];
+
+const saysNet = anyOf('net صافي');
+const isBareDue = (heading) =>
+  /^(amount |montant )?(due?|مبلغ مستحق|مستحق|مبلغ مطلوب|مطلوب)$/.test(wordsOf(heading).join(' '));
 
 const figureAt = ({ cells }, i, building) =>
   isBlank(cells[i]) ? {} : readMoney(cells[i], building);
@@ -25,8 +29,15 @@ export function chooseBalance(table, building) {
   // Beside a grid, only what was brought forward counts: the rest is worked out from the months.
   if (columns.includes('month')) {
     const gridYear = months[columns.indexOf('month')].year ?? table.year ?? Infinity;
+    const hasGap = ({ cells }) => columns.some((role, i) => role === 'month' && !cells[i]);
+    const standsAhead = (i) =>
+      table.kinds[i] === 'arrears' &&
+      i < columns.indexOf('month') &&
+      rows.some((row) => sumAt(row, [i], building) && !hasGap(row));
     const brought = (...kinds) =>
-      free(...kinds).filter((i) => isEarlier(i) || yearIn(headings[i]) < gridYear);
+      free(...kinds).filter(
+        (i) => isEarlier(i) || standsAhead(i) || yearIn(headings[i]) < gridYear,
+      );
     return {
       ...as('debt', brought('arrears', 'remaining', 'due')),
       ...as('credit', brought('credit')),
@@ -45,7 +56,15 @@ export function chooseBalance(table, building) {
     };
     const isFilled = (i) => rows.some(({ cells }) => cells[i]);
     const unnamed = [...parts.filter((i) => !yearIn(headings[i]) && !months[i]), ...free('total')];
-    const total = parts.filter(isFilled).findLast(says(namesTotal)) ?? unnamed.findLast(isSum);
+    // "Amount due" beside "Past due" includes it, if it is never the smaller.
+    const includesRest = (i) =>
+      isBareDue(headings[i]) &&
+      free('paid').length === 0 &&
+      rows.every((row) => 2 * sumAt(row, [i], building) >= sumAt(row, parts, building));
+    const total =
+      parts.filter(isFilled).findLast(says((words) => namesTotal(words) || saysNet(words))) ??
+      unnamed.findLast(isSum) ??
+      parts.findLast(includesRest);
     return total === undefined ? parts : [total];
   }
 
@@ -68,9 +87,12 @@ export function chooseBalance(table, building) {
     return { ...as('debt', debts), ...credits, ...as('credit', paid), ...as('balance', opening) };
   }
   if (free('balance').length > 0) return as('balance', free('balance').slice(-1));
-  // Under the title "Arrears", or beside the months late, a plain "Amount" or "2026" is one.
+  // Under the title "Arrears", or beside a status or the months late, a plain "Amount" or "2026" is one.
   const plain = [...free('amount', 'total'), ...free(undefined).filter((i) => yearIn(headings[i]))];
-  const isOfArrears = saysArrears(wordsOf(title)) || free('count').some(says(saysArrears));
+  const isOfArrears =
+    saysArrears(wordsOf(title)) ||
+    columns.includes('side') ||
+    free('count').some(says(saysArrears));
   return isOfArrears ? as('debt', totalOr(plain)) : {};
 }
 
@@ -95,7 +117,8 @@ export function directionOf(table, at, { positiveIs, ...building }) {
   const { columns, headings, rows } = table;
   const role = columns[at];
   const worked = role === 'balance' && workedSides(table, at, building);
-  const sides = worked || rows.map(({ cells }) => sideIn(cells[columns.indexOf('side')] ?? ''));
+  const statuses = rows.map(({ cells }) => cells[columns.indexOf('side')] ?? '');
+  const sides = worked || statuses.map(sideIn);
   const bare = rows
     .map((row, index) => ({ index, ...figureAt(row, at, building) }))
     .filter(({ value, side, index }) => value && !side && !sides[index]);
@@ -107,15 +130,23 @@ export function directionOf(table, at, { positiveIs, ...building }) {
   const sign = known ?? SIGNS[positiveIs] ?? likely;
   return {
     doubt: known ? undefined : bare.find(({ value }) => value < 0 === isMostlyMinus),
-    signed: ({ value, side }, index) =>
-      side || sides[index] ? Math.abs(value) * (side || sides[index]) : value * sign,
+    signed({ value, side }, index) {
+      if (value > 0 && statuses[index] && isPaidMark(statuses[index])) return 0;
+      return side || sides[index] ? Math.abs(value) * (side || sides[index]) : value * sign;
+    },
   };
+}
+
+/** The headings of debt columns that add to each other, or to a grid's months. */
+export function addedUpIn({ columns, headings, grid }) {
+  const debts = headings.filter((heading, i) => heading && columns[i] === 'debt');
+  return debts.length > (grid.length > 0 ? 0 : 1) ? debts : [];
 }
 
 /** The columns of figures that nothing reads, so that she can be told before saving. */
 export function leftOutOf(table, building) {
   const { columns, headings, rows } = table;
-  return headed(table, ...MONEY_KINDS, 'fee', 'count', undefined).flatMap((index) => {
+  return headed(table, ...MONEY_KINDS, 'fee', 'count', 'label', undefined).flatMap((index) => {
     if (columns[index]) return [];
     const figures = rows.map((row) => figureAt(row, index, building));
     const read = figures.filter(({ value, error }) => value || error);

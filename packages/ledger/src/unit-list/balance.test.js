@@ -25,6 +25,13 @@ const CERTAIN = [
   ['Water arrears|Lift arrears', ['30|40', '|5'], [-70, -5]],
   ['متأخرات 2024|متأخرات 2025|المديونية', ['30|40|70', '|5|5'], [-70, -5]],
   ['Arrears 2024|Arrears 2025|Total arrears', ['30|30|70'], [-70]],
+  ['Past due|Amount due', ['30|70', '0|5'], [-70, -5]],
+  ['مديونية 2025|المسدد|صافي المديونية', ['90|20|70'], [-70]],
+  ['Arrears to date|Late fee %', ['70|5'], [-70]],
+  ['قيمة الحصة المستحقة', ['70'], [-70]],
+  ['Amount due|Status', ['70|Paid', '70|Unpaid'], [0, -70]],
+  ['المبلغ|حالة السداد', ['70|مسدد', '70|غير مسدد'], [0, -70]],
+  ['Arrears|Status', ['70|Paid'], [-70]],
   ['Months overdue|Amount overdue', ['2|70'], [-70]],
   ['عدد الأشهر المتأخرة حتى 2026|المتأخرات', ['2|70'], [-70]],
   ['Nombre de mois de retard|Montant', ['2|70'], [-70]],
@@ -57,8 +64,10 @@ test('a balance that could run either way is asked about, with one of its own ro
 test('a column of amounts that is left out is named, until she gives it a role', () => {
   const table = ['Arrears|Lift|Notes', ['70|500|away']];
   assert.deepEqual(read(...table).leftOut, [{ sheet: 0, index: 2, heading: 'Lift' }]);
-  const { balances, leftOut } = read(...table, { edits: { 0: { columns: { 2: 'debt' } } } });
-  assert.deepEqual([balances, leftOut], [[-570], []]);
+  const { balances, leftOut, addedUp } = read(...table, {
+    edits: { 0: { columns: { 2: 'debt' } } },
+  });
+  assert.deepEqual([balances, leftOut, addedUp], [[-570], [], ['Arrears', 'Lift']]);
 });
 
 test('a band over two columns is part of both headings', () => {

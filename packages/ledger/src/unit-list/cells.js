@@ -23,6 +23,10 @@ export const isPaidMark = oneOf(
    réglé,soldé,à jour,خالص,خالصة,مسدد,مسددة,سدد,سددت,مسدد بالكامل,تم,تم السداد,تم الدفع,تم التحصيل,
    دفع,دفعت,مدفوع,مدفوعة,واصل,مؤدى`,
 );
+export const isUnpaidMark = oneOf(
+  `✗,✘,❌,☐,unpaid,not paid,late,due,overdue,impayé,non payé,لم يدفع,لم تدفع,
+   لم يسدد,لم تسدد,لم يتم,لم يتم السداد,لم يتم الدفع,غير مسدد,غير مدفوع,متأخر,متأخرة,عليه,باقي`,
+);
 export const isExemptMark = oneOf('exempt,waived,free,exonéré,معفى,معفي,معفاة,معاف,إعفاء');
 const saysZero = oneOf('nil,zero,صفر');
 

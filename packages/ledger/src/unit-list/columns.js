@@ -1,8 +1,8 @@
-import { readPhone, sideIn } from './cells.js';
+import { isPaidMark, isUnpaidMark, readPhone, sideIn } from './cells.js';
 import { toLatinDigits } from '../digits.js';
 import { cycleIn } from './headings.js';
 import { partLabel } from './label-cells.js';
-import { isMost, namesUnit, wordsOf } from './words.js';
+import { anyOf, isMost, namesUnit, wordsOf } from './words.js';
 
 /** What the admin can say that a column holds. */
 export const UNIT_COLUMNS = [
@@ -19,11 +19,13 @@ export const UNIT_COLUMNS = [
   'balance',
 ];
 
-const REPEATABLE = [null, 'place', 'debt', 'credit', 'month'];
+const REPEATABLE = [null, 'place', 'ownerName', 'debt', 'credit', 'month'];
 const SAMPLE_ROWS = 40;
 const STATUS = /^(owner|tenant|propriétaire|locataire|مالك|مست[أا]جر)$/i;
 // Under any other heading, such as "Arrears to December", a month's name makes no grid.
 const GRID_KINDS = [undefined, 'paid', 'fee', 'amount'];
+
+const saysPartOfName = anyOf('first last family surname prénom لقب عائلة');
 
 /** Each column's role, but for the balance, which `chooseBalance` finds once the units are known. */
 export function guessColumns({ headings, kinds, months, body }, building) {
@@ -43,6 +45,7 @@ export function guessColumns({ headings, kinds, months, body }, building) {
       [undefined, ...among].includes(kinds[i]) && isMost(sample(i), test);
   const hasNoHeader = !headings.some(Boolean);
   const isSerial = (i) => isMost(sample(i), (cell, row) => toLatinDigits(cell) === String(row + 1));
+  const holdsNames = holding((cell) => /^\p{L}\D{2,}$/u.test(cell));
   function give(role, ...tests) {
     const firsts = tests.map((test) => columns.findIndex((taken, i) => !taken && test(i)));
     const at = firsts.find((i) => i >= 0);
@@ -59,6 +62,12 @@ export function guessColumns({ headings, kinds, months, body }, building) {
     holding((cell) => /^[A-Z]{1,2}-?\d{1,4}$/i.test(cell)),
     headed('number'),
     headed('floor'),
+    (i) =>
+      hasNoHeader &&
+      i === 1 &&
+      isSerial(0) &&
+      holdsNames(2) &&
+      holding((cell) => /^[\d٠-٩]{1,4}$/.test(cell))(i),
     (i) => !headings.slice(0, i + 1).some(Boolean) && sample(i).length > 0,
   );
   give(
@@ -67,14 +76,26 @@ export function guessColumns({ headings, kinds, months, body }, building) {
     holding((cell) => /^[+0٠]/.test(cell) && readPhone(cell, building).value),
   );
   give('side', holding(sideIn, 'other', 'typeName', 'balance'));
+  // "Paid" settles an amount that was asked for. Beside arrears it is about this month only.
+  if (!kinds.some((kind) => ['arrears', 'remaining', 'balance', 'paid'].includes(kind)) && !isGrid)
+    give(
+      'side',
+      holding((cell) => isPaidMark(cell) || isUnpaidMark(cell), 'other'),
+    );
   give(
     'ownerName',
     ...['ownerName', 'name', 'occupant'].map(
       // A column of "Owner" and "Tenant" says who lives there, and names nobody.
       (kind) => (i) => kinds[i] === kind && !isMost(sample(i), (cell) => STATUS.test(cell)),
     ),
-    (i) => hasNoHeader && holding((cell) => /^\p{L}\D{2,}$/u.test(cell))(i),
+    (i) => hasNoHeader && holdsNames(i),
   );
+  if (
+    headings.some(
+      (heading) => saysPartOfName(wordsOf(heading)) && kinds[headings.indexOf(heading)] === 'name',
+    )
+  )
+    give('ownerName', headed('name'));
   for (const role of ['areaM2', 'shares']) give(role, headed(role));
   give(
     'fee',

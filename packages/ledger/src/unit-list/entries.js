@@ -2,6 +2,7 @@ import { BALANCE_ROLES, directionOf } from './balance.js';
 import { FIELD_READERS, isBlank, readMoney, readText } from './cells.js';
 import { monthReader } from './grid.js';
 import { labelKey } from './label.js';
+import { rowKey } from './rows.js';
 
 function labelFault(label, seen) {
   if (!label) return 'label_missing';
@@ -32,11 +33,12 @@ export function readEntries(table, options) {
   const seen = new Set();
   const problems = [];
 
-  const entries = rows.flatMap(({ line, cells, label, ownerName }, rowIndex) => {
+  const entries = rows.flatMap(({ line, shift, cells, label, ownerName }, rowIndex) => {
     const flag = (index, code) =>
       problems.push({
         sheet,
         line,
+        shift,
         index,
         label,
         heading: headings[index],
@@ -48,7 +50,9 @@ export function readEntries(table, options) {
     if (fault) return [];
     seen.add(labelKey(label));
 
-    const spill = options.edits?.[sheet]?.mended?.[line] ? -1 : spillIn(cells, headings);
+    const spill = options.edits?.[sheet]?.mended?.[rowKey({ line, shift })]
+      ? -1
+      : spillIn(cells, headings);
     function read(index, reader) {
       const result =
         index === spill ? { error: 'extra_cell' } : reader(cells[index] ?? '', options);
@@ -63,6 +67,7 @@ export function readEntries(table, options) {
       if (!result) return;
       if (directions[index])
         entry.balance = (entry.balance ?? 0) + directions[index].signed(result, rowIndex);
+      else if (role === 'ownerName' && entry.fields[role]) entry.fields[role] += ` ${result.value}`;
       else entry.fields[role] = result.value;
     });
     // A month that cannot be read is held against nobody.

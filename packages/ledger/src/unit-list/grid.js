@@ -1,18 +1,15 @@
 import { sumOf } from '../money.js';
-import { isBlank, isExemptMark, isPaidMark, readMoney } from './cells.js';
+import { isBlank, isExemptMark, isPaidMark, isUnpaidMark, readMoney } from './cells.js';
 import { oneOf } from './words.js';
 
 const saysYes = oneOf('yes,y,true,vrai,oui,p,نعم,صح');
-const saysUnpaid = oneOf(
-  `✗,✘,❌,☐,no,n,false,faux,non,unpaid,not paid,late,due,overdue,impayé,non payé,لا,لم يدفع,لم تدفع,
-   لم يسدد,لم تسدد,لم يتم,لم يتم السداد,لم يتم الدفع,غير مسدد,غير مدفوع,متأخر,متأخرة,عليه,باقي`,
-);
+const saysNo = oneOf('no,n,false,faux,non,لا');
 // Some treasurers cross off what is paid, and others what is not.
 const isCross = oneOf('x,×,✕,✖,☒,*');
 
 /** A month's cell as `{ value }`: an amount, or `paid`, `unpaid`, `exempt` or `cross`. */
 function readMonthCell(cell, building) {
-  if (isBlank(cell) || saysUnpaid(cell)) return { value: 'unpaid' };
+  if (isBlank(cell) || isUnpaidMark(cell) || saysNo(cell)) return { value: 'unpaid' };
   if (isPaidMark(cell) || saysYes(cell)) return { value: 'paid' };
   if (isExemptMark(cell)) return { value: 'exempt' };
   if (isCross(cell)) return { value: 'cross' };

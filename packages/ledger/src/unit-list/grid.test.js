@@ -84,6 +84,11 @@ test('a month over an amount and a receipt number is read from the amount', () =
   assert.deepEqual(owed(grid), ['-30 2027-02:30']);
 });
 
+test('quarters are not taken for months', () => {
+  const { through, leftOut } = read(sheet('2026', 'Lot|T1|T2|T3', '1|60|60|60'));
+  assert.deepEqual([through, leftOut.length], [undefined, 3]);
+});
+
 test('a sheet a year is one grid, each with its own fee, and nothing is carried twice', () => {
   const book = [
     sheet('مصروفات 2026', 'البند|نوفمبر|ديسمبر', 'الكهرباء|90|80'),

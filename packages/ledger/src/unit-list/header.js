@@ -42,6 +42,26 @@ function stacked(upper, lower) {
   });
 }
 
+/** Tables printed side by side become one. A row's `shift` is the column that it began in. */
+function unfolded(headings, body) {
+  const named = headings.slice(0, headings.findLastIndex(Boolean) + 1);
+  const first = named.findIndex(Boolean);
+  const width = named.indexOf(named[first], first + 1) - first;
+  const repeats =
+    width > 1 && named.every((text, i) => i < first + width || text === named[i - width]);
+  if (!repeats) return { headings, body };
+  const shifts = named.flatMap((_, i) => (i >= first && (i - first) % width === 0 ? [i] : []));
+  const part = (cells, shift) => cells.slice(shift, shift + width);
+  return {
+    headings: part(named, first),
+    body: shifts
+      .flatMap((shift) =>
+        body.map(({ line, cells }) => ({ line, shift, cells: part(cells, shift) })),
+      )
+      .filter(({ cells }) => cells.some(Boolean)),
+  };
+}
+
 /**
  * Finds the header among the first rows. Gives its `headings`, the `titles` above it and the
  * `body` below. `hasHeader` overrules whether there is one.
@@ -54,9 +74,6 @@ export function splitAtHeader(rows, hasHeader) {
   const best = candidates.sort((a, b) => b.score - a.score)[0];
   const { at = 0, height = 0, cells = [] } = best?.score || hasHeader ? best : {};
   const width = rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
-  return {
-    headings: Array.from({ length: width }, (_, i) => cells[i] ?? ''),
-    titles: rows.slice(0, at),
-    body: rows.slice(at + height),
-  };
+  const headings = Array.from({ length: width }, (_, i) => cells[i] ?? '');
+  return { titles: rows.slice(0, at), ...unfolded(headings, rows.slice(at + height)) };
 }

@@ -1,6 +1,8 @@
 import { isYear, namedMonth } from './months.js';
 import { anyOf, namesBlock, namesFloor, namesTotal, namesUnit, oneOf, wordsOf } from './words.js';
 
+const AS_OF_DATE = /(to|till|as of|as on|à la) date|(حتى|في|إلى) تاريخ\S*/i;
+
 const both = (first, second) => (words) => first(words) && second(words);
 
 export const saysArrears = anyOf(
@@ -50,7 +52,13 @@ const KINDS = [
     ),
   ],
   ['areaM2', anyOf('area size sqm m2 surface superficie مساحة متر م2')],
-  ['shares', anyOf('share shares tantième tantièmes millièmes quote حصة حصص أسهم سهم نسبة')],
+  [
+    'shares',
+    both(
+      anyOf('share shares tantième tantièmes millièmes quote حصة حصص أسهم سهم نسبة'),
+      (words) => ![saysDue, saysArrears, saysPaid].some((says) => says(words)),
+    ),
+  ],
   ['fee', (words) => saysMonthly(words) && !saysArrears(words) && !saysPaid(words)],
   ['remaining', anyOf('remaining remainder reste restant reliquat متبقي متبقية باقي')],
   ['arrears', saysArrears],
@@ -115,21 +123,23 @@ function isCount(words) {
 /** What a heading says that its column holds, or undefined if it is no heading that we know. */
 export function kindOf(heading) {
   if (isSerial(heading)) return 'serial';
-  const words = wordsOf(heading);
+  const words = wordsOf(heading.replace(AS_OF_DATE, ' '));
   const isTwoSided = saysCredit(words) && (saysArrears(words) || saysDue(words));
   if (isTwoSided || statedDirection(heading)) return 'balance';
 
   const kind = KINDS.find(([, says]) => says(words))?.[0];
   const numbers = words.filter((word) => /^\d+$/.test(word) && !isYear(word));
-  if (MONEY_KINDS.includes(kind)) return isCount(words) ? 'count' : kind;
+  if (MONEY_KINDS.includes(kind)) return isCount(words) || /[%٪]/.test(heading) ? 'count' : kind;
   // «شقة ١» and "120 m2" are data, but "Phone 2" is a heading.
   return numbers.length > 0 && kind !== 'phone' ? undefined : kind;
 }
 
-export const saysEarlier = anyOf(
-  `opening previous prior old brought carried forward initial ancien anciens antérieur antérieurs
+const saysPrevious = anyOf(
+  `opening previous prior old brought initial ancien anciens antérieur antérieurs
    report سابق سابقة قديم قديمة مرحل مرحلة افتتاحي أول قبل`,
 );
+
+export const saysEarlier = (words) => saysPrevious(words) || / b ?[fd]$/.test(words.join(' '));
 
 const CYCLES = [
   [3, anyOf('quarter quarterly trimestre trimestriel trimestrielle ربع فصلي')],

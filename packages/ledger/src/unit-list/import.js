@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { WEIGHT_SCALE } from '../typed-number.js';
-import { leftOutOf } from './balance.js';
+import { addedUpIn, leftOutOf } from './balance.js';
 import { readEntries } from './entries.js';
 import { monthFigures, openingOf } from './grid.js';
 import { cycleIn } from './headings.js';
@@ -40,7 +40,7 @@ function unitOf({ fields, balance = 0, months }, answers) {
  *
  * `options` holds the building's `currency`, `decimals` and `country`; `latest`, the last month
  * that may count; the answers to any questions; the `sheet` to read, and whether `alone`; and
- * `edits`, by sheet: `{ hasHeader, columns: { index: role }, mended: { line: { index: text } }, kept }`.
+ * `edits`, by sheet: `{ hasHeader, columns: { index: role }, mended: { rowKey: { index: text } }, kept }`.
  */
 export function readUnitList(sheets, options) {
   const all = sheets.map((sheet, index) => layOut(sheet, index, options));
@@ -76,10 +76,10 @@ export function readUnitList(sheets, options) {
       .filter((entry) => entry.balance === undefined && entry.months.length === 0)
       .map(({ fields }) => fields.label),
     leftOut: fault ? [] : fromEach((table) => leftOutOf(table, options)),
+    addedUp: addedUpIn(tables[0]),
     skipped: fromEach(({ skipped }) =>
-      skipped.map(({ line, cells, reason }) => ({
-        line,
-        reason,
+      skipped.map(({ cells, ...row }) => ({
+        ...row,
         text: cells.filter(Boolean).join('  '),
       })),
     ),

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countedLabels, floorLabels, readTable, readUnitList, unitListTotals } from '../index.js';
+import {
+  countedLabels,
+  floorLabels,
+  readTable,
+  readUnitList,
+  rowKey,
+  unitListTotals,
+} from '../index.js';
 
 const EGP = { currency: 'EGP', decimals: 2, country: 'EG', latest: '2027-05' };
 const read = (text, options) => readUnitList(readTable(text), { ...EGP, ...options });
@@ -117,6 +124,19 @@ test('what is no unit is skipped and listed, and can be taken back', () => {
   assert.equal(read(text, { edits: { 0: { kept: [10] } } }).units[2].label, 'Conciergerie');
   assert.deepEqual(problemsOf('Flat|Debt\n1|40\n2|60\n|100'), []);
   assert.deepEqual(problemsOf('م|الشقة|المتأخرات\n1|7|40\n2||0\n3'), []);
+});
+
+test('tables side by side are one list, and a name in two columns is one name', () => {
+  const text = 'الشقة|المتأخرات||الشقة|المتأخرات\n1|5||3|؟\n2|6';
+  const [problem] = read(text).problems;
+  const mended = { [rowKey(problem)]: { [problem.index]: '7' } };
+  assert.deepEqual(read(text, { edits: { 0: { mended } } }).units, [
+    { label: '1', openingBalance: -500 },
+    { label: '2', openingBalance: -600 },
+    { label: '3', openingBalance: -700 },
+  ]);
+  assert.deepEqual(fieldOf('ownerName', 'Nom|Prénom|Lot\nAlami|Saïd|4'), ['Alami Saïd']);
+  assert.deepEqual(labelsOf('1|101|منى\n2|102|فؤاد'), ['101', '102']);
 });
 
 test('the first of two phones is kept, and one that is a digit short is refused', () => {

@@ -5,4 +5,5 @@ export * from './generate.js';
 export * from './import.js';
 export * from './label.js';
 export * from './preview-schema.js';
+export { rowKey } from './rows.js';
 export * from './table.js';

@@ -22,6 +22,9 @@ const MONTHS = new Map(
 const LEAST_NUMBERED = 3;
 
 const saysMonth = anyOf('month mois m شهر ش');
+const saysOtherSpan = anyOf(
+  'q t s trim trimestre quarter week days tranche instalment ربع أسبوع دفعة',
+);
 const isNumber = (word) => /^\d+$/.test(word);
 const isMonth = (number) => number >= 1 && number <= 12;
 export const isYear = (word) => /^20\d\d$/.test(word);
@@ -56,7 +59,7 @@ function figuresOf(heading) {
 
 /** Headings in figures: 1, 2, 3 or dates. The month is whichever figure counts up. */
 function numberedMonths(headings) {
-  const figures = headings.map(figuresOf);
+  const figures = headings.map((text) => figuresOf(saysOtherSpan(wordsOf(text)) ? '' : text));
   const readings = [0, 1].map((at) => {
     const months = figures.map(({ parts }) => parts.length <= 2 && isMonth(parts[at]) && parts[at]);
     const follows = (i) => months[i - 1] && months[i] === (months[i - 1] % 12) + 1;

@@ -17,6 +17,9 @@ const saysSummary = anyOf(
    مصروفات مصاريف إيرادات رصيد صافي متبقي باقي محصل متوسط عدد`,
 );
 
+/** Names a row in `edits`. Side by side, two rows share a line. */
+export const rowKey = ({ line, shift }) => (shift ? `${line}+${shift}` : line);
+
 const hasDigit = (text) => /[\d٠-٩۰-۹]/.test(text);
 const isPlace = (words) => (namesFloor(words) || namesBlock(words)) && !namesUnit(words);
 const startsAsTotal = (words) =>
@@ -40,7 +43,7 @@ function reasonOf(row, { headings, columns }) {
   if (filled.length === 0) return 'empty';
   const lead = wordsOf(label || filled[0]);
   const others = [cells.find(Boolean), cells[columns.indexOf('ownerName')] ?? ''].map(wordsOf);
-  if (startsAsTotal(lead) || others.some(isOnlyTotal)) return 'total';
+  if (startsAsTotal(lead) || (!namesUnit(lead) && others.some(isOnlyTotal))) return 'total';
   if (!columns[cells.findIndex(Boolean)] && startsAsTotal(others[0])) return 'total';
   if (repeatsHeader(row, headings)) return 'header';
   if (saysFootnote(lead.slice(0, 2))) return 'note';
@@ -66,17 +69,17 @@ function addsUp({ cells, label, filled }, above, building) {
 
 /**
  * Parts a table's body into the `rows` that are units and those `skipped`, each with its reason.
- * A unit's `section` is the floor or block heading above it. `isKept(line)` overrules a skip.
+ * A unit's `section` is the floor or block heading above it. `isKept(row)` overrules a skip.
  */
 export function sortRows(table, building, isKept) {
   const { body, columns, kinds } = table;
   const labelAt = columns.indexOf('label');
   const isCounter = (i) => !columns[i] && ['serial', 'number'].includes(kinds[i]);
-  const all = body.map(({ line, cells }) => {
+  const all = body.map(({ cells, ...at }) => {
     const filled = cells.filter(
       (cell, i) => cell && !isCounter(i) && (i === labelAt || !/^[-0]$/.test(cell)),
     );
-    const row = { line, cells, filled, label: isBlank(cells[labelAt]) ? '' : cells[labelAt] };
+    const row = { at, cells, filled, label: isBlank(cells[labelAt]) ? '' : cells[labelAt] };
     return { ...row, reason: reasonOf(row, table) };
   });
 
@@ -87,20 +90,20 @@ export function sortRows(table, building, isKept) {
   const last = units.findLast(({ filled }) => filled.some(hasDigit));
   if (units.length > 2 && last && addsUp(last, units.slice(0, units.indexOf(last)), building))
     last.reason = 'total';
-  const end = all.findLastIndex(({ reason }) => reason === 'total');
+  const end = all.findIndex(({ reason }, i) => reason === 'total' && i >= all.indexOf(last));
 
   const sorted = { rows: [], skipped: [] };
   // The first block's heading may stand above the header.
   const above = table.titles.at(-1)?.cells.find(Boolean) ?? '';
   const hasSections = all.some(({ reason }) => reason === 'place');
   let section = hasSections && isPlace(wordsOf(above)) ? above : undefined;
-  all.forEach(({ line, cells, filled, label, reason }, i) => {
+  all.forEach(({ at, cells, filled, label, reason }, i) => {
     const isAfterEnd = end >= 0 && i > end && !filled.some(hasDigit) && !namesUnit(wordsOf(label));
     const why =
       reason === 'place' && floorsAreUnits ? undefined : (reason ?? (isAfterEnd && 'note'));
-    if (!why || isKept(line)) return void sorted.rows.push({ line, cells, section });
+    if (!why || isKept(at)) return void sorted.rows.push({ ...at, cells, section });
     if (why === 'place') [section] = filled;
-    sorted.skipped.push({ line, cells, reason: why });
+    sorted.skipped.push({ ...at, cells, reason: why });
   });
   return sorted;
 }

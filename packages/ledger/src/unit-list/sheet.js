@@ -7,11 +7,11 @@ import { kindOf } from './headings.js';
 import { labelKey } from './label.js';
 import { partLabel, tellApart } from './label-cells.js';
 import { monthsOf, periodsOf, yearIn } from './months.js';
-import { sortRows } from './rows.js';
+import { rowKey, sortRows } from './rows.js';
 
 function mend(row, mended) {
-  if (!mended?.[row.line]) return row;
-  const cells = Object.assign([...row.cells], mended[row.line]);
+  if (!mended?.[rowKey(row)]) return row;
+  const cells = Object.assign([...row.cells], mended[rowKey(row)]);
   return { ...row, cells: Array.from(cells, (cell) => cell?.trim() ?? '') };
 }
 
@@ -82,7 +82,7 @@ export function layOut({ name, rows: all }, sheet, options) {
   const { rows, skipped } = sortRows(
     { ...table, titles, columns: known, body: body.map((row) => mend(row, mended)) },
     options,
-    (line) => kept.includes(line),
+    (row) => kept.includes(rowKey(row)),
   );
   const balance = chooseBalance({ ...table, columns: guessed, rows }, options);
   const columns = withChoices(Object.assign([...guessed], balance), chosen);

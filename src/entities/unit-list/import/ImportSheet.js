@@ -68,7 +68,7 @@ export function ImportSheet({ building, units, terms, onDone, onClose }) {
     </>
   );
   const action = f.facts(
-    (added > 0 || drafts.length === 0) && t('unitList.add', { count: added }),
+    added > 0 && t('unitList.add', { count: added }),
     drafts.length > added && t('unitList.update', { count: drafts.length - added }),
   );
   const footer = (
@@ -78,7 +78,11 @@ export function ImportSheet({ building, units, terms, onDone, onClose }) {
           {isReady ? totalsText(f, result.units) : t('unitList.answerFirst')}
         </Caption>
       )}
-      <Button title={action} disabled={drafts.length === 0 || isTooMany} onPress={add} />
+      <Button
+        title={action || t('units.add')}
+        disabled={drafts.length === 0 || isTooMany}
+        onPress={add}
+      />
     </>
   );
   return (

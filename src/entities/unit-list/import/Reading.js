@@ -1,4 +1,4 @@
-import { UNIT_COLUMNS } from '@sullam/ledger';
+import { UNIT_COLUMNS, rowKey } from '@sullam/ledger';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useFormat } from '../../../shared/i18n';
@@ -77,7 +77,7 @@ function SkippedRows({ result: { skipped }, keep }) {
     <>
       {skipped.slice(0, count).map((row) => (
         <Line
-          key={`${row.sheet} ${row.line}`}
+          key={`${row.sheet} ${rowKey(row)}`}
           dense
           sentence
           title={quote(f, row.text)}
@@ -104,7 +104,7 @@ function SkippedRows({ result: { skipped }, keep }) {
 export function Reading(reading) {
   const f = useFormat();
   const { t } = f;
-  const { columns, leftOut, skipped } = reading.result;
+  const { columns, leftOut, addedUp, skipped } = reading.result;
   const roles = uniq(columns.map(({ role }) => role).filter(Boolean));
   const [showsColumns, showColumns] = useState(false);
   const [showsSkipped, showSkipped] = useState(false);
@@ -121,6 +121,11 @@ export function Reading(reading) {
           {t('unitList.leftOut', {
             columns: f.list(uniq(leftOut.map((column) => nameOf(f, column)))),
           })}
+        </Notice>
+      )}
+      {addedUp.length > 0 && (
+        <Notice icon="sigma">
+          {t('unitList.addedUp', { columns: f.list(addedUp.map((heading) => quote(f, heading))) })}
         </Notice>
       )}
       <RowsCard>

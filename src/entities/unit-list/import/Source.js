@@ -36,7 +36,7 @@ export function Source({ source, result, choices, choose, paste, pick, setSheet 
         dense
         icon="file-table-outline"
         tone="green"
-        title={f.text(name)}
+        title={f.text(name.replace(/\.\w+$/, ''))}
         end={
           <IconButton
             icon="swap-horizontal"

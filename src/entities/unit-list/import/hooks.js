@@ -1,4 +1,4 @@
-import { RuleError, chooseColumn, readTable, readUnitList } from '@sullam/ledger';
+import { RuleError, chooseColumn, readTable, readUnitList, rowKey } from '@sullam/ledger';
 import { useMemo, useState } from 'react';
 import { pickList } from './pick-list';
 
@@ -55,10 +55,12 @@ export function useUnitImport({ currency, decimals, country }, latest) {
       if (role === 'balance') choose({ positiveIs: undefined });
       edit(sheet, ({ columns }) => ({ columns: chooseColumn(columns, index, role) }));
     },
-    mend: ({ sheet, line, index }, text) =>
-      edit(sheet, ({ mended }) => ({
-        mended: { ...mended, [line]: { ...mended?.[line], [index]: text } },
-      })),
-    keep: ({ sheet, line }) => edit(sheet, ({ kept = [] }) => ({ kept: [...kept, line] })),
+    mend(cell, text) {
+      const row = rowKey(cell);
+      edit(cell.sheet, ({ mended }) => ({
+        mended: { ...mended, [row]: { ...mended?.[row], [cell.index]: text } },
+      }));
+    },
+    keep: (row) => edit(row.sheet, ({ kept = [] }) => ({ kept: [...kept, rowKey(row)] })),
   };
 }

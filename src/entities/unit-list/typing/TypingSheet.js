@@ -1,12 +1,15 @@
 import { normalisePhone } from '@sullam/ledger';
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
+import { space } from '../../../shared/theme';
 import {
   Button,
   Caption,
   List,
   Segments,
   Sheet,
+  Stack,
   confirmDiscard,
   useSheet,
 } from '../../../shared/ui';
@@ -39,6 +42,11 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
   const change = (unit) => setTyped((old) => ({ ...old, [unit.id]: unit }));
   const scrollTo = (index) => list.current.scrollToIndex({ index, viewPosition: 0.4 });
 
+  function openAt(name, index) {
+    setColumn(name);
+    scrollTo(index);
+  }
+
   function goDown(from) {
     const index = units.indexOf(from) + 1;
     if (index === units.length) return inputs.current[from.id]?.blur();
@@ -63,8 +71,7 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
       const index = units.findIndex((unit) => faultIn(unit, name, building));
       if (index < 0) continue;
       setChecked(true);
-      setColumn(name);
-      return void scrollTo(index);
+      return openAt(name, index);
     }
     onDone(Object.values(typed), lastFee ? { through: terms.through } : {});
     return onClose();
@@ -73,16 +80,16 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
     (Object.keys(typed).length === 0 || (await confirmDiscard(t))) && onClose();
 
   const header = (
-    <>
+    <Stack gap="sm" style={styles.header}>
       <Segments
         value={column}
-        onChange={setColumn}
+        onChange={(name) => openAt(name, 0)}
         options={COLUMNS.map((value) => ({ value, title: t(`unitList.typing.${value}`) }))}
       />
       {column === 'debt' && (
         <Caption>{t('unitList.debtsOn', { day: f.day(building.openedOn) })}</Caption>
       )}
-    </>
+    </Stack>
   );
   const footer = (
     <>
@@ -111,9 +118,12 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
   return (
     <>
       <Sheet list title={t('unitList.fromPaper')} onClose={leave} footer={footer}>
-        <List still ref={list} header={header} items={units} renderItem={line} />
+        {header}
+        <List still ref={list} items={units} renderItem={line} />
       </Sheet>
       {sheet}
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg } });

@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useBilling, useBuilding, usePaths } from '../../../entities/building/hooks';
+import { sendNow } from '../../../entities/building/send-now';
+import { useMembers } from '../../../entities/member/hooks';
+import { useUnits } from '../../../entities/unit/hooks';
+import { pathsIn } from '../../../shared/api/paths';
+import { useItems, useRead } from '../../../shared/api/reads';
+import { usePreferences } from '../../../shared/session/preferences';
+import { toast } from '../../../shared/ui';
+
+export const putAway = ({ id }) =>
+  usePreferences.setState(({ setUpBuildingIds }) => ({
+    setUpBuildingIds: [...setUpBuildingIds, id],
+  }));
+
+export function useIsPutAway() {
+  const { id } = useBuilding();
+  return usePreferences(({ setUpBuildingIds }) => setUpBuildingIds.includes(id));
+}
+
+/** The steps `left`, and the `plan` while its first dues wait. With none, it ends for good. */
+export function useSetupSteps() {
+  const building = useBuilding();
+  const paths = usePaths();
+  const { billed, waiting } = useBilling();
+  const [units, members, invites] = [
+    useUnits().data,
+    useMembers().data,
+    useItems(paths.invites()).data,
+  ];
+  const hasBilled = billed.length + waiting.length > 0;
+  const mayBill = Boolean(building.hasFeePlan) && !hasBilled;
+  const plan = useRead(`${paths.building}/fee-plan`, {}, { enabled: mayBill }).data;
+
+  const isKnown = Boolean(units && members && invites);
+  const left = [
+    isKnown && units.length === 0 && 'units',
+    isKnown && !building.hasFeePlan && !hasBilled && 'fee',
+    isKnown && !building.howToPay && 'howToPay',
+    isKnown && members.length + invites.length === 1 && 'invites',
+  ].filter(Boolean);
+  const isDone = isKnown && hasBilled && left.length === 0;
+  useEffect(() => {
+    if (isDone) putAway(building);
+  }, [isDone, building]);
+
+  return { left, plan: mayBill && plan?.next.count > 0 && plan };
+}
+
+export async function billFirstDues(building, period) {
+  const { created } = await sendNow(building, 'post', pathsIn(building).dues(), { period });
+  toast(({ t }) => t('dues.created', { count: created }));
+}
