@@ -21,7 +21,8 @@ function readMonthCell(cell, building) {
 /** Gives a reader for a grid's cells. A few marks repeat thousands of times, so each is read once. */
 export function monthReader({ rows, grid }, building) {
   const indexes = grid.flatMap((month) => month.indexes);
-  const texts = new Set(rows.flatMap(({ cells }) => indexes.map((i) => cells[i] ?? '')));
+  const texts = new Set();
+  for (const { cells } of rows) for (const i of indexes) texts.add(cells[i] ?? '');
   const marks = new Map([...texts].map((text) => [text, readMonthCell(text, building)]));
   // Where the only figure is 1, it is a tick.
   const amounts = [...marks.values()].filter(({ value }) => value > 0);

@@ -18,7 +18,6 @@ const isAmount = (mark) => mark > 0;
  */
 export function gridQuestions(tables, entries, { latest, amountsAre }) {
   const periods = tables.flatMap(({ grid }) => grid.map(({ period }) => period));
-  const months = entries.flatMap((entry) => entry.months);
   const questions = [];
 
   if (!tables[0].isDated)
@@ -33,10 +32,13 @@ export function gridQuestions(tables, entries, { latest, amountsAre }) {
   if (amount && !hasTicks && tables.some(({ title }) => saysArrears(wordsOf(title))))
     questions.push({ about: 'amountsAre', ...cell, amount });
 
-  if (amountsAre !== 'owed' && months.some(({ fee }) => fee === undefined)) {
+  const lacksFee = entries.some(({ months }) => months.some(({ fee }) => fee === undefined));
+  if (amountsAre !== 'owed' && lacksFee) {
     const suggested =
       commonest(entries.map(({ fields }) => fields.fee).filter(isAmount)) ??
-      commonest(months.flatMap(({ marks }) => marks).filter(isAmount));
+      commonest(
+        entries.flatMap(({ months }) => months.flatMap(({ marks }) => marks)).filter(isAmount),
+      );
     questions.push({ about: 'fee', suggested });
   }
 
