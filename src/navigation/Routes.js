@@ -3,15 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
+import { pathsIn } from '../shared/api/paths';
+import { useOverlaid } from '../shared/api/reads';
 import { useFormat } from '../shared/i18n';
 import { useSession } from '../shared/session';
 import { BuildingContext } from '../shared/session/building-context';
 import { ScreensContext } from '../shared/session/screens-context';
 import { useColors } from '../shared/theme';
 import { PromptHost } from '../shared/ui/PromptHost';
+import { TapShield } from '../shared/ui/TapShield';
 import { ToastHost } from '../shared/ui/ToastHost';
 import { OpenDestination } from './OpenDestination';
-import { KeepBuildingCurrent, KeepUserCurrent } from './keep-current';
+import { KeepBuildingCurrent, KeepBuildingsCurrent, KeepUserCurrent } from './keep-current';
 import { linkingFrom } from './linking';
 import { Listener } from './Listener';
 import { presentation, sceneLayout } from './scene';
@@ -26,7 +29,8 @@ function themeOf({ scheme, page, card, primary }) {
 
 export function Routes({ push }) {
   const { t, direction } = useFormat();
-  const { user, building } = useSession();
+  const { user, building: saved } = useSession();
+  const building = useOverlaid(saved && pathsIn(saved).building, saved);
   const colors = useColors();
   const theme = useMemo(() => themeOf(colors), [colors]);
   const screens = screensFor({ user, building });
@@ -59,10 +63,12 @@ export function Routes({ push }) {
         </ScreensContext>
       </BuildingContext>
       <ToastHost />
+      <TapShield />
       {user && <KeepUserCurrent />}
+      {user && <KeepBuildingsCurrent />}
       {Boolean(user?.displayName) && <OpenDestination building={building} screens={screens} />}
       {Boolean(user?.displayName) && <Listener push={push} />}
-      {building && <KeepBuildingCurrent key={building.id} building={building} />}
+      {building && <KeepBuildingCurrent key={building.id} building={saved} />}
     </NavigationContainer>
   );
 }

@@ -1,66 +1,82 @@
-import { periodOf, viewerOf } from '@sullam/ledger';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { subscriptionOf } from '@sullam/ledger';
+import { useQuery } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
-import { useEffect } from 'react';
-import { bookParams } from '../entities/expense/hooks';
-import { PENDING } from '../entities/payment/hooks';
+import { useEffect, useRef } from 'react';
 import { changeProfile } from '../entities/user/hooks';
 import { paths, pathsIn } from '../shared/api/paths';
-import { forgetBuilding, forgetUnseen, refreshAll } from '../shared/api/query-client';
-import { pagesOf, readOf, useRead } from '../shared/api/reads';
+import {
+  forgetBuilding,
+  forgetUnseen,
+  refreshAll,
+  refreshBuilding,
+} from '../shared/api/query-client';
+import { readOf, useRead } from '../shared/api/reads';
 import { useFormat } from '../shared/i18n';
+import { resumeEntries } from '../shared/outbox';
 import { openBuilding, setUser, useSession } from '../shared/session';
 import { useToday } from '../shared/session/today';
+import { readCache } from '../shared/storage/read-cache';
 import { toast } from '../shared/ui';
+import { ReadAhead, keepOthers } from './reads-ahead';
 
 export function KeepUserCurrent() {
   const { language } = useFormat();
-  const { data: user, isFetchedAfterMount } = useRead(paths.me);
+  const { data, isFetchedAfterMount, isSuccess } = useRead(paths.me);
+  // A fetch that failed leaves an older saved read, which must not replace the session's.
+  const user = isFetchedAfterMount && isSuccess && data;
   useEffect(() => {
-    if (!user || !isFetchedAfterMount) return;
+    if (!user) return;
     setUser(user);
     // Emails follow the app's language. If this fails, the next launch tries again.
     if (user.locale !== language) changeProfile({ locale: language }).catch(() => {});
-  }, [user, language, isFetchedAfterMount]);
+  }, [user, language]);
   return null;
 }
 
-/** The reads that are kept fresh in the background, so that they open at once, and offline. */
-function readsAhead(building, today) {
-  const at = pathsIn(building);
-  const { can } = viewerOf(building, building);
-  const forAdmins = [
-    readOf(at.notebook(today.slice(0, 4))),
-    readOf(at.dues('draft')),
-    readOf(at.payments('nearby'), { date: today }),
-    pagesOf(at.payments(), PENDING),
-  ];
-  return [
-    readOf(at.dashboard),
-    readOf(at.units()),
-    can('seeExpenses') && pagesOf(at.expenses(), bookParams(periodOf(today))),
-    can('seeReports') && readOf(at.reports(periodOf(today))),
-    ...(can('keepBooks')
-      ? forAdmins
-      : building.unitIds.map((id) => pagesOf(at.units(id, 'ledger')))),
-  ].filter(Boolean);
+/** Follows all the user's buildings: their renewals, and the figures of those that are not open. */
+export function KeepBuildingsCurrent() {
+  const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useQuery(readOf(paths.buildings));
+  const buildings = isFetchedAfterMount && isSuccess && data.items;
+  useEffect(() => {
+    if (!buildings) return undefined;
+    const work = new AbortController();
+    for (const building of buildings)
+      if (building.subscriptionStatus !== 'expired') resumeEntries(building);
+    const openId = useSession.getState().building?.id;
+    keepOthers(
+      buildings.filter(({ id }) => id !== openId),
+      work.signal,
+    );
+    return () => work.abort();
+  }, [buildings, dataUpdatedAt]);
+  return null;
 }
 
-function KeepRead({ read }) {
-  useQuery({ ...read, notifyOnChangeProps: [] });
-}
-
-function KeepPages({ read }) {
-  useInfiniteQuery({ ...read, notifyOnChangeProps: [] });
+/** A new day changes what is due, and may end the plan, with or without a connection. */
+function useTurnOfDay() {
+  const today = useToday();
+  const last = useRef(today);
+  useEffect(() => {
+    const { building } = useSession.getState();
+    if (!building) return;
+    const plan = subscriptionOf(building, today);
+    if (plan.daysLeft < building.daysLeft) openBuilding({ ...building, ...plan });
+    if (last.current !== today) refreshBuilding(building);
+    last.current = today;
+  }, [today]);
 }
 
 const accessOf = ({ role, unitIds, visibility }) => [role, unitIds, visibility[role]];
 
 export function KeepBuildingCurrent({ building }) {
-  const { data, error, isFetchedAfterMount, isSuccess } = useRead(pathsIn(building).building);
+  // The session keeps the server's own answer. The outbox is laid over it on the way to the screens.
+  const { data, error, isFetchedAfterMount, isSuccess } = useQuery(
+    readOf(pathsIn(building).building),
+  );
   const fresh = isFetchedAfterMount && isSuccess && data;
   const isGone = isFetchedAfterMount && error?.status === 404;
-  const today = useToday();
+  useTurnOfDay();
+  useEffect(() => readCache.favour(building.id), [building.id]);
 
   useEffect(() => {
     if (!fresh) return;
@@ -77,8 +93,5 @@ export function KeepBuildingCurrent({ building }) {
     return () => void forgetBuilding(building).then(refreshAll);
   }, [isGone, building]);
 
-  return readsAhead(building, today).map((read) => {
-    const Keep = read.getNextPageParam ? KeepPages : KeepRead;
-    return <Keep key={read.queryKey[0]} read={read} />;
-  });
+  return <ReadAhead building={building} />;
 }

@@ -9,6 +9,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { endLeftSessions } from '../features/account/sign-out/api';
 import { fetchAppUpdate } from '../features/account/update-app/UpdateOffer';
 import { setOnline, useConnection } from '../shared/api/connection';
 import { forgetAllReads, refreshAll, restoreReads } from '../shared/api/query-client';
@@ -20,6 +21,8 @@ import { goWhenReady } from '../shared/session/destination';
 import { usePreferences } from '../shared/session/preferences';
 import { forgetSharedFiles } from '../shared/share/file';
 import { FONT_FILES } from '../shared/theme/font-files';
+import { closePrompt } from '../shared/ui/prompt';
+import { clearToasts } from '../shared/ui/toast';
 import { followBrowser } from './browser';
 
 preventAutoHideAsync();
@@ -27,6 +30,18 @@ preventAutoHideAsync();
 function catchUp() {
   flushOutbox();
   refreshAll();
+  endLeftSessions();
+}
+
+function followNetwork() {
+  let wasConnected = true;
+  // Android also calls this for every change of signal strength.
+  addNetworkStateListener(({ isConnected }) => {
+    if (isConnected === wasConnected) return;
+    wasConnected = isConnected;
+    if (isConnected) catchUp();
+    else setOnline(false);
+  });
 }
 
 function followLink(url) {
@@ -37,7 +52,7 @@ function followLink(url) {
 
 function followDevice() {
   addLinkListener('url', ({ url }) => followLink(url));
-  addNetworkStateListener(({ isConnected }) => (isConnected ? catchUp() : setOnline(false)));
+  followNetwork();
   useConnection.subscribe(({ online }, before) => online && !before.online && catchUp());
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
@@ -53,6 +68,8 @@ const forgetFigures = () =>
       Image.clearMemoryCache,
       Image.clearDiskCache,
       tray.clear,
+      closePrompt,
+      clearToasts,
       () => sweepPhotos(0),
     ].map(async (forget) => forget()),
   );
@@ -60,9 +77,9 @@ const forgetFigures = () =>
 function followSession() {
   openOutbox(useSession.getState());
   useSession.subscribe((session, before) => {
-    if (session.token === before.token) return;
-    openOutbox(session);
-    forgetFigures();
+    const isAnother = session.user?.id !== before.user?.id;
+    if (isAnother || session.token !== before.token) openOutbox(session);
+    if (isAnother) forgetFigures();
   });
 }
 
@@ -84,7 +101,7 @@ const startUp = once(async () => {
   followLink(getLinkingURL());
   followSession();
   followDevice();
-  Promise.allSettled([followBrowser(), sweepPhotos(), fetchAppUpdate()]);
+  Promise.allSettled([followBrowser(), sweepPhotos(), fetchAppUpdate(), endLeftSessions()]);
 });
 
 /** Says when the fonts and everything saved on the device have been read. */

@@ -12,6 +12,7 @@ import {
 } from '../features/buildings/show-dashboard/cards';
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
+import { TwinCards } from '../features/payments/settle-twins/TwinCards';
 import { LatestEntries } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
 import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from '../shared/ui';
@@ -60,6 +61,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
         <Loaded query={query}>
           {(dashboard) => (
             <>
+              {can('keepBooks') && <TwinCards twins={dashboard.twins} />}
               {can('sendMoney') && dashboard.myUnits.map(account)}
               {can('sendMoney') && <FundCard dashboard={dashboard} />}
               {can('sendMoney') && <HowToPay />}

@@ -2,13 +2,13 @@ import { WithUnits } from '../entities/unit/WithUnits';
 import { DuesForm } from '../features/dues/generate-dues/DuesForm';
 import { useDuesDraft } from '../features/dues/generate-dues/hooks';
 import { useFormat } from '../shared/i18n';
-import { useRefusedEntry } from '../shared/outbox/hooks';
+import { useEntryToEdit } from '../shared/outbox/hooks';
 import { Loaded, Screen } from '../shared/ui';
 
 export function DuesScreen({ navigation, route }) {
   const { t } = useFormat();
   const { period, entryId } = route.params ?? {};
-  const refused = useRefusedEntry(entryId);
+  const entry = useEntryToEdit(entryId);
   return (
     <Screen
       title={t('dues.title')}
@@ -23,7 +23,7 @@ export function DuesScreen({ navigation, route }) {
       <Loaded query={useDuesDraft()}>
         {({ choices }) => (
           <WithUnits>
-            {(units) => <DuesForm units={units} start={refused?.body ?? { ...choices, period }} />}
+            {(units) => <DuesForm units={units} start={entry?.body ?? { ...choices, period }} />}
           </WithUnits>
         )}
       </Loaded>

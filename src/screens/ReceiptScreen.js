@@ -1,4 +1,4 @@
-import { useIsMoving, usePayment, useWaitingPayments } from '../entities/payment/hooks';
+import { usePayment } from '../entities/payment/hooks';
 import { PaymentActions } from '../features/payments/review-payment/PaymentActions';
 import { Receipt } from '../features/payments/show-receipt/Receipt';
 import { useFormat } from '../shared/i18n';
@@ -8,21 +8,15 @@ export function ReceiptScreen({ route }) {
   const { t } = useFormat();
   const { paymentId } = route.params;
   const query = usePayment(paymentId);
-  const queued = useWaitingPayments(query).payments.find(({ id }) => id === paymentId);
-  const isMoving = useIsMoving(query);
   return (
     <Screen title={t(query.data?.receiptNo ? 'receipts.title' : 'ledger.type.payment')}>
-      {queued && !query.data ? (
-        <Receipt payment={queued} />
-      ) : (
-        <Loaded query={query}>
-          {(payment) => (
-            <Receipt payment={{ ...payment, waiting: isMoving(payment) }}>
-              <PaymentActions payment={payment} />
-            </Receipt>
-          )}
-        </Loaded>
-      )}
+      <Loaded query={query}>
+        {(payment) => (
+          <Receipt payment={payment}>
+            <PaymentActions payment={payment} />
+          </Receipt>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { IncomeForm } from '../features/expenses/record-income/IncomeForm';
 import { useFormat } from '../shared/i18n';
-import { useRefusedEntry } from '../shared/outbox/hooks';
+import { useEntryToEdit } from '../shared/outbox/hooks';
 import { Screen } from '../shared/ui';
 
 export function RecordIncomeScreen({ route }) {
   return (
     <Screen title={useFormat().t('reports.term.otherIncome')}>
-      <IncomeForm start={useRefusedEntry(route.params?.entryId)?.body} />
+      <IncomeForm start={useEntryToEdit(route.params?.entryId)?.body} />
     </Screen>
   );
 }

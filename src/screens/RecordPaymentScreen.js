@@ -3,7 +3,7 @@ import { usePayment } from '../entities/payment/hooks';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { PaymentForm } from '../features/payments/record-payment/PaymentForm';
 import { useFormat } from '../shared/i18n';
-import { useRefusedEntry } from '../shared/outbox/hooks';
+import { useEntryToEdit } from '../shared/outbox/hooks';
 import { Screen } from '../shared/ui';
 
 const RESENT = [
@@ -22,7 +22,7 @@ const RESENT = [
 export function RecordPaymentScreen({ route }) {
   const { entryId, resendId, unitId = null, chargeId, amount } = route.params ?? {};
   const rejected = usePayment(resendId).data ?? {};
-  const start = useRefusedEntry(entryId)?.body ?? {
+  const start = useEntryToEdit(entryId)?.body ?? {
     unitId,
     ...(chargeId && { chargeIds: [chargeId], amount: Number(amount) }),
     ...pick(rejected, RESENT),

@@ -1,22 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  nextDuesPeriod,
-  periodOf,
-  periodsBetween,
-  periodsIn,
-  firstDuesPeriod,
-  viewerOf,
-} from '@sullam/ledger';
+import { nextDuesPeriod, periodOf, periodsIn, firstDuesPeriod, viewerOf } from '@sullam/ledger';
 import { use } from 'react';
 import { paths, pathsIn } from '../../shared/api/paths';
 import { ALREADY_STALE, queryClient } from '../../shared/api/query-client';
 import { readOf, useItems, useRead } from '../../shared/api/reads';
-import { useWaiting } from '../../shared/outbox/hooks';
 import { openBuilding } from '../../shared/session';
 import { BuildingContext } from '../../shared/session/building-context';
 import { useToday } from '../../shared/session/today';
-
-const DUES = ['dues'];
 
 /** The building that this screen belongs to. */
 export const useBuilding = () => use(BuildingContext);
@@ -33,7 +23,8 @@ export const useBuildings = () => useItems(paths.buildings);
 export const useDashboard = () => useRead(usePaths().dashboard);
 
 /** Opens a building as the server last described it, and reads it afresh. */
-export function enterBuilding(building) {
+export function enterBuilding(shown) {
+  const building = shown.saved ?? shown;
   queryClient.setQueryData(readOf(pathsIn(building).building).queryKey, building, {
     updatedAt: ALREADY_STALE,
   });
@@ -58,10 +49,7 @@ export const isUnbilled = ({ billedRuns, openedOn }, period) =>
 export function useBilling() {
   const building = useBuilding();
   const today = useToday();
-  const queued = useWaiting(DUES, useRead(pathsIn(building).building));
-  const waiting = queued.flatMap(({ body }) =>
-    periodsBetween(body.period, body.through ?? body.period),
-  );
+  const waiting = building.waitingDues ?? [];
   const billed = periodsIn(building.billedRuns);
   return {
     billed,

@@ -2,7 +2,7 @@ import { useFormat } from '../../shared/i18n';
 import { Button } from '../../shared/ui';
 import { useVoid } from './hooks';
 
-export function VoidButton({ what, path, about }) {
+export function VoidButton({ what, path, about, seen }) {
   const voidIt = useVoid();
   return (
     <Button
@@ -10,7 +10,7 @@ export function VoidButton({ what, path, about }) {
       look="danger"
       icon="cancel"
       title={useFormat().t(`corrections.void.${what}`)}
-      onPress={() => voidIt(what, path, about)}
+      onPress={() => voidIt(what, path, about, seen)}
     />
   );
 }

@@ -1,24 +1,20 @@
 import { useFormat } from '../../shared/i18n';
-import { save } from '../../shared/outbox';
 import { askReason } from '../../shared/ui';
+import { voidEntry } from './api';
 
-/** Gives `voidIt(what, path, about)`, which asks for the reason and says whether it went ahead. */
+/**
+ * Gives `voidIt(what, path, about, seen)`, which asks for the reason and says whether it went ahead.
+ * `seen` holds what someone else could change meanwhile, as the user saw it.
+ */
 export function useVoid() {
   const { t } = useFormat();
-  return async (what, path, about) => {
-    const title = t(`corrections.void.${what}`);
+  return async (what, path, about, seen) => {
     const reason = await askReason({
-      title,
+      title: t(`corrections.void.${what}`),
       message: t(`corrections.effect.${what}`),
       action: t('corrections.voidIt'),
     });
-    if (reason)
-      await save({
-        kind: 'void',
-        path: `${path}/void`,
-        body: { reason },
-        about: { ...about, what },
-      });
+    if (reason) await voidEntry(path, { reason, seen }, { ...about, what });
     return Boolean(reason);
   };
 }

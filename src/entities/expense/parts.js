@@ -38,9 +38,9 @@ export function BookLine({ row, caption, amountTone = 'text', ...props }) {
 export function ExpenseLine({ expense }) {
   const { t, text } = useFormat();
   const { navigate } = useNavigation();
-  const { id, vendor, waiting } = expense;
+  const { id, vendor, isNew } = expense;
   const category = t(`expenses.category.${expense.category}`);
-  const open = () => (waiting ? navigate('Outbox') : navigate('Expense', { expenseId: id }));
+  const open = () => (isNew ? navigate('Outbox') : navigate('Expense', { expenseId: id }));
   return (
     <BookLine
       {...categoryLook(expense.category)}

@@ -1,7 +1,9 @@
 import { keyBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useItems, useRead } from '../../shared/api/reads';
+import { readOf, revisionOf, useItems, useRead } from '../../shared/api/reads';
 import { usePaths } from '../building/hooks';
+import { keptLedger } from './kept-ledgers';
+import './new-units';
 
 export const useUnits = () => useItems(usePaths().units());
 
@@ -12,16 +14,20 @@ export function useUnitsById() {
 
 /** One unit. Its row in the list stands in while the details load, and when offline. */
 export function useUnit(unitId) {
-  const query = useRead(usePaths().units(unitId), {}, { enabled: Boolean(unitId) });
+  const paths = usePaths();
+  const query = useRead(paths.units(unitId), {}, { enabled: Boolean(unitId) });
   const list = useUnits();
   const listed = useMemo(() => list.data?.find(({ id }) => id === unitId), [list.data, unitId]);
-  const isBehindList =
-    listed && query.data?.balance !== listed.balance && query.dataUpdatedAt < list.dataUpdatedAt;
-  const { dataUpdatedAt } = isBehindList ? list : query;
-  return {
-    data: isBehindList ? listed : query.data,
-    dataUpdatedAt,
-    error: query.error,
-    refetch: query.refetch,
-  };
+  const detailed = query.data;
+  const listedAt = revisionOf(readOf(paths.units()));
+  const isBehindList = listed && (!detailed || revisionOf(readOf(paths.units(unitId))) < listedAt);
+  const kept = isBehindList && keptLedger(paths, unitId);
+  const keptOpen = kept && kept.asOf?.revision >= listedAt ? kept.open : undefined;
+  // Open charges from another moment are shown only while they still explain the balance.
+  const open = detailed?.balance === listed?.balance ? detailed?.open : keptOpen;
+  const data = useMemo(
+    () => (isBehindList ? { ...listed, open } : detailed),
+    [isBehindList, detailed, listed, open],
+  );
+  return { data, error: query.error, refetch: query.refetch };
 }

@@ -9,9 +9,18 @@ export function keepUser(user) {
   setUser(user);
 }
 
-export async function changeProfile(changes) {
+async function sendProfile(changes) {
   const user = await send('patch', paths.me, changes);
   // A read that left before the change must not bring the old profile back.
   await queryClient.cancelQueries(readOf(paths.me));
   keepUser(user);
+}
+
+let lastChange = Promise.resolve();
+
+/** Changes go one at a time, since each answer is the whole profile and the last one is kept. */
+export function changeProfile(changes) {
+  const done = lastChange.then(() => sendProfile(changes));
+  lastChange = done.catch(() => {});
+  return done;
 }

@@ -1,5 +1,6 @@
 import axios from 'axios';
-import { endSession, useSession } from '../session';
+import { currentToken, endSession, useSession } from '../session';
+import { asOfFrom } from './as-of';
 import { noteServerTime, setOnline } from './connection';
 import { failureOf, isRefusal } from './failure';
 import { newId } from './new-id';
@@ -13,24 +14,28 @@ export function setServerAddress(address) {
   http.defaults.baseURL = address.replace(/\/+$/, '');
 }
 
-/** One request. Takes axios's options, and `key` for a write; throws a Failure. */
-export async function request({ key, token = useSession.getState().token, ...options }) {
-  const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
+/** One request. Takes axios's options, and `key` for a write. Gives `{ data, asOf }` or throws a Failure. */
+export async function exchange({ key, token, ...options }) {
   try {
+    token ??= useSession.getState().token ?? (await currentToken());
+    const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
     const response = await http.request({ ...options, headers });
     // A hotspot's sign-in page answers 200 too, and must never pass for "saved".
     if (typeof response.data !== 'object' || /html/.test(response.headers['content-type']))
       throw new Error('Not our server');
     noteServerTime(response.headers.date);
     setOnline(true);
-    return response.data;
+    return { data: response.data, asOf: asOfFrom(response.headers) };
   } catch (error) {
     const failure = failureOf(error);
     if (!options.signal?.aborted) setOnline(failure.status !== 0);
-    if (failure.status === 401 && token === useSession.getState().token) await endSession();
+    if (failure.status === 401 && token && token === useSession.getState().token)
+      await endSession({ byServer: true });
     throw failure;
   }
 }
+
+export const request = async (options) => (await exchange(options)).data;
 
 export const get = (url, params) => request({ url, params });
 

@@ -27,6 +27,7 @@ export function pathsIn({ id }) {
     dashboard: `${building}/dashboard`,
     activity: `${building}/activity`,
     export: `${building}/export`,
+    ledgers: `${building}/ledgers`,
     leave: `${building}/leave`,
     reminders: `${building}/reminders`,
     subscription: `${building}/subscription`,

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient, notifyManager } from '@tanstack/react-query';
+import { QueryClient, notifyManager, replaceEqualDeep } from '@tanstack/react-query';
 import { minBy } from 'es-toolkit';
 import { readCache } from '../storage/read-cache';
 import { paths, pathsIn } from './paths';
@@ -24,20 +24,25 @@ export const queryClient = new QueryClient({
 
 const persister = createPersister({ storage: readCache, buster: CACHE_FORMAT, maxAge: Infinity });
 
-const startedAt = new WeakMap();
-
 queryClient.getQueryCache().subscribe(({ action, query }) => {
-  if (action?.type === 'fetch') startedAt.set(query, Date.now());
   const isKept = queryClient.getQueryCache().get(query.queryHash) === query;
-  if (action?.type !== 'success' || action.manual || !isKept) return;
-  // A read is dated by when it began: it need not hold a write that landed while it was under way.
-  query.setState({ dataUpdatedAt: startedAt.get(query) });
-  persister.persistQuery(query);
+  if (action?.type === 'success' && !action.manual && isKept) persister.persistQuery(query);
 });
 
 const readsOf = (building) => ({
   predicate: ({ queryKey: [path] }) => path.startsWith(pathsIn(building).building),
 });
+
+/** Changes the building's kept answers in place. Each stays as old, and as stale, as it was. */
+export function rewriteReads(building, rewrite) {
+  for (const query of queryClient.getQueryCache().findAll(readsOf(building))) {
+    const kept = query.state.data;
+    const data = kept && replaceEqualDeep(kept, rewrite(kept, query.queryKey));
+    if (data === kept) continue;
+    query.setState({ data });
+    persister.persistQuery(query);
+  }
+}
 
 export const watchReads = (notify) =>
   queryClient.getQueryCache().subscribe(notifyManager.batchCalls(notify));

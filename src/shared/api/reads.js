@@ -1,17 +1,27 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { get } from './client';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { changesAt, overlay } from '../outbox/overlay';
+import { useOutbox } from '../outbox/state';
+import { exchange } from './client';
 import { isRefusal } from './failure';
 import { ALREADY_STALE, queryClient } from './query-client';
+
+/** An answer is kept with the moment of the books that it is from. */
+export async function fetchAnswer(url, params) {
+  const { data, asOf } = await exchange({ url, params });
+  return asOf ? { ...data, asOf } : data;
+}
 
 /** A read is known by its path and parameters, so that a building's reads share a prefix. */
 export const readOf = (path, params = {}) => ({
   queryKey: [path, params],
-  queryFn: () => get(path, params),
+  queryFn: () => fetchAnswer(path, params),
 });
 
 export const pagesOf = (path, params = {}) => ({
   queryKey: [path, params, 'pages'],
-  queryFn: ({ pageParam }) => get(path, { ...params, after: pageParam }),
+  queryFn: ({ pageParam }) => fetchAnswer(path, { ...params, after: pageParam }),
   initialPageParam: null,
   getNextPageParam: (page) => page.next,
 });
@@ -19,7 +29,42 @@ export const pagesOf = (path, params = {}) => ({
 const itemsOf = (list) => list.items;
 const allItems = ({ pages }) => pages.flatMap(itemsOf);
 
-export const useRead = (path, params, options) => useQuery({ ...readOf(path, params), ...options });
+// Without it, a screen whose figures have not changed is not drawn again.
+const withoutMoment = ({ asOf, ...answer }) => answer;
+
+export const asOnePage = (page) => ({ pages: [page], pageParams: [null] });
+
+const useEntriesAt = (path) =>
+  useOutbox(
+    useShallow(({ entries }) => entries.filter((entry) => changesAt(path, entry).length > 0)),
+  );
+
+/** An answer that is kept outside the cache, as the user should see it. */
+export function useOverlaid(path, answer) {
+  const entries = useEntriesAt(path);
+  return useMemo(() => answer && overlay(answer, entries, [path]), [answer, entries, path]);
+}
+
+/** The options that lay the outbox over a read, before its own `select`. */
+function useWithOverlay({ select, ...read }) {
+  const [path, params, paged] = read.queryKey;
+  const entries = useEntriesAt(path);
+  const asked = JSON.stringify(params);
+  const overlaid = useMemo(() => {
+    const standInOf = (entry) => changesAt(path, entry).find(({ answer }) => answer)?.answer;
+    const maker = entries.find(standInOf);
+    const answer = maker && { ...standInOf(maker) };
+    return {
+      select: (data) => select(overlay(data, entries, [path, JSON.parse(asked)])),
+      ...(maker && { placeholderData: paged ? asOnePage(answer) : answer }),
+      ...(maker && !maker.sentAt && { enabled: false }),
+    };
+  }, [select, entries, path, asked, paged]);
+  return { ...read, ...overlaid };
+}
+
+export const useRead = (path, params, options) =>
+  useQuery(useWithOverlay({ ...readOf(path, params), select: withoutMoment, ...options }));
 
 /** A list that comes whole. `data` is its items. */
 export const useItems = (path, params, options) =>
@@ -27,7 +72,13 @@ export const useItems = (path, params, options) =>
 
 /** A list that comes in pages. `data` is the items loaded so far. */
 export const usePages = (path, params, options) =>
-  useInfiniteQuery({ ...pagesOf(path, params), select: allItems, ...options });
+  useInfiniteQuery(useWithOverlay({ ...pagesOf(path, params), select: allItems, ...options }));
+
+/** The revision of the books that a kept read is from; -1 when there is none. */
+export function revisionOf({ queryKey }) {
+  const data = queryClient.getQueryData(queryKey);
+  return (data?.pages?.[0] ?? data)?.asOf?.revision ?? -1;
+}
 
 /** A read as it is now, with all its pages. With no connection: the cached one, and its age. */
 export async function loadNow(read) {
@@ -45,21 +96,23 @@ export async function loadNow(read) {
   }
 }
 
-/** The items of every cached list at `path`, those read last first. */
-export const cachedItems = (path) =>
+const cachedPages = (path) =>
   queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [path] })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state: { data } }) => (data?.pages ? allItems(data) : (data?.items ?? [])));
+    .getQueriesData({ queryKey: [path] })
+    .flatMap(([, data]) => data?.pages ?? data ?? [])
+    .sort((a, b) => (b.asOf?.revision ?? 0) - (a.asOf?.revision ?? 0));
+
+/** The items of every cached list at `path` as the user sees them, the newest lists first. */
+export const cachedItems = (path) =>
+  cachedPages(path).flatMap((page) => overlay(page, useOutbox.getState().entries, [path]).items);
 
 /** Options that start one row's read from the newest cached list at `path` that holds it. */
 export function fromLists(path, id, complete = (row) => row) {
-  const find = () => cachedItems(path).find((row) => row.id === id);
-
-  return {
-    enabled: Boolean(id),
-    initialData: () => find() && complete(find()),
-    initialDataUpdatedAt: ALREADY_STALE,
-  };
+  const rowIn = (page) => page.items.find((row) => row.id === id);
+  function initialData() {
+    const page = cachedPages(path).find(rowIn);
+    const row = page && complete(rowIn(page));
+    return row && { ...row, asOf: page.asOf };
+  }
+  return { enabled: Boolean(id), initialData, initialDataUpdatedAt: ALREADY_STALE };
 }

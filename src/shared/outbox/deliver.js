@@ -1,13 +1,25 @@
-import { request } from '../api/client';
+import { exchange, request } from '../api/client';
+import { useConnection } from '../api/connection';
 import { newId } from '../api/new-id';
+import { paths } from '../api/paths';
 import { uploadPhoto } from '../photos/upload';
 
 /** Sends entries with the token of the user who made them, whoever is signed in by then. */
-export function delivererFor(token) {
+export function senderFor(token) {
   let uploadedFor = null;
-  return async ({ method, path, body, key, photoId }) => {
-    if (photoId && uploadedFor !== key) await uploadPhoto(photoId, { key: newId(), token });
-    uploadedFor = key;
-    return request({ method, url: path, data: body, key, token });
+  return {
+    async prepare({ key, photoId }) {
+      // A write with no answer may have landed. Asking first keeps it editable while offline.
+      if (!useConnection.getState().online) await request({ url: paths.me, token });
+      if (photoId && uploadedFor !== key)
+        await uploadPhoto(photoId, { key: newId(), token }).catch((failure) => {
+          throw Object.assign(failure, { details: { ...failure.details, ofPhoto: true } });
+        });
+      uploadedFor = key;
+    },
+    async deliver({ method, path, body, key }) {
+      const { data, asOf } = await exchange({ method, url: path, data: body, key, token });
+      return { answer: data, revision: asOf?.revision };
+    },
   };
 }

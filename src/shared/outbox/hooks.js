@@ -1,22 +1,12 @@
-import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useSession } from '../session';
-import { useOutbox } from './index';
+import { useEffect, useState } from 'react';
+import { holdEntry, useOutbox } from './index';
+import { isUnsent } from './order';
 
-/** The open building's writes of these kinds that the read in `query` does not hold yet. */
-export function useWaiting(kinds, query) {
-  const buildingId = useSession((state) => state.building?.id);
-  // The read's time is looked at last, so that a screen with nothing waiting does not follow it.
-  const isWaiting = ({ kind, building, refusal, sentAt }) =>
-    kinds.includes(kind) &&
-    building.id === buildingId &&
-    !refusal &&
-    !(sentAt <= query.dataUpdatedAt);
-  return useOutbox(useShallow(({ entries }) => entries.filter(isWaiting)));
+/** The unsent entry that a form was opened to edit, as it was then. It waits until the form closes. */
+export function useEntryToEdit(entryId) {
+  const [entry] = useState(() =>
+    useOutbox.getState().entries.find((kept) => kept.id === entryId && isUnsent(kept)),
+  );
+  useEffect(() => entry && holdEntry(entry), [entry]);
+  return entry;
 }
-
-/** The refused entry that a form was opened to correct, as it was then. */
-export const useRefusedEntry = (entryId) =>
-  useState(() =>
-    useOutbox.getState().entries.find(({ id, refusal }) => id === entryId && refusal),
-  )[0];

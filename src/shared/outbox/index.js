@@ -1,42 +1,44 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { delay, uniq } from 'es-toolkit';
-import { create } from 'zustand';
+import { delay, groupBy } from 'es-toolkit';
 import { Failure } from '../api/failure';
 import { newId } from '../api/new-id';
-import { refreshBuilding } from '../api/query-client';
+import { refreshBuilding, rewriteReads } from '../api/query-client';
 import { unsentPhotos } from '../photos/unsent-photos';
 import { useSession } from '../session';
 import { durable } from '../storage/durable';
 import { toast } from '../ui/toast';
-import { delivererFor } from './deliver';
-import { readyAndHeld } from './order';
-import { createQueue } from './queue';
+import { senderFor } from './deliver';
 import { entryStorageOf } from './entry-storage';
+import { kindOf, registerKind } from './kinds';
+import { overlay } from './overlay';
+import { createQueue } from './queue';
+import { useOutbox } from './state';
 
 const PATIENCE_MS = 2000;
 
-export const useOutbox = create(() => ({ entries: [], stalled: false }));
+export { useOutbox };
 
 // By entry id: what to do with the answer, for as long as this run of the app lasts.
 const watchers = new Map();
 let queue = null;
 
-async function removeWithPhotos(from, entries) {
-  await from.remove(entries);
-  await Promise.all(
+const dropPhotos = (entries) =>
+  Promise.all(
     entries.filter(({ photoId }) => photoId).map(({ photoId }) => unsentPhotos.drop(photoId)),
   );
-}
 
 async function clearSent(entries) {
   const own = queue;
-  const sent = entries.filter((entry) => entry.sentAt);
-  for (const id of uniq(sent.map((entry) => entry.building.id))) {
-    if (await refreshBuilding({ id }))
-      await removeWithPhotos(
-        own,
-        sent.filter((entry) => entry.building.id === id),
-      );
+  const byBuilding = groupBy(
+    entries.filter((entry) => entry.sentAt),
+    (entry) => entry.building.id,
+  );
+  for (const [id, sent] of Object.entries(byBuilding)) {
+    if (!(await refreshBuilding({ id }))) continue;
+    // Reads that are not on screen were not fetched again, and must not fall back to old values.
+    rewriteReads({ id }, (data, queryKey) => overlay(data, sent, queryKey));
+    await own.remove(sent);
+    await dropPhotos(sent);
   }
 }
 
@@ -49,14 +51,18 @@ const on = {
     watchers.delete(entry.id);
   },
   refused(entry, failure) {
-    if (watchers.get(entry.id)?.settle({ failure })) return;
+    // A refusal most often means that the books, or the user's place in them, have moved on.
+    refreshBuilding(entry.building);
+    const hasOwnCard = failure.code in kindOf(entry).clashes;
+    const wasWatched = watchers.get(entry.id)?.settle(hasOwnCard ? { told: true } : { failure });
+    if (wasWatched && !hasOwnCard) return;
     toast((f) => f.t('outbox.refusedToast', { reason: f.error(failure) }), {
       tone: 'red',
       opens: ['Outbox'],
     });
   },
-  paused(entries) {
-    useOutbox.setState({ stalled: readyAndHeld(entries).ready.length > 0 });
+  paused(entries, { stalled }) {
+    useOutbox.setState({ stalled });
     for (const { id } of entries) watchers.get(id)?.settle({});
     clearSent(entries);
   },
@@ -67,25 +73,50 @@ export function openOutbox({ user, token }) {
   queue?.stop();
   useOutbox.setState({ entries: [] });
   queue =
-    token &&
-    createQueue({ storage: entryStorageOf(durable, user.id), deliver: delivererFor(token), on });
+    user && createQueue({ storage: entryStorageOf(durable, user.id), ...senderFor(token), on });
   flushOutbox();
 }
 
 export const flushOutbox = () => queue?.flush();
 
-export const retryEntry = (entry) => queue.add({ ...entry, key: newId() });
+export const holdEntry = ({ id }) => queue.hold(id);
 
-/** Replaces a refused batch with its `parts`, each of which is then sent, or refused, alone. */
+/** Sends an unsent entry again, in its place, with any `changes` to it. */
+export function retryEntry(entry, changes) {
+  // After a fault of the server's the key stays, in case the write did land.
+  const key = entry.refusal?.status >= 500 && !changes ? entry.key : newId();
+  return queue.add({ ...entry, ...changes, key });
+}
+
+/** Sends again what a building refused while it was read-only. */
+export async function resumeEntries({ id }) {
+  for (const entry of useOutbox.getState().entries)
+    if (entry.building.id === id && entry.refusal?.code === 'building_read_only')
+      await retryEntry(entry);
+}
+
+/** Replaces a batch with its parts, each of which is then sent, or refused, alone. */
 export async function splitEntry(entry) {
-  for (const part of entry.parts)
-    await retryEntry({ ...part, id: part.body.id, method: 'post', building: entry.building });
-  await discardEntry(entry);
+  const { building, order } = entry;
+  const parts = kindOf(entry).parts(entry);
+  const release = holdEntry(entry);
+  for (const [index, part] of parts.entries()) {
+    const place = order + index / parts.length;
+    await retryEntry({ ...part, id: part.body.id, method: 'post', building, order: place });
+  }
+  await queue.remove([entry]).finally(release);
 }
 
 export async function discardEntry(entry) {
-  await removeWithPhotos(queue, [entry]);
+  await queue.withdraw(entry);
+  await dropPhotos([entry]);
   flushOutbox();
+}
+
+export async function emptyOutbox() {
+  const { entries } = useOutbox.getState();
+  await queue?.remove(entries);
+  await dropPhotos(entries);
 }
 
 function watch(id, onSent) {
@@ -108,7 +139,7 @@ function watch(id, onSent) {
 
 /**
  * The one path of every ledger write. `write` is `{ id, kind, method, path, body, photoId, about,
- * edit }`: `about` fills in its line in the outbox, and `edit` is the route that can correct it.
+ * creates }`: `about` fills in its card, and `creates` lists the ids that later entries may need.
  *
  * It is stored first. Then it waits a moment for the server: a refusal in that time is thrown for
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.
@@ -124,14 +155,23 @@ export async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
   };
   const wasKept = useOutbox.getState().entries.some((kept) => kept.id === entry.id);
   const { outcome, settle } = watch(entry.id, onSent);
-  await queue.add(entry).catch(() => Promise.reject(new Failure({ code: 'device_full' })));
+  await queue.add(entry).catch((error) => {
+    throw error instanceof Failure ? error : new Failure({ code: 'device_full' });
+  });
   if (patience === 0) settle({});
   else delay(patience).then(() => settle({}));
 
-  const { answer, failure } = await outcome;
+  const { answer, failure, told } = await outcome;
   if (failure && !wasKept) await queue.remove([entry]);
   if (failure) throw failure;
+  if (told) return undefined;
   if (!answer) toast((f) => f.t('outbox.queued'), { tone: 'blue' });
   else if (!onSent) toast((f) => f.t('common.saved'));
   return answer;
+}
+
+/** Declares a kind of entry (`kinds.js` lists what it may say), and gives the `save` for it. */
+export function entryKind(kind, declared) {
+  registerKind(kind, declared);
+  return (write, options) => save({ ...write, kind }, options);
 }

@@ -4,12 +4,18 @@ function dependsOn(entry, earlier) {
   return (earlier.creates ?? [earlier.id]).some((id) => mentions.includes(id));
 }
 
-/** Splits the unsent entries into those that can go, in order, and those behind a refused one. */
-export function readyAndHeld(entries) {
+/** The books certainly do not hold it, so it can still be edited or discarded. */
+export const isUnsent = ({ untried, refusal }) => Boolean(untried || refusal);
+
+/** Splits the entries to send into those that can go, in order, and those that must wait. */
+export function readyAndHeld(entries, beingEdited = new Set()) {
   const ready = [];
   const held = [];
   for (const entry of entries.filter(({ sentAt }) => !sentAt)) {
-    const waits = entry.refusal || held.some((earlier) => dependsOn(entry, earlier));
+    const waits =
+      entry.refusal ||
+      beingEdited.has(entry.id) ||
+      held.some((earlier) => dependsOn(entry, earlier));
     (waits ? held : ready).push(entry);
   }
   return { ready, held };

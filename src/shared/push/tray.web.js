@@ -1,9 +1,9 @@
-import { hideToast, toast } from '../ui/toast';
+import { clearToasts, toast } from '../ui/toast';
 
 /** In a browser the app is in view while it listens, so its own toast is the tray. */
 export const tray = {
   prepare: async () => {},
   show: async ({ body }) => toast(body, { tone: 'blue', opens: ['Inbox'] }),
   onOpen: () => undefined,
-  clear: hideToast,
+  clear: clearToasts,
 };

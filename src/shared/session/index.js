@@ -10,19 +10,28 @@ export const useSession = create(
   persist(() => SIGNED_OUT, { ...savedAs('session'), partialize: ({ token, ...rest }) => rest }),
 );
 
-export async function restoreSession() {
-  const [token] = await Promise.all([keychain.get(TOKEN), useSession.persist.rehydrate()]);
+/** Throws while the keychain cannot be read. The user stays signed in, and it is asked again. */
+export async function currentToken() {
   // The iOS keychain outlives a reinstall, so a token with no saved user is a leftover.
+  if (!useSession.getState().user) return null;
+  const token = await keychain.get(TOKEN);
   useSession.setState(token && useSession.getState().user ? { token } : SIGNED_OUT);
+  return useSession.getState().token;
+}
+
+export async function restoreSession() {
+  await useSession.persist.rehydrate();
+  await currentToken();
 }
 
 export async function beginSession({ token, user }) {
   await keychain.set(TOKEN, token);
-  useSession.setState({ token, user, building: null });
+  useSession.setState({ token, user, building: null, endedFor: null });
 }
 
-export async function endSession() {
-  useSession.setState(SIGNED_OUT);
+/** `byServer` keeps whose session it was in `endedFor`, for the sign-in screen to explain. */
+export async function endSession({ byServer } = {}) {
+  useSession.setState(({ user }) => ({ ...SIGNED_OUT, endedFor: byServer ? user.id : null }));
   await keychain.remove(TOKEN);
 }
 

@@ -16,10 +16,13 @@ function watchClock(notify) {
 }
 
 /** Today in a time zone, by default the open building's, on the server's clock. */
+export function todayIn(timeZone = useSession.getState().building?.timeZone) {
+  // An older phone may not know the zone's name.
+  return dayIn(timeZone && isTimeZone(timeZone) ? timeZone : deviceTimeZone(), serverNow());
+}
+
+/** The same, and the screen follows midnight. */
 export function useToday(timeZone) {
   const buildingZone = useSession((state) => state.building?.timeZone);
-  const wanted = timeZone ?? buildingZone;
-  // An older phone may not know the zone's name.
-  const zone = wanted && isTimeZone(wanted) ? wanted : deviceTimeZone();
-  return useSyncExternalStore(watchClock, () => dayIn(zone, serverNow()));
+  return useSyncExternalStore(watchClock, () => todayIn(timeZone ?? buildingZone));
 }

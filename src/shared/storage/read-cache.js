@@ -10,6 +10,9 @@ const PREFIX = 'cache:';
 // Bytes by key, oldest write first.
 const sizes = new Map();
 let lastTurn = Promise.resolve();
+let favoured = '';
+
+const isOfAnotherBuilding = (key) => key.includes('/buildings/') && !key.includes(favoured);
 
 const bytesOf = (key, text) => new TextEncoder().encode(key + text).length;
 
@@ -24,7 +27,12 @@ async function write(key, text) {
   const bytes = bytesOf(key, text);
   await remove(key);
   if (bytes > BUDGET_BYTES) return;
-  while (sum([...sizes.values()]) + bytes > BUDGET_BYTES) await remove([...sizes.keys()][0]);
+  while (sum([...sizes.values()]) + bytes > BUDGET_BYTES) {
+    const keys = [...sizes.keys()];
+    const spare = keys.find(isOfAnotherBuilding);
+    if (!spare && isOfAnotherBuilding(key)) return;
+    await remove(spare ?? keys[0]);
+  }
   sizes.set(key, bytes);
   const pieces = text.match(PIECES).map((piece, i) => [`${PREFIX}${key}#${i.toString(36)}`, piece]);
   await AsyncStorage.multiSet(pieces);
@@ -32,6 +40,8 @@ async function write(key, text) {
 
 /** Bounded storage for cached reads. Long values are cut into pieces, and old ones make way. */
 export const readCache = {
+  /** The reads of other buildings make way for this one's, and never the other way round. */
+  favour: (buildingId) => void (favoured = buildingId),
   setItem: (key, text) => inTurn(() => write(key, text)),
   removeItem: (key) => inTurn(() => remove(key)),
   /** Removes everything, or only the keys that hold `part`. */

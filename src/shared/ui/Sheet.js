@@ -1,4 +1,4 @@
-import { use, useEffect } from 'react';
+import { use, useEffect, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import { radius, space, themed } from '../theme';
 import { IconButton } from './Button';
 import { useDismissKey } from './dismiss-key';
 import { Row } from './layout';
+import { raiseShield } from './TapShield';
 import { Heading } from './Text';
 import { toastFailure } from './toast';
 
@@ -25,6 +26,8 @@ function Panel({ title, aside, footer, list, onClose, children }) {
   const offset = useSharedValue(RISE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
+  // A second tap on its button must not fall through to what was beneath it.
+  useLayoutEffect(() => raiseShield, []);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))

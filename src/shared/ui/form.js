@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { omit, pick, pickBy } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormat } from '../i18n';
@@ -16,13 +16,11 @@ export function aheadOfSaving(work) {
 
 /**
  * A form checked by the schema that the server uses. `start` gives its first values once, so an id
- * made there stays the same for as long as the form is open. `edits` are changes to them that were
- * typed earlier, and refused.
+ * made there stays the same for as long as the form is open.
  */
-export function useLedgerForm(schema, start, edits = {}) {
+export function useLedgerForm(schema, start) {
   const f = useFormat();
-  const [saved] = useState(start);
-  const [defaultValues] = useState({ ...saved, ...pick(edits, Object.keys(saved)) });
+  const [defaultValues] = useState(start);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
   function showRefusal(failure) {
@@ -48,10 +46,7 @@ export function useLedgerForm(schema, start, edits = {}) {
     }, onInvalid)();
   };
 
-  /** Only what was edited is sent, so that another admin's edit of the rest stands. */
-  const changed = (values) => pickBy(values, (value, name) => value !== saved[name]);
-
-  return { ...form, submit, changed, dirty: form.formState.isDirty };
+  return { ...form, submit, dirty: form.formState.isDirty };
 }
 
 /** Draws the field `as`, tied to one value of the form and showing that value's error. */

@@ -28,6 +28,7 @@ export { useSheet } from './sheets';
 export { Blank, Loaded, NoMatches, Notice } from './states';
 export { StatusStrips } from './StatusStrips';
 export { Stepper } from './Stepper';
+export { useSwitches } from './switches';
 export { Tap } from './Tap';
 export { Caption, Heading, Text } from './Text';
 export { Tile, Tiles } from './Tile';

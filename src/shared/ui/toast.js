@@ -1,13 +1,20 @@
 import { create } from 'zustand';
 
-export const useShownToast = create(() => ({ shown: null }));
+/** The toasts on screen, and after them those that wait their turn. */
+export const useToasts = create(() => ({ toasts: [] }));
+
+let lastId = 0;
 
 /** `say` is the text, or makes it from the reader's formats. `opens` is a route to offer. */
 export function toast(say, { tone = 'green', opens } = {}) {
-  useShownToast.setState({ shown: { say, tone, opens } });
+  const next = { id: (lastId += 1), say, tone, opens };
+  useToasts.setState(({ toasts }) => ({ toasts: [...toasts, next] }));
 }
 
-export const hideToast = () => useShownToast.setState({ shown: null });
+export const hideToasts = (isGone) =>
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((one) => !isGone(one)) }));
+
+export const clearToasts = () => hideToasts(() => true);
 
 export function toastFailure(failure) {
   // No code means a fault of ours, which must not hide behind the polite message.

@@ -48,13 +48,12 @@ jest.mock('expo-print', () =>
   mockCalls({ printAsync: undefined, printToFileAsync: { uri: 'file:///cache/Print/5f1c.pdf' } }),
 );
 jest.mock('expo-sharing', () => mockCalls({ shareAsync: undefined }));
-jest.mock('expo-secure-store', () =>
-  mockCalls({
-    getItemAsync: JSON.parse(process.env.DEMO).token,
-    setItemAsync: undefined,
-    deleteItemAsync: undefined,
-  }),
-);
+jest.mock('expo-secure-store', () => ({
+  ...mockCalls({ setItemAsync: undefined, deleteItemAsync: undefined }),
+  getItemAsync: jest.fn(async (key) =>
+    key === 'sullam.token' ? JSON.parse(process.env.DEMO).token : null,
+  ),
+}));
 jest.mock('expo-image-picker', () => {
   const picked = { assets: [{ uri: 'file:///cache/IMG_1.HEIC', width: 3024, height: 4032 }] };
   return mockCalls({

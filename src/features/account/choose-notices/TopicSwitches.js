@@ -1,13 +1,16 @@
 import { TOPICS } from '@sullam/ledger';
-import { xor } from 'es-toolkit';
 import { changeProfile } from '../../../entities/user/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { useUser } from '../../../shared/session';
-import { RowsCard, SwitchLine } from '../../../shared/ui';
+import { RowsCard, SwitchLine, useSwitches } from '../../../shared/ui';
 
 export function TopicSwitches() {
   const { t } = useFormat();
   const muted = useUser()?.mutedTopics ?? [];
+  const [topics, flip] = useSwitches(
+    Object.fromEntries(TOPICS.map((topic) => [topic, !muted.includes(topic)])),
+    (topic, on) => changeProfile({ topics: { [topic]: on } }),
+  );
   return (
     <RowsCard>
       {TOPICS.map((topic) => (
@@ -15,8 +18,8 @@ export function TopicSwitches() {
           key={topic}
           title={t(`notices.topic.${topic}`)}
           caption={t(`notices.topicHint.${topic}`)}
-          value={!muted.includes(topic)}
-          onChange={() => changeProfile({ mutedTopics: xor(muted, [topic]) })}
+          value={topics[topic]}
+          onChange={(on) => flip(topic, on)}
         />
       ))}
     </RowsCard>

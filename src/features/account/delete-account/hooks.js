@@ -2,7 +2,7 @@ import { roleCan } from '@sullam/ledger';
 import { useQuery } from '@tanstack/react-query';
 import { get, send } from '../../../shared/api/client';
 import { paths, pathsIn } from '../../../shared/api/paths';
-import { discardEntry, useOutbox } from '../../../shared/outbox';
+import { emptyOutbox } from '../../../shared/outbox';
 import { endSession } from '../../../shared/session';
 
 async function findDependents() {
@@ -36,6 +36,6 @@ export function useDependentBuildings() {
 
 export async function deleteAccount() {
   await send('delete', paths.me);
-  await Promise.all(useOutbox.getState().entries.map(discardEntry));
+  await emptyOutbox();
   await endSession();
 }

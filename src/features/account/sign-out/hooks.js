@@ -4,6 +4,7 @@ import { useFormat } from '../../../shared/i18n';
 import { useOutbox } from '../../../shared/outbox';
 import { endSession } from '../../../shared/session';
 import { confirm } from '../../../shared/ui';
+import { signOutHere } from './api';
 
 export function useSignOut() {
   const { t } = useFormat();
@@ -14,9 +15,6 @@ export function useSignOut() {
       count > 0 ? t('preferences.unsent', { count }) : t('preferences.signOutMessage');
     if (!(await confirm({ title, message, action: t('preferences.signOut'), danger: true })))
       return;
-    if (everywhere) await send('post', paths.signOutAll);
-    // This device signs out with or without a connection.
-    else send('post', paths.signOut).catch(() => {});
-    await endSession();
+    await (everywhere ? send('post', paths.signOutAll).then(() => endSession()) : signOutHere());
   };
 }

@@ -4,21 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { BuildingFields } from '../../../entities/building/BuildingFields';
 import { useBuilding } from '../../../entities/building/hooks';
 import { withOpeningReason } from '../../../entities/building/opening-reason';
+import { EditFooter } from '../../../entities/change/EditFooter';
+import { useEditForm } from '../../../entities/change/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { InCurrency } from '../../../shared/i18n/LocaleProvider';
 import { useToday } from '../../../shared/session/today';
-import {
-  AmountField,
-  Bound,
-  Button,
-  Card,
-  DayField,
-  Footer,
-  Page,
-  TextField,
-  useFinish,
-  useLedgerForm,
-} from '../../../shared/ui';
+import { AmountField, Bound, Card, DayField, Page, TextField } from '../../../shared/ui';
 import { changeBuilding } from './api';
 
 const EDITABLE = [
@@ -32,19 +23,16 @@ const EDITABLE = [
   'openedOn',
 ];
 
-export function BuildingForm({ refused }) {
+export function BuildingForm({ entry }) {
   const { t } = useFormat();
   const building = useBuilding();
-  const finish = useFinish();
-  const form = useLedgerForm(buildingChangeSchema, pick(building, EDITABLE), refused?.body);
+  const form = useEditForm(buildingChangeSchema, pick(building, EDITABLE), entry);
   const currency = useWatch({ control: form.control, name: 'currency' });
 
-  async function saveChanges(values) {
-    const changes = await withOpeningReason(t, form.changed(values));
-    if (!changes) return;
-    await changeBuilding(building, changes, refused?.id);
-    finish();
-  }
+  const saveChanges = form.saveEdit(async (changes, entryId) => {
+    const edit = await withOpeningReason(t, changes);
+    return Boolean(edit) && changeBuilding(building, edit, entryId);
+  });
 
   return (
     <InCurrency of={{ currency, decimals: decimalsOf(currency) }}>
@@ -77,9 +65,7 @@ export function BuildingForm({ refused }) {
           />
         </Card>
       </Page>
-      <Footer dirty={form.dirty}>
-        <Button writes title={t('common.save')} onPress={form.submit(saveChanges)} />
-      </Footer>
+      <EditFooter form={form} onPress={saveChanges} />
     </InCurrency>
   );
 }

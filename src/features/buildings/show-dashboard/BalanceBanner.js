@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDashboard } from '../../../entities/building/hooks';
-import { useWaitingPayments } from '../../../entities/payment/hooks';
 import { captionOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Button, Columns, Money, Row, Tap, Text, WaitingChip } from '../../../shared/ui';
@@ -11,7 +9,6 @@ const SIDES = { '-1': 'youOwe', 0: 'youOweNothing', 1: 'yourCredit' };
 export function BalanceBanner({ units }) {
   const f = useFormat();
   const { navigate } = useNavigation();
-  const waiting = useWaitingPayments(useDashboard()).byUnit;
   if (units.length === 0) return <Text tone="onBanner">{f.t('units.noneLinked')}</Text>;
   return (
     <>
@@ -25,9 +22,9 @@ export function BalanceBanner({ units }) {
             <Text variant="caption" tone="onBanner">
               {captionOf(f, unit)}
             </Text>
-            {waiting[unit.id] > 0 && (
+            {unit.waitingAmount > 0 && (
               <Row>
-                <WaitingChip amount={waiting[unit.id]} />
+                <WaitingChip amount={unit.waitingAmount} />
               </Row>
             )}
           </Tap>

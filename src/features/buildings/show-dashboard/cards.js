@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { periodOf } from '@sullam/ledger';
-import { useDashboard, usePaths, useViewer } from '../../../entities/building/hooks';
-import { useWithWaiting } from '../../../entities/expense/hooks';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { newestFirst } from '../../../entities/expense/hooks';
 import { CategoryBars, ExpenseLine } from '../../../entities/expense/parts';
 import { BalanceWords, StatusChip, UnitLine } from '../../../entities/unit/parts';
 import { captionOf } from '../../../entities/unit/status';
@@ -52,10 +52,7 @@ export function FundCard({ dashboard: { fundBalance, totalArrears, totalCredit }
 export function LatestExpenses({ dashboard }) {
   const { t } = useFormat();
   const { navigate } = useNavigation();
-  const expenses = useWithWaiting('expense', dashboard.latestExpenses, useDashboard()).slice(
-    0,
-    LATEST,
-  );
+  const expenses = newestFirst(dashboard.latestExpenses).slice(0, LATEST);
   return (
     <RowsCard
       title={t('home.latestExpenses')}

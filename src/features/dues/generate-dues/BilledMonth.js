@@ -32,7 +32,7 @@ export function BilledMonth({ period, units, rail }) {
       customAmounts,
       total: sum(Object.values(customAmounts)),
     };
-    await generateDues(paths, run, sum(Object.values(added)));
+    await generateDues(paths, run, sum(Object.values(added)), draft.data.version);
     finish();
   }
 

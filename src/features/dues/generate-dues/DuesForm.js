@@ -25,7 +25,8 @@ export function DuesForm({ units, start }) {
   const { form, split, billing, period, periods, missed } = dues;
   // The run being saved must not turn its own form into "already billed".
   const saving = form.formState.isSubmitting;
-  const isWaiting = !saving && billing.waiting.includes(period);
+  const isOwn = start.id && period >= start.period && period <= (start.through ?? start.period);
+  const isWaiting = !saving && !isOwn && billing.waiting.includes(period);
   const rail = (
     <MonthRail
       value={period}

@@ -15,7 +15,7 @@ const typedSchema = z.object({ id: field.id, amount: field.amount, dueDate: fiel
 
 export const useDuesDraft = (period) => useRead(usePaths().dues('draft'), { period });
 
-/** `start` is last month's choices, or a refused run that is being corrected. */
+/** `start` is last month's choices, or an unsent run that is being edited. */
 export function useDuesForm(units, start) {
   const paths = usePaths();
   const finish = useFinish();

@@ -4,7 +4,7 @@ import { VoidButton } from '../../../entities/correction/VoidButton';
 import { DebtorList } from '../../../entities/unit/DebtorList';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Footer, Loaded } from '../../../shared/ui';
+import { Button, Footer, Loaded, WaitingChip } from '../../../shared/ui';
 
 export function DuesMonth({ period }) {
   const { t } = useFormat();
@@ -23,7 +23,15 @@ export function DuesMonth({ period }) {
                 onPress={() => navigate('Dues', { period })}
               />
             )}
-            {!month.voidReason && <VoidButton what="dues" path={path} about={{ period }} />}
+            {month.locked && <WaitingChip />}
+            {!month.voidReason && !month.locked && (
+              <VoidButton
+                what="dues"
+                path={path}
+                about={{ period, amount: month.expected }}
+                seen={{ version: month.version }}
+              />
+            )}
           </Footer>
         </>
       )}

@@ -6,13 +6,14 @@ import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { Bound, Columns, Notice, NumberField, useLedgerForm } from '../../../shared/ui';
+import { Bound, Columns, Notice, NumberField, useFinish, useLedgerForm } from '../../../shared/ui';
 import { raiseCollection } from './api';
 import { NamedSplitForm } from './NamedSplitForm';
 
 export function CollectionForm({ units, start = {} }) {
   const { t, day } = useFormat();
   const paths = usePaths();
+  const finish = useFinish();
   const today = useToday();
   const form = useLedgerForm(collectionSchema, () => {
     const blank = {
@@ -33,7 +34,9 @@ export function CollectionForm({ units, start = {} }) {
       units={units}
       start={start}
       example={t('recurring.collectionExample')}
-      onSave={(collection) => raiseCollection(paths, collection)}
+      saveWith={({ request }) =>
+        form.submit((values) => raiseCollection(paths, { ...values, ...request }).then(finish))
+      }
     >
       <Columns>
         <Bound

@@ -1,14 +1,14 @@
+import { BothVersions } from '../../../entities/change/BothVersions';
 import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
 import { TotalBar } from '../../../entities/split/TotalBar';
 import { useSplit } from '../../../entities/split/hooks';
 import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../../shared/i18n';
-import { AmountField, Bound, Card, Footer, TextField, useFinish } from '../../../shared/ui';
+import { AmountField, Bound, Card, Footer, TextField } from '../../../shared/ui';
 
-/** A name and a total to split. The children say when it is charged. */
-export function NamedSplitForm({ form, units, start, example, onSave, children }) {
+/** A name and a total to split. The children say when it is charged. `saveWith(split)` gives the action. */
+export function NamedSplitForm({ form, units, start, example, saveWith, children }) {
   const { t } = useFormat();
-  const finish = useFinish();
   const split = useSplit(units, useWatch({ control: form.control, name: 'total' }), {
     splitMode: 'equal',
     ...start,
@@ -30,12 +30,13 @@ export function NamedSplitForm({ form, units, start, example, onSave, children }
         <Card>{children}</Card>
       </SplitPreview>
       <Footer dirty={form.dirty || split.touched}>
+        {form.conflicts && <BothVersions conflicts={form.conflicts} />}
         <SplitProblem split={split} />
         <TotalBar
           total={split.amount}
-          title={t('common.save')}
+          title={t(form.conflicts ? 'outbox.saveMine' : 'common.save')}
           disabled={Boolean(split.problem)}
-          onPress={form.submit((values) => onSave({ ...values, ...split.request }).then(finish))}
+          onPress={saveWith(split)}
         />
       </Footer>
     </>

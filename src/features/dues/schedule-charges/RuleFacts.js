@@ -14,12 +14,16 @@ import {
   Money,
   Notice,
   RowsCard,
+  WaitingChip,
   confirm,
 } from '../../../shared/ui';
 import { moveRule } from './api';
 
-export const ruleState = (f, { state, nextDate }) =>
-  f.t(`recurring.state.${state}`, { day: nextDate && f.day(nextDate) });
+/** A rule that is being resumed has no next day until the server has worked it out. */
+export const ruleState = (f, { state, nextDate, saved }) =>
+  state === 'active' && saved && !saved.active
+    ? f.t('outbox.waiting')
+    : f.t(`recurring.state.${state}`, { day: nextDate && f.day(nextDate) });
 
 function RuleButtons({ rule }) {
   const { t } = useFormat();
@@ -65,6 +69,7 @@ export function RuleFacts({ rule }) {
           {t('recurring.pausedFor', { cause: f.error({ code: rule.pauseCause }) })}
         </Notice>
       )}
+      {rule.waiting && <WaitingChip />}
       <RowsCard>
         <Fact name={t(`recurring.frequency.${rule.frequency}`)}>
           <Money value={rule.total} variant="title" />
@@ -81,7 +86,7 @@ export function RuleFacts({ rule }) {
           {rule.endDate ? f.day(rule.endDate) : t('recurring.noEnd')}
         </Fact>
       </RowsCard>
-      <Heading>{t('recurring.history')}</Heading>
+      {rule.history && <Heading>{t('recurring.history')}</Heading>}
     </>
   );
   const line = ({ dueDate, count, amount }, place) => (
@@ -98,9 +103,9 @@ export function RuleFacts({ rule }) {
     <>
       <List
         header={header}
-        items={rule.history}
+        items={rule.history ?? []}
         keyOf={(run) => run.dueDate}
-        empty={<Caption>{t('units.caption.nothingBilled')}</Caption>}
+        empty={rule.history && <Caption>{t('units.caption.nothingBilled')}</Caption>}
         renderItem={line}
       />
       {rule.state !== 'stopped' && (

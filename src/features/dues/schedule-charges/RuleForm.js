@@ -5,15 +5,17 @@ import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { Bound, Choices, Columns, DayField, Notice, useLedgerForm } from '../../../shared/ui';
-import { changeRule, createRule } from './api';
+import { Bound, Choices, Columns, Notice, useFinish, useLedgerForm } from '../../../shared/ui';
+import { createRule } from './api';
+import { EndDateField } from './EndDateField';
 import { NamedSplitForm } from './NamedSplitForm';
 
-/** A new rule, or with `isSaved`, the future terms of the one in `start`. */
-export function RuleForm({ units, start = {}, isSaved, entryId }) {
+/** A new rule. `start` is an unsent one that is being edited. */
+export function RuleForm({ units, start = {} }) {
   const f = useFormat();
   const { t } = f;
   const paths = usePaths();
+  const finish = useFinish();
   const today = useToday();
   const { dueDay, billedRuns } = useBuilding();
   const form = useLedgerForm(ruleSchema, () => {
@@ -29,7 +31,7 @@ export function RuleForm({ units, start = {}, isSaved, entryId }) {
     };
   });
   const rule = useWatch({ control: form.control });
-  const past = isSaved ? [] : datesDue(rule, rule.startDate, today).due;
+  const past = datesDue(rule, rule.startDate, today).due;
   const frequencies = FREQUENCIES.map((value) => ({
     value,
     title: t(`recurring.frequency.${value}`),
@@ -40,31 +42,21 @@ export function RuleForm({ units, start = {}, isSaved, entryId }) {
       units={units}
       start={start}
       example={t('recurring.example')}
-      onSave={(terms) => (isSaved ? changeRule : createRule)(paths, terms, entryId)}
+      saveWith={({ request }) =>
+        form.submit((values) => createRule(paths, { ...values, ...request }).then(finish))
+      }
     >
-      {!isSaved && (
-        <Bound
-          form={form}
-          name="frequency"
-          as={Choices}
-          label={t('recurring.howOften')}
-          options={frequencies}
-        />
-      )}
+      <Bound
+        form={form}
+        name="frequency"
+        as={Choices}
+        label={t('recurring.howOften')}
+        options={frequencies}
+      />
       <Columns>
-        {!isSaved && (
-          <Bound form={form} name="startDate" as={DueDayField} label={t('recurring.starts')} />
-        )}
-        <Bound
-          form={form}
-          name="endDate"
-          as={DayField}
-          label={t('activity.field.endDate')}
-          min={rule.startDate}
-          noneTitle={t('recurring.noEnd')}
-        />
+        <Bound form={form} name="startDate" as={DueDayField} label={t('recurring.starts')} />
+        <Bound form={form} name="endDate" as={EndDateField} min={rule.startDate} />
       </Columns>
-      {isSaved && <Notice>{t('recurring.futureOnly')}</Notice>}
       {past.length > 0 && (
         <Notice tone="orange">
           {t('recurring.backCharges', {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
-import { useWaiting } from '../../../shared/outbox/hooks';
 import {
   Button,
   Line,
@@ -16,29 +15,26 @@ import {
 import { switchAutoDues } from './api';
 import { ruleState } from './RuleFacts';
 
-const [RULES, COLLECTIONS, AUTO_DUES] = [['rule'], ['collection'], ['autoDues']];
-
-function Section({ query, kinds, look, title, hint, add, lineOf }) {
+function Section({ query, look, title, hint, add, lineOf }) {
   const { text } = useFormat();
-  const waiting = useWaiting(kinds, query).filter(
-    ({ body }) => body?.id && !query.data?.some(({ id }) => id === body.id),
-  );
-  const line = (row, props) => (
+  const { navigate } = useNavigation();
+  const unsent = { onPress: () => navigate('Outbox') };
+  const line = (row) => (
     <Line
       key={row.id}
       {...look}
       title={text(row.name)}
       end={<Money bare value={row.total} />}
-      {...props}
+      below={row.waiting && <WaitingChip />}
+      {...(row.isNew ? unsent : lineOf(row))}
     />
   );
   return (
     <Loaded query={query}>
       {(rows) => (
         <RowsCard title={title} aside={<Button writes look="plain" icon="plus" {...add} />}>
-          {waiting.map(({ body }) => line(body, { below: <WaitingChip /> }))}
-          {rows.map((row) => line(row, lineOf(row)))}
-          {rows.length + waiting.length === 0 && <Line icon={look.icon} tone="grey" {...hint} />}
+          {rows.map(line)}
+          {rows.length === 0 && <Line icon={look.icon} tone="grey" {...hint} />}
         </RowsCard>
       )}
     </Loaded>
@@ -50,9 +46,8 @@ export function Schedules() {
   const { t } = f;
   const { navigate } = useNavigation();
   const paths = usePaths();
-  const { autoDuesFrom } = useBuilding();
+  const { autoDuesFrom, waitingAutoDues } = useBuilding();
   const rules = useItems(paths.rules());
-  const queued = useWaiting(AUTO_DUES, rules).at(-1);
   return (
     <Page>
       <RowsCard>
@@ -65,14 +60,13 @@ export function Schedules() {
               ? t('recurring.autoDuesNext', { month: f.month(autoDuesFrom) })
               : t('recurring.autoDuesHint')
           }
-          below={queued && !queued.sentAt && <WaitingChip />}
-          value={queued?.body.enabled ?? Boolean(autoDuesFrom)}
+          below={waitingAutoDues !== undefined && <WaitingChip />}
+          value={waitingAutoDues ?? Boolean(autoDuesFrom)}
           onChange={(enabled) => switchAutoDues(paths, enabled)}
         />
       </RowsCard>
       <Section
         query={rules}
-        kinds={RULES}
         look={{ icon: 'repeat', tone: 'purple' }}
         title={t('recurring.rules')}
         hint={{ title: t('recurring.noRules'), caption: t('recurring.noRulesHint') }}
@@ -84,7 +78,6 @@ export function Schedules() {
       />
       <Section
         query={useItems(paths.collections())}
-        kinds={COLLECTIONS}
         look={{ icon: 'hammer-wrench', tone: 'pink' }}
         title={t('recurring.collections')}
         hint={{ title: t('recurring.noCollections'), caption: t('recurring.noCollectionsHint') }}

@@ -1,7 +1,7 @@
 import { searchFor, sumOf } from '@sullam/ledger';
 import { keepPreviousData } from '@tanstack/react-query';
 import { usePaths } from '../../../entities/building/hooks';
-import { bookParams, useWithWaiting } from '../../../entities/expense/hooks';
+import { bookParams, newestFirst } from '../../../entities/expense/hooks';
 import { useOnline } from '../../../shared/api/connection';
 import { usePages } from '../../../shared/api/reads';
 
@@ -45,8 +45,10 @@ export function useBook({ period, filter, search }) {
     (everywhere || row.date.startsWith(period)) &&
     (!category || row.category === category) &&
     matches(row.vendor, row.source, row.note);
-  const saved = query.data?.rows ?? NO_ROWS;
-  const rows = useWithWaiting(kind, saved, query).filter(isWanted);
+  const listed = query.data?.rows ?? NO_ROWS;
+  const rows = newestFirst(listed.filter(isWanted));
+  // The total is that of the books, as in the report: what is waiting is not in it yet.
+  const saved = listed.filter((row) => !row.isNew).map((row) => row.saved ?? row);
   const total = query.hasNextPage
     ? query.data.total
     : sumOf(saved.filter((row) => !row.voidReason && isWanted(row)));

@@ -1,43 +1,23 @@
 import { expenseChangeSchema, reshare } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths } from '../../../entities/building/hooks';
-import { BothVersions } from '../../../entities/change/BothVersions';
+import { EditFooter } from '../../../entities/change/EditFooter';
+import { useEditForm } from '../../../entities/change/hooks';
 import { ShareLine } from '../../../entities/split/ShareLine';
-import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Footer, Heading, List, useFinish, useLedgerForm } from '../../../shared/ui';
+import { Heading, List } from '../../../shared/ui';
 import { changeExpense } from './api';
 import { ExpenseFields, expenseValues } from './ExpenseFields';
 
-export function EditExpenseForm({ expense, units, refused }) {
+export function EditExpenseForm({ expense, units, entry }) {
   const f = useFormat();
   const paths = usePaths();
-  const finish = useFinish();
-  const [entryId] = useState(refused?.id ?? newId);
-  const [theirs, setTheirs] = useState(refused?.refusal.details?.current);
-  const form = useLedgerForm(expenseChangeSchema, () => ({
-    ...expenseValues(refused?.body ?? expense),
-    version: (refused?.body ?? expense).version,
-  }));
+  const form = useEditForm(expenseChangeSchema, expenseValues(expense), entry);
   const mine = useWatch({ control: form.control });
-
-  const saveChanges = form.submit(async (changes) => {
-    try {
-      // Once the other admin's version has been shown, saving again replaces it knowingly.
-      await changeExpense(
-        paths,
-        expense.id,
-        { ...changes, version: theirs?.version ?? changes.version },
-        entryId,
-      );
-      finish();
-    } catch (failure) {
-      if (failure.code !== 'edit_conflict') throw failure;
-      setTheirs(failure.details.current);
-    }
-  });
+  const saveChanges = form.saveEdit((edit, entryId) =>
+    changeExpense(paths, expense, edit, entryId),
+  );
 
   const isResplit = expense.shares.length > 0 && mine.amount > 0 && mine.amount !== expense.amount;
   const shares = isResplit
@@ -49,7 +29,6 @@ export function EditExpenseForm({ expense, units, refused }) {
   const byId = keyBy(units, ({ id }) => id);
   const header = (
     <>
-      {theirs && <BothVersions mine={mine} theirs={theirs} />}
       <ExpenseFields form={form} />
       {isResplit && <Heading>{f.t('expenses.newShares')}</Heading>}
     </>
@@ -71,13 +50,7 @@ export function EditExpenseForm({ expense, units, refused }) {
         keyOf={(share) => share.unitId}
         renderItem={line}
       />
-      <Footer dirty={form.dirty}>
-        <Button
-          writes
-          title={f.t(theirs ? 'expenses.saveMine' : 'expenses.save')}
-          onPress={saveChanges}
-        />
-      </Footer>
+      <EditFooter form={form} title={f.t('expenses.save')} onPress={saveChanges} />
     </>
   );
 }

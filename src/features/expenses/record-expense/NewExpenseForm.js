@@ -20,7 +20,7 @@ import {
 import { recordExpense } from './api';
 import { ExpenseFields, expenseValues } from './ExpenseFields';
 
-/** `start` is empty, an expense to repeat, or a refused one that is being corrected. */
+/** `start` is empty, an expense to repeat, or an unsent one that is being edited. */
 export function NewExpenseForm({ units, start }) {
   const { t } = useFormat();
   const paths = usePaths();

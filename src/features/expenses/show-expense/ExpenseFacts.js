@@ -25,7 +25,7 @@ export function ExpenseFacts({ expense }) {
   const navigation = useNavigation();
   const paths = usePaths();
   const { id: expenseId, amount, category, voidReason, splitMode, waiting } = expense;
-  const canChange = useViewer().can('keepBooks') && !voidReason && !waiting;
+  const canChange = useViewer().can('keepBooks') && !voidReason && !expense.locked;
   return (
     <>
       <Page>
@@ -55,7 +55,8 @@ export function ExpenseFacts({ expense }) {
           <VoidButton
             what="expense"
             path={paths.expenses(expenseId)}
-            about={{ amount, category }}
+            about={{ amount, category, name: expense.vendor }}
+            seen={{ amount, category, date: expense.date, vendor: expense.vendor }}
           />
         )}
       </Page>

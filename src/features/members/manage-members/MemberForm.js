@@ -2,19 +2,13 @@ import { membershipChangeSchema, roleCan } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
+import { EditFooter } from '../../../entities/change/EditFooter';
+import { useEditForm } from '../../../entities/change/hooks';
 import { changeMember, removeMember } from '../../../entities/member/api';
 import { MoveInField, RoleAndUnits } from '../../../entities/member/RoleAndUnits';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import {
-  Bound,
-  Button,
-  Columns,
-  Footer,
-  confirm,
-  useFinish,
-  useLedgerForm,
-} from '../../../shared/ui';
+import { Bound, Button, confirm, useFinish } from '../../../shared/ui';
 
 function MoveInFields({ units, value, onChange }) {
   const f = useFormat();
@@ -33,7 +27,7 @@ export function MemberForm({ member, units }) {
   const { t, text } = useFormat();
   const building = useBuilding();
   const finish = useFinish();
-  const form = useLedgerForm(membershipChangeSchema, pick(member, ['role', 'unitIds', 'moveIns']));
+  const form = useEditForm(membershipChangeSchema, pick(member, ['role', 'unitIds', 'moveIns']));
   const [role, unitIds] = useWatch({ control: form.control, name: ['role', 'unitIds'] });
 
   async function remove() {
@@ -58,15 +52,13 @@ export function MemberForm({ member, units }) {
           />
         )}
       </RoleAndUnits>
-      <Footer dirty={form.dirty}>
-        <Columns least={120} gap="sm">
-          <Button
-            title={t('common.save')}
-            onPress={form.submit((changes) => changeMember(building, member, changes).then(finish))}
-          />
-          <Button look="danger" title={t('members.remove')} onPress={remove} />
-        </Columns>
-      </Footer>
+      <EditFooter
+        form={form}
+        writes={false}
+        onPress={form.saveEdit((edit) => changeMember(building, member, edit))}
+      >
+        <Button look="danger" title={t('members.remove')} onPress={remove} />
+      </EditFooter>
     </>
   );
 }

@@ -1,21 +1,15 @@
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { sendNow } from '../../../entities/building/send-now';
 import { useFormat } from '../../../shared/i18n';
-import { RowsCard, SwitchLine } from '../../../shared/ui';
-import { useState } from 'react';
+import { RowsCard, SwitchLine, useSwitches } from '../../../shared/ui';
 
 export function VisibilityCard({ role }) {
   const { t } = useFormat();
   const building = useBuilding();
   const path = usePaths().visibility(role);
-  // All three are sent together, so a second switch waits or it would undo the first.
-  const [sending, setSending] = useState(null);
-  const toggles = sending ?? building.visibility[role];
-
-  function change(next) {
-    setSending(next);
-    return sendNow(building, 'put', path, next).finally(() => setSending(null));
-  }
+  const [toggles, flip] = useSwitches(building.visibility[role], (name, value) =>
+    sendNow(building, 'patch', path, { [name]: value, seen: { [name]: !value } }),
+  );
 
   return (
     <RowsCard title={t(`members.whatTheySee.${role}`)}>
@@ -23,11 +17,10 @@ export function VisibilityCard({ role }) {
         <SwitchLine
           key={name}
           writes={!shown}
-          disabled={Boolean(sending)}
           title={t(`members.toggle.${name}`)}
           caption={t(`members.toggleHint.${name}`)}
           value={shown}
-          onChange={(value) => change({ ...toggles, [name]: value })}
+          onChange={(value) => flip(name, value)}
         />
       ))}
     </RowsCard>

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
 import { usePaths } from '../../../entities/building/hooks';
-import { useWaitingPayments } from '../../../entities/payment/hooks';
 import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
 import { useUnitsById } from '../../../entities/unit/hooks';
 import { UnitLine } from '../../../entities/unit/parts';
@@ -18,7 +16,6 @@ export function PaymentBook({ number, onClear }) {
     { receiptNo: number.trim() || undefined },
     { placeholderData: keepPreviousData },
   );
-  const waiting = useWaitingPayments(query).payments;
   const units = useUnitsById();
 
   function line(payment, place) {
@@ -43,13 +40,9 @@ export function PaymentBook({ number, onClear }) {
       <Button writes title={f.t('payments.record')} onPress={() => navigate('RecordPayment')} />
     </Blank>
   );
-  const withWaiting = (payments) =>
-    number ? payments : uniqBy([...waiting, ...payments], ({ id }) => id);
   return (
     <Loaded query={query}>
-      {(payments) => (
-        <List items={withWaiting(payments)} pages={query} empty={none} renderItem={line} />
-      )}
+      {(payments) => <List items={payments} pages={query} empty={none} renderItem={line} />}
     </Loaded>
   );
 }

@@ -44,7 +44,7 @@ export function CollectManySheet({ chosen, onDone, onClose }) {
   const paths = usePaths();
   const today = useToday();
   const form = useLedgerForm(togetherSchema, () => ({ id: newId(), date: today, method: 'cash' }));
-  const isNoDuplicate = useDuplicateCheck(useWatch({ control: form.control, name: 'date' }));
+  const check = useDuplicateCheck(useWatch({ control: form.control, name: 'date' }));
 
   async function record({ id, ...shared }) {
     const payments = chosen.map(({ unit, amount }) => ({
@@ -54,8 +54,9 @@ export function CollectManySheet({ chosen, onDone, onClose }) {
       ...shared,
     }));
     const labelOf = (unitId) => chosen.find(({ unit }) => unit.id === unitId).unit.label;
-    if (!(await isNoDuplicate(payments, labelOf))) return false;
-    await recordPayments(paths, id, payments, labelOf);
+    const checked = await check(payments, labelOf);
+    if (!checked) return false;
+    await recordPayments(paths, id, checked, labelOf);
     return onDone();
   }
 

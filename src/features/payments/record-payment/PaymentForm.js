@@ -16,7 +16,9 @@ export function PaymentForm({ units, start }) {
   const choices = units.filter(
     (unit) => opens(unit.id) && (isListed(unit) || unit.id === start.unitId),
   );
-  const unitId = choices.find(({ id }) => choices.length === 1 || id === start.unitId)?.id ?? null;
+  const unitId =
+    choices.find(({ id }) => (start.unitId ? id === start.unitId : choices.length === 1))?.id ??
+    null;
   const payment = usePaymentForm({ ...start, unitId });
   const { form } = payment;
   const record = form.submit(

@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
-import { useNearbyPayments, useWaitingPayments } from '../../../entities/payment/hooks';
+import { useNearbyPayments } from '../../../entities/payment/hooks';
 import { useUnit, useUnits } from '../../../entities/unit/hooks';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
@@ -25,26 +25,35 @@ const withProof = paymentSchema.refine((payment) => payment.proofFileId, {
   error: 'proof_required',
 });
 
-/** Gives a check that asks before recording payments like ones already made around `date`. */
+/**
+ * Gives a check that asks before recording payments like ones already made around `date`. It gives
+ * the payments as they are to be sent, or false.
+ */
 export function useDuplicateCheck(date) {
   const f = useFormat();
   const nearby = useNearbyPayments(date);
-  return (payments, labelOf) => {
-    const twins = payments.map((payment) => likelyDuplicate(payment, nearby)).filter(Boolean);
+  // So that the server never takes a former treasurer's cash for a transfer to review.
+  const confirmed = useViewer().can('takeMoney') || undefined;
+  const twinsOf = (payment) => nearby.filter((other) => likelyDuplicate(payment, [other]));
+  return async (payments, labelOf) => {
+    const twins = payments.map((payment) => twinsOf(payment)[0]).filter(Boolean);
     const describe = (twin) =>
       f.t('payments.twin', {
         unit: f.unit(labelOf(twin.unitId)),
         amount: f.money(twin.amount),
         day: f.day(twin.date),
       });
-    return (
-      twins.length === 0 ||
-      confirm({
-        title: f.t('payments.twinTitle'),
-        message: twins.map(describe).join('\n'),
-        action: f.t('payments.recordAnyway'),
-      })
-    );
+    const question = {
+      title: f.t('payments.twinTitle'),
+      message: twins.map(describe).join('\n'),
+      action: f.t('payments.recordAnyway'),
+    };
+    if (twins.length > 0 && !(await confirm(question))) return false;
+    return payments.map((payment) => ({
+      ...payment,
+      confirmed,
+      notTwinOf: [...new Set(twinsOf(payment).map(({ id }) => id))],
+    }));
   };
 }
 
@@ -55,9 +64,9 @@ export function usePaymentForm(start, owed = 0) {
   const today = useToday();
   const { can } = useViewer();
   const units = useUnits();
-  const waiting = useWaitingPayments(units).byUnit;
   const listed = (unitId) => units.data.find(({ id }) => id === unitId);
-  const owedBy = (unit) => amountToSettle(unit, waiting[unit.id]);
+  const waitingFor = (unitId) => listed(unitId)?.waitingAmount ?? 0;
+  const owedBy = (unit) => amountToSettle(unit, unit.waitingAmount);
   const suggestFor = (unit) => (unit && (owedBy(unit) || unit.usual)) || null;
 
   const form = useLedgerForm(can('takeMoney') ? paymentSchema : withProof, () => ({
@@ -69,17 +78,14 @@ export function usePaymentForm(start, owed = 0) {
     proofFileId: null,
     ...NO_PURPOSE,
     ...start,
-    amount:
-      start.amount ||
-      Math.max(0, owed - (waiting[start.unitId] ?? 0)) ||
-      suggestFor(listed(start.unitId)),
+    amount: start.amount || owed || suggestFor(listed(start.unitId)),
   }));
   const [unitId, amount, date, collectionId, chargeIds, paysAhead] = useWatch({
     control: form.control,
     name: ['unitId', 'amount', 'date', ...Object.keys(NO_PURPOSE)],
   });
   const unit = useUnit(unitId).data;
-  const isNoDuplicate = useDuplicateCheck(date);
+  const check = useDuplicateCheck(date);
   const [chosen, setChosen] = useState(null);
   const [typed, setTyped] = useState(start.amount);
 
@@ -96,9 +102,8 @@ export function usePaymentForm(start, owed = 0) {
       !(await confirm(doubt))
     )
       return false;
-    return (
-      (await isNoDuplicate([payment], () => unit.label)) && recordPayment(paths, payment, unit)
-    );
+    const checked = await check([payment], () => unit.label);
+    return checked && recordPayment(paths, checked[0], unit);
   }
 
   function suggest(value, purpose) {
@@ -117,14 +122,14 @@ export function usePaymentForm(start, owed = 0) {
     record,
     collectionId,
     open: unit?.open && payingOrder(unit.open, { collectionId, chargeIds, paysAhead }, today),
-    waiting: waiting[unitId] ?? 0,
+    waiting: waitingFor(unitId),
     onType: setTyped,
     onUnit: (id) => suggest(unlessTyped(suggestFor(listed(id)))),
     onCollection: (id) =>
       suggest(unlessTyped(id ? nextInstalments(unit.open, id, today) : suggestFor(unit)), {
         collectionId: id,
       }),
-    aheadBy: (months) => amountAhead(unit, months, waiting[unitId]),
+    aheadBy: (months) => amountAhead(unit, months, unit.waitingAmount),
     onAhead: (value) => suggest(value, { paysAhead: true }),
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths } from '../../../entities/building/hooks';
-import { PENDING, useIsMoving } from '../../../entities/payment/hooks';
+import { PENDING } from '../../../entities/payment/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
 import { usePages } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
@@ -20,7 +20,7 @@ import {
 } from '../../../shared/ui';
 import { ReviewButtons } from './ReviewButtons';
 
-function ReviewCard({ payment, unit, isMoving }) {
+function ReviewCard({ payment, unit }) {
   const f = useFormat();
   return (
     <Card stripe="orange" gap="sm">
@@ -34,11 +34,11 @@ function ReviewCard({ payment, unit, isMoving }) {
             {f.facts(f.day(payment.date), unit?.balance && f.balance(unit.balance))}
           </Caption>
           {payment.note && <Caption>{f.text(payment.note)}</Caption>}
-          {isMoving && <WaitingChip />}
+          {payment.locked && <WaitingChip />}
         </Stack>
         <Photo id={payment.proofFileId} />
       </Row>
-      {!isMoving && <ReviewButtons key={payment.id} payment={payment} />}
+      {!payment.locked && <ReviewButtons key={payment.id} payment={payment} />}
     </Card>
   );
 }
@@ -48,7 +48,6 @@ export function ReviewList() {
   const navigation = useNavigation();
   const query = usePages(usePaths().payments(), PENDING);
   const units = useUnitsById();
-  const isMoving = useIsMoving(query);
   const none = (
     <Blank
       icon="check-all"
@@ -63,9 +62,7 @@ export function ReviewList() {
       />
     </Blank>
   );
-  const card = (payment) => (
-    <ReviewCard payment={payment} unit={units[payment.unitId]} isMoving={isMoving(payment)} />
-  );
+  const card = (payment) => <ReviewCard payment={payment} unit={units[payment.unitId]} />;
   return (
     <Loaded query={query}>
       {(payments) => (

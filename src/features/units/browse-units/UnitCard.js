@@ -8,7 +8,7 @@ import { Card, WaitingChip } from '../../../shared/ui';
 
 const LONGEST_BESIDE = 10;
 
-export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
+export const UnitCard = memo(function UnitCard({ unit, opens }) {
   const f = useFormat();
   const { navigate } = useNavigation();
   return (
@@ -23,7 +23,9 @@ export const UnitCard = memo(function UnitCard({ unit, waiting, opens }) {
         style={styles.line}
         unit={unit}
         caption={captionOf(f, unit)}
-        below={waiting > 0 && <WaitingChip amount={waiting} />}
+        below={
+          (unit.waitingAmount > 0 || unit.waiting) && <WaitingChip amount={unit.waitingAmount} />
+        }
         end={
           <>
             <StatusChip unit={unit} />

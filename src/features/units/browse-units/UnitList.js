@@ -1,7 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useViewer } from '../../../entities/building/hooks';
-import { useWaitingPayments } from '../../../entities/payment/hooks';
-import { useUnits } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Filters, List, NoMatches } from '../../../shared/ui';
 import { ArrearsByAge } from './ArrearsByAge';
@@ -18,7 +16,6 @@ const ORDERS = {
 export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
   const { t, number } = useFormat();
   const viewer = useViewer();
-  const waiting = useWaitingPayments(useUnits()).byUnit;
   const { shown, counts } = useUnitFilter(units, filter, search);
   const [age, setAge] = useState(null);
   const [order, setOrder] = useState('amount');
@@ -51,9 +48,7 @@ export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
       header={header}
       items={items}
       empty={<NoMatches onClear={inArrears ? () => setAge(null) : onClear} />}
-      renderItem={(unit) => (
-        <UnitCard unit={unit} waiting={waiting[unit.id]} opens={viewer.opens(unit.id)} />
-      )}
+      renderItem={(unit) => <UnitCard unit={unit} opens={viewer.opens(unit.id)} />}
     />
   );
 }

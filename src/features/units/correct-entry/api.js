@@ -1,17 +1,33 @@
-import { save } from '../../../shared/outbox';
+import { refundSchema, waiverSchema } from '@sullam/ledger';
+import { entryKind } from '../../../shared/outbox';
+import { addRows, inRows, lock } from '../../../shared/outbox/changes';
+import { todayIn } from '../../../shared/session/today';
+
+const ledgerRow = (type, body) => addRows([{ date: todayIn(), ...body, type, balance: null }]);
+
+const saveWaiver = entryKind('waiver', {
+  title: 'outbox.kind.waiver',
+  shows: ({ path, body, about }, at) => ({
+    [at.units(about.unitId, 'ledger')]: [
+      inRows({ [path.split('/').at(-2)]: lock }),
+      ledgerRow('waiver', body),
+    ],
+  }),
+  amendBy: waiverSchema,
+});
+
+const saveRefund = entryKind('refund', {
+  title: 'outbox.kind.refund',
+  shows: ({ body }, at) => ({ [at.units(body.unitId, 'ledger')]: ledgerRow('refund', body) }),
+  amendBy: refundSchema,
+});
 
 export const waiveCharge = (paths, charge, waiver, { id: unitId, label }) =>
-  save({
-    kind: 'waiver',
+  saveWaiver({
     path: paths.charges(charge.id, 'waivers'),
     body: waiver,
     about: { unitId, label, amount: waiver.amount },
   });
 
 export const refundCredit = (paths, refund, { label }) =>
-  save({
-    kind: 'refund',
-    path: paths.refunds(),
-    body: refund,
-    about: { label, amount: refund.amount },
-  });
+  saveRefund({ path: paths.refunds(), body: refund, about: { label, amount: refund.amount } });

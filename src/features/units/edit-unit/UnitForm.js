@@ -2,24 +2,23 @@ import { unitSchema } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { withOpeningReason } from '../../../entities/building/opening-reason';
+import { EditFooter } from '../../../entities/change/EditFooter';
+import { useEditForm } from '../../../entities/change/hooks';
 import { UnitFields, unitValues } from '../../../entities/unit/UnitFields';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Card, Footer, Page, confirm, useFinish, useLedgerForm } from '../../../shared/ui';
+import { Button, Card, Page, confirm } from '../../../shared/ui';
 import { changeUnit } from './api';
 
-export function UnitForm({ unit, refused }) {
+export function UnitForm({ unit, entry }) {
   const { t } = useFormat();
   const paths = usePaths();
-  const finish = useFinish();
-  const form = useLedgerForm(unitSchema, () => unitValues(unit), refused?.body);
+  const form = useEditForm(unitSchema, { ...unitValues(unit), archived: unit.archived }, entry);
 
   const saveWith = (more) =>
-    form.submit(async (values) => {
-      const changes = await withOpeningReason(t, { ...form.changed(values), ...more });
-      if (!changes) return;
-      await changeUnit(paths, unit, changes, refused?.id);
-      finish();
-    });
+    form.saveEdit(async (changes, entryId) => {
+      const edit = await withOpeningReason(t, changes);
+      return Boolean(edit) && changeUnit(paths, unit, edit, entryId);
+    }, more);
 
   async function archive() {
     const question = {
@@ -55,13 +54,7 @@ export function UnitForm({ unit, refused }) {
           />
         )}
       </Page>
-      <Footer dirty={form.dirty}>
-        <Button
-          writes
-          title={t('common.save')}
-          onPress={saveWith(pick(refused?.body ?? {}, ['archived']))}
-        />
-      </Footer>
+      <EditFooter form={form} onPress={saveWith(pick(entry?.body ?? {}, ['archived']))} />
     </>
   );
 }

@@ -12,12 +12,12 @@ import { NotebookLine } from './NotebookLine';
 export const Collecting = createContext(null);
 
 function LiveLine({ line, columns }) {
-  const { waiting, selected, open, ...handlers } = use(Collecting);
+  const { selected, open, ...handlers } = use(Collecting);
   return (
     <NotebookLine
       line={line}
       columns={columns}
-      waiting={waiting[line.id]}
+      waiting={line.row.waitingAmount}
       selected={selected.includes(line.id)}
       openMonth={open?.unit?.id === line.id ? open.month : undefined}
       {...handlers}

@@ -1,0 +1,49 @@
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
+import { discardEntry } from '../../shared/outbox';
+import { conflictsOf, editOf, theirValues } from '../../shared/outbox/edits';
+import { useFinish, useLedgerForm } from '../../shared/ui';
+
+/**
+ * The one way to edit. `shown` is the thing's editable fields as the user sees them, and `entry`
+ * an unsent edit of it that was reopened. `form.saveEdit(send, more)` is the Save action: it calls
+ * `send(edit, entryId)` and goes back, unless that gives false. `more` are values held outside the form.
+ */
+export function useEditForm(schema, shown, entry) {
+  const finish = useFinish();
+  const [opened] = useState(shown);
+  const [conflicts, setConflicts] = useState(entry && conflictsOf(entry));
+  const [saw, setSaw] = useState({ ...opened, ...entry?.body.seen, ...theirValues(conflicts) });
+  const form = useLedgerForm(schema, {
+    ...opened,
+    ...pick(entry?.body ?? {}, Object.keys(opened)),
+  });
+
+  async function sendEdit(send, edit) {
+    try {
+      if ((await send(edit, entry?.id)) !== false) finish();
+    } catch (failure) {
+      if (failure.code !== 'edit_conflict') throw failure;
+      setConflicts(failure.details.conflicts);
+      // Once both versions have been shown, saving again replaces theirs knowingly.
+      setSaw({ ...saw, ...theirValues(failure.details.conflicts) });
+    }
+  }
+
+  return {
+    ...form,
+    conflicts,
+    saveEdit: (send, more) =>
+      form.submit(async (values) => {
+        const edit = editOf(saw, { ...values, ...more });
+        if (edit) return sendEdit(send, edit);
+        if (entry) await discardEntry(entry);
+        return finish();
+      }),
+    takeTheirs() {
+      for (const [name, value] of Object.entries(theirValues(conflicts)))
+        form.setValue(name, value);
+      setConflicts(undefined);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { addMonths, periodOf, viewerOf } from '@sullam/ledger';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { bookParams } from '../entities/expense/hooks';
+import { PENDING } from '../entities/payment/hooks';
+import { keepLedgers, ledgersOf } from '../entities/unit/kept-ledgers';
+import { useOnline } from '../shared/api/connection';
+import { pathsIn } from '../shared/api/paths';
+import { queryClient } from '../shared/api/query-client';
+import { pagesOf, readOf, revisionOf } from '../shared/api/reads';
+import { todayIn, useToday } from '../shared/session/today';
+
+// While someone is collecting, the larger reads wait for a pause.
+const PAUSE_MS = 5000;
+const OTHER_BUILDINGS = 5;
+
+/** What is fetched again with every change, so that it opens at once. */
+function everydayReads(building, today) {
+  const at = pathsIn(building);
+  const { can } = viewerOf(building, building);
+  const forAdmins = [
+    readOf(at.notebook(today.slice(0, 4))),
+    readOf(at.dues('draft')),
+    readOf(at.payments('nearby'), { date: today }),
+    pagesOf(at.payments(), PENDING),
+  ];
+  return [
+    readOf(at.dashboard),
+    readOf(at.units()),
+    can('seeExpenses') && pagesOf(at.expenses(), bookParams(periodOf(today))),
+    can('seeReports') && readOf(at.reports(periodOf(today))),
+    ...(can('keepBooks') ? forAdmins : []),
+  ].filter(Boolean);
+}
+
+/** What is only kept for when there is no signal. */
+function spareReads(building, today) {
+  const at = pathsIn(building);
+  const { can } = viewerOf(building, building);
+  const expensesOf = (months) =>
+    pagesOf(at.expenses(), bookParams(addMonths(periodOf(today), months)));
+  return [
+    ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
+    ...(can('readBooks') ? [pagesOf(at.payments())] : []),
+    ...(can('keepBooks') ? [readOf(at.rules()), readOf(at.collections())] : []),
+  ];
+}
+
+/** Fetches those of `reads`, and the ledgers, that are from before the building's last change. */
+async function catchUpWith(building, reads) {
+  const isBehind = (read) => revisionOf(read) < building.revision;
+  for (const read of reads.filter(isBehind)) {
+    const options = { ...read, staleTime: 0 };
+    await (read.getNextPageParam
+      ? queryClient.prefetchInfiniteQuery(options)
+      : queryClient.prefetchQuery(options));
+  }
+  if (isBehind(ledgersOf(pathsIn(building)))) await keepLedgers(building);
+}
+
+/** Keeps the buildings that are not open ready to be opened with no signal, until `signal` aborts. */
+export async function keepOthers(buildings, signal) {
+  for (const building of buildings.slice(0, OTHER_BUILDINGS)) {
+    if (signal.aborted) return;
+    const today = todayIn(building.timeZone);
+    await catchUpWith(building, [
+      ...everydayReads(building, today),
+      ...spareReads(building, today),
+    ]);
+  }
+}
+
+function KeepRead({ read }) {
+  useQuery({ ...read, notifyOnChangeProps: [] });
+}
+
+function KeepPages({ read }) {
+  useInfiniteQuery({ ...read, notifyOnChangeProps: [] });
+}
+
+export function ReadAhead({ building }) {
+  const today = useToday();
+  const online = useOnline();
+
+  useEffect(() => {
+    if (!online) return undefined;
+    const hasAny = revisionOf(ledgersOf(pathsIn(building))) >= 0;
+    const timer = setTimeout(
+      () => catchUpWith(building, spareReads(building, today)),
+      hasAny ? PAUSE_MS : PAUSE_MS / 10,
+    );
+    return () => clearTimeout(timer);
+  }, [building, today, online]);
+
+  return everydayReads(building, today).map((read) => {
+    const Keep = read.getNextPageParam ? KeepPages : KeepRead;
+    return <Keep key={read.queryKey[0]} read={read} />;
+  });
+}
