@@ -1,11 +1,5 @@
-import { goOffline } from './support/offline.js';
+import { goOffline, openRefused } from './support/offline.js';
 import { expect, test } from './support/test.js';
-
-async function openRefused(phone) {
-  await phone.sees('1 entry to sync');
-  await phone.setOffline(false);
-  await phone.tap('1 entry was not saved');
-}
 
 test('a refused waiver and a refused refund are corrected, and land once', async ({
   open,
@@ -82,7 +76,10 @@ for (const [what, field, screenOf, pathOf] of [
   ['building', 'Building name', () => 'building-details', () => ''],
   ['rule', 'Name', (id) => `edit-rule?ruleId=${id}`, (id) => `/recurring-charges/${id}`],
 ]) {
-  test(`a refused ${what} edit reopens as typed`, async ({ open, server }) => {
+  test(`a waiting ${what} edit reopens as typed, and is not sent while it is open`, async ({
+    open,
+    server,
+  }) => {
     const b = await server.building();
     const { id } = await b.post('/recurring-charges', RULE);
     const phone = await open(b, { at: `/app/${screenOf(id)}` });
@@ -90,10 +87,10 @@ for (const [what, field, screenOf, pathOf] of [
     await phone.type(field, 'Typed offline');
     await phone.tap('Save');
     await phone.sees('Fund balance');
-    server.clock.moveTo('2027-07-09');
-    await openRefused(phone);
-    await b.subscribe();
+    await phone.tap('Offline.');
     await phone.tap('Edit');
+    await phone.setOffline(false);
+    await phone.seesNo('Offline');
     await expect(phone.field(field)).toHaveValue('Typed offline');
     await phone.type(field, 'Corrected');
     await phone.tap('Save');

@@ -1,16 +1,6 @@
-import { goOffline } from './support/offline.js';
+import { addExpense, goOffline } from './support/offline.js';
 import { printed } from './support/pdf.js';
 import { expect, signInAs, test } from './support/test.js';
-
-async function addExpense(phone, vendor, withPhoto) {
-  await phone.tap('New expense');
-  await phone.type('Amount', '250');
-  await phone.choose('Cleaning');
-  await phone.type('Vendor', vendor);
-  if (withPhoto) await phone.attachPhoto();
-  await phone.tap('Save expense');
-  await phone.reads(vendor, 'Waiting to sync');
-}
 
 test('check 9: an expense added offline waits, outlives a reload, and reaches others', async ({
   open,
@@ -170,7 +160,7 @@ test('a corrupt cache and a vanished photo neither stop the app nor block the qu
   expect((await b.get('/expenses')).items).toHaveLength(2);
 });
 
-test('a refused batch lists its payments and goes one by one, and a queued refund shows', async ({
+test('a batch lists its payments and goes one by one, by itself after a renewal, and a queued refund shows', async ({
   open,
   server,
 }) => {
@@ -183,12 +173,14 @@ test('a refused batch lists its payments and goes one by one, and a queued refun
   await phone.tap('Unit B', 'checkbox');
   await phone.tap('Collect from 2 units');
   await phone.tap('Record 2 payments');
+  await phone.tap('Offline.');
+  await phone.sees('Unit B · EGP 500');
+  await phone.tap('One by one');
   server.clock.moveTo('2027-07-09');
   await phone.setOffline(false);
-  await phone.tap('1 entry was not saved');
-  await phone.sees('Unit B · EGP 500', 'read-only');
+  await phone.sees('2 entries were not saved', 'read-only');
+  await expect(phone.control('Edit')).toHaveCount(0);
   await b.subscribe();
-  await phone.tap('One by one');
   await expect.poll(b.balances).toMatchObject({ A: 0, B: 0 });
 
   await phone.page.goto(`/app/unit?unitId=${b.ids.D}`);

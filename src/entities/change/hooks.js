@@ -34,7 +34,7 @@ export function useEditForm(schema, shown, entry) {
     ...form,
     conflicts,
     saveEdit: (send, more) =>
-      form.submit(async (values) => {
+      form.submit(async ({ seen, ...values }) => {
         const edit = editOf(saw, { ...values, ...more });
         if (edit) return sendEdit(send, edit);
         if (entry) await discardEntry(entry);

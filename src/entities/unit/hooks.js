@@ -22,7 +22,7 @@ export function useUnit(unitId) {
   const listedAt = revisionOf(readOf(paths.units()));
   const isBehindList = listed && (!detailed || revisionOf(readOf(paths.units(unitId))) < listedAt);
   const kept = isBehindList && keptLedger(paths, unitId);
-  const keptOpen = kept && kept.asOf?.revision >= listedAt ? kept.open : undefined;
+  const keptOpen = kept && kept.stamp?.revision >= listedAt ? kept.open : undefined;
   // Open charges from another moment are shown only while they still explain the balance.
   const open = detailed?.balance === listed?.balance ? detailed?.open : keptOpen;
   const data = useMemo(

@@ -26,12 +26,12 @@ async function fetchLedgers(path) {
   const units = [];
   let after;
   do {
-    const { items, next, asOf } = await fetchAnswer(path, { after });
+    const { items, next, stamp } = await fetchAnswer(path, { after });
     // Pages can be from different moments. Each is told once, on the page's first unit.
-    units.push(...items.map((unit, index) => (index === 0 ? { ...unit, asOf } : unit)));
+    units.push(...items.map((unit, index) => (index === 0 ? { ...unit, stamp } : unit)));
     after = next;
   } while (after);
-  return { items: fitted(units), asOf: units[0]?.asOf };
+  return { items: fitted(units), stamp: units[0]?.stamp };
 }
 
 export const ledgersOf = (paths) => ({
@@ -39,15 +39,18 @@ export const ledgersOf = (paths) => ({
   queryFn: () => fetchLedgers(paths.ledgers),
 });
 
-/** One unit's `{ open, ledger, asOf }` from those that were fetched ahead. */
+/** One unit's `{ open, ledger, stamp }` from those that were fetched ahead. */
 export function keptLedger(paths, unitId) {
   const units = queryClient.getQueryData(ledgersOf(paths).queryKey)?.items ?? [];
   const index = units.findIndex((unit) => unit.unitId === unitId);
   if (index < 0) return undefined;
-  return { ...units[index], asOf: units.findLast((unit, i) => i <= index && unit.asOf)?.asOf };
+  return { ...units[index], stamp: units.findLast((unit, i) => i <= index && unit.stamp)?.stamp };
 }
 
-const firstPage = (kept) => kept && asOnePage({ ...kept.ledger, asOf: kept.asOf });
+// A unit with only older entries must not be shown as having none.
+const hasPage = (kept) => kept && (kept.ledger.items.length > 0 || !kept.ledger.next);
+const firstPage = (kept) =>
+  hasPage(kept) ? asOnePage({ ...kept.ledger, stamp: kept.stamp }) : undefined;
 
 /** Options that start a unit's ledger from the one that was fetched ahead. */
 export const fromKeptLedgers = (paths, unitId) => ({
@@ -62,6 +65,7 @@ export async function keepLedgers(building) {
   rewriteReads(building, (data, [path]) => {
     const [, unitId] = /\/units\/([^/]+)\/ledger$/.exec(path) ?? [];
     const kept = unitId && keptLedger(paths, unitId);
-    return kept?.asOf?.revision > (data.pages?.[0].asOf?.revision ?? -1) ? firstPage(kept) : data;
+    const isNewer = kept?.stamp?.revision > (data.pages?.[0].stamp?.revision ?? -1);
+    return (isNewer && firstPage(kept)) || data;
   });
 }

@@ -1,5 +1,6 @@
+import { mapKeys } from 'es-toolkit';
 import { entryKind } from '../../shared/outbox';
-import { addRows, standIn } from '../../shared/outbox/changes';
+import { addRows, inRows, setFields, standIn } from '../../shared/outbox/changes';
 import { todayIn } from '../../shared/session/today';
 
 const LABELS_SHOWN = 8;
@@ -39,8 +40,12 @@ export const saveNewUnits = entryKind('units', {
   title: 'outbox.kind.units',
   shows({ body }, at) {
     const units = body.units.map(listed);
+    const changed = Object.fromEntries(
+      (body.changes ?? []).map((edit) => [edit.id, setFields(edit)]),
+    );
     return {
-      [at.units()]: addRows(units, { last: true }),
+      ...mapKeys(changed, (_, id) => at.units(id)),
+      [at.units()]: [inRows(changed), addRows(units, { last: true })],
       [at.notebook('*')]: addRows(units.map(notebookRow), {
         list: 'rows',
         key: 'unitId',
@@ -54,9 +59,9 @@ export const saveNewUnits = entryKind('units', {
       ),
     };
   },
-  lines: (f, { body: { units } }) => [
-    units.length > LABELS_SHOWN
-      ? f.t('units.count', { count: units.length })
+  lines: (f, { body: { units }, about: { count } }) => [
+    count > Math.min(units.length, LABELS_SHOWN)
+      ? f.t('units.count', { count })
       : f.list(units.map(({ label }) => f.unit(label))),
   ],
   editIn: () => ['AddUnits'],

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { currentToken, endSession, useSession } from '../session';
-import { asOfFrom } from './as-of';
+import { stampFrom } from './stamp';
 import { noteServerTime, setOnline } from './connection';
 import { failureOf, isRefusal } from './failure';
 import { newId } from './new-id';
@@ -14,7 +14,7 @@ export function setServerAddress(address) {
   http.defaults.baseURL = address.replace(/\/+$/, '');
 }
 
-/** One request. Takes axios's options, and `key` for a write. Gives `{ data, asOf }` or throws a Failure. */
+/** One request. Takes axios's options, and `key` for a write. Gives `{ data, stamp }` or throws a Failure. */
 export async function exchange({ key, token, ...options }) {
   try {
     token ??= useSession.getState().token ?? (await currentToken());
@@ -25,7 +25,7 @@ export async function exchange({ key, token, ...options }) {
       throw new Error('Not our server');
     noteServerTime(response.headers.date);
     setOnline(true);
-    return { data: response.data, asOf: asOfFrom(response.headers) };
+    return { data: response.data, stamp: stampFrom(response.headers) };
   } catch (error) {
     const failure = failureOf(error);
     if (!options.signal?.aborted) setOnline(failure.status !== 0);

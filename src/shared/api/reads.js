@@ -9,8 +9,8 @@ import { ALREADY_STALE, queryClient } from './query-client';
 
 /** An answer is kept with the moment of the books that it is from. */
 export async function fetchAnswer(url, params) {
-  const { data, asOf } = await exchange({ url, params });
-  return asOf ? { ...data, asOf } : data;
+  const { data, stamp } = await exchange({ url, params });
+  return stamp ? { ...data, stamp } : data;
 }
 
 /** A read is known by its path and parameters, so that a building's reads share a prefix. */
@@ -30,7 +30,7 @@ const itemsOf = (list) => list.items;
 const allItems = ({ pages }) => pages.flatMap(itemsOf);
 
 // Without it, a screen whose figures have not changed is not drawn again.
-const withoutMoment = ({ asOf, ...answer }) => answer;
+const withoutMoment = ({ stamp, ...answer }) => answer;
 
 export const asOnePage = (page) => ({ pages: [page], pageParams: [null] });
 
@@ -77,7 +77,7 @@ export const usePages = (path, params, options) =>
 /** The revision of the books that a kept read is from; -1 when there is none. */
 export function revisionOf({ queryKey }) {
   const data = queryClient.getQueryData(queryKey);
-  return (data?.pages?.[0] ?? data)?.asOf?.revision ?? -1;
+  return (data?.pages?.[0] ?? data)?.stamp?.revision ?? -1;
 }
 
 /** A read as it is now, with all its pages. With no connection: the cached one, and its age. */
@@ -100,7 +100,7 @@ const cachedPages = (path) =>
   queryClient
     .getQueriesData({ queryKey: [path] })
     .flatMap(([, data]) => data?.pages ?? data ?? [])
-    .sort((a, b) => (b.asOf?.revision ?? 0) - (a.asOf?.revision ?? 0));
+    .sort((a, b) => (b.stamp?.revision ?? 0) - (a.stamp?.revision ?? 0));
 
 /** The items of every cached list at `path` as the user sees them, the newest lists first. */
 export const cachedItems = (path) =>
@@ -112,7 +112,7 @@ export function fromLists(path, id, complete = (row) => row) {
   function initialData() {
     const page = cachedPages(path).find(rowIn);
     const row = page && complete(rowIn(page));
-    return row && { ...row, asOf: page.asOf };
+    return row && { ...row, stamp: page.stamp };
   }
   return { enabled: Boolean(id), initialData, initialDataUpdatedAt: ALREADY_STALE };
 }

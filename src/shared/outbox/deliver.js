@@ -18,8 +18,8 @@ export function senderFor(token) {
       uploadedFor = key;
     },
     async deliver({ method, path, body, key }) {
-      const { data, asOf } = await exchange({ method, url: path, data: body, key, token });
-      return { answer: data, revision: asOf?.revision };
+      const { data, stamp } = await exchange({ method, url: path, data: body, key, token });
+      return { answer: data, revision: stamp?.revision };
     },
   };
 }

@@ -1,4 +1,4 @@
-import { includes } from '../api/as-of.js';
+import { includes } from '../api/stamp.js';
 import { pathsIn } from '../api/paths.js';
 import { kindOf } from './kinds.js';
 
@@ -20,14 +20,14 @@ export function changesAt(path, entry) {
 }
 
 function overlayPage(page, entries, { path, ...read }) {
-  const lacking = entries.filter((entry) => !includes(page.asOf, entry));
+  const lacking = entries.filter((entry) => !includes(page.stamp, entry));
   const changes = lacking.flatMap((entry) => changesAt(path, entry));
   if (changes.length === 0) return page;
   // The result names what it now holds, so that nothing is ever laid over it twice.
-  const keys = [...(page.asOf?.keys ?? []), ...lacking.map(({ key }) => key)];
+  const keys = [...(page.stamp?.keys ?? []), ...lacking.map(({ key }) => key)];
   return {
     ...changes.reduce((data, change) => change(data, read), page),
-    asOf: { ...page.asOf, keys },
+    stamp: { ...page.stamp, keys },
   };
 }
 

@@ -4,7 +4,7 @@ import { withoutKeyboard } from './without-keyboard';
 export const useShownPrompt = create(() => ({ shown: null }));
 
 const ask = withoutKeyboard((question) => {
-  useShownPrompt.getState().shown?.answer(null);
+  closePrompt();
   return new Promise((resolve) => {
     const answer = (value) => {
       useShownPrompt.setState({ shown: null });
@@ -13,6 +13,8 @@ const ask = withoutKeyboard((question) => {
     useShownPrompt.setState({ shown: { ...question, answer } });
   });
 });
+
+export const closePrompt = () => useShownPrompt.getState().shown?.answer(null);
 
 /** Asks `{ title, message, action, danger }`, and gives whether the user went ahead. */
 export const confirm = async (question) => Boolean(await ask(question));

@@ -11,7 +11,13 @@ import { useBar } from './hooks';
 import { causeOf, titleOf } from './wording';
 
 // What the entry was about has gone or been settled, so neither editing nor retrying can help.
-const FINAL = ['already_voided', 'already_exists', 'changed_since'];
+const FINAL = [
+  'already_voided',
+  'already_exists',
+  'changed_since',
+  'payment_moved_on',
+  'rule_stopped',
+];
 
 function Discard({ entry }) {
   const { t } = useFormat();
@@ -88,14 +94,20 @@ export function Remedies({ entry }) {
   if (OwnClash && !bar) return <OwnClash entry={entry} />;
   // A version means nothing to a reader, so nobody is asked to overrule one unseen.
   const conflicts = conflictsOf(entry);
-  if (conflicts && !conflicts.version && !bar)
+  const isReadable = conflicts && !conflicts.version && !bar;
+  // A batch names what it saw row by row, and is settled in its form.
+  if (isReadable && (entry.body.seen || entry.body.version))
     return <Clash entry={entry} conflicts={conflicts} edit={edit} />;
 
   const isOpen = !bar && !FINAL.includes(refusal?.code);
   const photoField = isOpen && refusal?.details?.ofPhoto && kind.optionalPhoto(entry);
   return (
     <>
-      {cause && <Notice tone="red">{cause}</Notice>}
+      {isReadable ? (
+        <BothVersions conflicts={conflicts} />
+      ) : (
+        cause && <Notice tone="red">{cause}</Notice>
+      )}
       {photoField && (
         <Button
           title={t('outbox.withoutPhoto')}

@@ -20,9 +20,10 @@ export function contentsOf(f, entry) {
 /** Why the server said no, with what the other person gave as their reason. */
 export function causeOf(f, refusal) {
   const codes = new Set([refusal.code, ...Object.values(refusal.fields ?? {})]);
-  const reason = refusal.details?.reason;
+  const { reason, status } = refusal.details ?? {};
   return [
     ...[...codes].map((code) => f.error({ ...refusal, code })),
+    ...(status ? [f.t('outbox.nowIs', { status: f.t(`payments.status.${status}`) })] : []),
     ...(reason ? [f.t('outbox.theirReason', { reason: f.text(reason) })] : []),
   ].join(' ');
 }

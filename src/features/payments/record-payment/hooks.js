@@ -18,6 +18,7 @@ import { useToday } from '../../../shared/session/today';
 import { confirm, useLedgerForm } from '../../../shared/ui';
 import { recordPayment } from './api';
 
+const TWINS_NAMED = 50;
 const NO_PURPOSE = { collectionId: null, chargeIds: null, paysAhead: false };
 
 const withProof = paymentSchema.refine((payment) => payment.proofFileId, {
@@ -52,7 +53,7 @@ export function useDuplicateCheck(date) {
     return payments.map((payment) => ({
       ...payment,
       confirmed,
-      notTwinOf: [...new Set(twinsOf(payment).map(({ id }) => id))],
+      notTwinOf: [...new Set(twinsOf(payment).map(({ id }) => id))].slice(0, TWINS_NAMED),
     }));
   };
 }

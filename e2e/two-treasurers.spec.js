@@ -1,0 +1,154 @@
+import { goOffline, openRefused } from './support/offline.js';
+import { tapAll } from './support/routines.js';
+import { expect, test } from './support/test.js';
+
+async function edit(phone, button, field, value) {
+  await phone.tap(button);
+  await phone.type(field, value);
+  await phone.tap('Save');
+  await expect(phone.field(field)).toHaveCount(0);
+}
+
+test('an edit shows when it is reopened, online or off, and typing the old value back undoes it', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const phone = await open(b, { at: `/app/unit?unitId=${b.ids.A}` });
+  for (const offline of [false, true]) {
+    if (offline) await goOffline(phone);
+    await edit(phone, 'Edit unit', 'Area', '1000');
+    await phone.sees('1,000');
+    await edit(phone, 'Edit unit', 'Area', '100');
+  }
+  await phone.sees('2 entries to sync');
+  await phone.setOffline(false);
+  await phone.seesNo('to sync');
+  await expect
+    .poll(() => server.sql("SELECT 1 FROM activity WHERE action LIKE 'unit.%'"))
+    .toHaveLength(4);
+  expect((await b.units())[0].areaM2).toBe(100);
+});
+
+test("a rule's amount, then its name, and the other treasurer's end date all stand", async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const rule = {
+    name: 'Lift',
+    total: 40000,
+    splitMode: 'equal',
+    frequency: 'monthly',
+    startDate: '2027-09-01',
+  };
+  const { id } = await b.post('/recurring-charges', rule);
+  const phone = await open(b, { at: `/app/rule?ruleId=${id}` });
+  await goOffline(phone);
+  await edit(phone, 'Edit', 'Total', '600');
+  await edit(phone, 'Edit', 'Name', 'Lift service');
+  await b.patch(`/recurring-charges/${id}`, { endDate: '2028-01-01' });
+  await phone.setOffline(false);
+  await expect
+    .poll(() => b.get(`/recurring-charges/${id}`))
+    .toMatchObject({ name: 'Lift service', total: 60000, endDate: '2028-01-01' });
+});
+
+test('a clash in an open form shows both, and keeping theirs still saves the rest', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const { id } = await b.spend(40000, { vendor: 'Plumber' });
+  const phone = await open(b, { at: `/app/edit-expense?expenseId=${id}` });
+  await phone.type('Amount', '470');
+  await phone.type('Vendor', 'Hassan');
+  await b.patch(`/expenses/${id}`, { amount: 45000, note: 'His note', version: 1 });
+  await phone.tap('Save expense');
+  await phone.sees('Amount: yours EGP 470, theirs EGP 450');
+  await tapAll(phone, 'Keep theirs', 'Save expense');
+  await expect
+    .poll(() => b.get(`/expenses/${id}`))
+    .toMatchObject({ amount: 45000, vendor: 'Hassan', note: 'His note' });
+});
+
+test('her void of the month that she saw leaves his new dues standing', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.bill('2027-05', 5000);
+  const phone = await open(b, { at: '/app/dues-month?period=2027-05' });
+  await goOffline(phone);
+  await phone.tap('Void');
+  await phone.giveReason('A zero short', 'Void');
+  await b.post('/dues/2027-05/void', { reason: 'Wrong' });
+  await b.bill('2027-05', 50000);
+  await openRefused(phone);
+  await phone.sees('changed this since you saw it');
+  expect((await b.balances()).A).toBe(-50000);
+});
+
+test('dues billed differently by two people show both, and hers can be chosen', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const phone = await open(b);
+  await goOffline(phone);
+  await phone.tap('May dues Ready');
+  await phone.type('Amount per unit', '600');
+  await phone.tap('Generate May dues');
+  await b.bill('2027-05', 50000);
+  await openRefused(phone);
+  await phone.sees('Total: yours 2,400, theirs 2,000', 'Unit A: yours 600, theirs 500');
+  await phone.tap('Save my version');
+  await phone.sees('Everything is saved');
+  expect(await b.balances()).toEqual({ A: -60000, B: -60000, C: -60000, D: -60000 });
+});
+
+async function collectOffline(open, server) {
+  const him = await server.building();
+  const her = await him.admit('admin', [], { name: 'Mona' });
+  await him.bill('2027-05', 50000);
+  const phone = await open(her, { at: '/app/units', unitsView: 'notebook' });
+  await goOffline(phone);
+  await tapAll(phone, 'Unit A May', 'Save payment');
+  await phone.sees('1 entry to sync');
+  return { him, her, phone };
+}
+
+for (const [taps, balance] of [
+  [['Paid once', 'Void'], 0],
+  [['Paid twice'], 50000],
+]) {
+  test(`the same cash recorded by both is flagged on Home until "${taps[0]}"`, async ({
+    open,
+    server,
+  }) => {
+    const { him, phone } = await collectOffline(open, server);
+    await him.pay('A', 50000);
+    await phone.setOffline(false);
+    await phone.tab('Home');
+    await phone.sees('Recorded twice?', 'Hala', 'Mona');
+    await tapAll(phone, ...taps);
+    await phone.seesNo('Recorded twice?');
+    await expect.poll(async () => (await him.get('/dashboard')).twins).toEqual([]);
+    expect((await him.balances()).A).toBe(balance);
+  });
+}
+
+test('a demoted treasurer is told so, and then that she was removed', async ({ open, server }) => {
+  const { him, her, phone } = await collectOffline(open, server);
+  const member = `/members/${her.building.membershipId}`;
+  await him.patch(member, { role: 'resident', unitIds: [him.ids.B] });
+  await phone.setOffline(false);
+  await phone.sees('I have paid');
+  await phone.tap('1 entry was not saved');
+  await phone.sees('is now “Resident”');
+  await expect(phone.control('Edit')).toHaveCount(0);
+  await him.delete(member);
+  await phone.tap('Retry');
+  await phone.sees('no longer');
+  expect((await him.balances()).A).toBe(-50000);
+});
