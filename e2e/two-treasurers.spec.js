@@ -148,7 +148,8 @@ test('a demoted treasurer is told so, and then that she was removed', async ({ o
   await phone.sees('is now “Resident”');
   await expect(phone.control('Edit')).toHaveCount(0);
   await him.delete(member);
-  await phone.tap('Retry');
-  await phone.sees('no longer');
+  await phone.seesNo('is now');
+  await phone.tap('1 entry was not saved');
+  await expect(phone.page.getByRole('alert')).toContainText('no longer');
   expect((await him.balances()).A).toBe(-50000);
 });

@@ -17,6 +17,8 @@ export function useEditForm(schema, shown, entry) {
   const form = useLedgerForm(schema, {
     ...opened,
     ...pick(entry?.body ?? {}, Object.keys(opened)),
+    // An edit's schema may require it. It is filled in on saving.
+    seen: {},
   });
 
   async function sendEdit(send, edit) {
