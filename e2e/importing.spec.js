@@ -107,8 +107,15 @@ test('a second import shows each change, and a new unit goes where its label bel
   await tapAll(phone, 'Add units', 'Paste or import a list');
   await phone.type('Paste the rows here', 'Flat,Owner,Debt\n23,,80\n24,Sami,\n23A,Rania,');
   await phone.sees('Balance: Owes 80 (was Owes 50)', 'Owner: Sami');
+  await phone.setOffline(true);
   await tapAll(phone, 'Add 1 unit · Update 2 units', 'Save');
   await phone.giveReason('From the old notebook', 'Save');
+  await expect(phone.page.getByRole('button', { name: /Mona|Rania|Sami/ })).toHaveText([
+    /Mona/,
+    /Rania/,
+    /Sami/,
+  ]);
+  await phone.setOffline(false);
   await expect
     .poll(() => unitsOf(b, 'ownerName', 'balance'))
     .toEqual(['23 Mona -8000', '23A Rania 0', '24 Sami 0']);

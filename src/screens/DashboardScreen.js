@@ -2,6 +2,7 @@ import { useDashboard, useViewer } from '../entities/building/hooks';
 import { HowToPay } from '../entities/building/HowToPay';
 import { useInbox } from '../entities/notice';
 import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
+import { SetupCard } from '../features/buildings/finish-setup/SetupCard';
 import { AdminTiles } from '../features/buildings/show-dashboard/AdminTiles';
 import { BalanceBanner } from '../features/buildings/show-dashboard/BalanceBanner';
 import {
@@ -67,6 +68,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
               {can('sendMoney') && <HowToPay />}
               {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
               {can('keepBooks') && <AdminTiles />}
+              {can('keepBooks') && <SetupCard />}
               {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
               {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
               <Shortcuts />

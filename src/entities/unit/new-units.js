@@ -1,4 +1,4 @@
-import { mapKeys } from 'es-toolkit';
+import { groupBy, mapKeys } from 'es-toolkit';
 import { entryKind } from '../../shared/outbox';
 import { addRows, inRows, setFields, standIn } from '../../shared/outbox/changes';
 import { todayIn } from '../../shared/session/today';
@@ -36,6 +36,14 @@ const notebookRow = ({ id, toPay }) => ({
   left: [],
 });
 
+/** Moves each waiting unit to where the server will put it. */
+function inPlace(answer) {
+  const ids = new Set(answer.items.map(({ id }) => id));
+  const before = groupBy(answer.items, ({ beforeId }) => (ids.has(beforeId) ? beforeId : 'end'));
+  const upTo = (id) => (before[id] ?? []).flatMap((unit) => [...upTo(unit.id), unit]);
+  return { ...answer, items: upTo('end') };
+}
+
 export const saveNewUnits = entryKind('units', {
   title: 'outbox.kind.units',
   shows({ body }, at) {
@@ -45,7 +53,7 @@ export const saveNewUnits = entryKind('units', {
     );
     return {
       ...mapKeys(changed, (_, id) => at.units(id)),
-      [at.units()]: [inRows(changed), addRows(units, { last: true })],
+      [at.units()]: [inRows(changed), addRows(units, { last: true }), inPlace],
       [at.notebook('*')]: addRows(units.map(notebookRow), {
         list: 'rows',
         key: 'unitId',

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { request } from '../../../shared/api/client';
+import { paths } from '../../../shared/api/paths';
 
 const TIMEOUT_MS = 120_000;
 
@@ -12,7 +13,7 @@ async function sheetsOfWorkbook(part, currency) {
   data.append('currency', currency);
   data.append('file', part);
   try {
-    const upload = { method: 'post', url: '/imports/preview', data, timeout: TIMEOUT_MS };
+    const upload = { method: 'post', url: paths.previewImport, data, timeout: TIMEOUT_MS };
     return (await request(upload)).sheets;
   } catch (failure) {
     throw failure.status === 0 ? new RuleError('import_offline') : failure;

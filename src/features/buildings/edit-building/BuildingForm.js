@@ -4,12 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { BuildingFields } from '../../../entities/building/BuildingFields';
 import { useBuilding } from '../../../entities/building/hooks';
 import { withOpeningReason } from '../../../entities/building/opening-reason';
+import { OpeningFundField } from '../../../entities/building/SidedAmountField';
 import { EditFooter } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { InCurrency } from '../../../shared/i18n/LocaleProvider';
 import { useToday } from '../../../shared/session/today';
-import { AmountField, Bound, Card, DayField, Page, TextField } from '../../../shared/ui';
+import { Bound, Card, DayField, Page, TextField } from '../../../shared/ui';
 import { changeBuilding } from './api';
 
 const EDITABLE = [
@@ -56,13 +57,7 @@ export function BuildingForm({ entry }) {
             label={t('building.openedOn')}
             max={useToday()}
           />
-          <Bound
-            form={form}
-            name="openingFund"
-            as={AmountField}
-            label={t('building.openingFund')}
-            blank={0}
-          />
+          <Bound form={form} name="openingFund" as={OpeningFundField} />
         </Card>
       </Page>
       <EditFooter form={form} onPress={saveChanges} />

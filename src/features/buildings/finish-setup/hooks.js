@@ -30,7 +30,7 @@ export function useSetupSteps() {
   ];
   const hasBilled = billed.length + waiting.length > 0;
   const mayBill = Boolean(building.hasFeePlan) && !hasBilled;
-  const plan = useRead(`${paths.building}/fee-plan`, {}, { enabled: mayBill }).data;
+  const plan = useRead(paths.feePlan, {}, { enabled: mayBill }).data;
 
   const isKnown = Boolean(units && members && invites);
   const left = [

@@ -1,12 +1,10 @@
-import { save } from '../../../shared/outbox';
+import { saveNewUnits } from '../../../entities/unit/new-units';
 
 export const addUnits = (paths, id, batch) =>
-  save({
+  saveNewUnits({
     id,
-    kind: 'units',
     path: paths.units('batch'),
     body: batch,
     creates: batch.units.map((unit) => unit.id),
     about: { count: batch.units.length + batch.changes.length },
-    edit: ['AddUnits'],
   });

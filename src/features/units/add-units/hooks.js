@@ -23,7 +23,7 @@ export function useUnitBatch(listed, entry) {
   const paths = usePaths();
   const finish = useFinish();
   const { openedOn, hasFeePlan } = useBuilding();
-  const current = useRead(`${paths.building}/fee-plan`).data;
+  const current = useRead(paths.feePlan).data;
   const saved = entry ? withoutBatch(listed, entry.body) : listed;
   const [id] = useState(entry?.id ?? newId);
   const [drafts, setDrafts] = useState(() => (entry ? draftsIn(entry.body, saved) : []));
