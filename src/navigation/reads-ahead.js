@@ -21,6 +21,7 @@ function everydayReads(building, today) {
   const forAdmins = [
     readOf(at.notebook(today.slice(0, 4))),
     readOf(at.dues('draft')),
+    readOf(at.feePlan),
     readOf(at.payments('nearby'), { date: today }),
     pagesOf(at.payments(), PENDING),
   ];
@@ -42,7 +43,9 @@ function spareReads(building, today) {
   return [
     ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
     ...(can('readBooks') ? [pagesOf(at.payments())] : []),
-    ...(can('keepBooks') ? [readOf(at.rules()), readOf(at.collections())] : []),
+    ...(can('keepBooks')
+      ? [at.rules(), at.collections(), at.unitGroups(), at.meters()].map((path) => readOf(path))
+      : []),
   ];
 }
 

@@ -42,3 +42,10 @@ export function meterCharges({ rate, total, readings }) {
 
 /** Three times the last usage is more often a slip of the finger than a leak. */
 export const isJump = (usage, lastUsage) => lastUsage > 0 && usage >= JUMP_TIMES * lastUsage;
+
+// A rate is kept in minor units, and typed and shown in whole currency units.
+export const rateInCurrency = (rate, { decimals }) =>
+  Math.round(rate * WEIGHT_SCALE) / (WEIGHT_SCALE * 10 ** decimals);
+
+export const rateInMinor = (typed, { decimals }) =>
+  (Math.round(typed * WEIGHT_SCALE) * 10 ** decimals) / WEIGHT_SCALE;

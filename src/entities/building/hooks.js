@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { nextDuesPeriod, periodOf, periodsIn, firstDuesPeriod, viewerOf } from '@sullam/ledger';
+import {
+  cycleOf,
+  nextDuesPeriod,
+  periodOf,
+  periodsIn,
+  firstDuesPeriod,
+  viewerOf,
+} from '@sullam/ledger';
 import { use } from 'react';
 import { paths, pathsIn } from '../../shared/api/paths';
 import { ALREADY_STALE, queryClient } from '../../shared/api/query-client';
@@ -42,23 +49,24 @@ export function useEnterBuilding() {
       : enterBuilding(building);
 }
 
+// A session saved by release 1.0.0 has no cycles until the building is read again.
+export const cycleIn = ({ cycles = [] }, period) => cycleOf(cycles, period);
+
 export const isUnbilled = ({ billedRuns, openedOn }, period) =>
   period >= firstDuesPeriod(openedOn) && !periodsIn(billedRuns).includes(period);
 
-/** Which months are billed or waiting to be, and which to offer next. */
+/** Which months are billed or waiting to be, and which cycle to offer `next`. */
 export function useBilling() {
   const building = useBuilding();
   const today = useToday();
   const waiting = building.waitingDues ?? [];
   const billed = periodsIn(building.billedRuns);
+  const next = nextDuesPeriod({ ...building, billedPeriods: [...billed, ...waiting], today });
   return {
     billed,
     waiting,
-    next: nextDuesPeriod({
-      billedPeriods: [...billed, ...waiting],
-      openedOn: building.openedOn,
-      today,
-    }),
+    next: cycleIn(building, next),
+    thisCycle: cycleIn(building, periodOf(today)),
     thisMonthUnbilled: isUnbilled(building, periodOf(today)) && !waiting.includes(periodOf(today)),
   };
 }

@@ -5,13 +5,13 @@ const WORDS = {
   at: (f, instant) => f.moment(instant),
   category: (f, category) => f.t(`expenses.category.${category}`),
   cause: (f, code) => f.error({ code }),
-  charge: chargeTitle,
+  charge: (f, charge) => chargeTitle(f, charge),
   count: (f, count) => count,
   day: (f, day) => f.day(day),
   label: (f, label) => f.unit(label),
   leftOut: (f, labels) => f.list(labels.map(f.unit)),
   name: (f, name) => f.text(name),
-  period: (f, period) => f.month(period),
+  period: (f, period, { months }) => f.cycle({ period, months }),
   reason: (f, reason) => f.text(reason),
   receiptNo: (f, number) => f.code(number),
   role: (f, role) => f.t(`members.role.${role}`),
@@ -22,5 +22,5 @@ export const detailWords = (f, details = {}) =>
   Object.fromEntries(
     Object.entries(WORDS)
       .filter(([name]) => details[name] != null)
-      .map(([name, word]) => [name, word(f, details[name])]),
+      .map(([name, word]) => [name, word(f, details[name], details)]),
   );

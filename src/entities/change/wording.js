@@ -1,5 +1,5 @@
-const MONEY = ['amount', 'total', 'openingFund', 'openingBalance'];
-const DAYS = ['date', 'openedOn', 'endDate'];
+const MONEY = ['amount', 'amountPerUnit', 'total', 'openingFund', 'openingBalance'];
+const DAYS = ['date', 'dueDate', 'openedOn', 'endDate'];
 
 /** One field's value in words. Lists and photos are only said to be there. */
 export function valueWords(f, name, value) {
@@ -10,13 +10,14 @@ export function valueWords(f, name, value) {
   if (DAYS.includes(name)) return f.day(value);
   const term = {
     category: `expenses.category.${value}`,
+    cycleMonths: `dues.every.${value}`,
     role: `members.role.${value}`,
     splitMode: `split.mode.${value}`,
   }[name];
   if (term) return f.t(term);
   if (Array.isArray(value)) return f.t('units.count', { count: value.length });
   if (typeof value === 'boolean') return f.t(value ? 'common.yes' : 'common.no');
-  if (typeof value === 'object' || name === 'receiptFileId') return f.t('activity.present');
+  if (typeof value === 'object' || name.endsWith('Id')) return f.t('activity.present');
   return typeof value === 'number' ? f.number(value) : f.text(value);
 }
 

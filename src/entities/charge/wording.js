@@ -1,13 +1,14 @@
-import { periodsBetween } from '@sullam/ledger';
+import { monthsOf, periodsBetween } from '@sullam/ledger';
 
 /** What a charge is called, wherever it is listed. It may stand for several `periods`. */
 export function chargeTitle(
   f,
-  { kind, name, period, through = period },
-  periods = period && periodsBetween(period, through),
+  { kind, name, period, months, through },
+  periods = period && through && periodsBetween(period, through),
 ) {
+  const isOneCycle = !periods || periods.length === months;
   const values = {
-    month: period && f.months(periods),
+    month: period && (isOneCycle ? f.cycle({ period, months }) : f.months(periods)),
     name: kind === 'expenseShare' ? f.t(`expenses.category.${name}`) : f.text(name),
   };
   return f.t(`ledger.charge.${kind}`, values);
@@ -21,11 +22,7 @@ export function coverageWords(f, { covers, advance }) {
     groups.set(key, [...(groups.get(key) ?? []), cover]);
   }
   const whole = [...groups.values()].map((group) =>
-    chargeTitle(
-      f,
-      group[0],
-      group.map(({ period }) => period),
-    ),
+    chargeTitle(f, group[0], group.filter(({ period }) => period).flatMap(monthsOf)),
   );
   const partial = covers
     .filter(({ settled }) => !settled)

@@ -1,4 +1,4 @@
-import { SHARE_REASONS, periodsIn } from '@sullam/ledger';
+import { SHARE_REASONS, periodsIn, rateInCurrency } from '@sullam/ledger';
 import { chargeTitle } from '../charge/wording';
 
 /** A row of a unit's ledger, in words. */
@@ -12,6 +12,19 @@ function earlyNote(f, { type, early, amount, effect, voidReason }) {
   return counted > 0 && f.t('ledger.early.counted', { amount: f.amount(counted) });
 }
 
+function readingNote(f, { previous, current, replaced, usage, rate, fixedFee }) {
+  const span = (key, from, to) => f.t(key, { from: f.number(from), to: f.number(to) });
+  return f.facts(
+    span('ledger.reading.span', previous, replaced?.oldEnd ?? current),
+    replaced && span('ledger.reading.newMeter', replaced.newStart, current),
+    f.t(rate ? 'ledger.reading.usedAt' : 'ledger.reading.used', {
+      usage: f.number(usage),
+      rate: rate && f.number(rateInCurrency(rate, f.currency)),
+    }),
+    fixedFee > 0 && f.t('ledger.reading.fixedFee', { amount: f.amount(fixedFee) }),
+  );
+}
+
 export function entryNote(f, entry) {
   const { receiptNo, reason, voidReason, unpaidRuns } = entry;
   const unpaid =
@@ -22,6 +35,7 @@ export function entryNote(f, entry) {
     : f.t('ledger.voidedFor', { reason: f.text(voidReason) });
   return f.facts(
     f.code(receiptNo),
+    entry.reading && readingNote(f, entry.reading),
     f.text(reason),
     voidReason && voided,
     unpaid,

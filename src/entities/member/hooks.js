@@ -1,3 +1,4 @@
+import { billableUnits } from '@sullam/ledger';
 import { useItems } from '../../shared/api/reads';
 import { usePaths } from '../building/hooks';
 import { useUnits } from '../unit/hooks';
@@ -8,7 +9,7 @@ export const useMembers = () => useItems(usePaths().members());
 /** Gives the words for a member's or an invite's role and units. */
 export function useRoleWords() {
   const f = useFormat();
-  const units = useUnits().data ?? [];
+  const units = billableUnits(useUnits().data ?? []);
   return ({ role, unitIds }) =>
     f.facts(
       f.t(`members.role.${role}`),

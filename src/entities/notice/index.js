@@ -12,6 +12,7 @@ const KINDS = {
   payment_rejected: ['close-circle-outline', 'red', toReceipt],
   payment_voided: ['cancel', 'red', toReceipt],
   charge_raised: ['calendar-month-outline', 'blue', toUnit],
+  charge_changed: ['calendar-edit', 'blue', toUnit],
   reminder: ['bell-ring-outline', 'orange', toUnit],
   auto_dues_billed: ['calendar-sync-outline', 'blue', ({ period }) => ['DuesMonth', { period }]],
   auto_dues_stopped: ['calendar-alert', 'red', () => ['Recurring']],

@@ -4,17 +4,16 @@ import { DayField } from '../../shared/ui';
 import { useBuilding } from '../building/hooks';
 import { useUnits } from './hooks';
 
-/** The day of a charge: not one that the opening figures already cover. */
-export function DueDayField(props) {
+/** The day of the opening figures, if the building has any. */
+export function useOpeningDay() {
   const { openedOn, openingFund } = useBuilding();
   const hasOpening = useUnits().data?.some((unit) => unit.openingBalance) || openingFund;
-  return (
-    <DayField
-      label={useFormat().t('dues.dueDate')}
-      min={hasOpening ? openedOn : undefined}
-      {...props}
-    />
-  );
+  return hasOpening ? openedOn : undefined;
+}
+
+/** The day of a charge: not one that the opening figures already cover. */
+export function DueDayField(props) {
+  return <DayField label={useFormat().t('dues.dueDate')} min={useOpeningDay()} {...props} />;
 }
 
 /** The day that money moved, which also cannot be after today. */

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../shared/i18n';
 import { radius, themed } from '../../shared/theme';
 import { Chip, Line, SelectField, Text } from '../../shared/ui';
-import { lookOf, titleOf } from './status';
+import { lookOf, statusOf, titleOf } from './status';
 
 const SHORT_LABEL = 4;
 
@@ -22,19 +22,25 @@ function UnitBadge({ label }) {
 }
 
 /** A unit in a list: its label, then its owner or, without one, its name. */
-export function UnitLine({ unit: { label = '', ownerName } = {}, ...props }) {
+export function UnitLine({ unit: { label = '', ownerName, archived } = {}, below, ...props }) {
   const f = useFormat();
   return (
     <Line
       lead={<UnitBadge label={label} />}
       title={f.text(ownerName) || f.unit(label)}
+      below={
+        <>
+          {archived && <Chip icon="archive-outline" title={f.t('units.filter.archived')} />}
+          {below}
+        </>
+      }
       {...props}
     />
   );
 }
 
 export function StatusChip({ unit }) {
-  return <Chip {...lookOf(unit)} title={useFormat().t(`units.status.${unit.status}`)} />;
+  return <Chip {...lookOf(unit)} title={useFormat().t(`units.status.${statusOf(unit)}`)} />;
 }
 
 export function BalanceWords({ unit }) {
@@ -53,6 +59,7 @@ export function UnitField({ units, ...props }) {
   const byId = new Map(units.map((unit) => [unit.id, unit]));
   const describe = (id) => ({
     title: titleOf(f, byId.get(id)),
+    caption: byId.get(id).archived ? f.t('units.filter.archived') : undefined,
     end: <BalanceWords unit={byId.get(id)} />,
   });
   return (

@@ -6,19 +6,21 @@ export const STATUS_LOOK = {
   behind: { tone: 'red', icon: 'alert-circle-outline' },
   credit: { tone: 'blue', icon: 'plus-circle-outline' },
   upcoming: { tone: 'grey', icon: 'clock-outline' },
+  unbilled: { tone: 'grey', icon: 'minus' },
 };
 
-const NOTHING_BILLED = { tone: 'grey', icon: 'minus' };
+/** A unit that was never billed has paid nothing, though its balance is that of one that has. */
+export const statusOf = ({ status, caption }) =>
+  caption?.kind === 'nothingBilled' ? 'unbilled' : status;
 
-export const lookOf = (unit) =>
-  unit.caption?.kind === 'nothingBilled' ? NOTHING_BILLED : lookIn(STATUS_LOOK, unit.status);
+export const lookOf = (unit) => lookIn(STATUS_LOOK, statusOf(unit));
 
 export function captionOf(f, { caption }) {
   if (!caption) return null;
   const { kind, count, period, amount, day } = caption;
   return f.t(`units.caption.${kind}`, {
     count,
-    month: period && f.month(period),
+    month: period && f.cycle(caption),
     amount: amount && f.amount(amount),
     day: day && f.day(day),
   });

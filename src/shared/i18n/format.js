@@ -1,6 +1,7 @@
 import {
   amountParts,
   firstDayOf,
+  lastMonthOf,
   monthsBetween,
   periodRuns,
   periodsBetween,
@@ -68,11 +69,20 @@ function dateFormats({ digits, t, list, language, year }) {
     monthsBetween(from, to) < 3
       ? periodsBetween(from, to).map(month)
       : t('common.range', { from: month(from), to: month(to) });
+  const monthName = (period) => date(firstDayOf(period), 'LLLL');
+  /** Names `{ period, months }` for all its months, with a shared year said once. */
+  const cycleBy = (name) => (cycle) => {
+    const [first, last] = [cycle.period, lastMonthOf(cycle)];
+    const from = first.slice(0, 4) === last.slice(0, 4) ? monthName(first) : name(first);
+    return first === last ? name(first) : t('common.range', { from, to: name(last) });
+  };
   return {
     date,
     month,
+    monthName,
+    cycle: cycleBy(month),
+    cycleName: cycleBy(monthName),
     day: (day) => dated(day, 'd MMMM'),
-    monthName: (period) => date(firstDayOf(period), 'LLLL'),
     shortMonth: (period) => date(firstDayOf(period), language === 'ar' ? 'LLLL' : 'LLL'),
     months: (periods) => list(periodRuns(periods).flatMap(run)),
     moment: (instant) =>

@@ -7,12 +7,21 @@ import { Text } from './Text';
 
 const SHOWN = [-3, -2, -1, 0];
 
-/** Four months around the chosen one. Choosing an outer one brings its neighbours in. */
-export function MonthRail({ value, onChange, max = periodOf(LAST_DAY), noteOf }) {
+/**
+ * Four months around the chosen one. Choosing an outer one brings its neighbours in.
+ * `shift(period, steps)` gives a neighbour, where they are more than a month apart.
+ */
+export function MonthRail({
+  value,
+  onChange,
+  max = periodOf(LAST_DAY),
+  noteOf,
+  shift = addMonths,
+}) {
   const styles = useStyles();
   const f = useFormat();
-  const last = value < max ? addMonths(value, 1) : value;
-  const periods = SHOWN.map((offset) => addMonths(last, offset)).filter(
+  const last = value < max ? shift(value, 1) : value;
+  const periods = SHOWN.map((offset) => shift(last, offset)).filter(
     (period) => period >= periodOf(FIRST_DAY),
   );
   return (

@@ -1,12 +1,12 @@
 import { periodOf, roleCan } from '@sullam/ledger';
-import { isUnbilled } from '../../../entities/building/hooks';
+import { cycleIn, isUnbilled } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { InCurrency } from '../../../shared/i18n/LocaleProvider';
 import { useToday } from '../../../shared/session/today';
 import { Caption, Card, Chip, Line, Money, Row } from '../../../shared/ui';
 
 export function BuildingCard({ building, isOpen, onPress }) {
-  const { t, text, month } = useFormat();
+  const { t, text, cycle } = useFormat();
   const period = periodOf(useToday(building.timeZone));
   const chips = [
     building.subscriptionStatus === 'expired' && {
@@ -18,7 +18,7 @@ export function BuildingCard({ building, isOpen, onPress }) {
       isUnbilled(building, period) && {
         tone: 'blue',
         icon: 'calendar-alert',
-        title: t('dues.notBilled', { month: month(period) }),
+        title: t('dues.notBilled', { month: cycle(cycleIn(building, period)) }),
       },
     building.pendingCount > 0 && {
       tone: 'orange',

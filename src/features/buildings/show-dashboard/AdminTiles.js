@@ -4,7 +4,7 @@ import { useFormat } from '../../../shared/i18n';
 import { Tile, Tiles } from '../../../shared/ui';
 
 export function AdminTiles() {
-  const { t, monthName } = useFormat();
+  const { t, cycleName } = useFormat();
   const { navigate } = useNavigation();
   const { next } = useBilling();
   return (
@@ -28,7 +28,7 @@ export function AdminTiles() {
         writes
         tone="blue"
         icon="calendar-plus"
-        title={t('dues.ofMonth', { month: monthName(next) })}
+        title={t('dues.ofMonth', { month: cycleName(next) })}
         caption={t('home.readyToGenerate')}
         onPress={() => navigate('Dues')}
       />

@@ -7,10 +7,10 @@ import { Bar, Caption, Card, Chip, Row, WaitingChip } from '../../../shared/ui';
 export function MonthCard({ dashboard: { month, statusCounts } }) {
   const f = useFormat();
   const { navigate } = useNavigation();
-  const { thisMonthUnbilled, waiting } = useBilling();
+  const { thisCycle, thisMonthUnbilled, waiting } = useBilling();
   const { can } = useViewer();
-  const { period, collected, expected } = month;
-  const name = { month: f.month(period) };
+  const { collected, expected } = month;
+  const name = { month: f.cycle(thisCycle) };
   const progress = f.t('home.collectedOf', {
     collected: f.amount(collected),
     expected: f.money(expected),

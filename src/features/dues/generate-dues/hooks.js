@@ -22,7 +22,7 @@ export function useDuesForm(units, start) {
   const billing = useBilling();
   const { dueDay } = useBuilding();
   const thisMonth = periodOf(useToday());
-  const [period, setPeriod] = useState(start.period ?? billing.next);
+  const [period, setPeriod] = useState(start.period ?? billing.next.period);
   const [catchUp, setCatchUp] = useState(Boolean(start.through));
   const form = useLedgerForm(typedSchema, () => ({
     id: start.id ?? newId(),

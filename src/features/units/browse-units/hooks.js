@@ -1,10 +1,14 @@
 import { STATUSES, searchFor, isListed } from '@sullam/ledger';
 import { useMemo } from 'react';
+import { statusOf } from '../../../entities/unit/status';
 
 const FILTERS = {
   all: isListed,
   ...Object.fromEntries(
-    STATUSES.map((status) => [status, (unit) => unit.status === status && isListed(unit)]),
+    [...STATUSES, 'unbilled'].map((status) => [
+      status,
+      (unit) => statusOf(unit) === status && isListed(unit),
+    ]),
   ),
   archived: (unit) => unit.archived,
 };
