@@ -106,7 +106,7 @@ test('a second import shows each change, and a new unit goes where its label bel
   const phone = await open(b, { at: '/app/units' });
   await tapAll(phone, 'Add units', 'Paste or import a list');
   await phone.type('Paste the rows here', 'Flat,Owner,Debt\n23,,80\n24,Sami,\n23A,Rania,');
-  await phone.sees('Balance: Owes 80 (was Owes 50)', 'Owner: Sami');
+  await phone.sees('Balance: Owes 80 (before: Owes 50)', 'Owner: Sami');
   await phone.setOffline(true);
   await tapAll(phone, 'Add 1 unit · Update 2 units', 'Save');
   await phone.giveReason('From the old notebook', 'Save');

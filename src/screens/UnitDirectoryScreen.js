@@ -1,4 +1,4 @@
-import { DraftLine, DraftTotals } from '../entities/unit-list/drafts';
+import { DraftLine, DraftTotals } from '../entities/unit-list/DraftLine';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { useFormat } from '../shared/i18n';
 import { List, Screen } from '../shared/ui';

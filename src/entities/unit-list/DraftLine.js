@@ -1,6 +1,6 @@
 import { changedFields, unitListTotals } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
-import { CardSlice, Text } from '../../shared/ui';
+import { CardSlice, Notice, Text } from '../../shared/ui';
 import { UnitLine } from '../unit/parts';
 import { weightsOf } from '../unit/status';
 
@@ -32,16 +32,21 @@ function changesText(f, unit) {
     });
 }
 
-export function DraftLine({ unit, place, action, ...props }) {
+export function DraftLine({ unit, place, action, balanceAtEnd, ...props }) {
   const f = useFormat();
   const { before, openingBalance, fee } = unit;
+  const hasBalance = !before && Boolean(openingBalance);
+  const side = openingBalance < 0 ? 'debt' : 'credit';
   const facts = f.facts(
     ...(before ? [] : [...weightsOf(f, unit), f.code(unit.phone)]),
     fee !== undefined && f.t('unitList.feeOf', { amount: f.amount(fee) }),
+    hasBalance &&
+      !balanceAtEnd &&
+      f.t(`unitList.opening.${side}`, { amount: f.amount(openingBalance) }),
     monthsOwed(f, unit),
   );
   const caption = [...(before ? changesText(f, unit) : []), facts].filter(Boolean).join('\n');
-  const balance = !before && openingBalance !== 0 && (
+  const balance = hasBalance && balanceAtEnd && (
     <Text variant="label" align="end" tone={openingBalance < 0 ? 'red' : 'blue'}>
       {f.balance(openingBalance)}
     </Text>
@@ -64,3 +69,7 @@ export function totalsText(f, units) {
     opening('credit'),
   );
 }
+
+export const DraftTotals = ({ units }) => (
+  <Notice icon="sigma">{totalsText(useFormat(), units)}</Notice>
+);

@@ -1,6 +1,6 @@
 import { useFormat } from '../../shared/i18n';
-import { Blank, IconButton, List, Notice, Tile, Tiles, useSheet } from '../../shared/ui';
-import { DraftLine, totalsText } from './DraftLine';
+import { Blank, IconButton, List, Tile, Tiles, useSheet } from '../../shared/ui';
+import { DraftLine, DraftTotals } from './DraftLine';
 import { draftOf, withDrafts, withSaved } from './drafts';
 import { DraftUnitSheet } from './DraftUnitSheet';
 import { GenerateSheet } from './GenerateSheet';
@@ -70,7 +70,7 @@ export function UnitListEditor({
           />
         )}
       </Tiles>
-      {drafts.length > 0 && <Notice icon="sigma">{totalsText(f, drafts)}</Notice>}
+      {drafts.length > 0 && <DraftTotals units={drafts} />}
       {drafts.length > 0 && notice}
     </>
   );

@@ -92,7 +92,7 @@ export function ImportSheet({ building, units, terms, onDone, onClose }) {
         header={header}
         items={drafts}
         keyOf={(unit) => unit.label}
-        renderItem={(unit, place) => <DraftLine unit={unit} place={place} />}
+        renderItem={(unit, place) => <DraftLine balanceAtEnd unit={unit} place={place} />}
         footer={isReady && <Figures totals={result.totals} />}
       />
     </Sheet>
