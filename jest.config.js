@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const SHIPPED_AS_MODULES = 'uuid|color|n2words|react-error-boundary|@shopify/flash-list';
+const SHIPPED_AS_MODULES = 'uuid|color|react-error-boundary|@shopify/flash-list';
 
 module.exports = {
   preset: 'jest-expo',

@@ -161,6 +161,7 @@ test("an owner of two flats sees each apart, and one's credit never pays the oth
     ['Unit C', '6 mo', 3000],
   ]) {
     await owner.tap('I have paid');
+    if (unit === 'Unit A') await owner.tap('For one unit only');
     await owner.choose(unit);
     await owner.choose(ahead);
     await sendAndConfirm(owner, admin);

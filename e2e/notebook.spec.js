@@ -77,7 +77,8 @@ test('a repeat and a tenfold amount ask first, and a year ahead does not', async
   await b.bill('2027-05', 50000);
   await b.pay('A', 50000, { date: '2027-05-08' });
   const phone = await open(b, NOTEBOOK);
-  await phone.tap('Unit A May');
+  await phone.tap('After');
+  await phone.tap('Unit A Jun');
   await phone.tap('Save payment');
   await phone.sees('Unit A paid EGP 500 on 8 May.');
   await phone.tap('Cancel');

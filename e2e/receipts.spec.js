@@ -40,7 +40,7 @@ test('check 8: confirming drops the arrears, and gives a receipt whose QR checks
   await admin.tap('To review');
   await admin.tap('Confirm');
   await admin.tap('Open');
-  await admin.sees('Five hundred only', 'Confirmed by', 'May 2027 dues');
+  await admin.sees('Five hundred Egyptian pounds only', 'Confirmed by', 'May 2027 dues');
   expect(await admin.whatsAppFrom('Details by WhatsApp')).toMatch(
     /wa\.me\/201000000002\?text=Received with thanks: EGP 500/,
   );

@@ -23,6 +23,11 @@ const firstUnpaidCell = async (phone, t) => {
     .click();
 };
 
+const collectFromAll = async (phone, t) => {
+  await taps('notebook.title tab', 'notebook.selectOwing')(phone, t);
+  await phone.tap(t('notebook.collectSum_other').split(' ')[0]);
+};
+
 /** Every screen and sheet of the demo, as `[name, who, address, steps?]`. */
 export async function tourOf({ treasurer: b, resident, owner, expired, kuwait }, newcomer) {
   const first = async (path) => (await b.get(path)).items[0].id;
@@ -40,6 +45,7 @@ export async function tourOf({ treasurer: b, resident, owner, expired, kuwait },
     ['arrears', b, 'units?filter=owing'],
     ['notebook', b, 'units', taps('notebook.title tab')],
     ['collect', b, 'units', firstUnpaidCell],
+    ['round', b, 'units', collectFromAll],
     ['unit', b, unit(3)],
     ['statement', b, unit(3), taps('ledger.statement')],
     ['calendar', b, unit(3), taps('ledger.statement', 'common.from')],
@@ -74,6 +80,7 @@ export async function tourOf({ treasurer: b, resident, owner, expired, kuwait },
     ['review', b, 'payment-review'],
     ['payment-book', b, 'payment-book'],
     ['receipt', b, await payment(`unitId=${b.ids[4]}`)],
+    ['reissue', b, await payment(`unitId=${b.ids[4]}`), taps('payments.reissue.title')],
     ['receipt-voided', b, await payment('status=voided')],
     ['payment-pending', owner, await payment('status=pending')],
     ['check-receipt', b, 'check-receipt'],
@@ -118,6 +125,7 @@ export async function tourOf({ treasurer: b, resident, owner, expired, kuwait },
     ['expenses-empty', expired, 'expenses'],
     ['resident-home', resident, 'dashboard'],
     ['owner-home', owner, 'dashboard'],
+    ['owner-pay', owner, 'record-payment?several=1'],
     ['resident-unit', resident, unit(3)],
     ['resident-pay', resident, 'record-payment'],
     ['inbox', resident, 'inbox'],

@@ -1,4 +1,4 @@
-import { addMonths, periodOf, viewerOf } from '@sullam/ledger';
+import { addMonths, latestMonths, periodOf, viewerOf } from '@sullam/ledger';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { bookParams } from '../entities/expense/hooks';
@@ -19,7 +19,7 @@ function everydayReads(building, today) {
   const at = pathsIn(building);
   const { can } = viewerOf(building, building);
   const forAdmins = [
-    readOf(at.notebook(today.slice(0, 4))),
+    readOf(at.notebook(), latestMonths(today)),
     readOf(at.dues('draft')),
     readOf(at.feePlan),
     readOf(at.payments('nearby'), { date: today }),

@@ -1,11 +1,20 @@
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
+import { BookFilters } from '../features/payments/find-payment/BookFilters';
 import { PaymentBook } from '../features/payments/find-payment/PaymentBook';
 import { useFormat } from '../shared/i18n';
 import { Screen, SearchBox } from '../shared/ui';
 
-export function PaymentBookScreen({ navigation }) {
+const NO_FILTERS = { period: undefined, unitId: undefined, method: undefined, covers: undefined };
+
+export function PaymentBookScreen({ navigation, route }) {
   const { t } = useFormat();
-  const [number, setNumber] = useState('');
+  const [search, setSearch] = useState('');
+  const filters = pick(route.params ?? {}, Object.keys(NO_FILTERS));
+  const onClear = () => {
+    setSearch('');
+    navigation.setParams(NO_FILTERS);
+  };
   const scan = {
     icon: 'qrcode-scan',
     label: t('receipts.check'),
@@ -16,15 +25,18 @@ export function PaymentBookScreen({ navigation }) {
       title={t('payments.book')}
       actions={[scan]}
       below={
-        <SearchBox
-          label={t('receipts.number')}
-          maxLength={40}
-          value={number}
-          onChange={setNumber}
-        />
+        <>
+          <SearchBox
+            label={t('payments.search')}
+            maxLength={80}
+            value={search}
+            onChange={setSearch}
+          />
+          <BookFilters filters={filters} onFilter={navigation.setParams} />
+        </>
       }
     >
-      <PaymentBook number={number} onClear={() => setNumber('')} />
+      <PaymentBook search={search} filters={filters} onClear={onClear} />
     </Screen>
   );
 }

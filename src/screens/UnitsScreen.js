@@ -70,10 +70,10 @@ export function UnitsScreen({ navigation, route }) {
         {(units) =>
           inNotebook ? (
             <Loaded query={notebook.query}>
-              {(year) => (
+              {(book) => (
                 <NotebookGrid
                   notebook={notebook}
-                  year={year}
+                  book={book}
                   units={units}
                   search={search.text}
                   onClear={onClear}

@@ -1,14 +1,22 @@
-import { monthsBetween, periodOf } from './days.js';
+import { addMonths, monthsBetween, periodOf } from './days.js';
 import { lastMonthOf } from './fee-plan.js';
 import { netOf, sumOf } from './money.js';
 import { leftOf } from './unit-book.js';
 
+/** The months that the notebook opens with: a year back, and half a year on. */
+export const latestMonths = (today) => ({
+  first: addMonths(today, -11),
+  last: addMonths(today, 6),
+});
+
+/** Spare money shows on the coming months that it will cover once they begin. */
+function isPaidAhead(coming, period) {
+  const place = monthsBetween(coming.from, period);
+  return place >= 0 && place < coming.covered;
+}
+
 function stateOf(debts, period, coming, today) {
-  if (debts.length === 0) {
-    // Spare money shows on the coming months that it will cover once they are billed.
-    const place = monthsBetween(coming.from, period);
-    return place >= 0 && place < coming.covered ? 'ahead' : 'none';
-  }
+  if (debts.length === 0) return isPaidAhead(coming, period) ? 'ahead' : 'none';
   if (sumOf(debts, netOf) === 0) return 'waived';
   const due = debts.filter(({ dueDate }) => dueDate <= today);
   const left = sumOf(debts, leftOf);
@@ -41,6 +49,32 @@ export function notebookRow(debts, { coming }, periods, today) {
   };
 }
 
-/** What a row owes from before its year through the month at `index`. */
+/** What a row owes from before its first month through the month at `index`. */
 export const owedThrough = ({ earlier, left }, index) =>
   left.slice(0, index + 1).reduce((sum, amount) => sum + amount, earlier);
+
+/** What is open of a row's later instalments in this month. */
+export const instalmentsIn = ({ instalments = [] }, period) =>
+  sumOf(
+    instalments.filter((one) => one.period === period),
+    leftOf,
+  );
+
+const UNPAID = ['owed', 'partial', 'notDue'];
+
+/**
+ * The `state` of one cell and what is `left` in it. One that `isEarlier` sums all through `index`.
+ * Money that is `waiting` to sync or `pending` shows where it will land, so nobody is asked twice.
+ */
+export function notebookCell({ row, unit }, { index, period, isEarlier }) {
+  const { waitingAmount = 0, pending = 0, coming } = unit;
+  const owed = owedThrough(row, index);
+  const left = isEarlier ? owed : (row.left[index] ?? 0);
+  const state = isEarlier ? (left > 0 ? 'owed' : 'none') : (row.states[index] ?? 'none');
+  if (!UNPAID.includes(state)) return { state, left };
+  if (state === 'notDue' && isPaidAhead(coming, period) && instalmentsIn(row, period) === 0)
+    return { state: 'ahead', left: 0 };
+  const rest = Math.max(0, owed - waitingAmount);
+  if (rest < left || rest === 0) return { state: 'waiting', left: rest };
+  return { state: rest <= pending ? 'pending' : state, left };
+}

@@ -45,11 +45,12 @@ export function standingWithTenants(book, today) {
     .filter(
       ({ state, balance, toPay, pending }) => state !== 'former' || balance || toPay || pending,
     );
-  return { ...standingOf(book, today), ...(tenants.length > 0 && { tenants }) };
+  const ownerId = book.households.find((one) => !isTenancy(one) && one.state === 'present')?.id;
+  return { ...standingOf(book, today), ...(tenants.length > 0 && { tenants, ownerId }) };
 }
 
 /** The standing that speaks to the household with this id: a tenant's own, or else the unit's. */
-export function standingFor({ tenants = [], ...whole }, householdId) {
+export function standingFor({ tenants = [], ownerId, ...whole }, householdId) {
   const own = tenants.find((tenant) => tenant.householdId === householdId);
   if (!own) return { ...whole, pending: whole.pending - sumOf(tenants, ({ pending }) => pending) };
   return Object.fromEntries(Object.keys(whole).map((key) => [key, own[key]]));

@@ -1,5 +1,8 @@
 import { daysBetween } from './days.js';
 
+export * from './in-words/index.js';
+export * from './payers.js';
+
 export const DUPLICATE_DAYS = 3;
 const UNUSUAL_TIMES = 10;
 
@@ -12,6 +15,9 @@ export const likelyDuplicate = (payment, others) =>
       amount === payment.amount &&
       Math.abs(daysBetween(date, payment.date)) <= DUPLICATE_DAYS,
   );
+
+/** A bank's fee changes a transfer a little. Half or double is more often a slip of the finger. */
+export const isUnlikelyInstead = (arrived, sent) => arrived >= 2 * sent || 2 * arrived <= sent;
 
 /** Ten times the unit's dues is most often an extra zero, unless it really owes that much. */
 export const isUnusuallyLarge = (amount, { usual, toPay }) =>

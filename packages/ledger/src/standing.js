@@ -132,6 +132,11 @@ export function standingOf(book, today) {
   return { ...figures, caption: captionOf(figures, { arrears, asked, begun }) };
 }
 
+const NOT_REALLY_PAID = { nothingBilled: 'unbilled', waived: 'waived' };
+
+/** The status that a unit is shown and counted under. Only one that has paid is "paid". */
+export const shownStatusOf = ({ status, caption }) => NOT_REALLY_PAID[caption?.kind] ?? status;
+
 /** What a form asks a unit for, beyond the money that is on its way. */
 export const amountToSettle = ({ toPay }, onItsWay = 0) => Math.max(0, toPay - onItsWay);
 

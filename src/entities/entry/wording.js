@@ -2,8 +2,12 @@ import { SHARE_REASONS, periodsIn, rateInCurrency } from '@sullam/ledger';
 import { chargeTitle } from '../charge/wording';
 
 /** A row of a unit's ledger, in words. */
-export const entryTitle = (f, entry) =>
-  entry.type === 'charge' ? chargeTitle(f, entry) : f.t(`ledger.type.${entry.type}`);
+export function entryTitle(f, entry) {
+  if (entry.type === 'charge') return chargeTitle(f, entry);
+  return entry.type === 'waiver' && entry.charge
+    ? f.t('ledger.waiverOf', { charge: chargeTitle(f, entry.charge) })
+    : f.t(`ledger.type.${entry.type}`);
+}
 
 /** What covers an instalment early has a row of its own, and the instalment's row leaves it out. */
 function earlyNote(f, { type, early, amount, effect, voidReason }) {
@@ -26,7 +30,7 @@ function readingNote(f, { previous, current, replaced, usage, rate, fixedFee }) 
 }
 
 export function entryNote(f, entry) {
-  const { receiptNo, reason, voidReason, unpaidRuns } = entry;
+  const { receiptNo, reason, voidReason, unpaidRuns, openingMonths } = entry;
   const unpaid =
     unpaidRuns?.length > 0 &&
     f.t('ledger.stillUnpaid', { months: f.months(periodsIn(unpaidRuns)) });
@@ -39,6 +43,7 @@ export function entryNote(f, entry) {
     f.text(reason),
     voidReason && voided,
     unpaid,
+    openingMonths && f.months(openingMonths.map(({ period }) => period)),
     earlyNote(f, entry),
   );
 }

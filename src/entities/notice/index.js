@@ -9,6 +9,7 @@ const toUnit = ({ unitId }) => ['Unit', { unitId }];
 const KINDS = {
   payment_pending: ['clock-check-outline', 'orange', toReceipt],
   payment_confirmed: ['cash-check', 'green', toReceipt],
+  payment_amended: ['cash-check', 'orange', toReceipt],
   payment_rejected: ['close-circle-outline', 'red', toReceipt],
   payment_voided: ['cancel', 'red', toReceipt],
   charge_raised: ['calendar-month-outline', 'blue', toUnit],

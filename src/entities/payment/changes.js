@@ -2,16 +2,18 @@ import { sumOf } from '@sullam/ledger';
 import { groupBy, mapKeys, mapValues } from 'es-toolkit';
 import { inRows } from '../../shared/outbox/changes.js';
 
-/** Money on its way shows as `waitingAmount` wherever its unit does. It changes no balance. */
+/** Money on its way shows wherever its unit does, as `waitingPayments` and their `waitingAmount`. */
 export function moneyOnItsWay(payments, at) {
   const byUnit = mapValues(
     groupBy(payments, ({ unitId }) => unitId),
-    (own) => (unit) => ({ ...unit, waitingAmount: (unit.waitingAmount ?? 0) + sumOf(own) }),
+    (own) => (unit) => {
+      const waitingPayments = [...(unit.waitingPayments ?? []), ...own];
+      return { ...unit, waitingPayments, waitingAmount: sumOf(waitingPayments) };
+    },
   );
   return {
     ...mapKeys(byUnit, (_, unitId) => at.units(unitId)),
     [at.units()]: inRows(byUnit),
-    [at.notebook('*')]: inRows(byUnit, { list: 'rows', key: 'unitId' }),
     [at.dashboard]: inRows(byUnit, { list: 'myUnits' }),
   };
 }

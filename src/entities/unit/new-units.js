@@ -32,7 +32,7 @@ function listed({ openingBalance = 0, ...unit }) {
 const notebookRow = ({ id, toPay }) => ({
   unitId: id,
   earlier: toPay,
-  states: Array(12).fill('none'),
+  states: [],
   left: [],
 });
 
@@ -54,7 +54,7 @@ export const saveNewUnits = entryKind('units', {
     return {
       ...mapKeys(changed, (_, id) => at.units(id)),
       [at.units()]: [inRows(changed), addRows(units, { last: true }), inPlace],
-      [at.notebook('*')]: addRows(units.map(notebookRow), {
+      [at.notebook()]: addRows(units.map(notebookRow), {
         list: 'rows',
         key: 'unitId',
         last: true,

@@ -1,8 +1,9 @@
+import { shownStatusOf } from '@sullam/ledger';
 import { View } from 'react-native';
 import { useFormat } from '../../shared/i18n';
 import { radius, themed } from '../../shared/theme';
 import { Chip, Line, SelectField, Text } from '../../shared/ui';
-import { lookOf, statusOf, titleOf } from './status';
+import { lookOf, titleOf } from './status';
 
 const SHORT_LABEL = 4;
 
@@ -40,7 +41,7 @@ export function UnitLine({ unit: { label = '', ownerName, archived } = {}, below
 }
 
 export function StatusChip({ unit }) {
-  return <Chip {...lookOf(unit)} title={useFormat().t(`units.status.${statusOf(unit)}`)} />;
+  return <Chip {...lookOf(unit)} title={useFormat().t(`units.status.${shownStatusOf(unit)}`)} />;
 }
 
 export function BalanceWords({ unit }) {

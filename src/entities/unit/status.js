@@ -1,3 +1,4 @@
+import { shownStatusOf } from '@sullam/ledger';
 import { lookIn } from '../../shared/theme';
 
 export const STATUS_LOOK = {
@@ -6,14 +7,11 @@ export const STATUS_LOOK = {
   behind: { tone: 'red', icon: 'alert-circle-outline' },
   credit: { tone: 'blue', icon: 'plus-circle-outline' },
   upcoming: { tone: 'grey', icon: 'clock-outline' },
+  waived: { tone: 'grey', icon: 'hand-heart-outline' },
   unbilled: { tone: 'grey', icon: 'minus' },
 };
 
-/** A unit that was never billed has paid nothing, though its balance is that of one that has. */
-export const statusOf = ({ status, caption }) =>
-  caption?.kind === 'nothingBilled' ? 'unbilled' : status;
-
-export const lookOf = (unit) => lookIn(STATUS_LOOK, statusOf(unit));
+export const lookOf = (unit) => lookIn(STATUS_LOOK, shownStatusOf(unit));
 
 export function captionOf(f, { caption }) {
   if (!caption) return null;

@@ -1,5 +1,5 @@
 import { withoutMarks } from '@sullam/ledger';
-import { amountInWords } from '../../features/payments/show-receipt/wording';
+import { chequeWords } from '../../features/payments/show-receipt/wording';
 import { createFormat } from './format';
 import { i18n } from './i18next';
 
@@ -58,8 +58,8 @@ test('months run together, and only other years are named', () => {
 });
 
 test('amounts are written out as on a cheque', () => {
-  expect(amountInWords(ar, 200000)).toBe('فقط ألفا جنيه مصري لا غير');
-  expect(amountInWords(formatOf('en', { currency: 'KWD', decimals: 3 }), 21050)).toBe(
-    'Twenty-one and 50/1000 (Kuwaiti Dinar)',
+  expect(chequeWords(ar, 200000)).toBe('فقط ألفا جنيه مصري لا غير');
+  expect(chequeWords(formatOf('en', { currency: 'KWD', decimals: 3 }), 21050)).toBe(
+    'Twenty-one Kuwaiti dinars and fifty fils only',
   );
 });

@@ -9,7 +9,7 @@ import { paths } from '../api/paths';
 import { useFormat } from '../i18n';
 import { useSession } from '../session';
 import { radius, space, themed } from '../theme';
-import { Bar, Icon, IconButton, Tap } from '../ui';
+import { Bar, Icon, IconButton, Tap, Text } from '../ui';
 import { unsentPhotos } from './unsent-photos';
 import { useUploads } from './upload';
 import { Zoom } from './Zoom';
@@ -29,26 +29,27 @@ function useSource(id) {
   return found[id];
 }
 
-function Picture({ id, fit }) {
+function Picture({ id, fit, onError }) {
   return (
     <Image
       accessibilityLabel={useFormat().t('photos.photo')}
       source={useSource(id)}
       recyclingKey={id}
       contentFit={fit}
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );
 }
 
-function Viewer({ id, onClose }) {
+function Viewer({ id, onClose, onError }) {
   const styles = useStyles();
   const { t } = useFormat();
   return (
     <Modal aria-label={t('photos.photo')} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.viewer}>
         <Zoom>
-          <Picture id={id} fit="contain" />
+          <Picture id={id} fit="contain" onError={onError} />
         </Zoom>
         <View style={[styles.close, { top: useSafeAreaInsets().top + space.sm }]}>
           <IconButton icon="close" tone="onBanner" label={t('common.close')} onPress={onClose} />
@@ -74,6 +75,29 @@ export function Photo({ id, width = 88, height = 110 }) {
   const styles = useStyles();
   const { t } = useFormat();
   const [open, setOpen] = useState(false);
+  // A failure holds for this photo until the connection changes, or the user tries again.
+  const attempt = `${id} ${useOnline()}`;
+  const [failed, setFailed] = useState(null);
+  function onError() {
+    setFailed(attempt);
+    setOpen(false);
+  }
+
+  if (failed === attempt)
+    return (
+      <Tap
+        onPress={() => setFailed(null)}
+        style={[styles.thumbnail, styles.failed, { width, minHeight: height }]}
+      >
+        <Icon name="image-off-outline" tone="grey" />
+        <Text variant="small" tone="grey" align="center">
+          {t('photos.notLoaded')}
+        </Text>
+        <Text variant="small" weight="semibold" tone="primary" align="center">
+          {t('common.retry')}
+        </Text>
+      </Tap>
+    );
   return (
     <>
       <Tap
@@ -82,9 +106,9 @@ export function Photo({ id, width = 88, height = 110 }) {
         style={[styles.thumbnail, { width, height }]}
       >
         <Icon name="image-outline" tone="muted" />
-        <Picture id={id} fit={typeof width === 'number' ? 'cover' : 'contain'} />
+        <Picture id={id} fit={typeof width === 'number' ? 'cover' : 'contain'} onError={onError} />
       </Tap>
-      {open && <Viewer id={id} onClose={() => setOpen(false)} />}
+      {open && <Viewer id={id} onError={onError} onClose={() => setOpen(false)} />}
     </>
   );
 }
@@ -98,6 +122,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.well,
     overflow: 'hidden',
   },
+  failed: { padding: space.xs },
   viewer: { flex: 1, backgroundColor: colors.ink, overflow: 'hidden' },
   close: {
     position: 'absolute',

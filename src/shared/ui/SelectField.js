@@ -10,7 +10,7 @@ import { Sheet } from './Sheet';
 import { NoMatches } from './states';
 import { withoutKeyboard } from './without-keyboard';
 
-function OptionSheet({ label, values, describe, value, onChange, onClose }) {
+export function OptionSheet({ label, values, describe, value, onChange, onClose }) {
   const { t } = useFormat();
   const [query, setQuery] = useState('');
   const options = useMemo(

@@ -22,7 +22,7 @@ export { Choices, Filters, Pill, PillRow, Segments } from './Pills';
 export { askReason, confirm, confirmDiscard } from './prompt';
 export { Footer, Frame, Screen } from './Screen';
 export { useSearch } from './search';
-export { SelectField } from './SelectField';
+export { OptionSheet, SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { useSheet } from './sheets';
 export { Blank, Loaded, NoMatches, Notice } from './states';

@@ -1,9 +1,22 @@
-import { addMonths, leftOf, netOf, notebookRow, sumOf, unitBookOf, unpaidOf } from '@sullam/ledger';
-import { groupBy, partition } from 'es-toolkit';
+import {
+  addMonths,
+  hasBegun,
+  isInstalment,
+  leftOf,
+  netOf,
+  notebookRow,
+  sumOf,
+  unitBookOf,
+  unpaidOf,
+} from '@sullam/ledger';
+import { groupBy, partition, pick } from 'es-toolkit';
+import { withTenants } from '../households/lookup.js';
 import { allUnits } from '../units/lookup.js';
 
 const UNIT = ['id', 'openingBalance', 'openingMonths', 'openingDebtCovered', 'standing'];
 const CHARGE = [
+  'id',
+  'ownersPay',
   'unitId',
   'kind',
   'name',
@@ -28,6 +41,14 @@ function monthOf(period, debts = []) {
   }));
   const expected = sumOf(charges);
   return { period, charges, expected, collected: expected - sumOf(debts, leftOf) };
+}
+
+/** By unit, the open instalments of later months. Collecting up to such a month must name them. */
+async function laterInstalments(ctx, charges) {
+  const later = charges.filter(
+    (charge) => isInstalment(charge) && !hasBegun(charge, ctx.today) && unpaidOf(charge) > 0,
+  );
+  return later.length > 0 ? byUnit(await withTenants(ctx, later)) : {};
 }
 
 export async function showNotebook(ctx, periods) {
@@ -73,12 +94,18 @@ export async function showNotebook(ctx, periods) {
     lines.flatMap(({ debts }) => debts),
     ({ period }) => period,
   );
+  const instalments = await laterInstalments(ctx, Object.values(charges).flat());
   return {
     months: periods.map((period) => monthOf(period, debtsIn[period])),
     rows: lines.map(({ unit, debts, earlier }) => ({
       unitId: unit.id,
       earlier,
       ...notebookRow(debts, unit.standing, periods, today),
+      instalments: instalments[unit.id]?.map((charge) => ({
+        chargeId: charge.id,
+        left: unpaidOf(charge),
+        ...pick(charge, ['period', 'tenantId']),
+      })),
     })),
   };
 }

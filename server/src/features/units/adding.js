@@ -50,7 +50,7 @@ export async function bringUnits(ctx, { units: given, unitTypes = [], changes = 
 
 async function add(ctx, brought) {
   const units = await bringUnits(ctx, brought);
-  if (units.length === 1) ctx.log('unit.added', { label: units[0].label });
+  if (units.length === 1) ctx.log('unit.added', { unitId: units[0].id, label: units[0].label });
   if (units.length > 1) ctx.log('units.added', { count: units.length });
   return presentChanged(ctx, units);
 }

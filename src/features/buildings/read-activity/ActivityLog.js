@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { usePaths } from '../../../entities/building/hooks';
-import { fieldWords, valueWords } from '../../../entities/change/wording';
 import { detailWords } from '../../../entities/change/details';
+import { useUnitsById } from '../../../entities/unit/hooks';
 import { usePages } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { CardSlice, IconDisc, List, Loaded, Line, Caption } from '../../../shared/ui';
+import { changeLines } from './changes';
 
 const ICONS = {
   payment: ['cash-check', 'green'],
@@ -21,7 +23,24 @@ const ICONS = {
 };
 const BILLING_ICON = ['calendar-month-outline', 'blue'];
 
-function ActivityLine({ row }) {
+// The screen that opens by each id in a row's details, the most exact first.
+const SCREENS = {
+  paymentId: 'Receipt',
+  expenseId: 'Expense',
+  ruleId: 'Rule',
+  collectionId: 'Collection',
+  unitId: 'Unit',
+};
+
+function routeOf({ action, details }) {
+  const id = Object.keys(SCREENS).find((name) => details[name]);
+  if (id) return [SCREENS[id], { [id]: details[id] }];
+  return action.startsWith('dues.') ? ['DuesMonth', { period: details.period }] : undefined;
+}
+
+function ActivityLine({ row, units }) {
+  const { navigate } = useNavigation();
+  const route = routeOf(row);
   const f = useFormat();
   const { action, actorId, details, reason, at } = row;
   const person = (name) => f.text(name) || f.t('activity.formerMember');
@@ -32,32 +51,29 @@ function ActivityLine({ row }) {
   const [name, tone] = /voided|rejected/.test(action)
     ? ['cancel', 'red']
     : (ICONS[action.split('.')[0]] ?? BILLING_ICON);
-  const changes = Object.keys(details.after ?? {})
-    .filter((field) => field !== 'closedAt')
-    .map((field) =>
-      f.t('activity.change', {
-        field: fieldWords(f, field),
-        before: valueWords(f, field, details.before[field]),
-        after: valueWords(f, field, details.after[field]),
-      }),
-    );
+  const title = f.t(`activity.did.${action}`, { ...detailWords(f, details), ...people });
+  const { receiptNo } = details;
+  const receipt =
+    receiptNo && !title.includes(receiptNo) && `${f.t('receipts.title')} ${f.code(receiptNo)}`;
   const why = reason && f.t('activity.because', { reason: f.text(reason) });
   return (
     <Line
       sentence
       lead={<IconDisc name={name} tone={tone} />}
-      title={f.t(`activity.did.${action}`, { ...detailWords(f, details), ...people })}
-      caption={[...changes, why].filter(Boolean).join('\n')}
+      title={title}
+      caption={[receipt, ...changeLines(f, details, units), why].filter(Boolean).join('\n')}
       below={<Caption>{f.moment(at)}</Caption>}
+      onPress={route && (() => navigate(...route))}
     />
   );
 }
 
 export function ActivityLog() {
   const query = usePages(usePaths().activity);
+  const units = useUnitsById();
   const line = (row, place) => (
     <CardSlice {...place}>
-      <ActivityLine row={row} />
+      <ActivityLine row={row} units={units} />
     </CardSlice>
   );
   return (

@@ -1,24 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumOf } from '@sullam/ledger';
 import { captionOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Columns, Money, Row, Tap, Text, WaitingChip } from '../../../shared/ui';
+import { Button, Columns, Money, Row, Stack, Tap, Text, WaitingChip } from '../../../shared/ui';
 
 const SIDES = { '-1': 'youOwe', 0: 'youOweNothing', 1: 'yourCredit' };
+
+const ownBalanceOf = ({ ownBalance, balance }) => ownBalance ?? balance;
 
 /** One's own balance, for each unit apart: a debt is never set against another unit's credit. */
 export function BalanceBanner({ units }) {
   const f = useFormat();
   const { navigate } = useNavigation();
   if (units.length === 0) return <Text tone="onBanner">{f.t('units.noneLinked')}</Text>;
+  const owing = units.filter((unit) => ownBalanceOf(unit) < 0);
+  const owesSeveral = owing.length > 1;
+  const paysSeveral = units.filter(({ toPay }) => toPay > 0).length > 1;
   return (
     <>
+      {owesSeveral && (
+        <Stack gap="none">
+          <Text variant="caption" tone="onBannerMuted">
+            {f.t('payments.allUnitsOwe')}
+          </Text>
+          <Money value={-sumOf(owing, ownBalanceOf)} variant="display" tone="onBanner" />
+        </Stack>
+      )}
       <Columns least={150}>
         {units.map((unit) => (
           <Tap key={unit.id} onPress={() => navigate('Unit', { unitId: unit.id })}>
             <Text variant="caption" tone="onBannerMuted">
-              {f.facts(f.unit(unit.label), f.t(`home.side.${SIDES[Math.sign(unit.balance)]}`))}
+              {f.facts(
+                f.unit(unit.label),
+                f.t(`home.side.${SIDES[Math.sign(ownBalanceOf(unit))]}`),
+              )}
             </Text>
-            <Money value={Math.abs(unit.balance)} variant="display" tone="onBanner" />
+            <Money
+              value={Math.abs(ownBalanceOf(unit))}
+              variant={owesSeveral ? 'title' : 'display'}
+              tone="onBanner"
+            />
             <Text variant="caption" tone="onBanner">
               {captionOf(f, unit)}
             </Text>
@@ -35,7 +56,7 @@ export function BalanceBanner({ units }) {
         look="onBanner"
         icon="camera-outline"
         title={f.t('payments.iHavePaid')}
-        onPress={() => navigate('RecordPayment')}
+        onPress={() => navigate('RecordPayment', paysSeveral ? { several: true } : undefined)}
       />
     </>
   );

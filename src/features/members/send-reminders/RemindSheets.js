@@ -1,6 +1,9 @@
-import { useUnits } from '../../../entities/unit/hooks';
+import { useUnit, useUnits } from '../../../entities/unit/hooks';
 import { UnitLine } from '../../../entities/unit/parts';
+import { payerWords } from '../../../entities/unit/PayerField';
+import { remindedWords } from '../../../entities/unit/reminded';
 import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
 import {
   Button,
   Icon,
@@ -13,11 +16,14 @@ import {
   toast,
   useSheet,
 } from '../../../shared/ui';
-import { useReminders } from './hooks';
+import { debtorsOf, useReminders } from './hooks';
 
 export function RemindSheet({ unitId, onClose }) {
-  const { t } = useFormat();
+  const f = useFormat();
+  const { t } = f;
   const { remind, writeTo } = useReminders();
+  const unit = useUnit(unitId).data;
+  const debtors = debtorsOf(unit, useToday());
 
   async function inApp() {
     const { reminded, alreadyReminded, unreached } = await remind([unitId]);
@@ -37,21 +43,34 @@ export function RemindSheet({ unitId, onClose }) {
       caption: t('reminders.inAppHint'),
       onPress: inApp,
     },
-    {
+    ...debtors.map((debtor) => ({
       icon: 'whatsapp',
       tone: 'green',
-      title: t('common.whatsApp'),
-      caption: t('reminders.whatsAppHint'),
-      onPress: () => writeTo(unitId),
-    },
+      title: f.facts(t('common.whatsApp'), unit.tenants && payerWords(f, debtor)),
+      caption: t('reminders.whatsAppHint', { amount: f.money(debtor.amount) }),
+      onPress: () => writeTo(unit, debtor),
+    })),
   ];
-  return <MenuSheet title={t('reminders.remind')} actions={actions} onClose={onClose} />;
+  return (
+    <MenuSheet
+      title={t('reminders.remind')}
+      actions={debtors.length > 0 ? actions : []}
+      onClose={onClose}
+    >
+      <Text tone="muted">{remindedWords(f, unit) || t('reminders.never')}</Text>
+      {debtors.length === 0 && <Notice>{t('reminders.covered')}</Notice>}
+    </MenuSheet>
+  );
 }
 
 function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
   const f = useFormat();
   const { writeTo } = useReminders();
-  const units = useUnits().data.filter(({ id }) => unreached.includes(id));
+  const today = useToday();
+  const units = useUnits()
+    .data.filter(({ id }) => unreached.includes(id))
+    .map((unit) => ({ id: unit.id, unit, debtor: debtorsOf(unit, today)[0] }))
+    .filter(({ debtor }) => debtor);
   const header = (
     <>
       <Notice tone={reminded.length > 0 ? 'green' : 'blue'}>
@@ -71,12 +90,12 @@ function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
         still
         header={header}
         items={units}
-        renderItem={(unit) => (
+        renderItem={({ unit, debtor }) => (
           <UnitLine
-            unit={unit}
-            caption={f.balance(unit.balance)}
+            unit={{ ...unit, ownerName: debtor.name }}
+            caption={f.facts(f.balance(-debtor.amount), remindedWords(f, unit))}
             end={<Icon name="whatsapp" tone="green" />}
-            onPress={() => writeTo(unit.id)}
+            onPress={() => writeTo(unit, debtor)}
           />
         )}
       />

@@ -3,42 +3,43 @@ import { useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Scanner } from '../../../shared/scan/Scanner';
 import { lookIn } from '../../../shared/theme';
-import { Blank, Button, Fact, Notice, RowsCard } from '../../../shared/ui';
+import { Blank, Button, Fact, RowsCard } from '../../../shared/ui';
 import { checkReceipt } from './api';
 
 const LOOK = {
   valid: { icon: 'check-decagram-outline', tone: 'green' },
   voided: { icon: 'cancel', tone: 'orange' },
   invalid: { icon: 'close-circle-outline', tone: 'red' },
+  elsewhere: { icon: 'office-building-remove-outline', tone: 'red' },
   unchecked: { icon: 'cloud-off-outline', tone: 'grey' },
 };
 
 function ServerFacts({ check }) {
   const f = useFormat().with({ building: check });
   return (
-    <>
-      {check.buildingId !== useBuilding().id && (
-        <Notice tone="red">{f.t('receipts.otherBuilding')}</Notice>
-      )}
-      <RowsCard>
-        <Fact name={f.t('receipts.number')}>{f.code(check.receiptNo)}</Fact>
-        <Fact name={f.t('common.amount')}>{f.money(check.amount)}</Fact>
-        <Fact name={f.t('units.unit')}>{f.unit(check.unitLabel)}</Fact>
-        <Fact name={f.t('common.date')}>{f.date(check.date, 'd MMMM y')}</Fact>
-      </RowsCard>
-    </>
+    <RowsCard>
+      <Fact name={f.t('receipts.building')}>{f.text(check.buildingName)}</Fact>
+      <Fact name={f.t('receipts.number')}>{f.code(check.receiptNo)}</Fact>
+      <Fact name={f.t('common.amount')}>{f.money(check.amount)}</Fact>
+      <Fact name={f.t('units.unit')}>{f.unit(check.unitLabel)}</Fact>
+      <Fact name={f.t('common.date')}>{f.date(check.date, 'd MMMM y')}</Fact>
+      <Fact name={f.t('receipts.confirmedBy')}>{f.text(check.issuedBy)}</Fact>
+    </RowsCard>
   );
 }
 
 export function ReceiptChecker() {
   const { t } = useFormat();
+  const building = useBuilding();
   const [check, setCheck] = useState(null);
   if (!check) return <Scanner onScan={async (scanned) => setCheck(await checkReceipt(scanned))} />;
+  const result =
+    check.result === 'valid' && check.buildingId !== building.id ? 'elsewhere' : check.result;
   return (
     <Blank
-      {...lookIn(LOOK, check.result)}
-      title={t(`receipts.result.${check.result}`)}
-      message={t(`receipts.resultHint.${check.result}`)}
+      {...lookIn(LOOK, result)}
+      title={t(`receipts.result.${result}`)}
+      message={t(`receipts.resultHint.${result}`)}
     >
       {check.receiptNo && <ServerFacts check={check} />}
       <Button

@@ -4,13 +4,22 @@ import { useViewer } from '../../../entities/building/hooks';
 import { UnitField } from '../../../entities/unit/parts';
 import { useFormat } from '../../../shared/i18n';
 import { PhotoField } from '../../../shared/photos/PhotoField';
-import { Bound, Button, Card, Footer, Page, useFinish } from '../../../shared/ui';
+import {
+  Bound,
+  Button,
+  Card,
+  Footer,
+  Notice,
+  Page,
+  TextField,
+  useFinish,
+} from '../../../shared/ui';
 import { usePaymentForm } from './hooks';
 import { PayerAndNote, PaymentFields } from './PaymentFields';
 
 /** An admin records a payment here, and an owner or resident sends one in with its photo. */
-export function PaymentForm({ units, start }) {
-  const { t } = useFormat();
+export function PaymentForm({ units, start, replaces }) {
+  const { t, code } = useFormat();
   const finish = useFinish();
   const { can, opens } = useViewer();
   const choices = units.filter(
@@ -19,11 +28,12 @@ export function PaymentForm({ units, start }) {
   const unitId =
     choices.find(({ id }) => (start.unitId ? id === start.unitId : choices.length === 1))?.id ??
     null;
-  const payment = usePaymentForm({ ...start, unitId });
+  const payment = usePaymentForm({ ...start, unitId }, { replaces });
   const { form } = payment;
   const record = form.submit(
     async (values) => (await payment.record(values)) !== false && finish(),
   );
+  const action = can('takeMoney') ? 'payments.recordThis' : 'payments.submit';
   const photo = (
     <Bound
       form={form}
@@ -35,6 +45,9 @@ export function PaymentForm({ units, start }) {
   return (
     <>
       <Page still>
+        {replaces && (
+          <Notice>{t('payments.reissue.hint', { number: code(replaces.receiptNo) })}</Notice>
+        )}
         <Card>
           <Bound
             form={form}
@@ -46,6 +59,9 @@ export function PaymentForm({ units, start }) {
           />
           {!can('takeMoney') && photo}
           <PaymentFields payment={payment} />
+          {replaces && (
+            <Bound form={form} name="reason" as={TextField} label={t('common.reason')} />
+          )}
         </Card>
         <Card title={t('common.optional')}>
           <PayerAndNote payment={payment} />
@@ -54,11 +70,7 @@ export function PaymentForm({ units, start }) {
         {!can('takeMoney') && <HowToPay />}
       </Page>
       <Footer dirty={form.dirty}>
-        <Button
-          writes
-          title={t(can('takeMoney') ? 'payments.recordThis' : 'payments.submit')}
-          onPress={record}
-        />
+        <Button writes title={t(replaces ? 'payments.reissue.action' : action)} onPress={record} />
       </Footer>
     </>
   );

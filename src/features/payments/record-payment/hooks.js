@@ -1,136 +1,141 @@
 import {
+  accountOf,
+  accountsOf,
   amountAhead,
   amountToSettle,
-  isUnusuallyLarge,
-  likelyDuplicate,
+  askThrough,
+  isTenancy,
   nextInstalments,
   payingOrder,
   paymentSchema,
+  purposeOf,
+  reasonSchema,
+  usualPayerOf,
 } from '@sullam/ledger';
+import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
-import { useNearbyPayments } from '../../../entities/payment/hooks';
-import { useUnit, useUnits } from '../../../entities/unit/hooks';
+import { confirmDespiteRefund } from '../../../entities/payment/hooks';
+import { useUnit, useUnitsById } from '../../../entities/unit/hooks';
 import { newId } from '../../../shared/api/new-id';
+import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { confirm, useLedgerForm } from '../../../shared/ui';
-import { recordPayment } from './api';
+import { useLedgerForm } from '../../../shared/ui';
+import { recordPayment, reissuePayment } from './api';
+import { confirmAmount, useDuplicateCheck, withProof } from './checks';
 
-const TWINS_NAMED = 50;
-const NO_PURPOSE = { collectionId: null, chargeIds: null, paysAhead: false };
+const sentInSchema = withProof(paymentSchema);
+const replacementSchema = paymentSchema.extend(reasonSchema.shape);
 
-const withProof = paymentSchema.refine((payment) => payment.proofFileId, {
-  path: ['proofFileId'],
-  error: 'proof_required',
-});
+const suggestFor = (account) =>
+  (account && (amountToSettle(account, account.onItsWay) || account.usual)) || null;
 
-/**
- * Gives a check that asks before recording payments like ones already made around `date`. It gives
- * the payments as they are to be sent, or false.
- */
-export function useDuplicateCheck(date) {
-  const f = useFormat();
-  const nearby = useNearbyPayments(date);
-  // So that the server never takes a former treasurer's cash for a transfer to review.
-  const confirmed = useViewer().can('takeMoney') || undefined;
-  const twinsOf = (payment) => nearby.filter((other) => likelyDuplicate(payment, [other]));
-  return async (payments, labelOf) => {
-    const twins = payments.map((payment) => twinsOf(payment)[0]).filter(Boolean);
-    const describe = (twin) =>
-      f.t('payments.twin', {
-        unit: f.unit(labelOf(twin.unitId)),
-        amount: f.money(twin.amount),
-        day: f.day(twin.date),
-      });
-    const question = {
-      title: f.t('payments.twinTitle'),
-      message: twins.map(describe).join('\n'),
-      action: f.t('payments.recordAnyway'),
-    };
-    if (twins.length > 0 && !(await confirm(question))) return false;
-    return payments.map((payment) => ({
-      ...payment,
-      confirmed,
-      notTwinOf: [...new Set(twinsOf(payment).map(({ id }) => id))].slice(0, TWINS_NAMED),
-    }));
-  };
+/** Those whom a unit's payment can belong to. Tenants who left settled need the network. */
+export function usePayers(unit) {
+  const today = useToday();
+  const enabled = useViewer().can('readBooks') && Boolean(unit?.tenants);
+  const households = useItems(usePaths().units(unit?.id, 'households'), {}, { enabled }).data ?? [];
+  const others = households
+    .filter(isTenancy)
+    .map((one) => ({ ...one, householdId: one.id, isTenant: true }));
+  return unit?.tenants
+    ? uniqBy([...accountsOf(unit, today), ...others], (one) => one.householdId)
+    : [];
 }
 
-/** `start` may hold any of a payment's fields. The amount defaults to `owed`, or to all it owes. */
-export function usePaymentForm(start, owed = 0) {
-  const { t, money } = useFormat();
+/**
+ * `start` may hold any of a payment's fields. The amount defaults to all that is owed, or to what
+ * pays `through` a month of the notebook. `replaces` is a payment that this one is issued in place of.
+ */
+export function usePaymentForm(start, { through, replaces } = {}) {
+  const f = useFormat();
   const paths = usePaths();
   const today = useToday();
-  const { can } = useViewer();
-  const units = useUnits();
-  const listed = (unitId) => units.data.find(({ id }) => id === unitId);
-  const waitingFor = (unitId) => listed(unitId)?.waitingAmount ?? 0;
-  const owedBy = (unit) => amountToSettle(unit, unit.waitingAmount);
-  const suggestFor = (unit) => (unit && (owedBy(unit) || unit.usual)) || null;
+  const takesMoney = useViewer().can('takeMoney');
+  const units = useUnitsById();
+  const firstUnit = useUnit(start.unitId).data;
 
-  const form = useLedgerForm(can('takeMoney') ? paymentSchema : withProof, () => ({
+  function askOf(unit, householdId) {
+    const account = unit && accountOf(unit, householdId, today);
+    const asked = through && askThrough(account, through, today);
+    return asked?.amount > 0 ? asked : { amount: suggestFor(account) };
+  }
+
+  const firstPayer = start.householdId ?? (firstUnit && usualPayerOf(firstUnit));
+  // What the payment is for, with the `amount` that was asked for it.
+  const [purpose, setPurpose] = useState(() =>
+    start.amount ? start : askOf(firstUnit, firstPayer),
+  );
+  const [typed, setTyped] = useState(start.isAsked ? null : start.amount);
+  const schema = replaces ? replacementSchema : takesMoney ? paymentSchema : sentInSchema;
+  const form = useLedgerForm(schema, () => ({
     id: newId(),
     date: today,
-    method: can('takeMoney') ? 'cash' : 'transfer',
+    method: takesMoney ? 'cash' : 'transfer',
     payerName: null,
     note: null,
     proofFileId: null,
-    ...NO_PURPOSE,
+    ...(replaces && { reason: f.t('payments.reissue.reason') }),
     ...start,
-    amount: start.amount || owed || suggestFor(listed(start.unitId)),
+    householdId: firstPayer,
+    amount: purpose.amount,
   }));
-  const [unitId, amount, date, collectionId, chargeIds, paysAhead] = useWatch({
+  const [unitId, householdId, amount, date] = useWatch({
     control: form.control,
-    name: ['unitId', 'amount', 'date', ...Object.keys(NO_PURPOSE)],
+    name: ['unitId', 'householdId', 'amount', 'date'],
   });
   const unit = useUnit(unitId).data;
-  const check = useDuplicateCheck(date);
-  const [chosen, setChosen] = useState(null);
-  const [typed, setTyped] = useState(start.amount);
+  const account = unit && accountOf(unit, householdId, today);
+  const check = useDuplicateCheck(date, replaces?.id);
 
-  async function record(payment) {
-    const doubt = {
-      title: t('payments.largeTitle', { amount: money(payment.amount) }),
-      message: t('payments.large', { usual: money(unit.usual) }),
-      action: t('payments.recordAnyway'),
-    };
+  async function record(values) {
     // A year ahead, chosen by its pill, is no slip of the finger.
-    if (
-      payment.amount !== chosen &&
-      isUnusuallyLarge(payment.amount, unit) &&
-      !(await confirm(doubt))
-    )
+    if (values.amount !== purpose.amount && !(await confirmAmount(f, values.amount, unit)))
       return false;
-    const checked = await check([payment], () => unit.label);
-    return checked && recordPayment(paths, checked[0], unit);
+    const checked = await check([{ ...values, ...purposeOf(purpose) }], () => unit.label);
+    if (!checked) return false;
+    if (!replaces) return recordPayment(paths, checked[0], unit);
+    return (
+      (await confirmDespiteRefund(f, replaces)) && reissuePayment(paths, replaces, checked[0], unit)
+    );
   }
 
-  function suggest(value, purpose) {
-    for (const [name, given] of Object.entries({ ...NO_PURPOSE, ...purpose }))
-      form.setValue(name, given);
-    setChosen(value === typed ? null : value);
+  // A typed amount is the cash in hand, whatever it turns out to be for.
+  function choose(next, keepsTyped = Boolean(typed) && amount === typed) {
+    const value = keepsTyped ? typed : next.amount;
+    setPurpose(next.paysAhead && value !== next.amount ? {} : next);
     form.setValue('amount', value, { shouldValidate: value > 0 });
   }
-  // A typed amount is the cash in hand, whatever it turns out to be for.
-  const unlessTyped = (value) => (typed && amount === typed ? typed : value);
+  const aheadBy = (months) => amountAhead(account, months, account.onItsWay);
 
   return {
     form,
     unit,
+    account,
     amount,
+    purpose,
+    start: unitId === start.unitId ? start : {},
     record,
-    collectionId,
-    open: unit?.open && payingOrder(unit.open, { collectionId, chargeIds, paysAhead }, today),
-    waiting: waitingFor(unitId),
-    onType: setTyped,
-    onUnit: (id) => suggest(unlessTyped(suggestFor(listed(id)))),
+    // Until the old payment is voided, what it covers does not show as open.
+    isReplacing: Boolean(replaces) && replaces.unitId === unitId,
+    open: account?.open && payingOrder(account.open, purpose, today),
+    aheadBy,
+    onType(value) {
+      setTyped(value);
+      if (purpose.paysAhead && value !== purpose.amount) setPurpose({});
+    },
+    onUnit(id) {
+      const payer = usualPayerOf(units[id]) ?? null;
+      form.setValue('householdId', payer);
+      choose(askOf(units[id], payer));
+    },
+    onPayer: (id) => choose(askOf(unit, id)),
+    onOldest: () => choose({ amount: suggestFor(account) }),
+    onStart: () => choose(start),
     onCollection: (id) =>
-      suggest(unlessTyped(id ? nextInstalments(unit.open, id, today) : suggestFor(unit)), {
-        collectionId: id,
-      }),
-    aheadBy: (months) => amountAhead(unit, months, unit.waitingAmount),
-    onAhead: (value) => suggest(value, { paysAhead: true }),
+      choose({ collectionId: id, amount: nextInstalments(account.open, id, today) }),
+    onAhead: (months) => choose({ paysAhead: true, months, amount: aheadBy(months) }, false),
   };
 }

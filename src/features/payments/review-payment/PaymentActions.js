@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
-import { VoidButton } from '../../../entities/correction/VoidButton';
+import { useVoid } from '../../../entities/correction/hooks';
+import { confirmDespiteRefund } from '../../../entities/payment/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { useUser } from '../../../shared/session';
-import { Button, confirm } from '../../../shared/ui';
+import { Button, Columns, confirm } from '../../../shared/ui';
 import { movePayment } from './api';
 import { ReviewButtons } from './ReviewButtons';
 
 /** The next steps that this person has for a payment in its present state. */
 export function PaymentActions({ payment }) {
-  const { t } = useFormat();
+  const f = useFormat();
+  const { t } = f;
+  const voidIt = useVoid();
   const navigation = useNavigation();
   const paths = usePaths();
   const { can } = useViewer();
-  const { id, status, amount, receipt } = payment;
+  const { id, status, amount, receipt, replacedBy } = payment;
   const isMine = payment.recordedBy === useUser()?.id;
 
   async function withdraw() {
@@ -28,14 +31,39 @@ export function PaymentActions({ payment }) {
       await movePayment(paths, payment, 'withdraw');
   }
 
+  async function voidPayment() {
+    if (await confirmDespiteRefund(f, payment))
+      await voidIt('payment', paths.payments(id), { amount, label: receipt.unitLabel });
+  }
+
+  if (replacedBy)
+    return (
+      <Button
+        look="tinted"
+        icon="receipt-text-outline"
+        title={t('payments.replacement')}
+        onPress={() => navigation.replace('Receipt', { paymentId: replacedBy })}
+      />
+    );
   if (can('keepBooks') && status === 'pending') return <ReviewButtons payment={payment} />;
   if (can('keepBooks') && status === 'confirmed') {
     return (
-      <VoidButton
-        what="payment"
-        path={paths.payments(id)}
-        about={{ amount, label: receipt.unitLabel }}
-      />
+      <Columns least={150} gap="sm">
+        <Button
+          writes
+          look="tinted"
+          icon="swap-horizontal"
+          title={t('payments.reissue.title')}
+          onPress={() => navigation.navigate('RecordPayment', { reissueId: id })}
+        />
+        <Button
+          writes
+          look="danger"
+          icon="cancel"
+          title={t('corrections.void.payment')}
+          onPress={voidPayment}
+        />
+      </Columns>
     );
   }
   if (isMine && status === 'pending')

@@ -1,6 +1,5 @@
-import { confirmationSchema, likelyDuplicate } from '@sullam/ledger';
+import { confirmationSchema, isUnlikelyInstead } from '@sullam/ledger';
 import { usePaths } from '../../../entities/building/hooks';
-import { useNearbyPayments } from '../../../entities/payment/hooks';
 import { useFormat } from '../../../shared/i18n';
 import {
   AmountField,
@@ -8,25 +7,37 @@ import {
   Button,
   Columns,
   FormSheet,
-  Notice,
   Text,
   askReason,
+  confirm,
   useLedgerForm,
   useSheet,
 } from '../../../shared/ui';
 import { movePayment } from './api';
+import { PaidSince } from './PaidSince';
 
 function OtherAmountSheet({ payment, onClose }) {
-  const { t } = useFormat();
+  const { t, money } = useFormat();
   const paths = usePaths();
   const form = useLedgerForm(confirmationSchema, { amount: payment.amount });
+
+  async function save({ amount }) {
+    const doubt = {
+      title: t('payments.largeTitle', { amount: money(amount) }),
+      message: t('payments.unlikely', { amount: money(payment.amount) }),
+      action: t('payments.recordAnyway'),
+    };
+    if (isUnlikelyInstead(amount, payment.amount) && !(await confirm(doubt))) return false;
+    return movePayment(paths, payment, 'confirm', { amount });
+  }
+
   return (
     <FormSheet
       writes
       title={t('payments.otherAmount')}
       action={t('payments.confirm')}
       form={form}
-      onSave={(body) => movePayment(paths, payment, 'confirm', body)}
+      onSave={save}
       onClose={onClose}
     >
       <Text tone="muted">{t('payments.otherAmountHint')}</Text>
@@ -36,10 +47,9 @@ function OtherAmountSheet({ payment, onClose }) {
 }
 
 export function ReviewButtons({ payment }) {
-  const { t, day } = useFormat();
+  const { t } = useFormat();
   const paths = usePaths();
   const [sheet, show] = useSheet();
-  const twin = likelyDuplicate(payment, useNearbyPayments(payment.date));
 
   async function reject() {
     const reason = await askReason({
@@ -52,9 +62,7 @@ export function ReviewButtons({ payment }) {
 
   return (
     <>
-      {twin && (
-        <Notice tone="orange">{t('payments.likelyDuplicate', { day: day(twin.date) })}</Notice>
-      )}
+      <PaidSince payment={payment} />
       <Columns least={110} gap="sm">
         <Button
           writes

@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumOf } from '@sullam/ledger';
+import { groupBy } from 'es-toolkit';
+import { Fragment } from 'react';
 import { usePaths } from '../../../entities/building/hooks';
 import { PENDING } from '../../../entities/payment/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
@@ -10,6 +13,7 @@ import {
   Button,
   Caption,
   Card,
+  Line,
   List,
   Loaded,
   Money,
@@ -18,10 +22,49 @@ import {
   Text,
   WaitingChip,
 } from '../../../shared/ui';
+import { confirmTogether } from './api';
+import { PaidSince } from './PaidSince';
 import { ReviewButtons } from './ReviewButtons';
 
-function ReviewCard({ payment, unit }) {
+/** One transfer's payments. Each opens alone, to be rejected or confirmed for another amount. */
+function Shares({ payments, units }) {
   const f = useFormat();
+  const { navigate } = useNavigation();
+  const paths = usePaths();
+  const undecided = payments.filter(({ locked }) => !locked);
+  return (
+    <>
+      <Stack gap="none">
+        {payments.map((payment) => (
+          <Fragment key={payment.id}>
+            <Line
+              dense
+              title={f.facts(f.unit(units[payment.unitId]?.label ?? ''), f.money(payment.amount))}
+              end={payment.locked && <WaitingChip />}
+              onPress={() => navigate('Receipt', { paymentId: payment.id })}
+            />
+            <PaidSince payment={payment} />
+          </Fragment>
+        ))}
+      </Stack>
+      {undecided.length > 0 && (
+        <Button
+          writes
+          look="confirm"
+          icon="check-all"
+          title={f.t('payments.confirmAll')}
+          onPress={() => confirmTogether(paths, undecided)}
+        />
+      )}
+    </>
+  );
+}
+
+function ReviewCard({ payments, units }) {
+  const f = useFormat();
+  const [payment] = payments;
+  const isOne = payments.length === 1;
+  const unit = isOne ? units[payment.unitId] : undefined;
   return (
     <Card stripe="orange" gap="sm">
       <Row gap="md" align="flex-start">
@@ -29,16 +72,17 @@ function ReviewCard({ payment, unit }) {
           <Text variant="strong">
             {f.facts(unit && f.unit(unit.label), f.text(payment.payerName))}
           </Text>
-          <Money value={payment.amount} variant="display" />
+          <Money value={sumOf(payments)} variant="display" />
           <Caption>
             {f.facts(f.day(payment.date), unit?.balance && f.balance(unit.balance))}
           </Caption>
           {payment.note && <Caption>{f.text(payment.note)}</Caption>}
-          {payment.locked && <WaitingChip />}
+          {isOne && payment.locked && <WaitingChip />}
         </Stack>
         <Photo id={payment.proofFileId} />
       </Row>
-      {!payment.locked && <ReviewButtons key={payment.id} payment={payment} />}
+      {!isOne && <Shares payments={payments} units={units} />}
+      {isOne && !payment.locked && <ReviewButtons key={payment.id} payment={payment} />}
     </Card>
   );
 }
@@ -62,11 +106,15 @@ export function ReviewList() {
       />
     </Blank>
   );
-  const card = (payment) => <ReviewCard payment={payment} unit={units[payment.unitId]} />;
+  const transfersOf = (payments) =>
+    Object.entries(groupBy(payments, ({ id, proofFileId }) => proofFileId ?? id)).map(
+      ([id, own]) => ({ id, payments: own.reverse() }),
+    );
+  const card = ({ payments }) => <ReviewCard payments={payments} units={units} />;
   return (
     <Loaded query={query}>
       {(payments) => (
-        <List gap="md" items={payments} pages={query} empty={none} renderItem={card} />
+        <List gap="md" items={transfersOf(payments)} pages={query} empty={none} renderItem={card} />
       )}
     </Loaded>
   );

@@ -1,18 +1,47 @@
-import { confirmationSchema, reasonSchema } from '@sullam/ledger';
+import { confirmationSchema, purposeOf, reasonSchema, sumOf } from '@sullam/ledger';
 import { moneyOnItsWay } from '../../../entities/payment/changes';
 import { announceReceipt } from '../../../entities/payment/hooks';
 import { cachedItems } from '../../../shared/api/reads';
 import { entryKind } from '../../../shared/outbox';
 import { inRows, lock } from '../../../shared/outbox/changes';
+import { toast } from '../../../shared/ui';
 
-function showDecision({ path, about }, at) {
-  const id = path.split('/').at(-2);
+function showDecided(ids, at) {
+  const locked = inRows(Object.fromEntries(ids.map((id) => [id, lock])));
   return {
-    [at.payments(id)]: lock,
-    [at.payments()]: inRows({ [id]: lock }),
-    [at.units(about.unitId, 'ledger')]: inRows({ [id]: lock }),
+    ...Object.fromEntries(ids.map((id) => [at.payments(id), lock])),
+    [at.payments()]: locked,
+    [at.units('*', 'ledger')]: locked,
   };
 }
+
+const showDecision = ({ path }, at) => showDecided([path.split('/').at(-2)], at);
+
+/** As much of a payment as says where its money will land. */
+const moneyOf = ({ unitId, householdId, amount, ...payment }) => ({
+  unitId,
+  householdId,
+  amount,
+  ...purposeOf(payment),
+});
+
+const saveConfirmations = entryKind('confirmations', {
+  title: 'outbox.kind.confirm',
+  shows: ({ body, about }, at) => ({
+    ...showDecided(body.paymentIds, at),
+    ...moneyOnItsWay(about.money, at),
+  }),
+});
+
+export const confirmTogether = (paths, payments) =>
+  saveConfirmations(
+    {
+      path: paths.payments('confirm'),
+      body: { paymentIds: payments.map(({ id }) => id) },
+      about: { amount: sumOf(payments), money: payments.map(moneyOf) },
+    },
+    { onSent: () => toast((f) => f.t('payments.recordedMany'), { opens: ['PaymentBook'] }) },
+  );
 
 const SAVE = {
   confirm: entryKind('confirm', {
@@ -33,15 +62,14 @@ const SAVE = {
 };
 
 /** `move` is `confirm`, `reject` or `withdraw`. */
-export const movePayment = (paths, { id, unitId, amount }, move, body = {}) =>
+export const movePayment = (paths, payment, move, body = {}) =>
   SAVE[move](
     {
-      path: paths.payments(id, move),
+      path: paths.payments(payment.id, move),
       body,
       about: {
-        unitId,
-        label: cachedItems(paths.units()).find((unit) => unit.id === unitId)?.label,
-        amount,
+        ...moneyOf(payment),
+        label: cachedItems(paths.units()).find((unit) => unit.id === payment.unitId)?.label,
         ...body,
       },
     },

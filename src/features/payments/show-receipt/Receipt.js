@@ -19,7 +19,7 @@ import {
   Stack,
 } from '../../../shared/ui';
 import { receiptDocument } from './document';
-import { amountInWords, factsOf, receiptMessage } from './wording';
+import { chequeWords, factsOf, receiptMessage } from './wording';
 
 /** A payment in any state, which is a receipt once it is confirmed. The children act on it. */
 export function Receipt({ payment, children }) {
@@ -27,10 +27,15 @@ export function Receipt({ payment, children }) {
   const { t } = f;
   const unit = useUnitsById()[payment.unitId];
   const facts = factsOf(f, payment, { label: unit?.label, buildingName: useBuilding().name });
+  const payer = payment.byTenant
+    ? unit?.tenants?.find(({ householdId }) => householdId === payment.householdId)
+    : unit;
   const { amount, receiptNo, proofFileId, rejectReason, voidReason } = payment;
   return (
     <>
-      <Page>
+      {/* A new state starts from the top again, where it is said. */}
+      <Page key={`${payment.status} ${payment.locked}`}>
+        {payment.isOutline && <Notice>{t('receipts.outline')}</Notice>}
         {payment.waiting && !receiptNo && <Notice>{t('receipts.numberOnSync')}</Notice>}
         {rejectReason && (
           <Notice tone="red">{t('payments.rejectedFor', { reason: f.text(rejectReason) })}</Notice>
@@ -38,11 +43,12 @@ export function Receipt({ payment, children }) {
         {voidReason && (
           <Notice tone="red">{t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
         )}
+        {payment.replacedBy && children}
         <Card>
           <Stack align="center" gap="xxs">
             <PaymentChip payment={payment} />
             <Money value={amount} variant="display" struck={isDead(payment)} />
-            <Caption align="center">{amountInWords(f, amount)}</Caption>
+            <Caption align="center">{chequeWords(f, amount)}</Caption>
             <UploadProgress id={proofFileId} />
             {receiptNo && <Qr value={payment.verifyUrl} />}
           </Stack>
@@ -60,10 +66,10 @@ export function Receipt({ payment, children }) {
             look="confirm"
             icon="whatsapp"
             title={t('receipts.asMessage')}
-            onPress={() => openWhatsApp(receiptMessage(f, payment), unit?.phone)}
+            onPress={() => openWhatsApp(receiptMessage(f, payment), payer?.phone)}
           />
         )}
-        {!payment.waiting && children}
+        {!payment.waiting && !payment.replacedBy && children}
       </Page>
       {receiptNo && (
         <Footer>

@@ -2,7 +2,7 @@ import { readOf } from '../../../shared/api/reads';
 import { figures, paragraph, table, whole } from '../../../shared/print/blocks';
 import { qrCode } from '../../../shared/print/drawings';
 import { markup } from '../../../shared/print/html';
-import { amountInWords, factsOf } from './wording';
+import { chequeWords, factsOf } from './wording';
 
 const TICKET_HEIGHT = 48;
 
@@ -11,7 +11,7 @@ export const receiptDocument =
   async ({ f, paths, load }) => {
     const { t } = f;
     const payment = await load(readOf(paths.payments(paymentId)));
-    const amount = markup`<div><span class="muted">${t('common.amount')}</span><strong>${f.money(payment.amount)}</strong>${amountInWords(f, payment.amount)}</div>`;
+    const amount = markup`<div><span class="muted">${t('common.amount')}</span><strong>${f.money(payment.amount)}</strong>${chequeWords(f, payment.amount)}</div>`;
     return {
       title: t('receipts.title'),
       period: f.code(payment.receiptNo),

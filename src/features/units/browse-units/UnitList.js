@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
-import { Filters, List, NoMatches } from '../../../shared/ui';
+import { Caption, Filters, List, NoMatches } from '../../../shared/ui';
 import { ArrearsByAge } from './ArrearsByAge';
 import { useUnitFilter } from './hooks';
 import { UnitCard } from './UnitCard';
@@ -36,6 +36,9 @@ export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
   const header = (
     <>
       <Filters options={options} value={filter} onChange={onFilter} />
+      {['owing', 'behind', 'partial'].includes(filter) && (
+        <Caption>{t('units.arrearsHint')}</Caption>
+      )}
       {inArrears && (
         <ArrearsByAge units={shown} age={age} onAge={setAge} order={order} onOrder={setOrder} />
       )}

@@ -1,13 +1,12 @@
-import { STATUSES, searchFor, isListed } from '@sullam/ledger';
+import { STATUSES, isListed, shownStatusOf, unitSearchFor } from '@sullam/ledger';
 import { useMemo } from 'react';
-import { statusOf } from '../../../entities/unit/status';
 
 const FILTERS = {
   all: isListed,
   ...Object.fromEntries(
-    [...STATUSES, 'unbilled'].map((status) => [
+    [...STATUSES, 'waived', 'unbilled'].map((status) => [
       status,
-      (unit) => statusOf(unit) === status && isListed(unit),
+      (unit) => shownStatusOf(unit) === status && isListed(unit),
     ]),
   ),
   archived: (unit) => unit.archived,
@@ -23,10 +22,7 @@ const FIGURES = {
 /** The units that pass the search and the filter, and how many each filter would show. */
 export function useUnitFilter(units, filter, search) {
   return useMemo(() => {
-    const matches = searchFor(search);
-    const found = units.filter((unit) =>
-      matches(unit.label, unit.ownerName, search.length > 3 && unit.phone),
-    );
+    const found = units.filter(unitSearchFor(search));
     const tests = {
       all: FILTERS.all,
       ...(FIGURES[filter] && { [filter]: FIGURES[filter] }),

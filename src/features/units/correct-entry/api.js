@@ -10,7 +10,7 @@ const saveWaiver = entryKind('waiver', {
   shows: ({ path, body, about }, at) => ({
     [at.units(about.unitId, 'ledger')]: [
       inRows({ [path.split('/').at(-2)]: lock }),
-      ledgerRow('waiver', body),
+      ledgerRow('waiver', { ...body, charge: about.charge }),
     ],
   }),
   amendBy: waiverSchema,
@@ -26,7 +26,7 @@ export const waiveCharge = (paths, charge, waiver, { id: unitId, label }) =>
   saveWaiver({
     path: paths.charges(charge.id, 'waivers'),
     body: waiver,
-    about: { unitId, label, amount: waiver.amount },
+    about: { unitId, label, amount: waiver.amount, charge: charge.charge },
   });
 
 export const refundCredit = (paths, refund, { label }) =>

@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { netOf, refundSchema, waiverSchema } from '@sullam/ledger';
-import { usePaths } from '../../../entities/building/hooks';
+import { accountsOf, isInstalment, netOf, refundSchema, waiverSchema } from '@sullam/ledger';
+import { useWatch } from 'react-hook-form';
+import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { useVoid } from '../../../entities/correction/hooks';
 import { entryTitle } from '../../../entities/entry/wording';
 import { CashDayField } from '../../../entities/unit/day-fields';
+import { PayerField } from '../../../entities/unit/PayerField';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import {
   AmountField,
   Bound,
+  Fact,
   FormSheet,
   MenuSheet,
+  RowsCard,
   TextField,
+  confirm,
   useLedgerForm,
 } from '../../../shared/ui';
 import { refundCredit, waiveCharge } from './api';
@@ -34,12 +39,16 @@ function AmountAndReason({ form, most }) {
   );
 }
 
+const openPartOf = (unit, { id }) => unit.open?.find(({ chargeId }) => chargeId === id);
+
 function WaiveSheet({ entry, unit, onClose }) {
-  const { t } = useFormat();
+  const f = useFormat();
+  const { t } = f;
+  const left = unit.open && (openPartOf(unit, entry)?.left ?? 0);
   const paths = usePaths();
   const form = useLedgerForm(waiverSchema, () => ({
     id: newId(),
-    amount: netOf(entry),
+    amount: left || null,
     reason: '',
   }));
   return (
@@ -50,31 +59,58 @@ function WaiveSheet({ entry, unit, onClose }) {
       onSave={(waiver) => waiveCharge(paths, entry, waiver, unit)}
       onClose={onClose}
     >
+      <RowsCard>
+        <Fact name={entryTitle(f, entry)}>{f.money(entry.amount)}</Fact>
+        {left < entry.amount && <Fact name={t('notebook.state.owed')}>{f.money(left)}</Fact>}
+      </RowsCard>
       <AmountAndReason form={form} most={netOf(entry)} />
     </FormSheet>
   );
 }
 
-export function RefundSheet({ unit, onClose }) {
-  const { t } = useFormat();
+/** The credit is that of `householdId`, or else of the first household that has any. */
+export function RefundSheet({ unit, householdId, onClose }) {
+  const { t, money } = useFormat();
+  const { fundBalance } = useBuilding();
   const paths = usePaths();
   const today = useToday();
+  const accounts = accountsOf(unit, today).filter(({ balance }) => balance > 0);
+  const accountOf = (id) => accounts.find((one) => one.householdId === id) ?? accounts[0];
   const form = useLedgerForm(refundSchema, () => ({
     id: newId(),
     unitId: unit.id,
-    amount: unit.balance,
+    householdId: accountOf(householdId)?.householdId,
+    amount: accountOf(householdId)?.balance ?? null,
     date: today,
     reason: '',
   }));
+  const receiver = accountOf(useWatch({ control: form.control, name: 'householdId' }));
+
+  async function save(refund) {
+    const doubt = {
+      title: t('corrections.overFund.title'),
+      message: t('corrections.overFund.message', {
+        fund: money(fundBalance),
+        after: money(fundBalance - refund.amount),
+      }),
+      action: t('common.continue'),
+      danger: true,
+    };
+    if (refund.amount > fundBalance && !(await confirm(doubt))) return false;
+    return refundCredit(paths, refund, unit);
+  }
+
   return (
-    <FormSheet
-      writes
-      title={t('corrections.refund')}
-      form={form}
-      onSave={(refund) => refundCredit(paths, refund, unit)}
-      onClose={onClose}
-    >
-      <AmountAndReason form={form} most={Math.max(0, unit.balance)} />
+    <FormSheet writes title={t('corrections.refund')} form={form} onSave={save} onClose={onClose}>
+      <Bound
+        form={form}
+        name="householdId"
+        as={PayerField}
+        label={t('corrections.refundTo')}
+        accounts={accounts}
+        onChange={(id) => form.setValue('amount', accountOf(id).balance)}
+      />
+      <AmountAndReason form={form} most={receiver?.balance ?? 0} />
       <Bound form={form} name="date" as={CashDayField} />
     </FormSheet>
   );
@@ -88,16 +124,24 @@ export function EntrySheet({ entry, unit, show, onClose }) {
   const { type, id, amount } = entry;
   const path = { charge: paths.charges, waiver: paths.waivers, refund: paths.refunds }[type](id);
   const { navigate } = useNavigation();
-  const open = unit.open?.find(({ chargeId }) => chargeId === id);
+  const today = useToday();
+  const open = openPartOf(unit, entry);
+  // Money put to any other charge before it is due would count as credit, and hide older arrears.
+  const isCollectable = open && (open.dueDate <= today || isInstalment(open));
   const actions = [
-    open && {
+    isCollectable && {
       icon: 'cash-plus',
       tone: 'green',
       writes: true,
       title: f.t('payments.collectThis'),
       caption: f.t('payments.collectThisHint'),
       onPress: () =>
-        navigate('RecordPayment', { unitId: unit.id, chargeId: id, amount: open.left }),
+        navigate('RecordPayment', {
+          unitId: unit.id,
+          householdId: open.tenantId ?? unit.ownerId,
+          chargeId: id,
+          amount: open.left,
+        }),
     },
     type === 'charge' &&
       netOf(entry) > 0 && {

@@ -9,15 +9,20 @@ export const CELL_LOOK = {
   owed: { tone: 'red' },
   partial: { tone: 'orange', icon: 'circle-half-full' },
   notDue: { tone: 'grey', icon: 'clock-outline' },
+  waived: { tone: 'grey' },
+  pending: { tone: 'purple', icon: 'timer-sand' },
   waiting: { tone: 'purple', icon: 'cloud-upload-outline' },
   none: {},
 };
 
 export function Cell({ state, left, outlined }) {
   const styles = useStyles();
-  const { amount } = useFormat();
+  const { amount, t } = useFormat();
   const { tones } = useColors();
   const { tone, icon } = lookIn(CELL_LOOK, state);
+  const text = state === 'waived' ? t('notebook.state.waived') : left > 0 && amount(left);
+  // A longer cycle's amount is under its first month, and its other months point there.
+  const sign = state === 'owed' && !text ? 'arrow-left' : icon;
   return (
     <View
       style={[
@@ -26,10 +31,10 @@ export function Cell({ state, left, outlined }) {
         outlined && styles.outlined,
       ]}
     >
-      {icon && <Icon name={icon} tone={tone} size={left > 0 ? 12 : 20} />}
-      {left > 0 && (
+      {sign && <Icon name={sign} tone={tone} size={text ? 12 : 18} />}
+      {text && (
         <Text variant="small" weight="semibold" tone={tone} align="center">
-          {amount(left)}
+          {text}
         </Text>
       )}
     </View>
@@ -38,11 +43,10 @@ export function Cell({ state, left, outlined }) {
 
 const useStyles = themed((colors) => ({
   cell: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 40,
-    minHeight: 42,
+    minWidth: 45,
+    minHeight: 44,
     margin: 2,
     borderRadius: radius.sm,
   },

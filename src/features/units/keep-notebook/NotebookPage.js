@@ -1,10 +1,11 @@
-import { createContext, memo, use, useMemo } from 'react';
+import { addMonths } from '@sullam/ledger';
+import { createContext, memo, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBilling } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { space } from '../../../shared/theme';
-import { Card, List, NoMatches, Notice, Stepper } from '../../../shared/ui';
-import { useNotebookPage } from './hooks';
+import { Card, List, NoMatches, Notice, Stepper, Tap, Text } from '../../../shared/ui';
+import { useColumns } from './hooks';
 import { Legend, MonthNames, MonthTotals } from './margins';
 import { NotebookLine } from './NotebookLine';
 
@@ -12,62 +13,72 @@ import { NotebookLine } from './NotebookLine';
 export const Collecting = createContext(null);
 
 function LiveLine({ line, columns }) {
-  const { selected, open, ...handlers } = use(Collecting);
+  const { selected, open, onSelect, onCell } = use(Collecting);
   return (
     <NotebookLine
       line={line}
       columns={columns}
-      waiting={line.row.waitingAmount}
       selected={selected.includes(line.id)}
-      openMonth={open?.unit?.id === line.id ? open.month : undefined}
-      {...handlers}
+      openIndex={open?.unit?.id === line.id ? open.index : undefined}
+      onSelect={onSelect}
+      onCell={onCell}
     />
   );
 }
 
-export const NotebookPage = memo(function NotebookPage({ notebook, year, units, search, onClear }) {
+function SelectOwing() {
+  const { t } = useFormat();
+  const { selected, owing = [], setSelected } = use(Collecting);
+  const hasAll = owing.every((id) => selected.includes(id));
+  if (owing.length + selected.length === 0) return null;
+  return (
+    <Tap onPress={() => setSelected(hasAll ? [] : [...new Set([...selected, ...owing])])}>
+      <Text variant="caption" weight="semibold" tone="primary">
+        {t(hasAll ? 'common.selectNone' : 'notebook.selectOwing')}
+      </Text>
+    </Tap>
+  );
+}
+
+export const NotebookPage = memo(function NotebookPage({ book, lines, last, turnTo, onClear }) {
   const f = useFormat();
   const waitingDues = useBilling().waiting;
-  const { lines, months, hasEarlier, turn } = useNotebookPage(notebook, year, units, search);
-  const columns = useMemo(() => {
-    const named = months.map((month) => ({
-      month,
-      title: f.shortMonth(`${notebook.year}-${String(month + 1).padStart(2, '0')}`),
-    }));
-    return hasEarlier
-      ? [{ month: months[0] - 1, isEarlier: true, title: f.t('notebook.earlier') }, ...named]
-      : named;
-  }, [months, hasEarlier, notebook.year, f]);
-  const [from, to] = [months[0], months.at(-1)].map((month) =>
-    f.monthName(year.months[month].period),
+  const { columns, step } = useColumns(book, last);
+  const { period: first } = columns.find(({ isEarlier }) => !isEarlier);
+  const inFull = f.with({ year: null }).month;
+  const from = (first.startsWith(last.slice(0, 4)) ? f.monthName : inFull)(first);
+  const footer = (
+    <>
+      <MonthTotals columns={columns} book={book} />
+      <Legend />
+    </>
   );
 
   return (
     <Card gap="none" style={styles.sheet}>
       <Stepper
-        title={`${from === to ? from : f.t('common.range', { from, to })} ${f.digits(notebook.year)}`}
-        onStep={turn}
+        title={first === last ? inFull(last) : f.t('common.range', { from, to: inFull(last) })}
+        onStep={(way) => turnTo(addMonths(last, way * step))}
       />
       {waitingDues.length > 0 && (
         <Notice tone="purple" icon="cloud-upload-outline">
           {f.facts(f.t('dues.ofMonth', { month: f.months(waitingDues) }), f.t('outbox.waiting'))}
         </Notice>
       )}
-      <MonthNames columns={columns} year={year} />
+      <MonthNames columns={columns} book={book} corner={<SelectOwing />} />
       <List
         items={lines}
         contentContainerStyle={styles.lines}
         drawDistance={60}
         empty={<NoMatches onClear={onClear} />}
-        footer={<Legend />}
+        footer={footer}
         renderItem={(line) => <LiveLine line={line} columns={columns} />}
       />
-      <MonthTotals columns={columns} year={year} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  sheet: { flex: 1, margin: space.sm, paddingHorizontal: 4, paddingTop: 0, paddingBottom: 4 },
+  sheet: { flex: 1, margin: space.sm, paddingHorizontal: space.xs, paddingVertical: 0 },
   lines: { paddingBottom: space.sm },
 });

@@ -1,3 +1,4 @@
+import { notebookCell } from '@sullam/ledger';
 import { chunk, range } from 'es-toolkit';
 import { readOf } from '../../../shared/api/reads';
 import { paragraph, table } from '../../../shared/print/blocks';
@@ -8,16 +9,19 @@ import { earlierTotal } from './margins';
 const LABEL_WIDTH = 17;
 const LONGEST_IN_TWELVE = 9;
 
-function cellOf(f, state, left) {
+function cellOf(f, { state, left }) {
   const marks = {
     paid: { html: tick(1), tone: 'green' },
     ahead: { html: tick(2), tone: 'blue' },
+    waived: { text: f.t('notebook.state.waived'), tone: 'grey' },
     none: '',
   };
   if (state in marks) return marks[state];
+  const text = left > 0 ? f.amount(left) : '…';
+  if (state === 'pending') return { text: `${text}*`, tone: 'orange' };
   return state === 'notDue'
-    ? { text: `(${f.amount(left)})`, tone: 'grey' }
-    : { text: f.amount(left), tone: state === 'owed' ? 'red' : 'orange' };
+    ? { text: `(${text})`, tone: 'grey' }
+    : { text, tone: state === 'owed' ? 'red' : 'orange' };
 }
 
 function gridOf(f, lines, { months, rows }, shown) {
@@ -36,8 +40,10 @@ function gridOf(f, lines, { months, rows }, shown) {
     ],
     rows: lines.map(({ unit, row }) => [
       f.facts(f.label(unit.label), f.text(unit.ownerName)),
-      cellOf(f, row.earlier > 0 ? 'owed' : 'none', row.earlier),
-      ...shown.map((month) => cellOf(f, row.states[month], row.left[month])),
+      cellOf(f, notebookCell({ unit, row }, { index: -1, isEarlier: true })),
+      ...shown.map((index) =>
+        cellOf(f, notebookCell({ unit, row }, { index, period: months[index].period })),
+      ),
     ]),
     totals: [
       [f.t('dues.collected'), '', ...totals.map(({ collected }) => f.amount(collected))],

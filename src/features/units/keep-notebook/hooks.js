@@ -1,27 +1,76 @@
-import { addMonths, owedThrough, periodOf, searchFor, isListed } from '@sullam/ledger';
-import { range } from 'es-toolkit';
+import {
+  addMonths,
+  isListed,
+  latestMonths,
+  owedThrough,
+  periodOf,
+  periodsBetween,
+  unitSearchFor,
+} from '@sullam/ledger';
+import { clamp, range } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePaths } from '../../../entities/building/hooks';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { COLUMN_WIDTH, TOUCH, useTextScale } from '../../../shared/theme';
+import { COLUMN_WIDTH, useTextScale } from '../../../shared/theme';
 
-export const LABEL_WIDTH = 48;
-const FRAME_WIDTH = 28;
-const DIGIT_WIDTH = 7.4;
-const TOTALS_SCALE = 0.8;
-const MONTHS_A_PAGE = [12, 6, 4, 3, 2, 1];
+const FRAME_WIDTH = 30;
+const NAME_WIDTH = 140;
+const CELL_WIDTH = 49;
+const DIGIT_WIDTH = 7.2;
+const MOST_COLUMNS = 12;
 
-/** The month that the notebook is open at, and its year's figures. */
-export function useNotebook(enabled) {
-  const [anchor, setAnchor] = useState(periodOf(useToday()));
-  const year = anchor.slice(0, 4);
-  return { anchor, setAnchor, year, query: useRead(usePaths().notebook(year), {}, { enabled }) };
+/** As many columns as fit beside the names with every amount in full, so nothing slides or is cut. */
+function useFit(book) {
+  const { amount } = useFormat();
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - FRAME_WIDTH;
+  const scale = useTextScale();
+  const longest = useMemo(() => {
+    const { rows = [], months = [] } = book ?? {};
+    const owed = rows.map((row) => owedThrough(row, months.length));
+    const figures = new Set([
+      owed.reduce((sum, one) => sum + one, 0),
+      ...owed,
+      ...rows.flatMap(({ left }) => left),
+      ...months.map(({ expected }) => expected),
+    ]);
+    return Math.max(...[...figures].map((figure) => amount(figure).length));
+  }, [book, amount]);
+  const width = Math.max(CELL_WIDTH * scale, longest * DIGIT_WIDTH * scale);
+  const names = Math.max(NAME_WIDTH, room / 4) * Math.sqrt(scale);
+  return { width, slots: clamp(Math.floor((room - names) / width), 2, MOST_COLUMNS) };
 }
 
-/** Each listed unit with its row. An archived unit shows in the years that billed it. */
+/** The notebook opens on this month, or on the next once its dues are billed. */
+export function useNotebook(enabled) {
+  const today = useToday();
+  const path = usePaths().notebook();
+  const latest = useRead(path, latestMonths(today), { enabled });
+  const [turnedTo, turnTo] = useState(null);
+  const next = latest.data?.months.find(({ period }) => period === addMonths(today, 1));
+  const last =
+    turnedTo ?? (next?.charges.some(({ kind }) => kind === 'dues') ? next.period : periodOf(today));
+
+  const kept = latestMonths(today);
+  const first = addMonths(last, 1 - useFit(latest.data).slots);
+  const isLatest = kept.first <= first && last <= kept.last;
+  const other = useRead(
+    path,
+    { first: addMonths(last, 1 - MOST_COLUMNS), last },
+    { enabled: enabled && !isLatest },
+  );
+  return {
+    last,
+    turnTo,
+    year: last.slice(0, 4),
+    latest: latest.data,
+    query: isLatest ? latest : other,
+  };
+}
+
+/** Each listed unit with its row. An archived unit shows in the months that billed it. */
 export function linesOf(units, rows) {
   const byId = new Map(units.map((unit) => [unit.id, unit]));
   return rows
@@ -31,33 +80,25 @@ export function linesOf(units, rows) {
     );
 }
 
-/** As many months as fit with every amount written in full, so that nothing slides or is cut. */
-export function useNotebookPage({ anchor, setAnchor }, { rows, months: totals }, units, search) {
-  const { amount } = useFormat();
-  const { width } = useWindowDimensions();
-  const scale = useTextScale();
-  const all = useMemo(() => linesOf(units, rows), [units, rows]);
-  const lines = useMemo(() => {
-    const matches = searchFor(search);
-    return all.filter(({ unit }) => matches(unit.label, unit.ownerName));
-  }, [all, search]);
-  const longest = useMemo(() => {
-    const figures = new Set(rows.flatMap((row) => [owedThrough(row, 10), ...row.left]));
-    const inTotals = totals.map(({ expected }) => TOTALS_SCALE * amount(expected).length);
-    return Math.max(...inTotals, ...[...figures].map((figure) => amount(figure).length));
-  }, [rows, totals, amount]);
+export function useLines(units, { rows }, search) {
+  return useMemo(() => linesOf(units.filter(unitSearchFor(search)), rows), [units, rows, search]);
+}
 
-  const room = Math.min(width, COLUMN_WIDTH) - FRAME_WIDTH - LABEL_WIDTH;
-  const columns = room / Math.max(TOUCH, longest * DIGIT_WIDTH * scale + 6) - 1;
-  const count = MONTHS_A_PAGE.find((months) => months <= columns) ?? 1;
-  const first = Math.floor((Number(anchor.slice(5)) - 1) / count) * count;
-  const months = useMemo(() => range(first, first + count), [first, count]);
-  // All that is owed from before the page has a column: on a year's first page, earlier years'.
-  const hasEarlier = rows.some((row) => owedThrough(row, first - 1) > 0);
-  return {
-    lines,
-    hasEarlier,
-    months,
-    turn: (step) => setAnchor(addMonths(anchor, step * count)),
-  };
+/** The page's `columns`, which end at the month `last`, and how many months a turn moves. */
+export function useColumns(book, last) {
+  const f = useFormat();
+  const { width, slots } = useFit(book);
+  const columns = useMemo(() => {
+    const end = periodsBetween(book.months[0].period, last).length;
+    const months = range(Math.max(0, end - slots), end).map((index) => {
+      const { period } = book.months[index];
+      return { index, period, width, title: f.shortMonth(period) };
+    });
+    // When something is owed from before the page, the first column sums all up to its month.
+    const [first, ...others] = months;
+    return book.rows.some((row) => owedThrough(row, first.index - 1) > 0)
+      ? [{ ...first, isEarlier: true, title: f.t('notebook.earlier') }, ...others]
+      : months;
+  }, [book, last, width, slots, f]);
+  return { columns, step: slots - 1 };
 }

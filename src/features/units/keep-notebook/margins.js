@@ -1,4 +1,4 @@
-import { owedThrough, periodOf, sumOf } from '@sullam/ledger';
+import { lastMonthOf, owedThrough, periodOf, sumOf } from '@sullam/ledger';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { chargeTitle } from '../../../entities/charge/wording';
@@ -8,33 +8,23 @@ import { useToday } from '../../../shared/session/today';
 import { themed } from '../../../shared/theme';
 import { Caption, Columns, Fact, Row, Sheet, Stack, Tap, Text, useSheet } from '../../../shared/ui';
 import { CELL_LOOK, Cell } from './Cell';
-import { LABEL_WIDTH } from './hooks';
 
 /** The row of month names, or of their totals. `cell(column)` gives `{ text, tone, onPress }`. */
 function Margin({ corner, columns, cell, foot }) {
   const styles = useStyles();
   return (
     <View style={[styles.margin, foot && styles.foot]}>
-      <Text
-        variant="small"
-        tone="muted"
-        align="center"
-        maxFontSizeMultiplier={1.2}
-        style={styles.corner}
-      >
-        {corner}
-      </Text>
+      <View style={styles.corner}>{corner}</View>
       {columns.map((column) => {
         const { text, tone, onPress } = cell(column);
         const Frame = onPress ? Tap : View;
         return (
-          <Frame key={column.month} onPress={onPress} style={styles.column}>
+          <Frame key={column.index} onPress={onPress} style={{ width: column.width }}>
             <Text
               variant="small"
-              weight="semibold"
+              weight={tone === 'muted' ? 'regular' : 'semibold'}
               tone={tone}
               align="center"
-              style={text.length > 5 && styles.tight}
             >
               {text}
             </Text>
@@ -48,18 +38,21 @@ function Margin({ corner, columns, cell, foot }) {
 export const earlierTotal = (rows, month = -1) => sumOf(rows, (row) => owedThrough(row, month));
 
 /** What one month's column is made of, by name. */
-function MonthSheet({ month, onClose }) {
+function MonthSheet({ months, index, onClose }) {
   const f = useFormat();
+  const month = months[index];
+  // A longer cycle's dues are filed under its first month.
+  const charges = months
+    .slice(0, index + 1)
+    .flatMap((one) => one.charges)
+    .filter((charge) => lastMonthOf(charge) >= month.period);
   return (
     <Sheet title={f.month(month.period)} onClose={onClose}>
-      {month.charges.length === 0 ? (
-        <Text tone="muted">{f.t('notebook.state.none')}</Text>
-      ) : (
-        <Progress {...month} />
-      )}
+      {charges.length === 0 && <Text tone="muted">{f.t('notebook.state.none')}</Text>}
+      {month.expected > 0 && <Progress {...month} />}
       <Stack gap="none">
-        {month.charges.map((charge) => (
-          <Fact key={charge.kind + charge.name} name={chargeTitle(f, charge)}>
+        {charges.map((charge) => (
+          <Fact key={charge.period + charge.kind + charge.name} name={chargeTitle(f, charge)}>
             {f.money(charge.amount)}
           </Fact>
         ))}
@@ -68,35 +61,39 @@ function MonthSheet({ month, onClose }) {
   );
 }
 
-export const MonthNames = memo(function MonthNames({ columns, year }) {
-  const { t } = useFormat();
+export function MonthNames({ columns, book: { months }, corner }) {
   const thisMonth = periodOf(useToday());
   const [sheet, show] = useSheet();
-  const name = ({ month, title, isEarlier }) => ({
+  const name = ({ index, period, title, isEarlier }) => ({
     text: title,
-    tone: !isEarlier && year.months[month].period === thisMonth ? 'primary' : 'muted',
-    onPress: isEarlier ? undefined : () => show(MonthSheet, { month: year.months[month] }),
+    tone: !isEarlier && period === thisMonth ? 'primary' : 'muted',
+    onPress: isEarlier ? undefined : () => show(MonthSheet, { months, index }),
   });
   return (
     <>
-      <Margin corner={t('units.unit')} columns={columns} cell={name} />
+      <Margin corner={corner} columns={columns} cell={name} />
       {sheet}
     </>
   );
-});
+}
 
-export const MonthTotals = memo(function MonthTotals({ columns, year }) {
+export const MonthTotals = memo(function MonthTotals({ columns, book }) {
   const { t, amount } = useFormat();
-  const sumsOf = ({ month, isEarlier }) =>
-    isEarlier ? { expected: earlierTotal(year.rows, month), collected: 0 } : year.months[month];
+  const sumsOf = ({ index, isEarlier }) =>
+    isEarlier ? { expected: earlierTotal(book.rows, index), collected: 0 } : book.months[index];
   const figure = (value, tone) => ({ text: value > 0 ? amount(value) : '', tone });
   const paid = (column) => figure(sumsOf(column).collected, 'green');
   const left = (column) => figure(sumsOf(column).expected - sumsOf(column).collected, 'red');
   return (
-    <>
-      <Margin foot corner={t('notebook.paidIn')} columns={columns} cell={paid} />
-      <Margin corner={t('notebook.left')} columns={columns} cell={left} />
-    </>
+    <Stack gap="xxs">
+      <Margin
+        foot
+        corner={<Caption>{t('notebook.paidIn')}</Caption>}
+        columns={columns}
+        cell={paid}
+      />
+      <Margin corner={<Caption>{t('notebook.left')}</Caption>} columns={columns} cell={left} />
+    </Stack>
   );
 });
 
@@ -122,9 +119,7 @@ export const Legend = memo(function Legend() {
 
 const useStyles = themed((colors) => ({
   margin: { flexDirection: 'row', alignItems: 'center' },
-  foot: { paddingTop: 4, borderTopWidth: 1, borderColor: colors.border },
-  corner: { width: LABEL_WIDTH, flexShrink: 0 },
-  column: { flex: 1 },
-  tight: { fontSize: 10.5 },
+  foot: { paddingTop: 8, borderTopWidth: 1, borderColor: colors.border },
+  corner: { flex: 1, paddingHorizontal: 4 },
   legend: { padding: 8 },
 }));

@@ -1,48 +1,76 @@
+import { sumOf } from '@sullam/ledger';
 import { entryNote, entryTitle } from '../../../entities/entry/wording';
 import { titleOf } from '../../../entities/unit/status';
 import { readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
 
+/** A column for what was charged, one for what was paid, and one for waivers if there are any. */
+function entriesTable(f, entries, { title, withBalance }) {
+  const { t } = f;
+  const sideOf = ({ type, effect }) =>
+    type === 'waiver' ? 'waived' : effect < 0 ? 'charged' : 'paid';
+  const sides = ['charged', 'paid', 'waived'].filter(
+    (side) => (withBalance && side !== 'waived') || entries.some((entry) => sideOf(entry) === side),
+  );
+  const amounts = [
+    ...sides.map((side) => ({ title: t(`ledger.side.${side}`), width: 13, align: 'end' })),
+    ...(withBalance ? [{ title: t('units.side.balance'), width: 17, align: 'end' }] : []),
+  ];
+  return table({
+    title,
+    empty: t('ledger.noneInRange'),
+    columns: [
+      { title: t('common.date'), width: 19 },
+      { title: t('ledger.entry'), width: 81 - sumOf(amounts, ({ width }) => width) },
+      ...amounts,
+    ],
+    rows: entries.map((entry) => [
+      f.day(entry.date),
+      f.facts(entryTitle(f, entry), entryNote(f, entry)),
+      ...sides.map((side) =>
+        entry.effect && sideOf(entry) === side ? f.amount(entry.effect) : '',
+      ),
+      ...(withBalance ? [f.balance(entry.balance)] : []),
+    ]),
+  });
+}
+
+const openingTable = (f, months) =>
+  table({
+    title: f.t('ledger.openingMonths'),
+    columns: [
+      { title: f.t('common.month'), width: 70 },
+      { title: f.t('ledger.side.charged'), width: 30, align: 'end' },
+    ],
+    rows: months.map(({ period, amount }) => [f.month(period), f.amount(amount)]),
+  });
+
 export const statementDocument =
   (unit, range) =>
   async ({ f, paths, load }) => {
     const { t } = f;
-    const { from, to, openingBalance, closingBalance, items } = await load(
-      readOf(paths.units(unit.id, 'statement'), range),
-    );
-    const standing = (name, balance) => ({
-      name,
-      value: f.balance(balance, f.money),
-      tone: balance < 0 ? 'red' : 'blue',
+    const statement = await load(readOf(paths.units(unit.id, 'statement'), range));
+    const { from, to, items, notDue = [], openingMonths = [] } = statement;
+    const standing = (name) => ({
+      name: t(`reports.term.${name}`),
+      value: f.balance(statement[name], f.money),
+      tone: statement[name] < 0 ? 'red' : 'blue',
     });
-    const amount = (title, width) => ({ title, width, align: 'end' });
-    const entries = table({
-      title: titleOf(f, unit),
-      empty: t('ledger.noneInRange'),
-      columns: [
-        { title: t('common.date'), width: 19 },
-        { title: t('ledger.entry'), width: 33 },
-        amount(t('ledger.charged'), 14),
-        amount(t('ledger.credited'), 14),
-        amount(t('units.side.balance'), 20),
-      ],
-      rows: items.map((entry) => [
-        f.day(entry.date),
-        f.facts(entryTitle(f, entry), entryNote(f, entry)),
-        entry.effect < 0 ? f.amount(entry.effect) : '',
-        entry.effect > 0 ? f.amount(entry.effect) : '',
-        f.balance(entry.balance),
-      ]),
-    });
+    const toCome = sumOf(notDue, ({ effect }) => -effect);
     return {
       title: f.facts(t('ledger.statement'), f.unit(unit.label)),
       period: t('common.range', { from: f.day(from), to: f.day(to) }),
       blocks: [
         figures([
-          standing(t('reports.term.openingBalance'), openingBalance),
-          standing(t('reports.term.closingBalance'), closingBalance),
+          standing('openingBalance'),
+          standing('closingBalance'),
+          ...(toCome > 0
+            ? [{ name: t('ledger.billedNotDue'), value: f.money(toCome), tone: 'orange' }]
+            : []),
         ]),
-        entries,
+        entriesTable(f, items, { title: titleOf(f, unit), withBalance: true }),
+        toCome > 0 && entriesTable(f, notDue, { title: t('ledger.billedNotDue') }),
+        openingMonths.length > 0 && openingTable(f, openingMonths),
       ],
     };
   };

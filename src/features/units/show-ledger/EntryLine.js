@@ -22,15 +22,16 @@ export function EntryLine({ entry, onCorrect }) {
   const isCorrectable =
     onCorrect &&
     CORRECTABLE.includes(entry.type) &&
-    !entry.early &&
+    (!entry.early || entry.standsFor) &&
     !entry.voidReason &&
     !entry.waiting;
-  const correct = isCorrectable ? () => onCorrect(entry) : undefined;
+  const correct = isCorrectable ? () => onCorrect(entry.standsFor ?? entry) : undefined;
   const onPress =
     entry.type === 'payment' ? () => navigate('Receipt', { paymentId: entry.id }) : correct;
   const f = useFormat();
   const struck = Boolean(entry.voidReason) || isDead(entry);
-  const isUnsettled = entry.waiting || (entry.type === 'payment' && !entry.receiptNo);
+  const isUnsettled =
+    entry.waiting || (entry.type === 'payment' && !entry.receiptNo && !entry.isOutline);
   const after =
     entry.balance === null
       ? f.t('ledger.notDueYet')

@@ -1,0 +1,117 @@
+import { amountAhead } from './coming-bills.js';
+import { monthsBetween, periodOf } from './days.js';
+import { sumOf } from './money.js';
+import { coverage, payingOrder } from './settle.js';
+import { amountToSettle } from './standing.js';
+import { hasBegun, isInstalment, leftOf } from './unit-book.js';
+
+// What to ask of whom. A `unit` here is its standing, with its `open` debts if they are at hand,
+// and the `waitingPayments` that the books do not have yet.
+
+const SETTLED = { balance: 0, toPay: 0, spare: 0, pending: 0, usual: 0, coming: null };
+
+/** What a payment is for. With none of these, it covers the oldest first. */
+export const purposeOf = ({ collectionId, chargeIds, paysAhead }) => ({
+  collectionId: collectionId ?? null,
+  chargeIds: chargeIds?.length > 0 ? chargeIds : null,
+  paysAhead: Boolean(paysAhead),
+});
+
+/** The present tenant, or else the owner. A unit with no tenants has nobody to tell apart. */
+export const usualPayerOf = ({ tenants, ownerId }) =>
+  tenants && (tenants.find(({ state }) => state === 'present')?.householdId ?? ownerId);
+
+const isTenantOf = ({ tenants, ownerId }, householdId) =>
+  Boolean(tenants && householdId) && householdId !== ownerId;
+
+const debtsOf = (unit, householdId, open) =>
+  isTenantOf(unit, householdId) ? open.filter(({ tenantId }) => tenantId === householdId) : open;
+
+/** The open debts once the waiting payments have landed, and what each of them leaves spare. */
+function afterWaiting(unit, waiting, today) {
+  const open = unit.open.map((debt) => ({ ...debt }));
+  const spare = waiting.map((payment) => {
+    const order = payingOrder(debtsOf(unit, payment.householdId, open), payment, today);
+    const { covers, advance } = coverage(order, payment.amount);
+    covers.forEach(({ amount }, index) => (order[index].left -= amount));
+    return { ...payment, amount: advance };
+  });
+  return { open: open.filter(leftOf), spare };
+}
+
+/**
+ * One household's figures: a tenant's own, or else the unit's. `open` allows for waiting payments,
+ * and `onItsWay` is as much of them as does not go to later instalments.
+ */
+export function accountOf(unit, householdId, today) {
+  const isTenant = isTenantOf(unit, householdId);
+  const figures = isTenant
+    ? (unit.tenants.find((tenant) => tenant.householdId === householdId) ?? SETTLED)
+    : { ...unit, name: unit.ownerName };
+  const waiting = unit.waitingPayments ?? [];
+  const own = (payments) => payments.filter((one) => !isTenant || one.householdId === householdId);
+  const account = { ...figures, householdId, isTenant };
+  if (!unit.open) return { ...account, onItsWay: sumOf(own(waiting)) };
+
+  const after = afterWaiting(unit, waiting, today);
+  const askedOf = (open) =>
+    sumOf(
+      debtsOf(unit, householdId, open).filter(
+        (debt) => !isInstalment(debt) || hasBegun(debt, today),
+      ),
+      leftOf,
+    );
+  return {
+    ...account,
+    open: debtsOf(unit, householdId, after.open),
+    onItsWay: askedOf(unit.open) - askedOf(after.open) + sumOf(own(after.spare)),
+  };
+}
+
+/** Every household's account: the present tenant's, the other tenants', and then the owner's. */
+export const accountsOf = (unit, today) =>
+  [
+    ...new Set([
+      ...(unit.tenants ?? []).filter(({ state }) => state === 'present'),
+      ...(unit.tenants ?? []),
+      { householdId: unit.ownerId },
+    ]),
+  ].map(({ householdId }) => accountOf(unit, householdId, today));
+
+/**
+ * The `amount` and purpose that pay everything through a month. `owed` is what the unit has open
+ * through it, and `instalments` are its open ones of later months.
+ */
+export function askThrough(account, { period, owed, instalments = [] }, today) {
+  const { coming, open, isTenant, householdId, onItsWay } = account;
+  if (period <= periodOf(today) || !coming) {
+    const amount = open
+      ? sumOf(
+          open.filter((debt) => !(debt.period > period)),
+          leftOf,
+        )
+      : amountToSettle({ toPay: Math.min(owed, account.toPay) }, onItsWay);
+    return { amount };
+  }
+  const months = Math.min(monthsBetween(coming.from, period) + 1, coming.amounts.length);
+  const own = instalments.filter(
+    (one) => one.period <= period && (!isTenant || one.tenantId === householdId),
+  );
+  const stillOpen =
+    open?.filter((debt) => own.some((one) => one.chargeId === debt.chargeId)) ?? own;
+  const toPay = account.toPay + sumOf(stillOpen, leftOf);
+  return {
+    amount: amountAhead({ ...account, toPay }, months, onItsWay),
+    months,
+    paysAhead: true,
+    chargeIds: stillOpen.map(({ chargeId }) => chargeId),
+  };
+}
+
+/** What a round asks for: all that is asked by now, and what is already `billedNext` month. */
+export function amountInRound(account, billedNext = 0) {
+  const { toPay, spare, onItsWay, isTenant, coming } = account;
+  const next = isTenant ? Math.min(billedNext, coming.amounts[0]) : billedNext;
+  // With tenants about, spare money may be someone else's.
+  return Math.max(0, toPay + Math.max(0, next - spare) - onItsWay);
+}

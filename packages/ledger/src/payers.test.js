@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { notebookCell } from './notebook.js';
+import { accountOf, amountInRound, askThrough, usualPayerOf } from './payers.js';
+import { nextInstalments } from './settle.js';
+import { amountToSettle } from './standing.js';
+
+const TODAY = '2027-05-10';
+const debt = (kind, period, left, more) => ({
+  chargeId: `${kind} ${period}`,
+  sourceId: kind,
+  kind,
+  period,
+  dueDate: `${period}-01`,
+  left,
+  ...more,
+});
+const coming = { from: '2027-06', amounts: Array(12).fill(600), covered: 0 };
+const lift = [debt('collection', '2027-06', 1000), debt('collection', '2027-07', 900)];
+const unit = { toPay: 500, spare: 0, coming, open: [debt('dues', '2027-05', 500), ...lift] };
+
+test('a waiting payment comes off what it is for, and off nothing else', () => {
+  const waitingPayments = [{ amount: 1000, collectionId: 'collection' }];
+  const account = accountOf({ ...unit, waitingPayments }, undefined, TODAY);
+  assert.deepEqual(
+    [nextInstalments(account.open, 'collection', TODAY), amountToSettle(account, account.onItsWay)],
+    [900, 500],
+  );
+});
+
+test('a later month asks for its coming bills and the instalments up to it', () => {
+  for (const open of [unit.open, undefined])
+    assert.deepEqual(
+      askThrough(
+        accountOf({ ...unit, open }, undefined, TODAY),
+        { period: '2027-06', instalments: lift },
+        TODAY,
+      ),
+      { amount: 2100, months: 1, paysAhead: true, chargeIds: ['collection 2027-06'] },
+    );
+});
+
+test("a tenant is asked for their own, and the last one's waiting money is not theirs", () => {
+  const rented = {
+    ...unit,
+    toPay: 800,
+    ownerId: 'owner',
+    tenants: [
+      { householdId: 'old', state: 'former', toPay: 300 },
+      { householdId: 'new', state: 'present', toPay: 500, spare: 0, coming },
+    ],
+    open: [
+      debt('dues', '2027-04', 300, { tenantId: 'old' }),
+      debt('dues', '2027-05', 500, { tenantId: 'new' }),
+    ],
+    waitingPayments: [{ amount: 400, householdId: 'old' }],
+  };
+  assert.equal(amountInRound(accountOf(rented, usualPayerOf(rented), TODAY), 600), 1100);
+});
+
+test('a cell shows money that waits to sync, then money that awaits confirmation', () => {
+  const row = { earlier: 0, states: Array(4).fill('owed'), left: [500, 1500, 0, 500] };
+  const cells = [0, 1, 2, 3].map((index) =>
+    notebookCell({ row, unit: { waitingAmount: 500, pending: 1700 } }, { index }),
+  );
+  assert.deepEqual(cells, [
+    { state: 'waiting', left: 0 },
+    { state: 'pending', left: 1500 },
+    { state: 'pending', left: 0 },
+    { state: 'owed', left: 500 },
+  ]);
+});

@@ -1,0 +1,13 @@
+import { useFormat } from '../../shared/i18n';
+import { Choices } from '../../shared/ui';
+
+/** An account's holder, and what they are to the unit. */
+export const payerWords = (f, { name, isTenant, state }) =>
+  f.facts(f.text(name), f.t(`payments.whose.${isTenant ? state : 'owner'}`));
+
+/** Picks one of a unit's `accounts` by its household's id. With only one, there is nothing to ask. */
+export function PayerField({ accounts, ...props }) {
+  const f = useFormat();
+  const options = accounts.map((one) => ({ value: one.householdId, title: payerWords(f, one) }));
+  return options.length > 1 && <Choices options={options} {...props} />;
+}

@@ -1,0 +1,118 @@
+import { accountOf, field, paymentSchema, sumOf, usualPayerOf } from '@sullam/ledger';
+import { keyBy } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { newId } from '../../../shared/api/new-id';
+import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
+import {
+  AmountField,
+  Bound,
+  Caption,
+  CardSlice,
+  Line,
+  Money,
+  Stack,
+  toast,
+  useLedgerForm,
+} from '../../../shared/ui';
+import { recordPayments } from './api';
+import { confirmAmount, useDuplicateCheck, withProof } from './checks';
+
+const togetherSchema = paymentSchema
+  .omit({ unitId: true, amount: true })
+  .extend({ amounts: field.amountsByUnit });
+const sentInSchema = withProof(togetherSchema);
+
+/** One payment and one receipt for each of the `chosen` (`{ unit, amount }`), all or none. */
+export function useSeveralPayments(chosen) {
+  const f = useFormat();
+  const paths = usePaths();
+  const today = useToday();
+  const takesMoney = useViewer().can('takeMoney');
+  const form = useLedgerForm(takesMoney ? togetherSchema : sentInSchema, () => ({
+    id: newId(),
+    date: today,
+    ...(takesMoney ? { method: 'cash' } : { method: 'transfer', proofFileId: null, note: null }),
+    amounts: Object.fromEntries(chosen.map(({ unit, amount }) => [unit.id, amount])),
+  }));
+  const [date, typed] = useWatch({ control: form.control, name: ['date', 'amounts'] });
+  const check = useDuplicateCheck(date);
+  const units = chosen.map(({ unit }) => unit);
+  const paying = units.filter(({ id }) => typed[id] > 0);
+
+  async function record({ id, amounts, ...shared }) {
+    if (paying.length === 0) {
+      toast(f.t('payments.noAmounts'), { tone: 'red' });
+      return false;
+    }
+    for (const unit of paying) if (!(await confirmAmount(f, amounts[unit.id], unit))) return false;
+    const byId = keyBy(units, (unit) => unit.id);
+    const labelOf = (unitId) => byId[unitId].label;
+    const payments = paying.map((unit) => ({
+      id: newId(),
+      unitId: unit.id,
+      householdId: usualPayerOf(unit),
+      amount: amounts[unit.id],
+      ...shared,
+    }));
+    const checked = await check(payments, labelOf);
+    return checked && recordPayments(paths, id, checked, labelOf);
+  }
+
+  return { form, units, record, count: paying.length, total: sumOf(paying, ({ id }) => typed[id]) };
+}
+
+function AmountLine({ form, unit, ...place }) {
+  const f = useFormat();
+  const title = f.unit(unit.label);
+  const { name } = accountOf(unit, usualPayerOf(unit), useToday());
+  const amount = (
+    <View style={styles.field}>
+      <Bound
+        form={form}
+        name={`amounts.${unit.id}`}
+        as={AmountField}
+        size="compact"
+        label={f.t('split.amountFor', { unit: title })}
+        placeholder={f.digits(0)}
+        blank={0}
+      />
+    </View>
+  );
+  const pending = unit.pending > 0 && (
+    <Caption tone="orange">
+      {f.t('units.caption.pending', { amount: f.amount(unit.pending) })}
+    </Caption>
+  );
+  return (
+    <CardSlice {...place} action={amount}>
+      <Line title={title} caption={f.text(name)} below={pending} />
+    </CardSlice>
+  );
+}
+
+export function AmountLines({ several: { form, units, total } }) {
+  return (
+    <>
+      <Stack gap="none">
+        <Caption>{useFormat().t('common.total')}</Caption>
+        <Money value={total} variant="display" />
+      </Stack>
+      <Stack gap="none">
+        {units.map((unit, index) => (
+          <AmountLine
+            key={unit.id}
+            form={form}
+            unit={unit}
+            first={index === 0}
+            last={index === units.length - 1}
+          />
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { width: 104, paddingVertical: 6 } });
