@@ -10,7 +10,7 @@ import { runJobs } from '../../server/src/jobs/index.js';
 import { migrate } from '../../server/src/store/migrate.js';
 import { createQueue } from '../../src/shared/outbox/queue.js';
 import { entryStorageOf } from '../../src/shared/outbox/entry-storage.js';
-import { PAID_EARLY, comparable, expectedNow } from './on-purpose.js';
+import { PAID_EARLY, comparable, expectedNow, forTenantNow } from './on-purpose.js';
 import {
   differences,
   dump,
