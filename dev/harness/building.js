@@ -47,6 +47,11 @@ async function memberOf(server, person, building) {
       pay(label, amount, { method: 'transfer', proofFileId: await uploadPhoto(person), ...more }),
     spend: (amount, more) =>
       client.post('/expenses', { amount, date: today(), category: 'repairs', ...more }),
+    openAccount: async (name, kind, more) =>
+      (await client.post('/cash-accounts', { name, kind, ...more })).id,
+    move: (fromId, toId, amount, more) =>
+      client.post('/cash-transfers', { fromId, toId, amount, date: today(), ...more }),
+    cash: async () => (await client.get('/cash-accounts')).items.map(({ balance }) => balance),
     subscribe: (planId = 'yearly') =>
       client.post('/subscription', { planId, proof: fakeProof(planId, randomUUID()) }),
     chargeOf: async (label, period) =>

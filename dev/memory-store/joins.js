@@ -43,7 +43,7 @@ const accessJoins = ({ sessions, users, memberships, buildings, rateLimits, noti
 
 /** What each area's `store.js` does in SQL, done over the memory tables. */
 export function joinsOver(tables) {
-  const { charges, payments, refunds, expenses, incomes } = tables;
+  const { charges, payments, refunds, expenses, incomes, cashTransfers } = tables;
   return {
     ...accessJoins(tables),
     // More rows than are needed do no harm.
@@ -53,7 +53,7 @@ export function joinsOver(tables) {
       refunds: await refunds.find({ unitId, ...LIVE }),
     }),
     async firstEntryDay(buildingId) {
-      const live = [charges, refunds, expenses, incomes].map((table) =>
+      const live = [charges, refunds, expenses, incomes, cashTransfers].map((table) =>
         table.find({ buildingId, ...LIVE }),
       );
       const rows = await Promise.all([

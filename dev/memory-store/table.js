@@ -9,12 +9,14 @@ const TESTS = {
   gte: (value, bound) => value >= bound,
   isSet: () => true,
   endsWith: (value, end) => value.endsWith(end),
+  lists: (value, id) => value.includes(id),
   holdsAll: (value, words) => words.every((word) => value.includes(word)),
 };
 
 const matches = (where) => (row) =>
   Object.entries(where).every(([key, wanted]) => {
     if (key === 'anyOf') return wanted.some((one) => matches(one)(row));
+    if (key === 'allOf') return wanted.every((one) => matches(one)(row));
     if (Array.isArray(wanted)) return wanted.includes(row[key]);
     if (!isPlainObject(wanted)) return row[key] === wanted;
     return Object.entries(given(wanted)).every(

@@ -2,6 +2,8 @@ import { accountRoutes } from './features/account/routes.js';
 import { activityRoutes } from './features/activity/routes.js';
 import { authRoutes } from './features/auth/routes.js';
 import { buildingRoutes } from './features/buildings/routes.js';
+import { cashRoutes } from './features/cash/routes.js';
+import { categoryRoutes } from './features/categories/routes.js';
 import { chargeRoutes } from './features/charges/routes.js';
 import { clearanceRoutes } from './features/clearances/routes.js';
 import { collectionRoutes } from './features/collections/routes.js';
@@ -30,6 +32,7 @@ import { subscriptionRoutes } from './features/subscription/routes.js';
 import { unitLedgerRoutes } from './features/unit-ledger/routes.js';
 import { unitRoutes } from './features/units/routes.js';
 import { updateRoutes } from './features/updates/routes.js';
+import { usualBillRoutes } from './features/usual-bills/routes.js';
 import { webRoutes } from './features/web/routes.js';
 
 /** Every route, under its heading in the API reference. */
@@ -39,6 +42,8 @@ export const ROUTE_GROUPS = {
   Units: [...unitRoutes, ...unitLedgerRoutes, ...notebookRoutes, ...importRoutes],
   'Payments and receipts': [...paymentRoutes, ...receiptRoutes],
   'Expenses and other income': [...expenseRoutes, ...incomeRoutes, ...fileRoutes],
+  'Categories and usual bills': [...categoryRoutes, ...usualBillRoutes],
+  'The cash book': cashRoutes,
   'The fee plan': feePlanRoutes,
   'Dues and charges': [...duesRoutes, ...chargeRoutes, ...meterRoutes, ...correctionRoutes],
   'Recurring charges and collections': [...recurringRoutes, ...collectionRoutes],

@@ -11,7 +11,8 @@ const server = testServer();
 // Written out here, apart from the routes, so that loosening a route's own rule fails this test.
 const PUBLIC =
   /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|clearances|updates|app|join|\.well-known)/;
-const FOR_MEMBERS = /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes)$)/;
+const FOR_MEMBERS =
+  /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes|collections.*)$)/;
 const ABOUT_UNIT_A = /^GET B\/(units|payments)\/:|withdraw$|^GET \/files/;
 const FOR_ADMINS_OF_A_UNIT = /\/(households|clearances)$/;
 const ENDS_THE_CALLER = /sign-out|DELETE \/me|B\/leave/;
@@ -21,7 +22,7 @@ function statusForMember({ on }, { showAllExpenses, showReports }) {
   if (FOR_ADMINS_OF_A_UNIT.test(on)) return 403;
   if (on === 'POST B/payments/batch') return 400;
   if (ABOUT_UNIT_A.test(on) || on === 'POST B/payments') return 404;
-  if (on === 'GET B/expenses/:expenseId') return showAllExpenses ? 200 : 403;
+  if (/^GET B\/(expenses|incomes)\/:/.test(on)) return showAllExpenses ? 200 : 403;
   if (on.startsWith('GET B/reports')) return showReports ? 200 : 403;
   return on.includes(' B') ? 403 : null;
 }
@@ -102,6 +103,75 @@ test('under all eight settings, nobody gets more than their role allows from any
   }
 });
 
+/** What each route of a building answers this person, by its address. */
+async function walk(person, scene) {
+  const answers = {};
+  for (const route of ROUTES.filter(({ on }) => / B|^GET \/(files|buildings|notif)/.test(on))) {
+    if (ENDS_THE_CALLER.test(route.on)) continue;
+    const [method, path] = aimAt(route, scene);
+    const body = { ...scene.b.payment('E', 5), reason: 'Because' };
+    answers[route.on] = await person.call(
+      method,
+      path,
+      method === 'GET' ? undefined : { ...body, payments: [body] },
+    );
+  }
+  return answers;
+}
+const allowedIn = (answers) => Object.keys(answers).filter((on) => answers[on].status < 400);
+
+function assertHides(answers, secrets) {
+  for (const [on, { body }] of Object.entries(answers))
+    assert.doesNotMatch(JSON.stringify(body), new RegExp(`\\b(${secrets.join('|')})\\b`), on);
+}
+
+test('a collector gets the doors, his own cash and his own receipts, and nothing else', async () => {
+  const scene = await furnishedBuilding(server);
+  const { b, secrets } = scene;
+  const { person } = await b.admit('collector', ['A']);
+  await b.post('/reminders');
+  await b.pay('A', 7_700_000);
+  const { fundBalance } = await b.get('');
+  const answers = await walk(person, scene);
+  const empty = [
+    'GET B/ledgers',
+    'GET B/expenses',
+    'GET B/incomes',
+    'GET B/charges',
+    'GET /notifications',
+  ];
+  assert.deepEqual(
+    allowedIn(answers).sort(),
+    [
+      ...empty,
+      ...[
+        '',
+        '/dashboard',
+        '/units',
+        '/payments',
+        '/payments/nearby',
+        '/cash-accounts',
+        '/cash-book',
+      ].map((path) => `GET B${path}`),
+      'GET /buildings',
+      'POST B/payments',
+      'POST B/payments/batch',
+    ].sort(),
+  );
+  for (const on of empty) assert.deepEqual(answers[on].body.items, [], on);
+  assertHides(answers, [...secrets.always, ...secrets.ofExpense, fundBalance]);
+});
+
+test('an auditor reads all that an admin does, less contacts and codes, and changes nothing', async () => {
+  const scene = await furnishedBuilding(server);
+  const answers = await walk((await scene.b.admit('auditor')).person, scene);
+  assert.deepEqual(
+    allowedIn(answers),
+    Object.keys(answers).filter((on) => on.startsWith('GET') && !/members|invites|nearby/.test(on)),
+  );
+  assertHides(answers, scene.contacts);
+});
+
 test('a unit id from another building is refused in every request body', async () => {
   const [b, other] = [await server.building(), await server.building()];
   const [own, foreign, date] = [b.ids.A, other.ids.A, b.today()];
@@ -121,12 +191,14 @@ test('a unit id from another building is refused in every request body', async (
     amount: 5,
     total: 5,
     splitMode: 'equal',
+    seen: {},
     unitId: own,
     unitIds: [own],
   };
   const keyed = { [foreign]: 0 };
   const intrusions = {
     unitId: foreign,
+    paidByUnitId: foreign,
     unitIds: [own, foreign],
     customAmounts: keyed,
     overrides: keyed,
@@ -140,6 +212,7 @@ test('a unit id from another building is refused in every request body', async (
   const params = {
     ruleId: (await b.post('/recurring-charges', base)).id,
     paymentId: (await b.pay('A', 5)).id,
+    expenseId: (await b.spend(5)).id,
     typeId: (await b.post('/unit-types', { ...base, name: 'Shop' })).id,
     groupId: (await b.post('/unit-groups', { ...base, name: 'Lift' })).id,
     period: (await b.bill('2027-04', 5)).dueDate.slice(0, 7),

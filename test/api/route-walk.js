@@ -14,7 +14,9 @@ export async function furnishedBuilding(server) {
   await b.post('/refunds', { unitId: b.ids.D, amount: 11, date: b.today(), reason: 'Asked' });
   const charge = await b.chargeOf('A', '2027-05');
   const payment = await neighbour.transfer('A', 7_733_000);
+  const cashAccountId = await b.openAccount('Hidden Pocket', 'person');
   const expense = await b.spend(400, {
+    cashAccountId,
     vendor: 'Hidden Vendor',
     note: 'Hidden note',
     splitMode: 'equal',
@@ -29,6 +31,10 @@ export async function furnishedBuilding(server) {
     chargeId: charge.id,
     paymentId: payment.id,
     expenseId: expense.id,
+    cashAccountId,
+    transferId: (await b.move(b.id, cashAccountId, 776_600)).id,
+    categoryId: await idOf('/categories', { name: 'Fuel', icon: 'fuel' }),
+    usualBillId: await idOf('/usual-bills', { name: 'Hidden Bill', category: 'water' }),
     inviteId: invite.id,
     membershipId: neighbour.building.membershipId,
     waiverId: await idOf(`/charges/${charge.id}/waivers`, {
@@ -72,6 +78,10 @@ export async function furnishedBuilding(server) {
     'Hidden Owner',
     'Hidden Member',
     'Hidden reason',
+    'Hidden Pocket',
+    'Hidden Bill',
+    cashAccountId,
+    776_600,
     '201000000077',
     neighbour.person.user.email,
     payment.proofFileId,
@@ -84,7 +94,14 @@ export async function furnishedBuilding(server) {
     774_400,
     775_500,
   ];
-  return { b, params, fileId: payment.proofFileId, secrets: { always, ofUnit, ofExpense } };
+  const contacts = ['201000000077', neighbour.person.user.email, invite.code];
+  return {
+    b,
+    params,
+    contacts,
+    fileId: payment.proofFileId,
+    secrets: { always, ofUnit, ofExpense },
+  };
 }
 
 export const SAMPLE_QUERY = {

@@ -1,31 +1,36 @@
 /** Everything that a member may be allowed to do, as the API reference describes it. */
 export const CAPABILITIES = {
+  seeFund: 'see the fund balance, and their own share of a repair',
   seeExpenses: 'see expenses and other income',
   seeOtherUnits: "see other units' labels and balances",
   seeReports: 'see reports and totals',
   seeHistory: "see a unit's whole time with its owner, and its tenants' entries in outline",
-  sendMoney: 'hold units, and send in their payments for review',
+  holdUnits: 'be linked to units, and see and hear of their entries',
+  sendMoney: "send in their units' payments for review",
   takeMoney: 'record payments that are confirmed at once',
+  collectCash: "see units' names, and take only cash, into a cash account of their own",
   readBooks: "read and export every unit's entries, the billing and the log",
   keepBooks: 'bill, spend, review, correct, remind, and change units',
   manageMembers: 'see contact details, invite and remove members, and set what they see',
   manageBuilding: 'change the building, and buy its subscription',
 };
 
+const NEIGHBOUR = ['seeFund', 'holdUnits'];
+const READER = [
+  ...NEIGHBOUR,
+  'seeExpenses',
+  'seeOtherUnits',
+  'seeReports',
+  'seeHistory',
+  'readBooks',
+];
+
 const ROLE_CAPABILITIES = {
-  admin: [
-    'seeExpenses',
-    'seeOtherUnits',
-    'seeReports',
-    'seeHistory',
-    'takeMoney',
-    'readBooks',
-    'keepBooks',
-    'manageMembers',
-    'manageBuilding',
-  ],
-  owner: ['sendMoney', 'seeHistory'],
-  resident: ['sendMoney'],
+  auditor: READER,
+  collector: ['seeOtherUnits', 'takeMoney', 'collectCash'],
+  admin: [...READER, 'takeMoney', 'keepBooks', 'manageMembers', 'manageBuilding'],
+  owner: [...NEIGHBOUR, 'sendMoney', 'seeHistory'],
+  resident: [...NEIGHBOUR, 'sendMoney'],
 };
 
 /** The capabilities that a building switches on or off for its owners and its residents. */

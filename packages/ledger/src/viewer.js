@@ -5,7 +5,7 @@ import { roleCan } from './roles.js';
 export const isListed = (unit) => !unit.archived || unit.balance !== 0;
 
 /** What one member may see of one building. Every route, file and notification asks this. */
-export function viewerOf({ role, unitIds, moveIns, households }, { visibility }) {
+export function viewerOf({ role, unitIds, moveIns, households, cashAccountId }, { visibility }) {
   const can = (capability) => roleCan(role, capability, visibility);
   const holds = (unitId) => unitIds.includes(unitId);
   const movedInOn = (unitId) => (!can('readBooks') && moveIns?.[unitId]) || null;
@@ -16,8 +16,11 @@ export function viewerOf({ role, unitIds, moveIns, households }, { visibility })
     holds(unitId) && [null, tenantId].includes(tenancyIn(unitId));
 
   /** Of a payment, refund or waiver: `all`, only the `outline` that an owner sees of a tenant's, or nothing. */
-  function sightOf({ unitId, householdId, byTenant, date, recordedBy, status }, userId) {
+  function sightOf(entry, userId) {
+    const { unitId, householdId, byTenant, date, recordedBy, status } = entry;
     if (can('readBooks')) return 'all';
+    if (can('collectCash'))
+      return recordedBy === userId && entry.cashAccountId === cashAccountId ? 'all' : null;
     if (!holds(unitId)) return null;
     if (householdId === householdIn(unitId))
       return date >= seesFrom(unitId) || recordedBy === userId ? 'all' : null;
@@ -46,7 +49,10 @@ export function viewerOf({ role, unitIds, moveIns, households }, { visibility })
       (charge.kind === 'dues' ? lastDayOf(charge.period) : charge.dueDate) >=
         seesFrom(charge.unitId),
     /** A transfer's photo, and why it was rejected, are for its sender alone. */
-    seesProof: ({ recordedBy }, userId) => can('readBooks') || recordedBy === userId,
+    seesProof: (payment, userId) =>
+      can('readBooks') ||
+      (payment.recordedBy === userId && (can('holdUnits') || Boolean(sightOf(payment, userId)))),
+    seesCashAccount: (id) => can('readBooks') || (can('collectCash') && id === cashAccountId),
     /** The unit's rows and details, beyond its label, status and balance. */
     opens: (unitId) => can('readBooks') || holds(unitId),
     /** A total over one or two hidden units would give a neighbour's balance away. */

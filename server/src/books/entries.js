@@ -13,6 +13,7 @@ export const ENTRY_TYPES = {
   refunds: 'refund',
   expenses: 'expense',
   incomes: 'income',
+  cashTransfers: 'transfer',
 };
 
 export const movementsIn = (table, rows) =>

@@ -1,5 +1,6 @@
-import { minor, netFlow } from '@sullam/ledger';
+import { minor, netFlow, openingMovementsOf } from '@sullam/ledger';
 import { compact, isEqual, uniq } from 'es-toolkit';
+import { found } from '../shared/refusals.js';
 
 /**
  * Puts the `made` movements in the place of the `undone` ones, which are all those of some entries
@@ -12,9 +13,36 @@ export async function post({ store, building }, undone, made) {
 
   const changeTo = (id) => netFlow(made, id) - netFlow(undone, id);
   const touched = uniq(compact([...undone, ...made].flatMap(({ fromId, toId }) => [fromId, toId])));
+  if (touched.some((id) => id !== building.id))
+    found(
+      (await store.cashAccounts.count({ id: touched, buildingId: building.id })) === touched.length,
+    );
   building.fundBalance = minor(building.fundBalance + changeTo());
   await Promise.all([
     store.movements.insertMany(made),
     store.cashAccounts.addToEach(touched.map((id) => ({ id, balance: changeTo(id) }))),
   ]);
+}
+
+export const cashAccountsOf = ({ store, building }) =>
+  store.cashAccounts.find({ buildingId: building.id }, { order: ['seq'] });
+
+export const openingMovements = async (ctx) =>
+  openingMovementsOf(ctx.building, await cashAccountsOf(ctx));
+
+/** Runs `work`, which may change the opening fund, its day or its spread, and posts the change. */
+export async function withOpening(ctx, work) {
+  const before = await openingMovements(ctx);
+  await work();
+  await post(ctx, before, await openingMovements(ctx));
+}
+
+/** The cash accounts, each with its balance at the end of a day. */
+export async function cashAccountsOn(ctx, day) {
+  const where = { buildingId: ctx.building.id, day: { gt: day } };
+  const [cashAccounts, later] = await Promise.all([
+    cashAccountsOf(ctx),
+    ctx.store.movements.sums(where, { by: ['fromId', 'toId'] }),
+  ]);
+  return cashAccounts.map((one) => ({ ...one, balance: one.balance - netFlow(later, one.id) }));
 }

@@ -1,12 +1,4 @@
-import {
-  FLOWS,
-  cyclesOf,
-  movementsOf,
-  netFlow,
-  openingEntryOf,
-  searchText,
-  sumOf,
-} from '@sullam/ledger';
+import { FLOWS, cyclesOf, netFlow, searchText, sumOf } from '@sullam/ledger';
 import { chunk, groupBy, isEqual } from 'es-toolkit';
 import { billedRunsOf } from '../features/dues/runs.js';
 import { plansOf } from '../features/fee-plan/plans.js';
@@ -14,7 +6,7 @@ import { changesTo } from '../shared/changes.js';
 import { inPages } from '../shared/in-pages.js';
 import { KEPT_SUMS } from './coverage.js';
 import { ENTRY_TYPES, movementsIn } from './entries.js';
-import { post } from './journal.js';
+import { openingMovements, post } from './journal.js';
 import { settleTouched } from './settling.js';
 
 const UNITS_AT_ONCE = 100;
@@ -65,7 +57,7 @@ async function recountMovements(ctx, source, right) {
 async function recountJournal(ctx) {
   const { store, building } = ctx;
   const where = { buildingId: building.id };
-  const wrong = await recountMovements(ctx, 'opening', movementsOf(openingEntryOf(building)));
+  const wrong = await recountMovements(ctx, 'opening', await openingMovements(ctx));
   for (const [table, type] of Object.entries(ENTRY_TYPES).filter(([, one]) => one in FLOWS)) {
     const right = [];
     for await (const rows of inPages(store[table], where)) right.push(...movementsIn(table, rows));

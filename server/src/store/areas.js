@@ -11,6 +11,7 @@ export const TABLES = {
   activity: 'activity',
   buildings: 'buildings',
   cashAccounts: 'cash_accounts',
+  cashTransfers: 'cash_transfers',
   charges: 'charges',
   clearances: 'clearances',
   collections: 'collections',
@@ -46,6 +47,7 @@ export const TABLES = {
   units: 'units',
   updates: 'updates',
   users: 'users',
+  usualBills: 'usual_bills',
   waivers: 'waivers',
 };
 

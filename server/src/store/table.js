@@ -8,6 +8,7 @@ const TESTS = {
   gt: (name, value) => `${name} > ${value}`,
   gte: (name, value) => `${name} >= ${value}`,
   endsWith: (name, value) => `right(${name}, length(${value})) = ${value}`,
+  lists: (name, value) => `${name} @> ARRAY[${value}::uuid]`,
   holdsAll: (name, value) => `0 < ALL (SELECT strpos(${name}, unnest(${value}::text[])))`,
 };
 
@@ -18,6 +19,7 @@ const defined = (object) => Object.entries(object).filter(([, value]) => value !
 function condition([key, value], bind) {
   if (key === 'anyOf')
     return `(${['false', ...value.map((one) => whereSql(one, bind))].join(' OR ')})`;
+  if (key === 'allOf') return value.map((one) => whereSql(one, bind));
   if (value === null) return `${column(key)} IS NULL`;
   if (Array.isArray(value)) return `${column(key)} = ANY(${bind(value)})`;
   if (!isPlainObject(value)) return `${column(key)} = ${bind(value)}`;
@@ -42,8 +44,8 @@ function pageSql({ order, descending, after, limit }, bind) {
 
 /**
  * Plain storage for one table. A filter maps a field to a value, null, a list, `{ isSet: true }`
- * or tests such as `{ gte, lt }`, and `anyOf` lists filters of which one must hold. Field names
- * come from our code; values are always bound.
+ * or tests such as `{ gte, lt }`, and `anyOf` or `allOf` lists filters of which one or all must hold.
+ * Field names come from our code; values are always bound.
  */
 export function tableOn(db, name) {
   function run(build) {

@@ -20,6 +20,9 @@ export class Model {
   expenses = [];
   incomes = [];
   collections = [];
+  transfers = [];
+  /** Each `{ id, opening }`, beside the first. A row with no `account` is the first one's. */
+  accounts = [];
   /** Each `{ money, debt, amount, day }`. */
   covers = [];
 
@@ -141,6 +144,19 @@ export class Model {
     const total = (kind) => sum(this.live(kind, null, day));
     return (
       this.openingFund + total('payments') + total('incomes') - total('expenses') - total('refunds')
+    );
+  }
+  cash(account, day = this.today) {
+    const total = (kind, side = 'account') =>
+      sum(this.live(kind, null, day).filter((row) => row[side] === account));
+    return (
+      (account?.opening ?? this.openingFund - sum(this.accounts, ({ opening }) => opening)) +
+      total('payments') +
+      total('incomes') +
+      total('transfers', 'to') -
+      total('transfers', 'from') -
+      total('expenses') -
+      total('refunds')
     );
   }
   status(unit) {

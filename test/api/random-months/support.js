@@ -13,7 +13,7 @@ export async function attempt(client, allowed, path, body, method = 'POST') {
   return allowed && answer.body;
 }
 
-/** The operation that voids one row of a kind, and with it the charges that came from it. */
+/** The operation that voids one row of a kind, and with it its `pair` and the charges that came from either. */
 export const voiding =
   (kind) =>
   async ({ b, model, any }) => {
@@ -23,6 +23,10 @@ export const voiding =
       !(await attempt(b, !row.voided && !row.pending, `/${kind}/${row.id}/void`, because))
     )
       return;
-    for (const one of [row, ...model.charges.filter(({ source }) => source === row.id)])
-      one.voided = true;
+    const rows = [row, row.pair ?? row];
+    const charges = model.charges.filter(({ source }) => rows.some(({ id }) => id === source));
+    for (const one of [...rows, ...charges]) one.voided = true;
   };
+
+/** One of the model's cash accounts, or nothing for the first. */
+export const anyAccount = ({ model, any }) => any([undefined, ...model.accounts]);

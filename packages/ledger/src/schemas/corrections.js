@@ -11,4 +11,5 @@ export const refundSchema = waiverSchema.extend({
   unitId: field.id,
   date: field.day,
   householdId: field.id.nullish(),
+  cashAccountId: field.id.nullish(),
 });

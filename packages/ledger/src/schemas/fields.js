@@ -35,7 +35,7 @@ export const signedAmount = z
   .min(-LIMITS.amount, 'amount_too_large')
   .max(LIMITS.amount, 'amount_too_large')
   .int('not_whole');
-const amountOrZero = signedAmount.min(0, 'negative');
+export const amountOrZero = signedAmount.min(0, 'negative');
 export const amount = signedAmount.min(1, 'amount_not_positive');
 
 export const weight = z

@@ -18,6 +18,7 @@ export const paymentSchema = z.object({
   chargeIds: field.bounded(z.array(field.id), 'invalid').nullish(),
   paysAhead: z.boolean().optional(),
   householdId: field.id.nullish(),
+  cashAccountId: field.id.nullish(),
   // A rejected payment that this one is sent in place of.
   resends: field.id.nullish(),
   // Its author meant it to be confirmed at once, and has been shown these payments like it.
@@ -27,9 +28,15 @@ export const paymentSchema = z.object({
 
 export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSchema) });
 
-export const confirmationSchema = z.object({ amount: field.amount.optional() });
+export const confirmationSchema = z.object({
+  amount: field.amount.optional(),
+  cashAccountId: field.id.nullish(),
+});
 
-export const paymentIdsSchema = z.object({ paymentIds: field.unitIds });
+export const paymentIdsSchema = z.object({
+  paymentIds: field.unitIds,
+  cashAccountId: field.id.nullish(),
+});
 
 export const reissueSchema = paymentSchema.partial().extend({ reason: field.reason });
 

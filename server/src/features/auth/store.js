@@ -3,7 +3,8 @@ export const authStore = (db) => ({
   async callerOf(tokenHash, buildingId) {
     const row = await db.row(
       `SELECT b.*, s.expires_at, s.user_id,
-              u.display_name, m.id AS membership_id, m.role, m.unit_ids, m.move_ins, m.households
+              u.display_name, m.id AS membership_id, m.role, m.unit_ids, m.move_ins, m.households,
+              m.cash_account_id
        FROM sessions s
        JOIN users u ON u.id = s.user_id
        LEFT JOIN memberships m ON m.user_id = s.user_id AND m.building_id = $2
@@ -21,6 +22,7 @@ export const authStore = (db) => ({
       unitIds,
       moveIns,
       households,
+      cashAccountId,
       ...building
     } = row;
     const caller = { expiresAt, user: { id: userId, displayName } };
@@ -28,7 +30,7 @@ export const authStore = (db) => ({
     return {
       ...caller,
       building,
-      membership: { id: membershipId, role, unitIds, moveIns, households },
+      membership: { id: membershipId, role, unitIds, moveIns, households, cashAccountId },
     };
   },
 

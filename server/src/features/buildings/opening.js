@@ -2,8 +2,10 @@ import { refuse } from '../../shared/refusals.js';
 
 async function hasOpeningFigures({ store, building }) {
   if (building.openingFund !== 0) return true;
-  const units = await store.units.find({ buildingId: building.id }, { fields: ['openingBalance'] });
-  return units.some((unit) => unit.openingBalance !== 0);
+  const where = { buildingId: building.id };
+  const units = await store.units.find(where, { fields: ['openingBalance'] });
+  const cashAccounts = await store.cashAccounts.find(where, { fields: ['opening'] });
+  return units.some((unit) => unit.openingBalance) || cashAccounts.some((one) => one.opening);
 }
 
 /** An entry before the opening figures would count twice: they already include it. */
@@ -38,6 +40,8 @@ export async function checkCurrencyFree(ctx) {
     'refunds',
     'expenses',
     'incomes',
+    'cashTransfers',
+    'usualBills',
   ];
   const where = { buildingId: ctx.building.id };
   const rows = await Promise.all(tables.map((table) => ctx.store[table].findOne(where)));

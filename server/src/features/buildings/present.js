@@ -12,7 +12,7 @@ const FOR_EVERY_MEMBER = [
   'openedOn',
   'howToPay',
   'visibility',
-  'fundBalance',
+  'categories',
   'billedRuns',
   'cycles',
   'trialEndsAt',
@@ -30,11 +30,13 @@ export function presentBuilding({ building, membership, now }) {
       FOR_READERS.map((key) => [key, viewer.can('readBooks') ? building[key] : null]),
     ),
     ...subscriptionOf(building, dayIn(building.timeZone, now)),
+    fundBalance: viewer.can('seeFund') ? building.fundBalance : null,
     openingFund: viewer.can('seeReports') ? building.openingFund : null,
     hasFeePlan: building.cycles.length > 0,
     membershipId: membership.id,
     role: membership.role,
     unitIds: membership.unitIds,
     households: membership.households,
+    cashAccountId: membership.cashAccountId,
   };
 }

@@ -5,12 +5,10 @@ import {
   dayIn,
   decimalsOf,
   firstDayOf,
-  movementsOf,
-  openingEntryOf,
   periodOf,
   trialEndFrom,
 } from '@sullam/ledger';
-import { post } from '../../books/journal.js';
+import { openingMovements, post, withOpening } from '../../books/journal.js';
 import { changesTo, editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
@@ -22,8 +20,6 @@ import { presentBuilding } from './present.js';
 function checkOpenedOn(openedOn, today) {
   if (openedOn > today) refuse('day_in_future', { field: 'openedOn' });
 }
-
-const openingMovements = (building) => movementsOf(openingEntryOf(building));
 
 export async function listBuildings({ store, user, now }) {
   const memberships = await store.memberships.find({ userId: user.id });
@@ -85,7 +81,7 @@ export async function createBuilding(ctx) {
   });
   return withBuilding({ ...ctx, membership }, id, async (inner) => {
     inner.log('building.created', { name: details.name, count: units.length });
-    await post(inner, [], openingMovements(inner.building));
+    await post(inner, [], await openingMovements(inner));
     await bringUnits(inner, { units, unitTypes, feePlan });
     return presentBuilding(inner);
   });
@@ -107,9 +103,7 @@ export async function changeBuilding(ctx) {
     await checkCurrencyFree(ctx);
     patch.decimals = decimalsOf(currency);
   }
-  const opened = openingMovements(ctx.building);
-  saveBuilding(ctx, patch, 'building.changed', { reason });
-  await post(ctx, opened, openingMovements(ctx.building));
+  await withOpening(ctx, () => saveBuilding(ctx, patch, 'building.changed', { reason }));
   if (openingFund || openedOn) await checkOpeningFits(ctx, 'openedOn');
   if (openedOn) ctx.touchAll();
   return presentBuilding(ctx);

@@ -7,6 +7,7 @@ export const buildingStore = (db) => ({
          (SELECT min(date) FROM payments WHERE building_id = $1 AND status IN ('confirmed', 'pending')),
          (SELECT min(date) FROM refunds WHERE building_id = $1 AND void_reason IS NULL),
          (SELECT min(date) FROM expenses WHERE building_id = $1 AND void_reason IS NULL),
+         (SELECT min(date) FROM cash_transfers WHERE building_id = $1 AND void_reason IS NULL),
          (SELECT min(date) FROM incomes WHERE building_id = $1 AND void_reason IS NULL)) AS day`,
       [buildingId],
     );

@@ -1,7 +1,8 @@
 import { isEqual, keyBy, partition } from 'es-toolkit';
 import { changeEntries } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
-import { voidCharges, waiverDate } from '../corrections/charges.js';
+import { voidCharges } from '../corrections/charges.js';
+import { waiverDate } from '../corrections/waivers.js';
 import { scheduleReminders } from '../reminders/schedule.js';
 import { announceCharges, checkCharges, raiseCharges } from './service.js';
 

@@ -1,13 +1,14 @@
-import { collectionSchema, voidSchema } from '@sullam/ledger';
+import { collectionSchema, finishSchema, reasonSchema, voidSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
-import { showCollection } from './progress.js';
-import { listCollections, raiseCollection, voidCollection } from './service.js';
+import { finishCollection, reopenCollection } from './finishing.js';
+import { listCollections, showCollection } from './progress.js';
+import { raiseCollection, voidCollection } from './service.js';
 
 export const collectionRoutes = [
   {
     on: 'GET B/collections',
     summary: 'Lists the one-off collections.',
-    access: 'readBooks',
+    access: 'seeFund',
     ...shortList(listCollections),
   },
   {
@@ -21,9 +22,25 @@ export const collectionRoutes = [
   },
   {
     on: 'GET B/collections/:collectionId',
-    summary: 'Gives the collection, with `expected`, `collected` and the units that are `unpaid`.',
-    access: 'readBooks',
+    summary:
+      'Gives the collection, with `expected, collected, spent, inHand, credited`, its `expenses`, its `units` by instalment with the late ones first, and those that are `unpaid`. A member gets their own share, and null for what they may not see.',
+    access: 'seeFund',
     run: showCollection,
+  },
+  {
+    on: 'POST B/collections/:collectionId/finish',
+    summary:
+      'Finishes a repair, and gives it. What was charged beyond its cost stays in the fund or, with `surplus: "credit"`, is waived by the same split.',
+    access: 'keepBooks',
+    body: finishSchema,
+    run: finishCollection,
+  },
+  {
+    on: 'POST B/collections/:collectionId/reopen',
+    summary: 'Undoes a finish and what it credited, and gives the collection.',
+    access: 'keepBooks',
+    body: reasonSchema,
+    run: reopenCollection,
   },
   {
     on: 'POST B/collections/:collectionId/void',

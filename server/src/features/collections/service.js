@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { instalmentsOf } from '@sullam/ledger';
-import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { findRowToVoid } from '../../shared/rows.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
 import { liveCharges, voidCharges } from '../corrections/charges.js';
@@ -11,9 +10,6 @@ export const instalmentsIn = ({ id, dueDate }) => ({
   sourceId: id,
   dueDate: { gte: dueDate },
 });
-
-export const listCollections = async ({ store, building }) =>
-  wholeList(await store.collections.find({ buildingId: building.id }, LATEST_FIRST));
 
 export async function raiseCollection(ctx) {
   const {

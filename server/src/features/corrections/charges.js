@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { householdOn, isTenancy, netOf, tenantOf } from '@sullam/ledger';
-import { addEntry, changeEntries, changeEntry, voidEntry } from '../../books/entries.js';
-import { readUnitBook } from '../../books/unit-books.js';
+import { netOf } from '@sullam/ledger';
+import { changeEntries } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow, findRow, findRowToVoid } from '../../shared/rows.js';
 import { findUnit } from '../units/lookup.js';
+import { addWaivers, voidWaivers } from './waivers.js';
 
 export const liveCharges = ({ store, building }, where) =>
   store.charges.find({ ...where, buildingId: building.id, voidReason: null });
@@ -37,35 +36,19 @@ export async function voidCharge(ctx) {
   return findRow(ctx, 'charges', charge.id);
 }
 
-/** A waiver counts from the day that it is given, or from its charge's due date if that is later. */
-export const waiverDate = ({ dueDate }, givenOn) => (givenOn > dueDate ? givenOn : dueDate);
-
 export async function waiveCharge(ctx) {
-  const { today } = ctx;
-  const { id = randomUUID(), amount, reason } = ctx.body;
+  const { id, amount, reason } = ctx.body;
   const charge = await findLiveRow(ctx, 'charges', ctx.params.chargeId);
   if (amount > netOf(charge))
     refuse('waiver_too_large', { field: 'amount', amount: netOf(charge) });
-  await changeEntry(ctx, 'charges', charge, { waived: charge.waived + amount });
+  const [waiver] = await addWaivers(ctx, [{ id, charge, amount }], { reason });
   await logFor(ctx, 'charge.waived', charge, amount);
-  const { households } = (await readUnitBook(ctx, charge.unitId)).book;
-  return addEntry(ctx, 'waivers', {
-    id,
-    householdId:
-      tenantOf(charge, households.filter(isTenancy)) ?? householdOn(households, 'owner', today).id,
-    unitId: charge.unitId,
-    chargeId: charge.id,
-    givenOn: today,
-    date: waiverDate(charge, today),
-    amount,
-    reason,
-  });
+  return findRow(ctx, 'waivers', waiver.id);
 }
 
 export async function voidWaiver(ctx) {
-  const waiver = await voidEntry(ctx, 'waivers', ctx.params.waiverId);
-  const charge = await findRow(ctx, 'charges', waiver.chargeId);
-  await changeEntry(ctx, 'charges', charge, { waived: charge.waived - waiver.amount });
-  await logFor(ctx, 'waiver.voided', charge, waiver.amount);
+  const live = await findRowToVoid(ctx, 'waivers', ctx.params.waiverId);
+  const [waiver] = await voidWaivers(ctx, [live], ctx.body.reason);
+  await logFor(ctx, 'waiver.voided', await findRow(ctx, 'charges', waiver.chargeId), waiver.amount);
   return waiver;
 }

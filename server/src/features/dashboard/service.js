@@ -38,7 +38,7 @@ export async function showDashboard(ctx) {
     unsettledTwins(ctx),
   ]);
   return {
-    fundBalance: ctx.building.fundBalance,
+    fundBalance: ctx.viewer.can('seeFund') ? ctx.building.fundBalance : null,
     ...figures,
     month: { period: periodOf(ctx.today), expected, collected },
     latestExpenses: latest,

@@ -1,65 +1,109 @@
 import { randomUUID } from 'node:crypto';
-import { SHARE_REASONS, searchText } from '@sullam/ledger';
-import { addEntry, changeEntries, changeEntry, voidEntry } from '../../books/entries.js';
-import { editOf } from '../../shared/changes.js';
+import { SHARE_REASONS, cashAccountOf, categoryNameIn, periodOf, searchText } from '@sullam/ledger';
+import { omit, pick } from 'es-toolkit';
+import { addEntry, changeEntry } from '../../books/entries.js';
+import { editOf, given } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
-import { findLiveRow } from '../../shared/rows.js';
-import { checkCashDay } from '../buildings/opening.js';
+import { findLiveRow, findRowToVoid } from '../../shared/rows.js';
 import { voidCharges } from '../corrections/charges.js';
-import { attachFile } from '../files/service.js';
+import { checkFields, checkUnpaid, payerFields } from './checks.js';
+import { matchPayment } from './paid-by-unit.js';
 import { presentExpense } from './reading.js';
-import { chargesOf, resplitExpense, splitExpense } from './shares.js';
+import { chargesOf, followExpense, replanOf, splitExpense } from './shares.js';
 
-const logged = ({ id, amount, category }) => ({ expenseId: id, amount, category });
+const SPLIT_PLAN = ['unitIds', 'customAmounts', 'previewed', 'dueDate', 'ownersPay'];
 
-export async function recordExpense(ctx) {
-  const { user, body } = ctx;
-  const { id = randomUUID(), unitIds, customAmounts, previewed, dueDate, ...details } = body;
-  if (!body.splitMode && (unitIds?.length || customAmounts))
+const logged = ({ building }, { id, amount, category }) => ({
+  expenseId: id,
+  amount,
+  category: categoryNameIn(building, category),
+});
+
+/** The request's part that is stored on the expense itself. */
+const fieldsIn = async (ctx, request) => ({
+  ...omit(request, [...SPLIT_PLAN, 'owedTo', 'version']),
+  ...(await payerFields(ctx, request)),
+});
+
+export async function spend(ctx, { id = randomUUID(), usualBillId, usualPeriod, ...request }) {
+  if (!request.splitMode && (request.unitIds?.length || request.customAmounts))
     refuse('invalid_input', { fields: { splitMode: 'required' } });
-  await checkCashDay(ctx, body.date);
-  await attachFile(ctx, body.receiptFileId, 'receiptFileId');
+  const usual = usualBillId && { usualBillId, usualPeriod: usualPeriod ?? periodOf(request.date) };
+  const fields = { ...(await fieldsIn(ctx, request)), ...usual, id };
+  await checkFields(ctx, fields);
+  if (usual) await checkUnpaid(ctx, usual);
+  const split = request.splitMode ? await splitExpense(ctx, { ...request, id }) : null;
+  if (fields.paidByUnitId) await matchPayment(ctx, fields);
   const expense = await addEntry(ctx, 'expenses', {
-    ...details,
-    id,
-    createdBy: user.id,
+    ...fields,
+    createdBy: ctx.user.id,
     version: 1,
-    searchText: searchText(body.vendor, body.note),
-    split: body.splitMode ? await splitExpense(ctx, { ...body, id }) : null,
+    searchText: searchText(fields.vendor, fields.note),
+    split,
   });
-  ctx.log('expense.recorded', logged(expense));
+  ctx.log('expense.recorded', logged(ctx, expense));
   return presentExpense(ctx, expense);
+}
+
+export const recordExpense = (ctx) => spend(ctx, ctx.body);
+
+async function saveChanges(ctx, expense, changes, newSplit) {
+  const { shares, ...after } = changes.after;
+  const edited = { ...expense, ...after };
+  await checkFields(ctx, after, expense);
+  const split = await followExpense(ctx, expense, edited, newSplit);
+  if (expense.paidByUnitId || edited.paidByUnitId) await matchPayment(ctx, edited);
+  const saved = await changeEntry(ctx, 'expenses', expense, {
+    ...after,
+    version: expense.version + 1,
+    searchText: searchText(edited.vendor, edited.note),
+    split,
+  });
+  ctx.log('expense.changed', { ...logged(ctx, saved), ...changes });
+  return saved;
 }
 
 export async function changeExpense(ctx) {
-  const { version, ...patch } = ctx.body;
+  const { body } = ctx;
   const expense = await findLiveRow(ctx, 'expenses', ctx.params.expenseId);
-  if (!patch.seen && version !== expense.version)
+  if (!body.seen && body.version !== expense.version)
     refuse('edit_conflict', { current: presentExpense(ctx, expense) });
-  const changes = editOf(expense, patch);
-  if (!changes) return presentExpense(ctx, expense);
-
-  const { amount, date, category, receiptFileId } = changes.after;
-  const edited = { ...expense, ...changes.after };
-  if (date) await checkCashDay(ctx, date);
-  await attachFile(ctx, receiptFileId, 'receiptFileId');
-  if (expense.split && category)
-    await changeEntries(ctx, 'charges', await chargesOf(ctx, expense), () => ({ name: category }));
-  const saved = await changeEntry(ctx, 'expenses', expense, {
-    ...changes.after,
-    version: expense.version + 1,
-    searchText: searchText(edited.vendor, edited.note),
-    split: expense.split && amount ? await resplitExpense(ctx, edited) : expense.split,
-  });
-  ctx.log('expense.changed', { ...logged(saved), ...changes });
-  return presentExpense(ctx, saved);
+  const replan = await replanOf(
+    ctx,
+    expense,
+    given(pick(body, [...SPLIT_PLAN, 'splitMode', 'amount'])),
+  );
+  const changes = editOf(
+    { ...expense, cashAccountId: cashAccountOf(expense), shares: replan?.before },
+    { ...(await fieldsIn(ctx, body)), shares: replan?.after },
+  );
+  return presentExpense(
+    ctx,
+    changes ? await saveChanges(ctx, expense, changes, replan?.split) : expense,
+  );
 }
 
-export async function voidExpense(ctx) {
-  const { reason } = ctx.body;
-  const expense = await voidEntry(ctx, 'expenses', ctx.params.expenseId);
+/** Voids an expense, with its shares and the payment of a unit that paid it. */
+export async function unspend(ctx, live, reason) {
+  const expense = await changeEntry(ctx, 'expenses', live, { voidReason: reason });
   if (expense.split)
     await voidCharges(ctx, await chargesOf(ctx, expense), SHARE_REASONS.expenseVoided);
-  ctx.log('expense.voided', { ...logged(expense), reason });
+  if (expense.paidByUnitId) await matchPayment(ctx, expense);
+  ctx.log('expense.voided', { ...logged(ctx, expense), reason });
   return presentExpense(ctx, expense);
 }
+
+export const voidExpense = async (ctx) =>
+  unspend(ctx, await findRowToVoid(ctx, 'expenses', ctx.params.expenseId), ctx.body.reason);
+
+/** Makes a service that voids or reissues a payment do the same to an expense that it paid. */
+export const withItsExpense = (correctPayment) => async (ctx) => {
+  const payment = await correctPayment(ctx);
+  if (!payment.expenseId) return payment;
+  const expense = await findLiveRow(ctx, 'expenses', payment.expenseId);
+  const { unitId: paidByUnitId, amount, date, cashAccountId, voidReason } = payment;
+  const changes = editOf(expense, { paidByUnitId, amount, date, cashAccountId });
+  if (voidReason) await unspend(ctx, expense, voidReason);
+  else if (changes) await saveChanges(ctx, expense, changes);
+  return payment;
+};

@@ -1,22 +1,39 @@
-import { SHARE_REASONS, periodOf, previewOf, reshare } from '@sullam/ledger';
+import {
+  SHARE_REASONS,
+  billableUnits,
+  categoryNameIn,
+  periodOf,
+  previewOf,
+  reshare,
+} from '@sullam/ledger';
+import { changeEntries } from '../../books/entries.js';
+import { refuse } from '../../shared/refusals.js';
 import { rebill } from '../charges/rebill.js';
 import { raiseCharges, sharesFor } from '../charges/service.js';
-import { liveCharges } from '../corrections/charges.js';
+import { liveCharges, voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
 
 export const chargesOf = (ctx, { id, split }) =>
   liveCharges(ctx, { sourceId: id, kind: 'expenseShare', period: periodOf(split.dueDate) });
 
 // A share is named by its category alone, which a member may see even with expenses hidden.
-const sourceOf = ({ id, category, split }) => ({
+const sourceOf = ({ building }, { id, category, split }) => ({
   kind: 'expenseShare',
   sourceId: id,
-  name: category,
+  name: categoryNameIn(building, category),
   ownersPay: split.ownersPay,
 });
 
 const draftsOf = ({ dueDate, shares }) =>
   shares.map(({ unitId, amount }) => ({ unitId, amount, dueDate, period: periodOf(dueDate) }));
+
+/** With the shares are kept the units that were `leftOut`, so that a repeat can tell them from new ones. */
+function sharedAmong(units, plan) {
+  const shares = sharesFor(units, plan);
+  const billed = new Set(shares.map(({ unitId }) => unitId));
+  const leftOut = billableUnits(units).filter(({ id }) => !billed.has(id));
+  return { shares, leftOut: leftOut.map(({ id }) => id) };
+}
 
 /** Charges a new expense to the units, and gives the `split` to keep with it. */
 export async function splitExpense(ctx, { id, category, amount, dueDate = ctx.today, ...plan }) {
@@ -24,9 +41,9 @@ export async function splitExpense(ctx, { id, category, amount, dueDate = ctx.to
   const split = {
     dueDate,
     ownersPay: plan.ownersPay,
-    shares: sharesFor(units, { ...plan, total: amount }),
+    ...sharedAmong(units, { ...plan, total: amount }),
   };
-  await raiseCharges(ctx, units, sourceOf({ id, category, split }), draftsOf(split));
+  await raiseCharges(ctx, units, sourceOf(ctx, { id, category, split }), draftsOf(split));
   return split;
 }
 
@@ -40,11 +57,45 @@ export async function sharesOf(ctx, expense) {
   }));
 }
 
-/** Changes the shares to those of the expense's new amount, and gives its new `split`. */
-export async function resplitExpense(ctx, expense) {
-  const split = { ...expense.split, shares: reshare(await sharesOf(ctx, expense), expense.amount) };
-  await rebill(ctx, await allUnits(ctx), sourceOf(expense), {
-    charges: await chargesOf(ctx, expense),
+/**
+ * For an edit that chooses a split's mode, units or amounts anew: the new `split`, and each unit's
+ * share `before` and `after`. A split keeps its due date, and who pays it.
+ */
+export async function replanOf(ctx, expense, plan) {
+  if (!plan.splitMode && !plan.unitIds && !plan.customAmounts) return null;
+  const { splitMode = expense.splitMode, amount: total = expense.amount } = plan;
+  if (!splitMode) refuse('invalid_input', { fields: { splitMode: 'required' } });
+  const { dueDate = ctx.today, ownersPay } = expense.split ?? plan;
+  const { shares, leftOut } = sharedAmong(await allUnits(ctx), { ...plan, splitMode, total });
+  return {
+    split: { dueDate, ownersPay, shares, leftOut },
+    before: previewOf(expense.split ? await chargesOf(ctx, expense) : []),
+    after: previewOf(shares),
+  };
+}
+
+async function resharedSplit(ctx, expense, { amount }) {
+  const shares = await sharesOf(ctx, expense);
+  return { ...expense.split, shares: reshare(shares, amount) };
+}
+
+/** Makes the units' charges those of the `edited` expense, and gives the `split` to keep with it. */
+export async function followExpense(ctx, expense, edited, newSplit) {
+  const charges = expense.split ? await chargesOf(ctx, expense) : [];
+  if (!edited.splitMode) {
+    await voidCharges(ctx, charges, SHARE_REASONS.replaced);
+    return null;
+  }
+  const name = categoryNameIn(ctx.building, edited.category);
+  const named =
+    edited.category === expense.category
+      ? charges
+      : await changeEntries(ctx, 'charges', charges, () => ({ name }));
+  if (!newSplit && edited.amount === expense.amount) return expense.split;
+
+  const split = newSplit ?? (await resharedSplit(ctx, expense, edited));
+  await rebill(ctx, await allUnits(ctx), sourceOf(ctx, { ...edited, split }), {
+    charges: named,
     drafts: draftsOf(split),
     voidReason: SHARE_REASONS.replaced,
   });

@@ -40,8 +40,8 @@ async function maySee({ store, user, tokenHash }, { id, buildingId, uploadedBy }
   const { membership, building } = found(await store.callerOf(tokenHash, buildingId));
   const viewer = viewerOf(found(membership), building);
   if (viewer.can('readBooks')) return true;
-  if (viewer.can('seeExpenses') && (await store.expenses.findOne({ receiptFileId: id })))
-    return true;
+  const showsIt = { anyOf: [{ receiptFileId: id }, { moreFileIds: { lists: id } }] };
+  if (viewer.can('seeExpenses') && (await store.expenses.findOne(showsIt))) return true;
   const payments = await store.payments.find({ proofFileId: id });
   return payments.some((payment) => viewer.seesProof(payment, user.id));
 }

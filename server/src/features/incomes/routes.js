@@ -1,5 +1,5 @@
-import { bookQuerySchema, incomeSchema, voidSchema } from '@sullam/ledger';
-import { listIncomes, recordIncome, voidIncome } from './service.js';
+import { bookQuerySchema, incomeChangeSchema, incomeSchema, voidSchema } from '@sullam/ledger';
+import { changeIncome, listIncomes, recordIncome, showIncome, voidIncome } from './service.js';
 
 export const incomeRoutes = [
   {
@@ -16,6 +16,19 @@ export const incomeRoutes = [
     body: incomeSchema,
     status: 201,
     run: recordIncome,
+  },
+  {
+    on: 'GET B/incomes/:incomeId',
+    summary: 'Gives one entry of other income.',
+    access: 'seeExpenses',
+    run: showIncome,
+  },
+  {
+    on: 'PATCH B/incomes/:incomeId',
+    summary: 'Changes other income, and gives it.',
+    access: 'keepBooks',
+    body: incomeChangeSchema,
+    run: changeIncome,
   },
   {
     on: 'POST B/incomes/:incomeId/void',

@@ -1,16 +1,51 @@
 import { randomUUID } from 'node:crypto';
-import { addEntry, voidEntry } from '../../books/entries.js';
+import { cashAccountOf, parseAmount, searchText, searchWords } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
+import { addEntry, changeEntry, voidEntry } from '../../books/entries.js';
 import { bookPage } from '../../shared/book-page.js';
+import { editOf } from '../../shared/changes.js';
+import { findLiveRow, findRow } from '../../shared/rows.js';
 import { checkCashDay } from '../buildings/opening.js';
 
-export const listIncomes = (ctx) =>
-  bookPage(ctx, 'incomes', { fields: ['id', 'amount', 'date', 'source', 'note', 'voidReason'] });
+const SHOWN = ['id', 'amount', 'date', 'source', 'category', 'note', 'voidReason'];
 
-export async function recordIncome(ctx) {
-  const { user, body } = ctx;
-  await checkCashDay(ctx, body.date);
-  ctx.log('income.recorded', { amount: body.amount, name: body.source });
-  return addEntry(ctx, 'incomes', { id: randomUUID(), ...body, createdBy: user.id });
+const shownTo = (viewer) => (viewer.can('readBooks') ? [...SHOWN, 'cashAccountId'] : SHOWN);
+
+/** A building has few of these, so they are searched here. */
+async function matchingIds({ store, building, query }) {
+  const incomes = await store.incomes.find({ buildingId: building.id }, { fields: SHOWN });
+  const words = searchWords(query.search);
+  const holds = ({ source, note, amount }, word) =>
+    searchText(source, note).includes(word) || parseAmount(word, building).value === amount;
+  return incomes.filter((one) => words.every((word) => holds(one, word))).map(({ id }) => id);
+}
+
+export async function listIncomes(ctx) {
+  const id = ctx.query.search && (await matchingIds(ctx));
+  return bookPage(ctx, 'incomes', { filters: { id }, fields: shownTo(ctx.viewer) });
+}
+
+export async function showIncome(ctx) {
+  const income = await findRow(ctx, 'incomes', ctx.params.incomeId);
+  return pick({ ...income, cashAccountId: cashAccountOf(income) }, shownTo(ctx.viewer));
+}
+
+export async function earn(ctx, { id = randomUUID(), ...fields }) {
+  await checkCashDay(ctx, fields.date);
+  ctx.log('income.recorded', { amount: fields.amount, name: fields.source });
+  return addEntry(ctx, 'incomes', { id, ...fields, createdBy: ctx.user.id });
+}
+
+export const recordIncome = (ctx) => earn(ctx, ctx.body);
+
+export async function changeIncome(ctx) {
+  const income = await findLiveRow(ctx, 'incomes', ctx.params.incomeId);
+  const changes = editOf({ ...income, cashAccountId: cashAccountOf(income) }, ctx.body);
+  if (!changes) return income;
+  if (changes.after.date) await checkCashDay(ctx, changes.after.date);
+  const saved = await changeEntry(ctx, 'incomes', income, changes.after);
+  ctx.log('income.changed', { amount: saved.amount, name: saved.source, ...changes });
+  return saved;
 }
 
 export async function voidIncome(ctx) {

@@ -4,6 +4,7 @@ import { difference } from 'es-toolkit';
 import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
 import { presentBuilding } from '../buildings/present.js';
+import { ownCashAccount } from '../cash/accounts.js';
 import { joinHouseholds } from '../households/joining.js';
 
 /** The request's `invite`, if the caller may use it or is the member who did, and the place that they have `held`. */
@@ -55,6 +56,7 @@ async function join(ctx, { invite, held }) {
     unitIds: [...member.unitIds, ...added],
     moveIns: { ...member.moveIns, ...moveIns },
     households: { ...member.households, ...households },
+    cashAccountId: await ownCashAccount(ctx, member),
   };
   await store.memberships.update({ id: member.id }, wider);
   await store.invites.update({ id: invite.id }, { usedBy: user.id });

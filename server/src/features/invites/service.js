@@ -49,7 +49,7 @@ async function issue(ctx, drafts) {
     buildingId: ctx.building.id,
     code: newCode(),
     role,
-    unitIds: [...new Set(unitIds)],
+    unitIds: roleCan(role, 'holdUnits') ? [...new Set(unitIds)] : [],
     movedInOn: roleCan(role, 'seeHistory') ? null : movedInOn,
     expiresAt: expiryFrom(ctx.now),
     usedBy: null,

@@ -4,6 +4,7 @@ import { editOf } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
+import { ownCashAccount } from '../cash/accounts.js';
 import { joinHouseholds } from '../households/joining.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 
@@ -76,17 +77,21 @@ export async function changeMember(ctx) {
   const member = await findRow(ctx, 'memberships', ctx.params.membershipId);
   checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
   const { role = member.role, seen } = ctx.body;
-  const unitIds = [...new Set(ctx.body.unitIds ?? member.unitIds)];
+  const unitIds = roleCan(role, 'holdUnits')
+    ? [...new Set(ctx.body.unitIds ?? member.unitIds)]
+    : [];
   if (role !== member.role) await stepDown(ctx, member);
-  if (unitIds.length === 0 && !roleCan(role, 'seeHistory'))
+  if (unitIds.length === 0 && roleCan(role, 'sendMoney'))
     refuse('no_units_chosen', { field: 'unitIds' });
   const { households, moveIns } = await placeOf(ctx, member, { role, unitIds });
   const changes = editOf(member, { role, unitIds, moveIns, seen });
   if (!changes) return member;
 
-  const changed = { ...member, ...changes.after, households };
+  const cashAccountId = await ownCashAccount(ctx, { ...member, role });
+  const patch = { ...changes.after, households, cashAccountId };
+  const changed = { ...member, ...patch };
   if (seesLess(member, changed)) await forgetNotices(ctx, member);
-  await ctx.store.memberships.update({ id: member.id }, { ...changes.after, households });
+  await ctx.store.memberships.update({ id: member.id }, patch);
   ctx.log('member.changed', { userId: member.userId, ...changes });
   if (role !== member.role)
     ctx.notify('made_treasurer', {

@@ -1,4 +1,10 @@
-import { lastMonthOf, paymentSearchFor, receiptSuffix, spanOf } from '@sullam/ledger';
+import {
+  cashAccountOf,
+  lastMonthOf,
+  paymentSearchFor,
+  receiptSuffix,
+  spanOf,
+} from '@sullam/ledger';
 import { keyBy, mapValues, pick } from 'es-toolkit';
 import { given } from '../../shared/changes.js';
 import { NEWEST_FIRST, mapPage, pageOf, wholeList } from '../../shared/paging.js';
@@ -7,7 +13,15 @@ import { allUnits } from '../units/lookup.js';
 import { daysAround } from './twins.js';
 
 const OUTLINE = ['id', 'buildingId', 'unitId', 'amount', 'date', 'method', 'status', 'byTenant'];
-const SEARCHED = [...OUTLINE, 'householdId', 'recordedBy', 'receiptNo', 'paidBy', 'note'];
+const SEARCHED = [
+  ...OUTLINE,
+  'householdId',
+  'recordedBy',
+  'receiptNo',
+  'paidBy',
+  'note',
+  'cashAccountId',
+];
 
 const outlineOf = (payment) => ({
   ...mapValues(payment, () => null),
@@ -25,9 +39,11 @@ function seenBy({ viewer, user }, payment) {
 export function presentPayment(ctx, payment) {
   const { seq, used, ...shown } = seenBy(ctx, payment);
   const { receiptNo, verifyToken: token } = shown;
+  const cashAccountId = cashAccountOf(payment);
   return {
     ...shown,
     ...(!ctx.viewer.seesProof(payment, ctx.user.id) && { proofFileId: null, rejectReason: null }),
+    cashAccountId: ctx.viewer.seesCashAccount(cashAccountId) ? cashAccountId : null,
     verifyUrl:
       receiptNo &&
       `${ctx.settings.publicUrl}/receipts/verify?receiptNo=${receiptNo}&token=${token}`,
@@ -41,12 +57,19 @@ export async function findPayment(ctx, id = ctx.params.paymentId) {
 
 export const showPayment = async (ctx) => presentPayment(ctx, await findPayment(ctx));
 
+/** Narrows a filter to the payments that can be the caller's business. */
+function withinReach({ membership, viewer }, where) {
+  if (viewer.can('readBooks')) return where;
+  return viewer.can('collectCash')
+    ? { cashAccountId: membership.cashAccountId, ...where }
+    : { unitId: membership.unitIds, ...where };
+}
+
 /** The ids of the payments that the caller sees, and that what they see of each matches their search. */
 async function matchingIds(ctx, where) {
-  const { store, building, membership, viewer, query } = ctx;
-  const own = viewer.can('readBooks') ? where : { unitId: membership.unitIds, ...where };
+  const { store, building, query } = ctx;
   const [payments, units] = await Promise.all([
-    store.payments.find(own, { fields: SEARCHED }),
+    store.payments.find(withinReach(ctx, where), { fields: SEARCHED }),
     allUnits(ctx, ['id', 'label', 'ownerName']),
   ]);
   const unitOf = keyBy(units, ({ id }) => id);
@@ -89,12 +112,13 @@ export async function listPayments(ctx) {
   return { ...mapPage(page, (payment) => presentPayment(ctx, payment)), total: counted.amount };
 }
 
-export async function listNearbyPayments({ store, building, query }) {
-  const where = {
+export async function listNearbyPayments(ctx) {
+  const { store, building, query } = ctx;
+  const where = withinReach(ctx, {
     buildingId: building.id,
     status: ['confirmed', 'pending'],
     date: daysAround(query.date),
-  };
+  });
   return wholeList(
     await store.payments.find(where, { fields: ['id', 'unitId', 'amount', 'date'] }),
   );

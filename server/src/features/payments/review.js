@@ -20,6 +20,8 @@ const KEPT = [
   'proofFileId',
   'collectionId',
   'paysAhead',
+  'cashAccountId',
+  'expenseId',
 ];
 const KEPT_IN_UNIT = ['chargeIds', 'householdId'];
 
@@ -38,15 +40,19 @@ async function takeFrom(ctx, status, id) {
 async function end(ctx, payment, patch, notice) {
   const ended = await changeEntry(ctx, 'payments', payment, patch);
   const { label } = await findUnit(ctx, payment.unitId);
-  announce(ctx, `payment.${patch.status}`, payment, { ...notice, label, reason: ctx.body.reason });
+  const reason = patch.voidReason ?? patch.rejectReason;
+  announce(ctx, `payment.${patch.status}`, payment, { ...notice, label, reason });
   return presentPayment(ctx, ended);
 }
 
-async function confirmOne(ctx, id, correction) {
+async function confirmOne(ctx, id) {
+  const { amount, cashAccountId = null } = ctx.body;
   const pending = await takeFrom(ctx, 'pending', id);
-  const changes = changesTo(pending, correction);
-  const payment = await issueReceipts(ctx, [{ ...pending, ...changes?.after }], ([confirmed]) =>
-    changeEntry(ctx, 'payments', pending, changesTo(pending, confirmed).after),
+  const changes = changesTo(pending, { amount });
+  const payment = await issueReceipts(
+    ctx,
+    [{ ...pending, ...changes?.after, cashAccountId }],
+    ([confirmed]) => changeEntry(ctx, 'payments', pending, changesTo(pending, confirmed).after),
   );
   announce(ctx, 'payment.confirmed', payment, {
     kind: changes ? 'payment_amended' : 'payment_confirmed',
@@ -55,11 +61,11 @@ async function confirmOne(ctx, id, correction) {
   return presentPayment(ctx, payment);
 }
 
-export const confirmPayment = (ctx) => confirmOne(ctx, ctx.params.paymentId, ctx.body);
+export const confirmPayment = (ctx) => confirmOne(ctx, ctx.params.paymentId);
 
 export async function confirmPayments(ctx) {
   const payments = [];
-  for (const id of ctx.body.paymentIds) payments.push(await confirmOne(ctx, id, {}));
+  for (const id of ctx.body.paymentIds) payments.push(await confirmOne(ctx, id));
   return wholeList(payments);
 }
 
@@ -78,25 +84,28 @@ export async function withdrawPayment(ctx) {
   return end(ctx, await takeFrom(ctx, 'pending'), { status: 'withdrawn' });
 }
 
-const voidIt = (ctx, payment, replacedBy = null) =>
+export const voidReceipt = (ctx, payment, reason, replacedBy = null) =>
   end(
     ctx,
     payment,
-    { status: 'voided', voidReason: ctx.body.reason, replacedBy },
+    { status: 'voided', voidReason: reason, replacedBy },
     { kind: 'payment_voided' },
   );
 
-export const voidPayment = async (ctx) => voidIt(ctx, await takeFrom(ctx, 'confirmed'));
+export const voidPayment = async (ctx) =>
+  voidReceipt(ctx, await takeFrom(ctx, 'confirmed'), ctx.body.reason);
 
-export async function reissuePayment(ctx) {
-  const { reason, ...changes } = ctx.body;
-  const old = await takeFrom(ctx, 'confirmed');
+/** Voids a payment, and gives the one that is issued in its place with these changes. */
+export async function reissue(ctx, old, { reason, ...changes }) {
   const staysInUnit = (changes.unitId ?? old.unitId) === old.unitId;
   const kept = pick(old, staysInUnit ? [...KEPT, ...KEPT_IN_UNIT] : KEPT);
   const drafts = await draftsOf(ctx, [{ ...kept, ...changes }], old.proofFileId);
-  await voidIt(ctx, old, drafts[0].id);
+  await voidReceipt(ctx, old, reason, drafts[0].id);
   return presentPayment(ctx, (await recordConfirmed(ctx, drafts))[0]);
 }
+
+export const reissuePayment = async (ctx) =>
+  reissue(ctx, await takeFrom(ctx, 'confirmed'), ctx.body);
 
 export async function keepPayment(ctx) {
   const payment = await changeEntry(ctx, 'payments', await takeFrom(ctx, 'confirmed'), {

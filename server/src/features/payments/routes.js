@@ -8,6 +8,7 @@ import {
   reissueSchema,
   voidSchema,
 } from '@sullam/ledger';
+import { withItsExpense } from '../expenses/service.js';
 import { listNearbyPayments, listPayments, showPayment } from './reading.js';
 import {
   confirmPayment,
@@ -32,7 +33,7 @@ export const paymentRoutes = [
   {
     on: 'POST B/payments',
     summary:
-      "Records a payment, and gives it. An admin's is confirmed at once; anyone else's needs its photo, and is pending.",
+      "Records a payment, and gives it. An admin's is confirmed at once, and so is a collector's, which is cash into their own cash account; anyone else's needs its photo, and is pending.",
     access: 'member',
     body: paymentSchema,
     status: 201,
@@ -80,7 +81,7 @@ export const paymentRoutes = [
     access: 'keepBooks',
     body: reissueSchema,
     status: 201,
-    run: reissuePayment,
+    run: withItsExpense(reissuePayment),
   },
   {
     on: 'POST B/payments/:paymentId/reject',
@@ -94,7 +95,7 @@ export const paymentRoutes = [
     summary: 'Voids a confirmed payment, which keeps its receipt number, and gives it.',
     access: 'keepBooks',
     body: voidSchema,
-    run: voidPayment,
+    run: withItsExpense(voidPayment),
   },
   {
     on: 'POST B/payments/:paymentId/keep',

@@ -22,6 +22,8 @@ const BLANK = {
   rejectReason: null,
   voidReason: null,
   replacedBy: null,
+  cashAccountId: null,
+  expenseId: null,
 };
 
 /** What a payment is for may be paid or voided by now, but it must be the unit's own. */
@@ -81,6 +83,8 @@ async function submitForReview(ctx, entry) {
   const payment = await addEntry(ctx, 'payments', {
     ...draft,
     status: 'pending',
+    // Whoever confirms it says where it arrived.
+    cashAccountId: null,
     payerName,
     paidBy: payerName,
     householdId: viewer.householdIn(unitId),
@@ -91,7 +95,14 @@ async function submitForReview(ctx, entry) {
   return payment;
 }
 
-async function record(ctx, entries) {
+function asCollected({ membership: { cashAccountId } }, entry) {
+  if (entry.method !== 'cash' || (entry.cashAccountId ?? cashAccountId) !== cashAccountId)
+    refuse('forbidden');
+  return { ...entry, cashAccountId };
+}
+
+async function record(ctx, given) {
+  const entries = ctx.viewer.can('collectCash') ? given.map((one) => asCollected(ctx, one)) : given;
   const payments = [];
   if (ctx.viewer.can('takeMoney'))
     payments.push(...(await recordConfirmed(ctx, await draftsOf(ctx, entries))));

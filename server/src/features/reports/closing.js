@@ -1,12 +1,13 @@
 import { daysBetween, firstDayOf, netFlow } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
+import { cashAccountsOf } from '../../books/journal.js';
 import { allUnits } from '../units/lookup.js';
 
 const UNIT = ['id', 'label', 'ownerName', 'archived', 'openingBalance', 'standing'];
 
 /**
- * The fund and every unit's balance at the end of a day. They are counted on from the start or
- * back from today's, whichever passes fewer years.
+ * The fund, its cash accounts and every unit's balance at the end of a day. They are counted on
+ * from the start or back from today's, whichever passes fewer years.
  */
 export async function closingOn(ctx, day) {
   const { store, building, today } = ctx;
@@ -14,7 +15,8 @@ export async function closingOn(ctx, day) {
   const forward =
     firstBilled && daysBetween(firstDayOf(firstBilled), day) < daysBetween(day, today);
   const days = forward ? { lte: day } : { gt: day, lte: today };
-  const [units, flows, effects] = await Promise.all([
+  const [cashAccounts, units, flows, effects] = await Promise.all([
+    cashAccountsOf(ctx),
     allUnits(ctx, UNIT),
     store.movements.sums({ buildingId: building.id, day: days }, { by: ['fromId', 'toId'] }),
     store.unitEffects.sums(
@@ -29,8 +31,12 @@ export async function closingOn(ctx, day) {
     const entries = forward ? effect : standing.balance - openingBalance - effect;
     return entries + (day < building.openedOn ? 0 : openingBalance);
   }
+  const cashThen = (now, id) => (forward ? netFlow(flows, id) : now - netFlow(flows, id));
   return {
-    fund: forward ? netFlow(flows) : building.fundBalance - netFlow(flows),
+    fund: cashThen(building.fundBalance),
+    cashAccounts: cashAccounts
+      .map(({ id, name, kind, balance }) => ({ id, name, kind, balance: cashThen(balance, id) }))
+      .filter(({ id, balance }) => balance !== 0 || id === building.id),
     units: units.map((unit) => ({ ...unit, balance: balanceOf(unit) })),
   };
 }

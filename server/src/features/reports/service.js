@@ -1,4 +1,12 @@
-import { FLOWS, periodOf, periodsBetween, spanOf, sumOf, totalsOf } from '@sullam/ledger';
+import {
+  FLOWS,
+  owedToPeople,
+  periodOf,
+  periodsBetween,
+  spanOf,
+  sumOf,
+  totalsOf,
+} from '@sullam/ledger';
 import { mapValues } from 'es-toolkit';
 import { closingOn } from './closing.js';
 
@@ -49,6 +57,8 @@ export async function showReport(ctx) {
     openingBalance: closing.fund - sumOf(cash, ({ source, amount }) => FLOWS[source] * amount),
     ...termsIn(params.period),
     closingBalance: closing.fund,
+    cashAccounts: viewer.can('readBooks') ? closing.cashAccounts : null,
+    owedToPeople: viewer.can('readBooks') ? owedToPeople(closing.cashAccounts) : null,
     totalArrears,
     totalCredit,
     byCategory: categories

@@ -47,9 +47,22 @@ function booksOf(viewer, { standing, openingBalance, remindedOn, reminderOpenedO
   return { openingBalance, remindedOn, reminderOpenedOn, ...standing, tenants };
 }
 
+const OWED = ['balance', 'status', 'toPay', 'usual', 'caption'];
+
+/** For a collector: whose door it is, and what to ask for. */
+const doorOf = ({ id, label, ownerName, archived, standing }) => ({
+  id,
+  label,
+  ownerName,
+  archived,
+  ...pick(standing, OWED),
+  tenants: standing.tenants?.map((one) => pick(one, ['householdId', 'name', 'state', ...OWED])),
+});
+
 function presentUnit(viewer, unit) {
   const { id, label, areaM2, shares, ownerName, archived, typeId, standing } = unit;
   const { balance, status } = standing;
+  if (viewer.can('collectCash')) return doorOf(unit);
   if (!viewer.opens(id)) return { id, label, balance, status };
   const phone = viewer.can('manageMembers') ? unit.phone : null;
   const own = viewer.can('readBooks')

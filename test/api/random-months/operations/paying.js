@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { uploadPhoto } from '../../../../dev/harness/photo.js';
-import { attempt, because, voiding } from '../support.js';
+import { anyAccount, attempt, because, voiding } from '../support.js';
 
 function purposeOf({ model, unit, any }) {
   const [collection, charge] = [any(model.collections), any(model.live('charges', unit))];
@@ -58,7 +58,9 @@ async function send(client, step, more) {
 }
 
 export async function pay(step) {
-  confirm(step.model, ...(await send(step.b, step)));
+  const account = anyAccount(step);
+  const [payment, answer] = await send(step.b, step, { cashAccountId: account?.id });
+  confirm(step.model, Object.assign(payment, { account }), answer);
 }
 pay.weight = 8;
 

@@ -1,16 +1,19 @@
 import { addDays } from '@sullam/ledger';
 import { monthOf, waivedBy } from '../model.js';
-import { attempt, voiding } from '../support.js';
+import { anyAccount, attempt, voiding } from '../support.js';
 
-export async function spend({ b, model, below, amount, pastDay }) {
+export async function spend({ b, model, below, any, amount, pastDay }) {
+  const [account, repair] = [anyAccount({ model, any }), any(model.collections)];
   const day = addDays(model.today, below(40));
   const isSplit = below(2) === 0;
   const total = amount * model.units.length;
   const { id } = await b.spend(total, {
     date: pastDay,
+    cashAccountId: account?.id,
+    collectionId: repair?.id,
     ...(isSplit && { splitMode: 'equal', dueDate: day }),
   });
-  model.expenses.push({ id, day: pastDay, amount: total, category: 'repairs' });
+  model.expenses.push({ id, day: pastDay, amount: total, category: 'repairs', account, repair });
   for (const unit of isSplit ? model.units : [])
     model.charges.push({
       unit,
@@ -25,7 +28,7 @@ export async function spend({ b, model, below, amount, pastDay }) {
 spend.weight = 2;
 
 export async function changeExpense({ b, model, any, amount, pastDay: day }) {
-  const expense = any(model.live('expenses'));
+  const expense = any(model.live('expenses').filter(({ pair }) => !pair));
   if (!expense) return;
   const path = `/expenses/${expense.id}`;
   const shares = model.live('charges').filter(({ source }) => source === expense.id);
@@ -53,6 +56,13 @@ export async function changeExpense({ b, model, any, amount, pastDay: day }) {
 export async function earn({ b, model, amount, pastDay: day }) {
   const { id } = await b.post('/incomes', { amount, date: day, source: 'Roof' });
   model.incomes.push({ id, day, amount });
+}
+
+export async function changeIncome({ b, model, any, amount, pastDay: day }) {
+  const [income, account] = [any(model.live('incomes')), anyAccount({ model, any })];
+  if (!income) return;
+  await b.patch(`/incomes/${income.id}`, { amount, date: day, cashAccountId: account?.id ?? b.id });
+  Object.assign(income, { amount, day, account });
 }
 
 export async function changeOpeningFund({ b, model, any }) {

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { addEntry, voidEntry } from '../../books/entries.js';
+import { checkSeen } from '../../shared/changes.js';
+import { findRow } from '../../shared/rows.js';
+import { checkCashDay } from '../buildings/opening.js';
+import { spend, unspend } from '../expenses/service.js';
+
+export async function moveMoney(ctx) {
+  const { id = randomUUID(), fee, seen, ...fields } = ctx.body;
+  const { fromId, toId, amount, date } = fields;
+  const from = await findRow(ctx, 'cashAccounts', fromId);
+  const to = await findRow(ctx, 'cashAccounts', toId);
+  checkSeen({ fromBalance: from.balance, toBalance: to.balance }, { seen });
+  await checkCashDay(ctx, date);
+  const feeId = fee ? randomUUID() : null;
+  const transfer = await addEntry(ctx, 'cashTransfers', { id, ...fields, feeId });
+  ctx.log('transfer.recorded', { amount });
+  if (fee)
+    await spend(ctx, {
+      id: feeId,
+      amount: fee,
+      date,
+      category: 'transferFee',
+      cashAccountId: fromId,
+    });
+  return transfer;
+}
+
+export async function voidTransfer(ctx) {
+  const { reason } = ctx.body;
+  const transfer = await voidEntry(ctx, 'cashTransfers', ctx.params.transferId);
+  const fee = transfer.feeId && (await findRow(ctx, 'expenses', transfer.feeId));
+  if (fee && !fee.voidReason) await unspend(ctx, fee, reason);
+  ctx.log('transfer.voided', { amount: transfer.amount, reason });
+  return transfer;
+}
