@@ -76,10 +76,10 @@ for (const [name, options] of [['PostgreSQL'], ['the memory store', { store: mem
         toId: b.id,
         amount: 500,
         date: b.today(),
-        seen: { fromBalance: 500 },
+        settles: fromId,
       };
       await b.post('/cash-transfers', takeIn);
-      assert.equal(await b.refusal('POST', '/cash-transfers', takeIn), '409 changed_since');
+      assert.equal(await b.refusal('POST', '/cash-transfers', takeIn), '409 already_settled');
       const count = { counted: 0, date: b.today(), seen: { balance: 0 } };
       assert.equal(
         await b.refusal('POST', `/cash-accounts/${b.id}/counts`, count),

@@ -128,10 +128,10 @@ test('a usual bill is paid once a month, net of an advance, and never by itself'
 test('an edit changes who shares an expense, starts a split or ends one', async () => {
   const b = await server.building();
   const path = `/expenses/${(await b.spend(600)).id}`;
-  await b.patch(path, { splitMode: 'equal', seen: { shares: {} } });
+  await b.patch(path, { splitMode: 'equal', seen: { previewed: {} } });
   const toTwo = { unitIds: [b.ids.A, b.ids.C], splitMode: 'area' };
   assert.equal(
-    await b.refusal('PATCH', path, { ...toTwo, seen: { shares: {} } }),
+    await b.refusal('PATCH', path, { ...toTwo, seen: { previewed: {} } }),
     '409 edit_conflict',
   );
   await b.patch(path, { ...toTwo, seen: {} });

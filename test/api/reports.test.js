@@ -113,6 +113,7 @@ test('the spreadsheet keeps Arabic and formulas as text, and sums to the fund', 
     '=1+1',
     '<img src=x onerror=alert(1)>',
     1.25,
+    'Cash box',
   ]);
   assert.deepEqual(rowOf('Units'), ['1-2', 'أحمد', 0, 0]);
   assert.equal(rowOf('Fund').at(-1), -1.25);

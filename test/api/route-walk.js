@@ -53,7 +53,7 @@ export async function furnishedBuilding(server) {
       frequency: 'monthly',
       startDate: '2027-05-01',
     }),
-    collectionId: await idOf('/collections', { ...split, dueDate: '2027-05-02' }),
+    collectionId: await idOf('/collections', { ...split, dueDate: b.today() }),
     typeId: await idOf('/unit-types', { name: 'Shop', factor: 2 }),
     groupId: await idOf('/unit-groups', { name: 'Lift', unitIds: [b.ids.A] }),
     planId: (await b.put('/fee-plan', { from: '2028-01', amountPerUnit: 600 })).id,

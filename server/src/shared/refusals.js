@@ -79,6 +79,7 @@ export const REFUSALS = {
     409,
     "The first cash account is never put away or a person's, and a collector's stays a person's.",
   ],
+  already_settled: [409, 'Only `details.amount` is left to take in or repay.'],
   bill_already_paid: [409, 'This usual bill is already recorded for the month.'],
   collection_finished: [409, 'The collection is already finished.'],
   only_fee_plan: [409, "The building's only plan can be changed, and not cancelled."],

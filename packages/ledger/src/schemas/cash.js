@@ -23,7 +23,7 @@ export const cashTransferSchema = z
     date: field.day,
     fee: field.amountOrZero.nullish(),
     note: field.note,
-    seen: field.seen,
+    settles: field.id.nullish(),
   })
   .refine(({ fromId, toId }) => fromId !== toId, { path: ['toId'], error: 'same_cash_account' });
 

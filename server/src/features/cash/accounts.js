@@ -11,6 +11,7 @@ import { checkOpeningFits } from '../buildings/opening.js';
 const present = ({ seq, buildingId, userId, ...cashAccount }) => ({
   ...cashAccount,
   archived: !isListed(cashAccount),
+  wasPutAway: cashAccount.archived,
   isCollectors: Boolean(userId),
 });
 

@@ -48,7 +48,7 @@ export const cashRoutes = [
   {
     on: 'POST B/cash-transfers',
     summary:
-      'Moves money between cash accounts, and gives the transfer. A `fee` is an expense of the account that it leaves. `seen` may name `fromBalance` and `toBalance`.',
+      'Moves money between cash accounts, and gives the transfer. A `fee` is an expense of the account that it leaves. One that `settles` either account is refused if it would take that past zero.',
     access: 'keepBooks',
     body: cashTransferSchema,
     status: 201,

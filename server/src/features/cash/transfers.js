@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { addEntry, voidEntry } from '../../books/entries.js';
-import { checkSeen } from '../../shared/changes.js';
+import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { checkCashDay } from '../buildings/opening.js';
 import { spend, unspend } from '../expenses/service.js';
 
 export async function moveMoney(ctx) {
-  const { id = randomUUID(), fee, seen, ...fields } = ctx.body;
+  const { id = randomUUID(), fee, settles, ...fields } = ctx.body;
   const { fromId, toId, amount, date } = fields;
   const from = await findRow(ctx, 'cashAccounts', fromId);
   const to = await findRow(ctx, 'cashAccounts', toId);
-  checkSeen({ fromBalance: from.balance, toBalance: to.balance }, { seen });
+  const open = Math.max(0, settles === fromId ? from.balance : -to.balance);
+  if (settles && amount > open) refuse('already_settled', { field: 'amount', amount: open });
   await checkCashDay(ctx, date);
   const feeId = fee ? randomUUID() : null;
   const transfer = await addEntry(ctx, 'cashTransfers', { id, ...fields, feeId });

@@ -1,5 +1,6 @@
 import { SHARE_REASONS } from '@sullam/ledger';
 import { changesTo } from '../../shared/changes.js';
+import { wordingFor } from '../../wording/index.js';
 import { reissue, voidReceipt } from '../payments/review.js';
 import { draftsOf, recordConfirmed } from '../payments/service.js';
 
@@ -14,7 +15,8 @@ export async function matchPayment(ctx, expense) {
   const { id: expenseId, paidByUnitId: unitId, amount, date, voidReason } = expense;
   const payment = await paymentOf(ctx, expense);
   const wanted = unitId && !voidReason && { unitId, amount, date };
-  const reason = voidReason ? SHARE_REASONS.expenseVoided : SHARE_REASONS.replaced;
+  const { reasons } = await wordingFor(ctx);
+  const reason = reasons[voidReason ? SHARE_REASONS.expenseVoided : SHARE_REASONS.replaced];
   if (!wanted) return payment && voidReceipt(ctx, payment, reason);
   if (payment) return changesTo(payment, wanted) && reissue(ctx, payment, { ...wanted, reason });
   return recordConfirmed(ctx, await draftsOf(ctx, [{ ...wanted, method: 'other', expenseId }]));

@@ -48,7 +48,7 @@ export async function spend(ctx, { id = randomUUID(), usualBillId, usualPeriod, 
 export const recordExpense = (ctx) => spend(ctx, ctx.body);
 
 async function saveChanges(ctx, expense, changes, newSplit) {
-  const { shares, ...after } = changes.after;
+  const { previewed, ...after } = changes.after;
   const edited = { ...expense, ...after };
   await checkFields(ctx, after, expense);
   const split = await followExpense(ctx, expense, edited, newSplit);
@@ -74,8 +74,8 @@ export async function changeExpense(ctx) {
     given(pick(body, [...SPLIT_PLAN, 'splitMode', 'amount'])),
   );
   const changes = editOf(
-    { ...expense, cashAccountId: cashAccountOf(expense), shares: replan?.before },
-    { ...(await fieldsIn(ctx, body)), shares: replan?.after },
+    { ...expense, cashAccountId: cashAccountOf(expense), previewed: replan?.before },
+    { ...(await fieldsIn(ctx, body)), previewed: replan?.after },
   );
   return presentExpense(
     ctx,

@@ -14,7 +14,7 @@ import { UNREADABLE, imageAt, redraw } from './redraw.js';
 
 const UPLOAD = { bytes: LIMITS.photoBytes, tooLarge: 'photo_too_large', unreadable: 'not_a_photo' };
 const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
-// The most that the app itself sends. Only such a JPEG is cheap enough to redraw in this process.
+// The app sends no more, but for a long screenshot. Only such a JPEG is cheap to redraw in this process.
 const SMALL_PIXELS = 4_000_000;
 // A progressive file is decoded whole. A JPEG of the most pixels, as a camera saves it, just fits.
 const MOST_DECODED_BYTES = 3 * LIMITS.photoPixels;

@@ -12,9 +12,9 @@ export const UNREADABLE = 65;
 export const imageAt = (path) =>
   sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
 
-/** The photo's bytes, upright and without location or other metadata. */
+/** The photo's bytes, upright, on white where it was transparent, and without location or other metadata. */
 export async function redraw(path) {
-  const image = imageAt(path);
+  const image = imageAt(path).flatten({ background: 'white' });
   const { width, height } = (await image.metadata()).autoOrient;
   const scale = Math.sqrt(KEPT_PIXELS / (width * height));
   return (scale < 1 ? image.resize(Math.ceil(width * scale)) : image).toBuffer();

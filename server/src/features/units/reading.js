@@ -47,7 +47,7 @@ function booksOf(viewer, { standing, openingBalance, remindedOn, reminderOpenedO
   return { openingBalance, remindedOn, reminderOpenedOn, ...standing, tenants };
 }
 
-const OWED = ['balance', 'status', 'toPay', 'usual', 'caption'];
+const OWED = ['balance', 'status', 'toPay', 'caption'];
 
 /** For a collector: whose door it is, and what to ask for. */
 const doorOf = ({ id, label, ownerName, archived, standing }) => ({
@@ -55,7 +55,7 @@ const doorOf = ({ id, label, ownerName, archived, standing }) => ({
   label,
   ownerName,
   archived,
-  ...pick(standing, OWED),
+  ...pick(standing, ['ownerId', ...OWED]),
   tenants: standing.tenants?.map((one) => pick(one, ['householdId', 'name', 'state', ...OWED])),
 });
 
