@@ -66,7 +66,7 @@ test('automatic dues take one switch, and a repair is collected in instalments',
   await phone.tap('Collect for a repair');
   await phone.type('Name', 'Roof');
   await phone.type('Total', '1200');
-  await phone.type('Monthly instalments', '3');
+  await phone.type('Instalments', '3');
   await phone.sees('from 10 May to 10 July');
   await phone.tap('Save');
   await phone.tap('Roof');

@@ -5,8 +5,10 @@ import { AddUnitsScreen } from '../screens/AddUnitsScreen';
 import { BuildingDetailsScreen } from '../screens/BuildingDetailsScreen';
 import { BuildingPickerScreen } from '../screens/BuildingPickerScreen';
 import { BuildingSetupScreen } from '../screens/BuildingSetupScreen';
+import { ChangeFeeScreen } from '../screens/ChangeFeeScreen';
 import { CheckReceiptScreen } from '../screens/CheckReceiptScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
+import { CorrectDuesScreen } from '../screens/CorrectDuesScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DuesHistoryScreen } from '../screens/DuesHistoryScreen';
 import { DuesMonthScreen } from '../screens/DuesMonthScreen';
@@ -15,11 +17,15 @@ import { EditExpenseScreen } from '../screens/EditExpenseScreen';
 import { EditRuleScreen } from '../screens/EditRuleScreen';
 import { EditUnitScreen } from '../screens/EditUnitScreen';
 import { ExpenseScreen } from '../screens/ExpenseScreen';
+import { FeePlanScreen } from '../screens/FeePlanScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { InviteScreen } from '../screens/InviteScreen';
 import { JoinScreen } from '../screens/JoinScreen';
 import { MemberScreen } from '../screens/MemberScreen';
 import { MembersScreen } from '../screens/MembersScreen';
+import { MeterBillScreen } from '../screens/MeterBillScreen';
+import { MeterBillsScreen } from '../screens/MeterBillsScreen';
+import { MeterReadingsScreen } from '../screens/MeterReadingsScreen';
 import { NewCollectionScreen } from '../screens/NewCollectionScreen';
 import { NoticePreferencesScreen } from '../screens/NoticePreferencesScreen';
 import { OutboxScreen } from '../screens/OutboxScreen';
@@ -35,7 +41,10 @@ import { RuleScreen } from '../screens/RuleScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SubscriptionScreen } from '../screens/SubscriptionScreen';
 import { UnitDirectoryScreen } from '../screens/UnitDirectoryScreen';
+import { UnitGroupScreen } from '../screens/UnitGroupScreen';
+import { UnitOrderScreen } from '../screens/UnitOrderScreen';
 import { UnitScreen } from '../screens/UnitScreen';
+import { UnitTypeScreen } from '../screens/UnitTypeScreen';
 import { VisibilityScreen } from '../screens/VisibilityScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { Tabs } from './Tabs';
@@ -67,20 +76,29 @@ const BY_CAPABILITY = {
     Collection: CollectionScreen,
     DuesHistory: DuesHistoryScreen,
     DuesMonth: DuesMonthScreen,
+    FeePlan: FeePlanScreen,
+    MeterBill: MeterBillScreen,
+    MeterBills: MeterBillsScreen,
     Recurring: RecurringScreen,
     Rule: RuleScreen,
   },
   keepBooks: {
     AddUnits: AddUnitsScreen,
+    ChangeFee: ChangeFeeScreen,
+    CorrectDues: CorrectDuesScreen,
     Dues: DuesScreen,
     EditExpense: EditExpenseScreen,
     EditRule: EditRuleScreen,
     EditUnit: EditUnitScreen,
+    MeterReadings: MeterReadingsScreen,
     NewCollection: NewCollectionScreen,
     PaymentReview: PaymentReviewScreen,
     RecordExpense: RecordExpenseScreen,
     RecordIncome: RecordIncomeScreen,
     UnitDirectory: UnitDirectoryScreen,
+    UnitGroup: UnitGroupScreen,
+    UnitOrder: UnitOrderScreen,
+    UnitType: UnitTypeScreen,
   },
   manageMembers: {
     Invite: InviteScreen,

@@ -13,6 +13,7 @@ import {
 } from '../features/buildings/show-dashboard/cards';
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
+import { UnbilledNotices } from '../features/dues/review-dues/UnbilledNotices';
 import { TwinCards } from '../features/payments/settle-twins/TwinCards';
 import { LatestEntries } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
@@ -67,6 +68,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
               {can('sendMoney') && <FundCard dashboard={dashboard} />}
               {can('sendMoney') && <HowToPay />}
               {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
+              {can('keepBooks') && <UnbilledNotices />}
               {can('keepBooks') && <AdminTiles />}
               {can('keepBooks') && <SetupCard />}
               {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}

@@ -1,9 +1,17 @@
+import { billableUnits } from '@sullam/ledger';
 import { DraftLine, DraftTotals } from '../entities/unit-list/DraftLine';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { useFormat } from '../shared/i18n';
 import { List, Screen } from '../shared/ui';
 
 export function UnitDirectoryScreen({ navigation }) {
+  const { t } = useFormat();
+  const reorder = {
+    icon: 'swap-vertical',
+    label: t('unitOrder.title'),
+    writes: true,
+    onPress: () => navigation.navigate('UnitOrder'),
+  };
   const line = (unit, place) => (
     <DraftLine
       unit={unit}
@@ -12,9 +20,15 @@ export function UnitDirectoryScreen({ navigation }) {
     />
   );
   return (
-    <Screen title={useFormat().t('units.directory')}>
+    <Screen title={t('units.directory')} actions={[reorder]}>
       <WithUnits>
-        {(units) => <List header={<DraftTotals units={units} />} items={units} renderItem={line} />}
+        {(units) => (
+          <List
+            header={<DraftTotals units={billableUnits(units)} />}
+            items={units}
+            renderItem={line}
+          />
+        )}
       </WithUnits>
     </Screen>
   );

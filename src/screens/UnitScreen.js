@@ -2,6 +2,7 @@ import { useViewer } from '../entities/building/hooks';
 import { useUnit } from '../entities/unit/hooks';
 import { UnitMembers } from '../features/members/manage-members/UnitMembers';
 import { RemindSheet } from '../features/members/send-reminders/RemindSheets';
+import { ChargeSheet } from '../features/units/add-charge/ChargeSheet';
 import { EntrySheet, RefundSheet } from '../features/units/correct-entry/sheets';
 import { StatementSheet } from '../features/units/print-statement/StatementSheet';
 import { StandingCard } from '../features/units/show-ledger/StandingCard';
@@ -51,6 +52,14 @@ export function UnitScreen({ navigation, route }) {
                     icon="cash-refund"
                     title={t('corrections.refund')}
                     onPress={() => show(RefundSheet, { unit })}
+                  />
+                )}
+                {can('keepBooks') && !unit.archived && (
+                  <Pill
+                    writes
+                    icon="plus"
+                    title={t('dues.addCharge')}
+                    onPress={() => show(ChargeSheet, { unit })}
                   />
                 )}
                 {can('manageMembers') && (

@@ -256,3 +256,27 @@ test('an opening debt by month is named and aged by its months', async () => {
     ['2026-12-01', [0, 0, 250, 0], ['paid', 'partial']],
   );
 });
+
+test('the next automatic month is the first that still has someone to bill', async () => {
+  const b = await automatic(flatFee);
+  await b.post('/dues', { period: '2027-06' });
+  await b.post('/dues', { period: '2027-07', unitIds: [b.ids.A] });
+  const { period, count } = (await b.get('/fee-plan')).nextAutomatic;
+  assert.deepEqual([period, count], ['2027-07', 3]);
+});
+
+test('a correction and the fee plan that comes with it are saved together, or not at all', async () => {
+  const b = await automatic(flatFee);
+  const correction = (terms) => ({
+    amounts: { [b.ids.A]: 50 },
+    feePlan: { from: '2027-05', ...terms },
+    ...because,
+  });
+  assert.match(
+    await b.refusal('PUT', '/dues/2027-05', correction({ total: 200, splitMode: 'shares' })),
+    /nothing_to_weigh/,
+  );
+  assert.equal((await b.balances()).A, -500);
+  await b.put('/dues/2027-05', correction({ amountPerUnit: 50 }));
+  assert.deepEqual(await billedOn(b, '2027-06-01'), [50, 50, 50, 50]);
+});

@@ -1,5 +1,5 @@
 import { addMonths, monthsBetween } from './days.js';
-import { sumOf } from './money.js';
+import { minor, sumOf } from './money.js';
 import { billableUnits, previewOf, splitAmong, timesFactor } from './split.js';
 
 // A plan is `{ from, cycleMonths, fixedFees }` with `amountPerUnit`, or with `total`, `splitMode` and
@@ -77,4 +77,58 @@ export function withOwnFees(units, plan, amounts, newcomers = []) {
     plan,
   ).filter(({ unitId }) => unitId in amounts && !(unitId in plan.fixedFees));
   return { ...plan, fixedFees, total: plan.total - sumOf(leaving) };
+}
+
+/** What `amount` becomes when `from` becomes `to`, rounded down. */
+export const inProportion = (amount, from, to) =>
+  Number((BigInt(minor(amount)) * BigInt(to)) / BigInt(from));
+
+export const eachInProportion = (amounts, from, to) =>
+  Object.fromEntries(
+    Object.entries(amounts).map(([id, amount]) => [id, inProportion(amount, from, to)]),
+  );
+
+/** The plan for cycles of another length, at the same cost for each month. */
+export function overMonths(plan, cycleMonths) {
+  const lengths = [plan.cycleMonths, cycleMonths];
+  const scaled = (amount) => amount && inProportion(amount, ...lengths);
+  const customAmounts = plan.customAmounts && eachInProportion(plan.customAmounts, ...lengths);
+  return {
+    ...plan,
+    cycleMonths,
+    customAmounts,
+    amountPerUnit: scaled(plan.amountPerUnit),
+    total: customAmounts ? sumOf(Object.values(customAmounts), Number) : scaled(plan.total),
+    fixedFees: eachInProportion(plan.fixedFees, ...lengths),
+  };
+}
+
+/** The plain fee at which these units raise `total`, rounded down. */
+export function feeToRaise(total, units) {
+  const hundredths = sumOf(units, (unit) => timesFactor(100, unit));
+  return hundredths > 0 ? inProportion(total, hundredths, 100) : 0;
+}
+
+/** The first month of the cycle that is `steps` away from the one that holds `period`. */
+export function cycleAway(plans, period, steps) {
+  const cycle = cycleOf(plans, period);
+  if (steps === 0) return cycle.period;
+  const next = addMonths(cycle.period, steps > 0 ? cycle.months : -1);
+  return cycleAway(plans, next, steps - Math.sign(steps));
+}
+
+/**
+ * Each unit's fee for a cycle in which the others are already `billed`. Once those have shared the
+ * plan's whole total, a newcomer pays what its equals did, and not a share of the same total.
+ */
+export function feesToJoin(units, plan, billed) {
+  const fees = feesUnder(units, plan);
+  const isShare = ({ unitId }) => !(unitId in plan.fixedFees);
+  const before = fees.filter((fee) => isShare(fee) && billed[fee.unitId]);
+  const [planned, raised] = [sumOf(before), sumOf(before, ({ unitId }) => billed[unitId])];
+  if (!plan.total || plan.splitMode === 'custom' || planned === 0 || raised < plan.total)
+    return fees;
+  return fees.map((fee) =>
+    isShare(fee) ? { ...fee, amount: inProportion(fee.amount, planned, plan.total) } : fee,
+  );
 }

@@ -1,21 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { SPLIT_MODES } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
-import { Button, Choices, Heading, List, Notice, Row, Tick } from '../../shared/ui';
+import { Choices, List, Notice, Tick } from '../../shared/ui';
+import { OwnersPaySwitch } from '../unit/OwnersPaySwitch';
+import { PreviewHead } from './PreviewHead';
 import { ShareLine } from './ShareLine';
 
-const NAMED_AT_MOST = 6;
 const NO_UNITS = [];
 
+/** How the amount is shared: among the units, and between their owners and tenants. */
 export function SplitModes({ split, modes = SPLIT_MODES }) {
   const { t } = useFormat();
   return (
-    <Choices
-      label={t('split.how')}
-      options={modes.map((value) => ({ value, title: t(`split.mode.${value}`) }))}
-      value={split.mode}
-      onChange={split.setMode}
-    />
+    <>
+      <Choices
+        label={t('split.how')}
+        options={modes.map((value) => ({ value, title: t(`split.mode.${value}`) }))}
+        value={split.mode}
+        onChange={split.setMode}
+      />
+      {split.setOwnersPay && (
+        <OwnersPaySwitch value={split.ownersPay} onChange={split.setOwnersPay} />
+      )}
+    </>
   );
 }
 
@@ -47,49 +54,23 @@ export function SplitProblem({ split: { problem, amount, mode } }) {
   );
 }
 
-function PreviewHead({ split }) {
-  const f = useFormat();
-  const zero = new Set(
-    split.shares?.filter(({ amount }) => amount === 0).map(({ unitId }) => unitId),
-  );
-  const free = split.units.filter(({ id }) => zero.has(id));
-  const names =
-    free.length > NAMED_AT_MOST
-      ? f.t('units.count', { count: free.length })
-      : f.list(free.map(({ label }) => f.unit(label)));
-  return (
-    <>
-      {free.length > 0 && (
-        <Notice tone="orange">{f.t('split.payNothing', { units: names })}</Notice>
-      )}
-      <Row spread>
-        <Heading>{f.t('split.preview')}</Heading>
-        <Button
-          look="plain"
-          title={f.t(split.plan.unitIds ? 'common.selectAll' : 'common.selectNone')}
-          onPress={split.toggleAll}
-        />
-      </Row>
-    </>
-  );
-}
-
-function PreviewLine({ split, unit, place }) {
+function PreviewLine({ split, unit, place, before }) {
   const f = useFormat();
   const { id } = unit;
   const included = !split.leftOut.includes(id);
-  const typed = {
-    fixed: split.overrides[id] ?? (split.amount || 0),
-    custom: split.customAmounts[id] ?? 0,
-  }[split.mode];
   const weight = { area: unit.areaM2 ?? 0, shares: unit.shares ?? 0 }[split.mode];
   return (
     <ShareLine
       unit={unit}
       place={place}
-      note={weight !== undefined && f.t(`units.${split.mode}`, { number: f.number(weight) })}
-      amount={included ? (typed ?? split.previewed?.[id] ?? 0) : null}
-      onAmount={included && typed !== undefined && ((amount) => split.setAmount(id, amount))}
+      note={f.facts(
+        f.text(unit.typeName),
+        weight !== undefined && f.t(`units.${split.mode}`, { number: f.number(weight) }),
+      )}
+      was={before && (before[id] ?? 0)}
+      amount={included ? split.amountOf(id) : null}
+      onAmount={included && split.setAmount && ((amount) => split.setAmount(id, amount))}
+      onReset={split.reset && split.isUnusual(id) && (() => split.reset(id))}
       lead={<Tick checked={included} />}
       role="checkbox"
       aria-checked={included}
@@ -98,12 +79,15 @@ function PreviewLine({ split, unit, place }) {
   );
 }
 
-/** A form (the children) above each unit's share. While `hidden`, it is the form alone. */
-export function SplitPreview({ split, hidden, children }) {
+/**
+ * A form (the children) above each unit's share, beside what it was `before` if that is given.
+ * While `hidden`, it is the form alone.
+ */
+export function SplitPreview({ split, before, hidden, children }) {
   const header = (
     <>
       {children}
-      {!hidden && <PreviewHead split={split} />}
+      {!hidden && <PreviewHead split={split} compares={Boolean(before)} />}
     </>
   );
   return (
@@ -111,7 +95,9 @@ export function SplitPreview({ split, hidden, children }) {
       still
       header={header}
       items={hidden ? NO_UNITS : split.units}
-      renderItem={(unit, place) => <PreviewLine split={split} unit={unit} place={place} />}
+      renderItem={(unit, place) => (
+        <PreviewLine split={split} unit={unit} place={place} before={before} />
+      )}
     />
   );
 }

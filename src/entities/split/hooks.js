@@ -1,78 +1,84 @@
 import { RuleError, billableUnits, previewOf, splitAmong, sumOf } from '@sullam/ledger';
-import { omit, pick, xor } from 'es-toolkit';
+import { mapValues, pick, xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
-function planOf({ mode, leftOut, overrides, customAmounts }, units, amount) {
-  const out = new Set(leftOut);
-  const ids = units.map(({ id }) => id).filter((id) => !out.has(id));
-  // With nobody left out no list is sent, so that the server notices a unit added meanwhile.
-  const unitIds = ids.length < units.length ? ids : undefined;
-  if (mode === 'fixed') return { unitIds, amountPerUnit: amount, overrides: pick(overrides, ids) };
-  return {
-    unitIds,
-    total: amount,
-    splitMode: mode,
-    customAmounts: mode === 'custom' ? pick(customAmounts, ids) : undefined,
-  };
-}
+/** Amounts as they are being typed, with any that cannot be read yet as nothing. */
+export const readable = (amounts) => mapValues(amounts, (amount) => amount || 0);
 
-function outcomeOf(units, plan, amount) {
-  const typed = Object.values({ ...plan.overrides, ...plan.customAmounts });
-  if (!(amount > 0)) return {};
-  if (typed.some(Number.isNaN)) return { problem: new RuleError('unit_amount_unreadable') };
+/** The shares that `work` gives, and the `problem` that stops them from being saved. */
+export function outcomeOf(work, typed = {}) {
+  const isUnreadable = Object.values(typed).some(Number.isNaN);
+  const unreadable = isUnreadable && { problem: new RuleError('unit_amount_unreadable') };
   try {
-    const shares = splitAmong(units, plan);
-    return { shares, previewed: previewOf(shares), total: sumOf(shares) };
+    const shares = work();
+    return { shares, previewed: previewOf(shares), total: sumOf(shares), ...unreadable };
   } catch (problem) {
-    if (problem instanceof RuleError) return { problem };
+    if (problem instanceof RuleError) return { problem, ...unreadable };
     throw problem;
   }
 }
 
-/** A saved plan, or the choices of an earlier one, as the state of a preview. */
-function stateOf(units, { splitMode, unitIds, leftOut, overrides, customAmounts }) {
-  const chosen = new Set(unitIds);
+/** Which units a preview bills. `start` may name their `unitIds`, and the group that they are. */
+export function useChosenUnits(allUnits, start) {
+  const units = useMemo(() => billableUnits(allUnits), [allUnits]);
+  const allBut = (ids) => {
+    const named = new Set(ids);
+    return units.map(({ id }) => id).filter((id) => !named.has(id));
+  };
+  const [state, setState] = useState(() => ({
+    leftOut: start.unitIds ? allBut(start.unitIds) : [],
+    groupId: start.groupId,
+  }));
+  const leaveOut = (leftOut, groupId) => setState({ leftOut, groupId, touched: true });
+  const chosenIds = allBut(state.leftOut);
+  // With nobody left out no list is sent, so that the server notices a unit added meanwhile.
+  const unitIds = chosenIds.length < units.length ? chosenIds : undefined;
   return {
-    mode: splitMode ?? 'fixed',
-    leftOut: leftOut ?? (unitIds ? units.map(({ id }) => id).filter((id) => !chosen.has(id)) : []),
-    overrides: overrides ?? {},
-    customAmounts: customAmounts ?? {},
+    ...state,
+    units,
+    chosenIds,
+    unitIds,
+    toggle: (unitId) => leaveOut(xor(state.leftOut, [unitId])),
+    toggleAll: () => leaveOut(unitIds ? [] : chosenIds),
+    chooseGroup: (group) => leaveOut(allBut(group.unitIds), group.id),
   };
 }
 
 /** The live preview of splitting `amount`. Its `request` is what the server is sent. */
 export function useSplit(allUnits, amount, start) {
-  const units = useMemo(() => billableUnits(allUnits), [allUnits]);
-  const [state, setState] = useState(() => stateOf(units, start));
-  const plan = useMemo(() => planOf(state, units, amount), [state, units, amount]);
-  const outcome = useMemo(() => outcomeOf(units, plan, amount), [units, plan, amount]);
+  const chosen = useChosenUnits(allUnits, start);
+  const [state, setState] = useState({
+    mode: start.splitMode,
+    customAmounts: start.customAmounts ?? {},
+    ownersPay: start.ownersPay,
+  });
   const change = (changes) => setState({ ...state, ...changes, touched: true });
-
-  function setAmount(unitId, own) {
-    if (state.mode === 'custom')
-      change({ customAmounts: { ...state.customAmounts, [unitId]: own } });
-    else
-      change({
-        overrides:
-          own === amount ? omit(state.overrides, [unitId]) : { ...state.overrides, [unitId]: own },
-      });
-  }
+  const isCustom = state.mode === 'custom';
+  const typed = isCustom ? pick(state.customAmounts, chosen.chosenIds) : undefined;
+  const plan = {
+    unitIds: chosen.unitIds,
+    total: amount,
+    splitMode: state.mode,
+    customAmounts: typed && readable(typed),
+    ownersPay: state.ownersPay,
+  };
+  const outcome = amount > 0 ? outcomeOf(() => splitAmong(chosen.units, plan), typed) : {};
+  const setAmount = (unitId, own) =>
+    change({ customAmounts: { ...state.customAmounts, [unitId]: own } });
 
   return {
+    ...chosen,
     ...state,
     ...outcome,
-    units,
+    // Custom amounts are for these very units, and cannot follow a group as it changes.
+    groupId: isCustom ? undefined : chosen.groupId,
     plan,
     request: { ...plan, previewed: outcome.previewed },
     amount,
-    setAmount,
+    amountOf: (unitId) => (typed ?? outcome.previewed)?.[unitId] ?? 0,
+    setAmount: isCustom && setAmount,
     // A custom split starts from the amounts on screen.
-    setMode: (mode) =>
-      change({
-        mode,
-        customAmounts: (state.mode !== 'fixed' && outcome.previewed) || state.customAmounts,
-      }),
-    toggle: (unitId) => change({ leftOut: xor(state.leftOut, [unitId]) }),
-    toggleAll: () => change({ leftOut: plan.unitIds ? [] : units.map(({ id }) => id) }),
+    setMode: (mode) => change({ mode, customAmounts: outcome.previewed ?? state.customAmounts }),
+    setOwnersPay: (ownersPay) => change({ ownersPay }),
   };
 }

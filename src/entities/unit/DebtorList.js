@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../shared/i18n';
 import { Bar, Caption, Card, CardSlice, Heading, List, Money, Notice } from '../../shared/ui';
 import { useUnitsById } from './hooks';
+import { namesOf } from './names';
 import { UnitLine } from './parts';
 
 export function Progress({ collected, expected }) {
@@ -24,7 +25,8 @@ export function DebtorList({
   const units = useUnitsById();
   const f = useFormat();
   const { navigate } = useNavigation();
-  const rows = voidReason ? [] : [...unpaid, ...unbilled.map((unitId) => ({ unitId }))];
+  const rows = voidReason ? [] : unpaid;
+  const leftOut = unbilled.flatMap((unitId) => units[unitId] ?? []);
   const header = voidReason ? (
     <Notice tone="red">{f.t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
   ) : (
@@ -34,6 +36,9 @@ export function DebtorList({
         <Money value={collected} variant="display" />
         <Progress collected={collected} expected={expected} />
       </Card>
+      {leftOut.length > 0 && (
+        <Notice>{f.t('dues.notBilledTo', { units: namesOf(f, leftOut) })}</Notice>
+      )}
       {rows.length > 0 ? (
         <Heading>{f.t('dues.missing')}</Heading>
       ) : (
@@ -42,11 +47,7 @@ export function DebtorList({
     </>
   );
   function line({ unitId, amount }, place) {
-    const end = amount ? (
-      <Money bare value={amount} tone="red" />
-    ) : (
-      <Caption>{f.t('notebook.state.none')}</Caption>
-    );
+    const end = <Money bare value={amount} tone="red" />;
     return (
       <CardSlice {...place}>
         <UnitLine unit={units[unitId]} end={end} onPress={() => navigate('Unit', { unitId })} />

@@ -16,6 +16,10 @@ export const inRows =
     [list]: answer[list]?.map((row) => changes[row[key]]?.(row) ?? row),
   });
 
+export const dropRow =
+  (id, { list = 'items' } = {}) =>
+  (answer) => ({ ...answer, [list]: answer[list]?.filter((row) => row.id !== id) });
+
 const asNew = (row) => ({ ...row, waiting: true, isNew: true });
 
 /** Adds rows at the top of a list, or `last`. `where(params)` says which lists at the path. */

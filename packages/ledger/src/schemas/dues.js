@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { monthsBetween } from '../days.js';
 import { LIMITS } from '../limits.js';
-import { NOT_FEE_OR_SPLIT, isFeeOrSplit } from './fee-plan.js';
+import { NOT_FEE_OR_SPLIT, feePlanSchema, isFeeOrSplit } from './fee-plan.js';
 import * as field from './fields.js';
 
 export const duesSchema = z
@@ -37,6 +37,7 @@ export const duesCorrectionSchema = z.object({
   dueDate: field.day.optional(),
   reason: field.reason,
   fromNowOn: z.boolean().optional(),
+  feePlan: feePlanSchema.optional(),
   seen: field.seen,
 });
 

@@ -24,3 +24,12 @@ export function placesAmong(units) {
   const keys = units.map(({ label }) => keyOf(label));
   return (label) => placeAmong(keys, keyOf(label));
 }
+
+/** Each series in its natural order (2, 10, 10A), and the series in the order that they first appear. */
+export function inLabelOrder(units) {
+  const keys = new Map(units.map((unit) => [unit, sortKey(unit.label)]));
+  const series = [...new Set([...keys.values()].map(seriesOf))];
+  const rankOf = (key) => series.indexOf(seriesOf(key));
+  const compare = (a, b) => rankOf(a) - rankOf(b) || (a > b) - (a < b);
+  return [...units].sort((a, b) => compare(keys.get(a), keys.get(b)));
+}

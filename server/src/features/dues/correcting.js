@@ -5,6 +5,7 @@ import { refuse } from '../../shared/refusals.js';
 import { rebill } from '../charges/rebill.js';
 import { voidCharges } from '../corrections/charges.js';
 import { billingOf, removePlans } from '../fee-plan/plans.js';
+import { setFeePlan } from '../fee-plan/service.js';
 import { checkUnitIds } from '../units/lookup.js';
 import { readMonth } from './month.js';
 import { keepOwnFees } from './remember.js';
@@ -43,7 +44,7 @@ export async function voidDues(ctx) {
 
 /** Changes a billed month in place. A unit that is not named, or is archived, keeps its amount. */
 export async function correctDues(ctx) {
-  const { reason, dueDate, fromNowOn } = ctx.body;
+  const { reason, dueDate, fromNowOn, feePlan } = ctx.body;
   const { billing, month, runIds } = await monthToCorrect(ctx);
   const { period, months } = month.cycle;
   checkUnitIds(billing.units, ctx.body);
@@ -67,6 +68,7 @@ export async function correctDues(ctx) {
   );
   await ctx.store.duesRuns.update({ id: runIds }, { dueDate });
   if (fromNowOn) await keepOwnFees(ctx, billing, month, amounts, runIds[0]);
+  if (feePlan) await setFeePlan(ctx, feePlan);
   const before = { amount: sumOf(charges), dueDate: month.dueDate, amounts: previewOf(charges) };
   const after = { amount: sumOf(drafts), dueDate, amounts: previewOf(drafts) };
   ctx.log('dues.corrected', { period, months, reason, ...changesTo(before, after) });

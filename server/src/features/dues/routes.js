@@ -33,7 +33,7 @@ export const duesRoutes = [
   {
     on: 'GET B/dues/draft',
     summary:
-      'Gives the plan as `choices`, and for the period what each unit is already `billed`, who is `excused`, its `dueDate` and its `version`.',
+      'Gives the plan as `choices`, and for the period what each unit is already `billed`, the months that are `taken`, who is `excused`, its `dueDate` and its `version`.',
     access: 'readBooks',
     query: duesDraftQuerySchema,
     run: showDuesDraft,
@@ -56,7 +56,7 @@ export const duesRoutes = [
   {
     on: 'PUT B/dues/:period',
     summary:
-      "Corrects a billed month in place. An amount of 0 takes a unit out. Payments, waivers and archived units' charges stay. Gives `{ changed, version }`.",
+      "Corrects a billed month in place. An amount of 0 takes a unit out. Payments, waivers and archived units' charges stay. `fromNowOn` makes the changed amounts those units' fixed fees, and a `feePlan` is saved with it. Gives `{ changed, version }`.",
     access: 'keepBooks',
     params: monthSchema,
     body: duesCorrectionSchema,

@@ -10,7 +10,7 @@ import {
   previewOf,
   splitAmong,
 } from '@sullam/ledger';
-import { isEqual, partition, pickBy } from 'es-toolkit';
+import { isEqual, partition, pick, pickBy } from 'es-toolkit';
 import { refuse } from '../../shared/refusals.js';
 import { billingOf } from '../fee-plan/plans.js';
 import { checkUnitIds } from '../units/lookup.js';
@@ -41,6 +41,7 @@ export async function showDuesDraft(ctx) {
   return {
     choices: plan ? choicesOf(units, plan) : null,
     billed: previewOf(month?.charges ?? []),
+    taken: (month?.charges ?? []).map((charge) => pick(charge, ['unitId', 'period', 'months'])),
     excused: [...(month?.excused ?? [])],
     dueDate: month?.dueDate ?? null,
     version: month?.version ?? null,

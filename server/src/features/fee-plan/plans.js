@@ -28,7 +28,12 @@ export async function plansOf({ store, building }) {
   );
   return rows
     .filter(({ firstPeriod }, i) => firstPeriod !== rows[i + 1]?.firstPeriod)
-    .map((row) => ({ id: row.id, from: row.firstPeriod, ...pick(row, Object.keys(NO_TERMS)) }));
+    .map((row) => ({
+      id: row.id,
+      from: row.firstPeriod,
+      madeByRun: Boolean(row.runId),
+      ...pick(row, Object.keys(NO_TERMS)),
+    }));
 }
 
 /** All that dues are worked out from: the `plans`, the `types`, and the `units` with their factors. */

@@ -52,9 +52,14 @@ async function gapsOf({ store, building, today }, plans) {
   }));
 }
 
-function nextAutomaticPeriod({ autoDuesFrom }, plans) {
-  const { period, months } = cycleOf(plans, [autoDuesFrom, plans[0].from].sort().pop());
-  return period < autoDuesFrom ? addMonths(period, months) : period;
+/** The first cycle from `from` on in which automatic dues will have anything to do. */
+async function nextAutomaticOutlook(ctx, billing, from) {
+  const outlook = await outlookFor(ctx, billing, from);
+  const { period, months, count, cause } = outlook;
+  const isDone = count === 0 && !cause && periodsIn(ctx.building.billedRuns).includes(period);
+  return period < from || isDone
+    ? nextAutomaticOutlook(ctx, billing, addMonths(period, months))
+    : outlook;
 }
 
 /** The plan from this month, or else the newest, with all that its screen shows. */
@@ -71,7 +76,7 @@ export async function showFeePlan(ctx, from) {
     outlookFor(ctx, billing, periodOf(today)),
     outlookFor(ctx, billing, nextPeriod),
     building.autoDuesFrom && plans[0]
-      ? outlookFor(ctx, billing, nextAutomaticPeriod(building, plans))
+      ? nextAutomaticOutlook(ctx, billing, [building.autoDuesFrom, plans[0].from].sort().pop())
       : null,
     gapsOf(ctx, plans),
   ]);

@@ -9,18 +9,29 @@ import {
 } from '@sullam/ledger';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { keepTypedAmounts } from '../../../entities/building/currency-change';
 import { withFeePlan } from '../../../entities/unit-list/drafts';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { currencyOf, deviceCountry, deviceTimeZone } from '../../../shared/i18n/device';
 import { useToday } from '../../../shared/session/today';
-import { toast, useLedgerForm } from '../../../shared/ui';
+import { useLedgerForm } from '../../../shared/ui';
 import { createBuilding } from './api';
-import { rescaled } from './rescale';
 
 const setupSchema = buildingSchema.extend({ fee: field.amount.nullable() });
 
 const lastCountedOn = (day) => addMonths(firstDuesPeriod(day), -1);
+
+const amountsIn = ({ openingFund, fee, units }, move) => ({
+  openingFund: move(openingFund),
+  fee: move(fee),
+  units: units.map((unit) => ({
+    ...unit,
+    fee: move(unit.fee),
+    openingBalance: move(unit.openingBalance),
+    openingMonths: unit.openingMonths?.map((month) => ({ ...month, amount: move(month.amount) })),
+  })),
+});
 
 export function useBuildingSetup() {
   const f = useFormat();
@@ -45,11 +56,7 @@ export function useBuildingSetup() {
   const [listedThrough, setListedThrough] = useState(null);
   const openedOn = chosenDay ?? firstDayOf(periodOf(today));
 
-  function onCurrency(next) {
-    const figures = rescaled(form.getValues(), decimalsOf(next) - decimalsOf(currency));
-    if (!figures) toast(f.t('building.figuresDoNotFit'), { tone: 'red' });
-    for (const [name, value] of Object.entries(figures ?? { currency })) form.setValue(name, value);
-  }
+  const onCurrency = (to) => keepTypedAmounts(form, { from: currency, to }, amountsIn);
 
   /** The books open where the list's months end, so that no month is billed twice or never. */
   function openAfter(through) {

@@ -2,6 +2,7 @@ import { buildingChangeSchema, decimalsOf } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { BuildingFields } from '../../../entities/building/BuildingFields';
+import { keepTypedAmounts } from '../../../entities/building/currency-change';
 import { useBuilding } from '../../../entities/building/hooks';
 import { withOpeningReason } from '../../../entities/building/opening-reason';
 import { OpeningFundField } from '../../../entities/building/SidedAmountField';
@@ -24,6 +25,8 @@ const EDITABLE = [
   'openedOn',
 ];
 
+const amountsIn = ({ openingFund }, move) => ({ openingFund: move(openingFund) });
+
 export function BuildingForm({ entry }) {
   const { t } = useFormat();
   const building = useBuilding();
@@ -38,7 +41,10 @@ export function BuildingForm({ entry }) {
   return (
     <InCurrency of={{ currency, decimals: decimalsOf(currency) }}>
       <Page still>
-        <BuildingFields form={form} />
+        <BuildingFields
+          form={form}
+          onCurrency={(to) => keepTypedAmounts(form, { from: currency, to }, amountsIn)}
+        />
         <Card>
           <Bound
             form={form}

@@ -8,7 +8,7 @@ import { billFirstDues, putAway, useIsPutAway, useSetupSteps } from './hooks';
 
 const STEPS = {
   units: { icon: 'home-plus-outline', tone: 'blue', screen: 'AddUnits' },
-  fee: { icon: 'calendar-plus', tone: 'orange', screen: 'Dues' },
+  fee: { icon: 'calendar-plus', tone: 'orange', screen: 'ChangeFee' },
   howToPay: { icon: 'wallet-outline', tone: 'green', screen: 'BuildingDetails' },
   invites: { icon: 'account-plus-outline', tone: 'purple', screen: 'Members' },
 };

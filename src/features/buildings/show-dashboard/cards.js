@@ -102,6 +102,13 @@ export function Shortcuts() {
   const { t } = useFormat();
   const links = [
     { opens: 'PaymentBook', icon: 'cash-multiple', tone: 'green', title: t('payments.book') },
+    {
+      opens: 'FeePlan',
+      icon: 'tune-variant',
+      tone: 'orange',
+      title: t('feePlan.title'),
+      caption: t('feePlan.hint'),
+    },
     { opens: 'DuesHistory', icon: 'history', tone: 'blue', title: t('dues.history') },
     {
       opens: 'Recurring',

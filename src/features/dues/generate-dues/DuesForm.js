@@ -1,78 +1,66 @@
-import { SPLIT_MODES } from '@sullam/ledger';
-import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
+import { monthsOf } from '@sullam/ledger';
+import { CycleRail } from '../../../entities/fee-plan/CycleRail';
+import { FeeFields, FixedFeesQuestion, LastingChoice } from '../../../entities/fee-plan/FeeFields';
+import { SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
 import { TotalBar } from '../../../entities/split/TotalBar';
 import { DueDayField } from '../../../entities/unit/day-fields';
 import { useFormat } from '../../../shared/i18n';
-import {
-  AmountField,
-  Bound,
-  Card,
-  Columns,
-  Footer,
-  MonthRail,
-  Notice,
-  SwitchLine,
-} from '../../../shared/ui';
+import { Bound, Caption, Card, Footer, Notice, SwitchLine } from '../../../shared/ui';
 import { BilledMonth } from './BilledMonth';
 import { useDuesForm } from './hooks';
 
-const MODES = ['fixed', ...SPLIT_MODES];
-
-export function DuesForm({ units, start }) {
+export function DuesForm({ units, feePlan: { history: plans, automatic }, start }) {
   const f = useFormat();
   const { t } = f;
-  const dues = useDuesForm(units, start);
-  const { form, split, billing, period, periods, missed } = dues;
-  // The run being saved must not turn its own form into "already billed".
-  const saving = form.formState.isSubmitting;
-  const isOwn = start.id && period >= start.period && period <= (start.through ?? start.period);
-  const isWaiting = !saving && !isOwn && billing.waiting.includes(period);
-  const rail = (
-    <MonthRail
-      value={period}
-      onChange={dues.choosePeriod}
-      noteOf={(month) => billing.billed.includes(month) && t('dues.billed')}
-    />
-  );
+  const dues = useDuesForm(units, plans, start);
+  const { form, fees, cycle, missed } = dues;
+  const rail = <CycleRail plans={plans} value={cycle.period} onChange={dues.choosePeriod} />;
 
-  if (!saving && billing.billed.includes(period))
-    return <BilledMonth key={period} period={period} units={split.units} rail={rail} />;
+  if (dues.isBilled)
+    return <BilledMonth key={cycle.period} cycle={cycle} units={fees.units} rail={rail} />;
   return (
     <>
-      <SplitPreview split={split}>
+      <SplitPreview split={fees}>
         {rail}
-        {isWaiting && <Notice icon="cloud-upload-outline">{t('dues.alreadyWaiting')}</Notice>}
+        {dues.isWaiting && <Notice icon="cloud-upload-outline">{t('dues.alreadyWaiting')}</Notice>}
+        {dues.warning && <Notice tone="orange">{dues.warning}</Notice>}
         <Card gap="sm">
-          <SplitModes split={split} modes={MODES} />
-          <Columns least={130}>
-            <Bound
-              form={form}
-              name="amount"
-              as={AmountField}
-              label={t(split.mode === 'fixed' ? 'dues.perUnit' : 'common.total')}
-            />
+          <FeeFields fees={fees}>
             <Bound form={form} name="dueDate" as={DueDayField} />
-          </Columns>
+          </FeeFields>
+          {plans.length === 0 && <Caption>{t('dues.becomesPlan')}</Caption>}
           {missed.length > 1 && (
             <SwitchLine
               title={t('dues.catchUp')}
-              caption={f.months(missed)}
+              caption={f.months(missed.flatMap(monthsOf))}
               value={dues.catchUp}
               onChange={dues.setCatchUp}
             />
           )}
         </Card>
+        <FixedFeesQuestion fees={fees} />
+        {dues.leavesForLater && fees.unitIds && (
+          <Notice>{t(automatic ? 'dues.restAutomatic' : 'dues.restLater')}</Notice>
+        )}
       </SplitPreview>
-      <Footer dirty={form.dirty || split.touched}>
-        <SplitProblem split={split} />
+      <Footer dirty={form.dirty || fees.touched}>
+        <SplitProblem split={fees} />
+        {dues.differs && !fees.problem && (
+          <LastingChoice
+            cycle={{ period: cycle.period, months: dues.months }}
+            value={dues.fromNowOn}
+            onChange={dues.setLasts}
+          />
+        )}
         <TotalBar
-          total={split.total * periods.length}
+          split={fees}
+          total={dues.total}
           title={
-            periods.length > 1
-              ? t('dues.generateMonths', { count: periods.length })
-              : t('dues.generate', { month: f.monthName(period) })
+            dues.cycles.length > 1
+              ? t('dues.generateMonths', { count: dues.months })
+              : t('dues.generate', { month: f.cycleName(cycle) })
           }
-          disabled={isWaiting || Boolean(split.problem)}
+          disabled={dues.isWaiting || Boolean(fees.problem)}
           onPress={dues.generate}
         />
       </Footer>

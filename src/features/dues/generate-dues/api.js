@@ -1,4 +1,4 @@
-import { monthsAfter, periodsBetween } from '@sullam/ledger';
+import { monthsAfter, monthsBetween, monthsOf, periodsBetween } from '@sullam/ledger';
 import { newId } from '../../../shared/api/new-id';
 import { entryKind } from '../../../shared/outbox';
 import { toast } from '../../../shared/ui';
@@ -13,24 +13,29 @@ function announce({ created, skipped }) {
   toast(say, { tone: created > 0 ? 'green' : 'blue' });
 }
 
-const periodsOf = ({ period, through }) => periodsBetween(period, through ?? period);
+// An entry from release 1.0.0 says nothing of cycles.
+const periodsOf = ({ body: { period, through }, about }) =>
+  about.months ? monthsOf(about) : periodsBetween(period, through ?? period);
 
 function monthByMonth({ kind, path, body: { through, ...run }, about }) {
-  const periods = periodsOf({ ...run, through });
-  return periods.map((period, index) => ({
+  const { cycleMonths: months = 1 } = about;
+  const periods = periodsBetween(run.period, through).filter((_, index) => index % months === 0);
+  const dueIn = (period) =>
+    run.dueDate && monthsAfter(run.dueDate, monthsBetween(run.period, period));
+  return periods.map((period) => ({
     kind,
     path,
-    body: { ...run, id: newId(), period, dueDate: run.dueDate && monthsAfter(run.dueDate, index) },
-    about: { period, amount: about.amount / periods.length },
+    body: { ...run, id: newId(), period, dueDate: dueIn(period) },
+    about: { period, months, amount: about.amount / periods.length },
   }));
 }
 
 const saveDues = entryKind('dues', {
   title: 'outbox.kind.dues',
-  shows: ({ body }, at) => ({
+  shows: (entry, at) => ({
     [at.building]: (building) => ({
       ...building,
-      waitingDues: [...(building.waitingDues ?? []), ...periodsOf(body)],
+      waitingDues: [...(building.waitingDues ?? []), ...periodsOf(entry)],
     }),
   }),
   // Units added to a billed month are typed over what is billed now, so they cannot be reopened.
@@ -39,13 +44,16 @@ const saveDues = entryKind('dues', {
   clashes: { dues_conflict: DuesClash },
 });
 
-/** `version` is that of the month as the user saw it: null when it was not billed. */
-export const generateDues = (paths, run, total, version = null) =>
+/**
+ * `about` is its whole `amount` and `months`, and the `cycleMonths` of each charge. `version` is that
+ * of the month as the user saw it: null when it was not billed.
+ */
+export const generateDues = (paths, run, about, version = null) =>
   saveDues(
     {
       path: paths.dues(),
       body: { ...run, seen: { version } },
-      about: { period: run.period, amount: total },
+      about: { period: run.period, ...about },
     },
     { onSent: announce },
   );

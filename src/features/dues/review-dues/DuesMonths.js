@@ -30,7 +30,7 @@ function MonthCard({ month }) {
     <Card gap="sm" onPress={() => navigate('DuesMonth', { period })}>
       <Row spread wrap>
         <Text variant="heading" struck={Boolean(voidReason)}>
-          {f.monthName(period)}
+          {f.cycleName(month)}
         </Text>
         {!voidReason && <Chip {...chip} />}
       </Row>

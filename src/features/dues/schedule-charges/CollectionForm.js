@@ -1,13 +1,22 @@
-import { LIMITS, collectionSchema, monthsAfter } from '@sullam/ledger';
+import { CYCLE_MONTHS, LIMITS, collectionSchema, instalmentsOf } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { usePaths } from '../../../entities/building/hooks';
+import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { Bound, Columns, Notice, NumberField, useFinish, useLedgerForm } from '../../../shared/ui';
+import {
+  Bound,
+  Choices,
+  Columns,
+  Notice,
+  NumberField,
+  useFinish,
+  useLedgerForm,
+} from '../../../shared/ui';
 import { raiseCollection } from './api';
+import { dueDayFrom } from './due-day';
 import { NamedSplitForm } from './NamedSplitForm';
 
 export function CollectionForm({ units, start = {} }) {
@@ -23,11 +32,18 @@ export function CollectionForm({ units, start = {} }) {
       splitMode: 'equal',
       dueDate: today,
       instalments: 1,
+      everyMonths: 1,
     };
     return { ...blank, ...pick(start, Object.keys(blank)) };
   });
-  const [dueDate, count] = useWatch({ control: form.control, name: ['dueDate', 'instalments'] });
+  const [dueDate, count, everyMonths] = useWatch({
+    control: form.control,
+    name: ['dueDate', 'instalments', 'everyMonths'],
+  });
+  const dueDay = dueDayFrom(dueDate, useBuilding());
   const isSpread = Number.isInteger(count) && count > 1 && count <= LIMITS.monthsAtOnce;
+  const last =
+    isSpread && instalmentsOf([{ amount: 0 }], dueDate, count, { everyMonths, dueDay }).at(-1);
   return (
     <NamedSplitForm
       form={form}
@@ -35,7 +51,9 @@ export function CollectionForm({ units, start = {} }) {
       start={start}
       example={t('recurring.collectionExample')}
       saveWith={({ request }) =>
-        form.submit((values) => raiseCollection(paths, { ...values, ...request }).then(finish))
+        form.submit((values) =>
+          raiseCollection(paths, { ...values, ...request, dueDay }).then(finish),
+        )
       }
     >
       <Columns>
@@ -49,9 +67,16 @@ export function CollectionForm({ units, start = {} }) {
         <Bound form={form} name="dueDate" as={DueDayField} />
       </Columns>
       {isSpread && (
-        <Notice>
-          {t('recurring.spread', { from: day(dueDate), to: day(monthsAfter(dueDate, count - 1)) })}
-        </Notice>
+        <Bound
+          form={form}
+          name="everyMonths"
+          as={Choices}
+          label={t('recurring.howOften')}
+          options={CYCLE_MONTHS.map((value) => ({ value, title: t(`dues.every.${value}`) }))}
+        />
+      )}
+      {isSpread && (
+        <Notice>{t('recurring.spread', { from: day(dueDate), to: day(last.dueDate) })}</Notice>
       )}
     </NamedSplitForm>
   );

@@ -33,6 +33,7 @@ export function NamedSplitForm({ form, units, start, example, saveWith, children
         {form.conflicts && <BothVersions conflicts={form.conflicts} />}
         <SplitProblem split={split} />
         <TotalBar
+          split={split}
           total={split.amount}
           title={t(form.conflicts ? 'outbox.saveMine' : 'common.save')}
           disabled={Boolean(split.problem)}

@@ -7,6 +7,7 @@ import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import { Bound, Choices, Columns, Notice, useFinish, useLedgerForm } from '../../../shared/ui';
 import { createRule } from './api';
+import { dueDayFrom } from './due-day';
 import { EndDateField } from './EndDateField';
 import { NamedSplitForm } from './NamedSplitForm';
 
@@ -17,7 +18,8 @@ export function RuleForm({ units, start = {} }) {
   const paths = usePaths();
   const finish = useFinish();
   const today = useToday();
-  const { dueDay, billedRuns } = useBuilding();
+  const building = useBuilding();
+  const { dueDay, billedRuns } = building;
   const form = useLedgerForm(ruleSchema, () => {
     const { id = newId(), name = '', total = null, frequency = 'monthly', endDate = null } = start;
     return {
@@ -36,15 +38,19 @@ export function RuleForm({ units, start = {} }) {
     value,
     title: t(`recurring.frequency.${value}`),
   }));
+  const saveWith = ({ request, groupId }) =>
+    form.submit(async (values) => {
+      const terms = { ...request, groupId, dueDay: dueDayFrom(values.startDate, building) };
+      await createRule(paths, { ...values, ...terms });
+      finish();
+    });
   return (
     <NamedSplitForm
       form={form}
       units={units}
       start={start}
       example={t('recurring.example')}
-      saveWith={({ request }) =>
-        form.submit((values) => createRule(paths, { ...values, ...request }).then(finish))
-      }
+      saveWith={saveWith}
     >
       <Bound
         form={form}

@@ -1,18 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBuilding, usePaths } from '../../../entities/building/hooks';
+import { usePaths } from '../../../entities/building/hooks';
+import { AutoDuesSwitch } from '../../../entities/fee-plan/AutoDuesSwitch';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
-import {
-  Button,
-  Line,
-  Loaded,
-  Money,
-  Page,
-  RowsCard,
-  SwitchLine,
-  WaitingChip,
-} from '../../../shared/ui';
-import { switchAutoDues } from './api';
+import { Button, Line, Loaded, Money, Page, RowsCard, WaitingChip } from '../../../shared/ui';
 import { ruleState } from './RuleFacts';
 
 function Section({ query, look, title, hint, add, lineOf }) {
@@ -46,25 +37,10 @@ export function Schedules() {
   const { t } = f;
   const { navigate } = useNavigation();
   const paths = usePaths();
-  const { autoDuesFrom, waitingAutoDues } = useBuilding();
   const rules = useItems(paths.rules());
   return (
     <Page>
-      <RowsCard>
-        <SwitchLine
-          writes
-          icon="calendar-sync-outline"
-          title={t('recurring.autoDues')}
-          caption={
-            autoDuesFrom
-              ? t('recurring.autoDuesNext', { month: f.month(autoDuesFrom) })
-              : t('recurring.autoDuesHint')
-          }
-          below={waitingAutoDues !== undefined && <WaitingChip />}
-          value={waitingAutoDues ?? Boolean(autoDuesFrom)}
-          onChange={(enabled) => switchAutoDues(paths, enabled)}
-        />
-      </RowsCard>
+      <AutoDuesSwitch />
       <Section
         query={rules}
         look={{ icon: 'repeat', tone: 'purple' }}

@@ -30,12 +30,6 @@ const saveRuleMove = entryKind('ruleMove', {
   lines: (f, entry) => [f.t(`recurring.move.${entry.about.move}`)],
 });
 
-const saveAutoDues = entryKind('autoDues', {
-  title: 'outbox.kind.autoDues',
-  shows: ({ body }, at) => ({ [at.building]: setFields({ waitingAutoDues: body.enabled }) }),
-  lines: (f, { body }) => [f.t(body.enabled ? 'common.yes' : 'common.no')],
-});
-
 const saveCollection = entryKind('collection', {
   title: 'outbox.kind.collection',
   shows: ({ body }, at) => ({ [at.collections()]: addRows([body]) }),
@@ -57,9 +51,6 @@ export const changeRule = (paths, rule, edit, entryId) =>
 /** `move` is `pause`, `resume` or `stop`. */
 export const moveRule = (paths, rule, move) =>
   saveRuleMove({ path: paths.rules(rule.id, move), about: { ...about(rule), move } });
-
-export const switchAutoDues = (paths, enabled) =>
-  saveAutoDues({ method: 'put', path: paths.dues('automatic'), body: { enabled } });
 
 export const raiseCollection = (paths, collection) =>
   saveCollection({ path: paths.collections(), body: collection, about: about(collection) });

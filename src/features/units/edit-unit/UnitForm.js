@@ -6,13 +6,17 @@ import { EditFooter } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
 import { UnitFields, unitValues } from '../../../entities/unit/UnitFields';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Card, Page, confirm } from '../../../shared/ui';
+import { Bound, Button, Card, Page, useSheet } from '../../../shared/ui';
 import { changeUnit } from './api';
+import { ArchiveSheet } from './ArchiveSheet';
+import { TypeField } from './TypeField';
 
 export function UnitForm({ unit, entry }) {
   const { t } = useFormat();
   const paths = usePaths();
-  const form = useEditForm(unitSchema, { ...unitValues(unit), archived: unit.archived }, entry);
+  const [sheet, show] = useSheet();
+  const { archived, typeId = null } = unit;
+  const form = useEditForm(unitSchema, { ...unitValues(unit), archived, typeId }, entry);
 
   const saveWith = (more) =>
     form.saveEdit(async (changes, entryId) => {
@@ -20,21 +24,14 @@ export function UnitForm({ unit, entry }) {
       return Boolean(edit) && changeUnit(paths, unit, edit, entryId);
     }, more);
 
-  async function archive() {
-    const question = {
-      title: t('units.archive'),
-      message: t('units.archiveMessage'),
-      action: t('units.archive'),
-      danger: true,
-    };
-    if (await confirm(question)) await saveWith({ archived: true })();
-  }
+  const archive = () => show(ArchiveSheet, { unit, onArchive: (how) => saveWith(how)() });
 
   return (
     <>
       <Page still>
         <Card>
           <UnitFields form={form} openedOn={useBuilding().openedOn} />
+          <Bound form={form} name="typeId" as={TypeField} unitId={unit.id} />
         </Card>
         {unit.archived ? (
           <Button
@@ -54,7 +51,11 @@ export function UnitForm({ unit, entry }) {
           />
         )}
       </Page>
-      <EditFooter form={form} onPress={saveWith(pick(entry?.body ?? {}, ['archived']))} />
+      <EditFooter
+        form={form}
+        onPress={saveWith(pick(entry?.body ?? {}, ['archived', 'voidAhead']))}
+      />
+      {sheet}
     </>
   );
 }

@@ -7,10 +7,12 @@ import documents from './documents.json';
 import dues from './dues.json';
 import errors from './errors.json';
 import expenses from './expenses.json';
+import feePlan from './feePlan.json';
 import home from './home.json';
 import invites from './invites.json';
 import ledger from './ledger.json';
 import members from './members.json';
+import meters from './meters.json';
 import names from './names.json';
 import notebook from './notebook.json';
 import notices from './notices.json';
@@ -26,6 +28,7 @@ import reports from './reports.json';
 import signIn from './signIn.json';
 import split from './split.json';
 import unitList from './unitList.json';
+import unitOrder from './unitOrder.json';
 import units from './units.json';
 
 export const en = {
@@ -38,10 +41,12 @@ export const en = {
   dues,
   errors,
   expenses,
+  feePlan,
   home,
   invites,
   ledger,
   members,
+  meters,
   names,
   notebook,
   notices,
@@ -57,5 +62,6 @@ export const en = {
   signIn,
   split,
   unitList,
+  unitOrder,
   units,
 };

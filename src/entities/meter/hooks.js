@@ -1,0 +1,5 @@
+import { useItems } from '../../shared/api/reads';
+import { usePaths } from '../building/hooks';
+
+/** Each meter's newest bill, with every unit's last reading. */
+export const useMeters = () => useItems(usePaths().meters());

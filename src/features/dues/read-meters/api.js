@@ -1,0 +1,32 @@
+import { labelKey, meterCharges } from '@sullam/ledger';
+import { partition, uniqBy } from 'es-toolkit';
+import { entryKind } from '../../../shared/outbox';
+import { addRows } from '../../../shared/outbox/changes';
+import { todayIn } from '../../../shared/session/today';
+
+/** The next round starts from these readings, also before they have synced. */
+const asLastRead = (bill) => (answer) => {
+  const [[before], others] = partition(
+    answer.items,
+    ({ name }) => labelKey(name) === labelKey(bill.name),
+  );
+  const read = meterCharges(bill).map((reading) => ({ ...reading, period: bill.period }));
+  const readings = uniqBy([...read, ...(before?.readings ?? [])], ({ unitId }) => unitId);
+  return { ...answer, items: [{ ...bill, readings, readOn: todayIn(), waiting: true }, ...others] };
+};
+
+const saveBill = entryKind('meterBill', {
+  title: 'meters.title',
+  shows: ({ body, about }, at) => ({
+    [at.meters()]: asLastRead(body),
+    [at.meterBills()]: addRows([{ id: body.id, readOn: todayIn(), ...about }]),
+  }),
+  editIn: ({ body }) => ['MeterReadings', { name: body.name }],
+});
+
+export const billMeters = (paths, bill, amount) =>
+  saveBill({
+    path: paths.meterBills(),
+    body: bill,
+    about: { name: bill.name, period: bill.period, amount },
+  });

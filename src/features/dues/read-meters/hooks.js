@@ -1,0 +1,143 @@
+import {
+  addMonths,
+  billableUnits,
+  field,
+  labelKey,
+  meterCharges,
+  periodOf,
+  rateInCurrency,
+  rateInMinor,
+} from '@sullam/ledger';
+import { groupBy, keyBy, maxBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { usePaths } from '../../../entities/building/hooks';
+import { outcomeOf } from '../../../entities/split/hooks';
+import { namesOf } from '../../../entities/unit/names';
+import { newId } from '../../../shared/api/new-id';
+import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
+import { confirm, toast, useFinish, useLedgerForm } from '../../../shared/ui';
+import { billMeters } from './api';
+import { rowsOf } from './rows';
+
+const terms = z.object({
+  id: field.id,
+  name: field.name,
+  period: field.period,
+  dueDate: field.day,
+  fixedFee: field.signedAmount,
+});
+const termsSchema = z.discriminatedUnion('pricing', [
+  terms.extend({ pricing: z.literal('rate'), rate: field.weight.positive('amount_not_positive') }),
+  terms.extend({ pricing: z.literal('total'), total: field.amount }),
+]);
+
+const meterNamed = (meters, name = '') =>
+  meters.find((one) => labelKey(one.name) === labelKey(name));
+const feeOf = ({ fixedFee = 0 }) => fixedFee;
+const usualFeeIn = (readings) =>
+  feeOf(maxBy(Object.values(groupBy(readings, feeOf)), ({ length }) => length)?.[0] ?? {});
+
+/** The terms that the meter was last billed on. Once every unit is read, it offers the next month. */
+function termsAfter(meter, units, today) {
+  const period = periodOf(today);
+  const read = meter?.readings.filter(({ unitId }) => units.some(({ id }) => id === unitId)) ?? [];
+  const isDone = read.length > 0 && read.every((reading) => reading.period >= period);
+  return {
+    name: '',
+    readings: [],
+    ...meter,
+    id: newId(),
+    dueDate: today,
+    period: isDone ? addMonths(meter.period, 1) : period,
+  };
+}
+
+/** `name` is the meter that is read again, and `unsent` a bill that is being edited. */
+export function useMeterRound(allUnits, listed, name, unsent) {
+  const f = useFormat();
+  const paths = usePaths();
+  const finish = useFinish();
+  const today = useToday();
+  const units = billableUnits(allUnits);
+  const [start] = useState(() => unsent ?? termsAfter(meterNamed(listed, name), units, today));
+  const form = useLedgerForm(termsSchema, () => ({
+    id: start.id,
+    name: start.name,
+    period: start.period,
+    dueDate: start.dueDate,
+    pricing: start.total ? 'total' : 'rate',
+    rate: start.rate ? rateInCurrency(start.rate, f.currency) : null,
+    total: unsent?.total ?? null,
+    fixedFee: usualFeeIn(start.readings),
+  }));
+  const [opened] = useState(() => {
+    const ownFees = start.readings
+      .filter((reading) => feeOf(reading) !== form.getValues('fixedFee'))
+      .map((reading) => ({ unitId: reading.unitId, fixedFee: feeOf(reading) }));
+    return keyBy(unsent?.readings ?? ownFees, ({ unitId }) => unitId);
+  });
+  const [typed, setTyped] = useState(opened);
+
+  const values = useWatch({ control: form.control });
+  const meter = meterNamed(listed, values.name);
+  // This very bill is the meter's newest from the moment that it is queued.
+  const lastReadings = (meter?.readings ?? []).filter(
+    ({ period }) => meter.id !== start.id || period !== meter.period,
+  );
+  const rows = rowsOf(units, lastReadings, typed, { ...values, fixedFee: values.fixedFee || 0 });
+  const readings = rows.flatMap(({ reading }) => reading ?? []);
+  const price =
+    values.pricing === 'rate'
+      ? { rate: rateInMinor(values.rate || 0, f.currency) }
+      : { total: values.total };
+  const isPriced = (price.rate || price.total) && readings.length > 0;
+  const outcome = isPriced ? outcomeOf(() => meterCharges({ ...price, readings })) : {};
+
+  function isAccepted() {
+    const jumped = rows.filter(({ hasJumped }) => hasJumped);
+    const skipped = rows.filter(({ reading, isBilled, last }) => last && !reading && !isBilled);
+    const withUsage = ({ unit, usage }) => `${f.unit(unit.label)} (${f.number(usage)})`;
+    const doubts = [
+      jumped.length > 0 && f.t('meters.jumped', { units: namesOf(f, jumped, withUsage) }),
+      skipped.length > 0 &&
+        f.t('meters.skipped', {
+          units: namesOf(
+            f,
+            skipped.map(({ unit }) => unit),
+          ),
+        }),
+    ].filter(Boolean);
+    const question = {
+      title: f.t('meters.check'),
+      message: doubts.join('\n\n'),
+      action: f.t('meters.theyAreRight'),
+    };
+    return doubts.length === 0 || confirm({ ...question, cancel: f.t('common.keepEditing') });
+  }
+
+  async function save({ id, name: typedName, period, dueDate }) {
+    if (readings.length === 0) return toast(f.t('meters.noneTyped'), { tone: 'red' });
+    if (!(await isAccepted())) return undefined;
+    await billMeters(
+      paths,
+      { id, name: typedName, period, dueDate, ...price, readings },
+      outcome.total,
+    );
+    return finish();
+  }
+
+  return {
+    ...outcome,
+    form,
+    rows,
+    pricing: values.pricing,
+    count: readings.length,
+    dirty: form.dirty || typed !== opened,
+    change: (unitId, changes) =>
+      setTyped((old) => ({ ...old, [unitId]: { ...old[unitId], ...changes } })),
+    save: form.submit(save),
+  };
+}

@@ -1,0 +1,76 @@
+import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { chargeTitle } from '../../../entities/charge/wording';
+import { VoidButton } from '../../../entities/correction/VoidButton';
+import { entryNote } from '../../../entities/entry/wording';
+import { useUnitsById } from '../../../entities/unit/hooks';
+import { UnitLine } from '../../../entities/unit/parts';
+import { useRead } from '../../../shared/api/reads';
+import { useFormat } from '../../../shared/i18n';
+import {
+  Caption,
+  Card,
+  CardSlice,
+  Footer,
+  List,
+  Loaded,
+  Money,
+  Notice,
+  WaitingChip,
+} from '../../../shared/ui';
+
+function Bill({ bill, path }) {
+  const f = useFormat();
+  const units = useUnitsById();
+  const { can } = useViewer();
+  const { name, period, amount, rate, voidReason } = bill;
+  const header = (
+    <>
+      {voidReason && (
+        <Notice tone="red">{f.t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
+      )}
+      <Card gap="none">
+        <Caption>{chargeTitle(f, { kind: 'meter', name, period })}</Caption>
+        <Money value={amount} variant="display" struck={Boolean(voidReason)} />
+        <Caption>
+          {f.facts(
+            f.t('meters.readOn', { day: f.day(bill.readOn) }),
+            f.t('meters.dueOn', { day: f.day(bill.dueDate) }),
+          )}
+        </Caption>
+      </Card>
+    </>
+  );
+  const line = (reading, place) => (
+    <CardSlice {...place}>
+      <UnitLine
+        unit={units[reading.unitId]}
+        caption={entryNote(f, { reading: { ...reading, rate } })}
+        end={<Money bare value={reading.amount} />}
+      />
+    </CardSlice>
+  );
+  return (
+    <>
+      <List
+        header={header}
+        items={bill.readings}
+        keyOf={({ unitId }) => unitId}
+        renderItem={line}
+      />
+      {can('keepBooks') && !voidReason && (
+        <Footer>
+          {bill.locked ? (
+            <WaitingChip />
+          ) : (
+            <VoidButton what="meterBill" path={path} about={{ name, period, amount }} />
+          )}
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function MeterBill({ billId }) {
+  const path = usePaths().meterBills(billId);
+  return <Loaded query={useRead(path)}>{(bill) => <Bill bill={bill} path={path} />}</Loaded>;
+}
