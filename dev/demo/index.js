@@ -3,6 +3,7 @@ import { newDayJob } from '../../server/src/jobs/new-day.js';
 import { setUpBuilding } from '../harness/building.js';
 import { jasmineHouse } from './jasmine.js';
 import { LOGINS } from './logins.js';
+import { nileTower } from './nile.js';
 
 const KUWAITI_OWNERS = [
   'فهد العتيبي',
@@ -53,6 +54,6 @@ export async function seedDemo(server) {
     name: 'بيت العائلة',
     units: [{ label: '1' }, { label: '2' }],
   });
-  await goTo(today);
-  return { ...people, expired, kuwait: await salmiyaTower(server, admin) };
+  const nile = await nileTower(server, admin, { today, goTo });
+  return { ...people, ...nile, expired, kuwait: await salmiyaTower(server, admin) };
 }

@@ -76,8 +76,11 @@ async function live(server, seed) {
     onNewDay: [],
   };
 
+  const done = new Set();
   for (const index of range(STEPS)) {
-    const [name, operation] = any(OPERATIONS);
+    // Now and then one that has done nothing yet goes first, so that rare ones are not crowded out.
+    const waiting = index % 4 === 3 ? OPERATIONS.filter(([name]) => !done.has(name)) : [];
+    const [name, operation] = any(waiting.length > 0 ? waiting : OPERATIONS);
     const step = {
       ...world,
       unit: any(model.units),
@@ -87,7 +90,7 @@ async function live(server, seed) {
     try {
       const before = (await b.get('')).revision + model.today;
       await operation(step);
-      if ((await b.get('')).revision + model.today !== before) idle.delete(name);
+      if ((await b.get('')).revision + model.today !== before) done.add(name);
       const stored = await matchCharges(b, model);
       model.settle();
       await Promise.all(CHECKS.map(([, check]) => check({ ...step, stored })));
@@ -96,6 +99,7 @@ async function live(server, seed) {
       throw error;
     }
   }
+  for (const name of done) idle.delete(name);
   assert.deepEqual(await COMMANDS.recount.run(server.parts, b.id), ['Recounted 1, mended 0']);
 }
 

@@ -4,6 +4,7 @@ export * from './currency.js';
 export * from './days.js';
 export * from './digits.js';
 export * from './dues.js';
+export * from './entry-search.js';
 export * from './fee-plan.js';
 export * from './households.js';
 export * from './invite-code.js';

@@ -25,6 +25,8 @@ export function pathsIn({ id }) {
       [building, name, ...rest].join('/');
   return {
     building,
+    buildingId: id,
+    cashBook: `${building}/cash-book`,
     dashboard: `${building}/dashboard`,
     activity: `${building}/activity`,
     export: `${building}/export`,
@@ -46,6 +48,10 @@ export function pathsIn({ id }) {
     payments: under('payments'),
     expenses: under('expenses'),
     incomes: under('incomes'),
+    cashAccounts: under('cash-accounts'),
+    cashTransfers: under('cash-transfers'),
+    categories: under('categories'),
+    usualBills: under('usual-bills'),
     rules: under('recurring-charges'),
     collections: under('collections'),
     reports: under('reports'),

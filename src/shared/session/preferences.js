@@ -11,6 +11,7 @@ export const usePreferences = create(
       theme: 'system',
       unitsView: 'list',
       setUpBuildingIds: [],
+      cashAccounts: {},
     }),
     savedAs('preferences'),
   ),

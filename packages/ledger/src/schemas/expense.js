@@ -19,7 +19,7 @@ export const STANDARD_CATEGORIES = [...CATEGORIES, 'transferFee', 'shortage'];
 const category = z.union([z.enum(STANDARD_CATEGORIES), field.id]);
 
 /** How a share and the log name a category: a standard one by its key, an own one by its name. */
-export const categoryNameIn = ({ categories }, key) => categories[key]?.name ?? key;
+export const categoryNameIn = ({ categories }, key) => categories?.[key]?.name ?? key;
 
 const details = z.object({
   amount: field.amount,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cashAccountOf, parseAmount, searchText, searchWords } from '@sullam/ledger';
+import { cashAccountOf, entrySearchFor } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { addEntry, changeEntry, voidEntry } from '../../books/entries.js';
 import { bookPage } from '../../shared/book-page.js';
@@ -14,10 +14,8 @@ const shownTo = (viewer) => (viewer.can('readBooks') ? [...SHOWN, 'cashAccountId
 /** A building has few of these, so they are searched here. */
 async function matchingIds({ store, building, query }) {
   const incomes = await store.incomes.find({ buildingId: building.id }, { fields: SHOWN });
-  const words = searchWords(query.search);
-  const holds = ({ source, note, amount }, word) =>
-    searchText(source, note).includes(word) || parseAmount(word, building).value === amount;
-  return incomes.filter((one) => words.every((word) => holds(one, word))).map(({ id }) => id);
+  const matches = entrySearchFor(query.search, building);
+  return incomes.filter((one) => matches(one.amount, one.source, one.note)).map(({ id }) => id);
 }
 
 export async function listIncomes(ctx) {

@@ -47,7 +47,7 @@ function booksOf(viewer, { standing, openingBalance, remindedOn, reminderOpenedO
   return { openingBalance, remindedOn, reminderOpenedOn, ...standing, tenants };
 }
 
-const OWED = ['balance', 'status', 'toPay', 'caption'];
+const OWED = ['balance', 'status', 'toPay', 'usual', 'caption'];
 
 /** For a collector: whose door it is, and what to ask for. */
 const doorOf = ({ id, label, ownerName, archived, standing }) => ({
