@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { addExpense, goOffline } from './support/offline.js';
 import { tapAll } from './support/routines.js';
 import { expect, signUp, test } from './support/test.js';
@@ -23,6 +24,48 @@ test('a name given at sign-up is still known offline', async ({ open, server }) 
   ]);
   await phone.settled();
   await expect(phone.field('Your name')).toHaveCount(0);
+});
+
+test('set-up finishes after a lost answer, even if more was typed', async ({ open, server }) => {
+  const person = await server.signIn('Hala');
+  const phone = await open({ person }, UNROUTED);
+  await loseAnswers(phone, '**/buildings');
+  await phone.tap('Create building');
+  await phone.type('Building name', 'Jasmine');
+  await tapAll(phone, 'Next', 'Create building');
+  await expect(phone.page.getByRole('status')).toBeVisible();
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.tap('Back');
+  await phone.type('Building name', 'Jasmine House');
+  await tapAll(phone, 'Next', 'Create building');
+  await phone.sees('Your earlier try created the building', 'Fund balance');
+  expect((await person.get('/buildings')).items).toHaveLength(1);
+});
+
+test('a unit added offline is collected from', async ({ open, server }) => {
+  const b = await server.building();
+  const phone = await open(b, { at: '/app/units' });
+  await goOffline(phone);
+  await tapAll(phone, 'Add units', 'Paste or import a list');
+  await phone.type('Paste the rows here', 'Flat,Owner\n9,Rania');
+  await tapAll(phone, 'Add 1 unit', 'Save', '9 Rania', 'Record');
+  await phone.type('Amount', '200');
+  await phone.tap('Save payment');
+  await phone.reads('Payment', 'Waiting to sync');
+  await phone.setOffline(false);
+  await phone.sees('B-2027-0001');
+  expect((await b.balances())[9]).toBe(20000);
+});
+
+test('two switches flipped on a slow line both stay', async ({ open, server }) => {
+  const b = await server.building();
+  const phone = await open(b, { at: '/app/notice-preferences', ...UNROUTED });
+  await phone.settled();
+  await phone.page.route('**/me', (route) => delay(500).then(() => route.fallback()));
+  for (const index of [0, 1])
+    await phone.page.locator('[role=switch][aria-checked]').nth(index).click();
+  await expect.poll(async () => (await b.person.get('/me')).mutedTopics).toHaveLength(2);
+  await phone.page.unrouteAll({ behavior: 'wait' });
 });
 
 test('a waiting entry can be edited or discarded', async ({ open, server }) => {

@@ -5,6 +5,10 @@ import { queryClient } from '../../src/shared/api/query-client';
 import { useSession } from '../../src/shared/session';
 import { demo, launch } from './support/launch';
 
+// The app starts, and subscribes, once for all of this file's tests.
+let onChange;
+addNetworkStateListener.mockImplementation((listener) => (onChange = listener));
+
 test('a keychain that cannot be read at launch signs nobody out', async () => {
   getItemAsync.mockRejectedValueOnce(new Error('The keystore is busy'));
   await launch();
@@ -15,7 +19,6 @@ test('a keychain that cannot be read at launch signs nobody out', async () => {
 test('a change of signal strength fetches nothing, and a reconnection does', async () => {
   await launch();
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  const [[onChange]] = addNetworkStateListener.mock.calls;
   act(() => onChange({ isConnected: true }));
   expect(queryClient.isFetching()).toBe(0);
   act(() => [false, true].forEach((isConnected) => onChange({ isConnected })));

@@ -62,10 +62,11 @@ export const fromKeptLedgers = (paths, unitId) => ({
 export async function keepLedgers(building) {
   const paths = pathsIn(building);
   await queryClient.prefetchQuery({ ...ledgersOf(paths), staleTime: 0 });
-  rewriteReads(building, (data, [path]) => {
+  function newerOf(data, [path]) {
     const [, unitId] = /\/units\/([^/]+)\/ledger$/.exec(path) ?? [];
     const kept = unitId && keptLedger(paths, unitId);
     const isNewer = kept?.stamp?.revision > (data.pages?.[0].stamp?.revision ?? -1);
     return (isNewer && firstPage(kept)) || data;
-  });
+  }
+  rewriteReads(building, newerOf, 'inactive');
 }

@@ -34,8 +34,8 @@ const readsOf = (building) => ({
 });
 
 /** Changes the building's kept answers in place. Each stays as old, and as stale, as it was. */
-export function rewriteReads(building, rewrite) {
-  for (const query of queryClient.getQueryCache().findAll(readsOf(building))) {
+export function rewriteReads(building, rewrite, type = 'all') {
+  for (const query of queryClient.getQueryCache().findAll({ ...readsOf(building), type })) {
     const kept = query.state.data;
     const data = kept && replaceEqualDeep(kept, rewrite(kept, query.queryKey));
     if (data === kept) continue;
