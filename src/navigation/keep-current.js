@@ -33,16 +33,25 @@ export function KeepUserCurrent() {
   return null;
 }
 
+const accessOf = ({ role, unitIds, visibility }) => [role, unitIds, visibility[role]];
+
 /** Follows all the user's buildings: their renewals, and the figures of those that are not open. */
 export function KeepBuildingsCurrent() {
   const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useQuery(readOf(paths.buildings));
   const buildings = isFetchedAfterMount && isSuccess && data.items;
+  const known = useRef(data?.items ?? []);
   useEffect(() => {
     if (!buildings) return undefined;
     const work = new AbortController();
     for (const building of buildings)
       if (building.subscriptionStatus !== 'expired') resumeEntries(building);
     const openId = useSession.getState().building?.id;
+    // What was kept of a building goes when the user has left it, or may now see less of it.
+    for (const before of known.current.filter(({ id }) => id !== openId)) {
+      const now = buildings.find(({ id }) => id === before.id);
+      if (!now || !isEqual(accessOf(now), accessOf(before))) forgetBuilding(before);
+    }
+    known.current = buildings;
     keepOthers(
       buildings.filter(({ id }) => id !== openId),
       work.signal,
@@ -65,8 +74,6 @@ function useTurnOfDay() {
     last.current = today;
   }, [today]);
 }
-
-const accessOf = ({ role, unitIds, visibility }) => [role, unitIds, visibility[role]];
 
 export function KeepBuildingCurrent({ building }) {
   // The session keeps the server's own answer. The outbox is laid over it on the way to the screens.

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { readOf, revisionOf, useItems, useRead } from '../../shared/api/reads';
 import { usePaths } from '../building/hooks';
 import { keptLedger } from './kept-ledgers';
-import './new-units';
 
 export const useUnits = () => useItems(usePaths().units());
 

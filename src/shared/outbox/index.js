@@ -144,7 +144,7 @@ function watch(id, onSent) {
  * It is stored first. Then it waits a moment for the server: a refusal in that time is thrown for
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.
  */
-export async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
+async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
   const { id, name, currency, decimals } = useSession.getState().building;
   const entry = {
     method: 'post',

@@ -5,11 +5,13 @@ import { isUnsent, readyAndHeld } from './order.js';
 // A new entry is painted before it is sent, or a quick answer would hold that frame up.
 const PAINT_MS = 20;
 const FAULTS_TO_SET_ASIDE = 3;
+const PHOTO_FAULTS = ['storage_unavailable', 'upload_too_slow', 'too_many_requests'];
 
 const backoff = (failures) => Math.min(60_000, 500 * 2 ** failures) * (0.75 + Math.random() / 4);
 
 /** The server is up and fails on this one entry, so those behind it may well get through. */
-const isOwnFault = ({ status, code }) => status === 500 || code === 'storage_unavailable';
+const isOwnFault = ({ status, code, details }) =>
+  status === 500 || Boolean(details?.ofPhoto && PHOTO_FAULTS.includes(code));
 
 const alreadySent = () => new Failure({ code: 'already_sent' });
 
