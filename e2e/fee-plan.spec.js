@@ -182,5 +182,6 @@ test('a typed fund of 850 is still 850 after the currency changes', async ({ ope
   await phone.type('Cash in the fund then', '850');
   await phone.pick('Currency', 'Kuwaiti');
   await phone.tap('Save');
+  await phone.giveReason('Counted again', 'Save');
   await expect.poll(() => b.get('')).toMatchObject({ currency: 'KWD', openingFund: 850_000 });
 });

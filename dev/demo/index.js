@@ -31,6 +31,17 @@ async function salmiyaTower(server, admin) {
     units,
   });
   await b.post('/dues', { period: periodOf(b.today()), total: 160_000, splitMode: 'area' });
+  await b.post('/meter-bills', {
+    name: 'المياه',
+    period: addMonths(b.today(), -1),
+    dueDate: b.today(),
+    rate: 175,
+    readings: Object.values(b.ids).map((unitId, i) => ({
+      unitId,
+      previous: 310 + 47 * i,
+      current: 328.5 + 49 * i,
+    })),
+  });
   for (const { label, balance } of (await b.units()).slice(0, 4)) await b.pay(label, -balance);
   await b.spend(37_250, { category: 'cleaning', vendor: 'شركة الخليج للنظافة' });
   return b;

@@ -60,9 +60,7 @@ function billsOf(month) {
 async function liveMonth(b, { period, index, monthsLeft, today, goTo }) {
   const dayOf = (day) => addDays(firstDayOf(period), day - 1);
   await goTo(dayOf(1));
-  await b.bill(period, pounds(500), {
-    overrides: Object.fromEntries(SHOPS.map((label) => [b.ids[label], pounds(750)])),
-  });
+  await b.bill(period, pounds(500));
   await goTo(dayOf(28));
   for (const [i, { label, balance }] of (await b.units()).entries()) {
     const date = [dayOf(1 + ((i * 5 + index) % 12)), today].sort()[0];
@@ -93,7 +91,7 @@ async function liveToday(b, { owner, resident }, today) {
   await b.post(`/charges/${(await b.chargeOf('محل ب', period)).id}/void`, {
     reason: 'اتفقنا على تأجيل الموعد',
   });
-  await b.bill(period, pounds(750), { dueDate: addDays(today, 6) });
+  await b.bill(period, pounds(500), { dueDate: addDays(today, 6) });
   await b.post('/collections', {
     name: 'دهان الواجهة',
     total: pounds(36000),
@@ -120,6 +118,9 @@ export async function jasmineHouse(server, admin, { today, goTo }) {
   await b.subscribe();
   await b.subscribe();
   await b.patch('', { howToPay: 'محفظة إلكترونية: 01000000005\nأو نقدًا لأمين الصندوق، شقة ٥' });
+  const [flats, shops] = [Object.values(b.ids).slice(0, 22), SHOPS.map((label) => b.ids[label])];
+  await b.post('/unit-types', { name: 'محل', factor: 1.5, unitIds: shops });
+  await b.post('/unit-groups', { name: 'مستخدمو المصعد', unitIds: flats });
   await b.post('/recurring-charges', {
     name: 'تأمين المصعد',
     total: pounds(4800),

@@ -280,3 +280,10 @@ test('a correction and the fee plan that comes with it are saved together, or no
   await b.put('/dues/2027-05', correction({ amountPerUnit: 50 }));
   assert.deepEqual(await billedOn(b, '2027-06-01'), [50, 50, 50, 50]);
 });
+
+test('a lasting fee for a unit that was only billed late moves nobody else', async () => {
+  const b = await automatic(() => ({ total: 2000, splitMode: 'equal' }));
+  await b.post('/dues', { period: '2027-06', unitIds: [b.ids.A, b.ids.B] });
+  await b.post('/dues', { period: '2027-06', overrides: { [b.ids.D]: 100 }, fromNowOn: true });
+  assert.deepEqual(await billedOn(b, '2027-07-01'), [500, 500, 500, 100]);
+});

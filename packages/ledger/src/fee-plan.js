@@ -118,17 +118,25 @@ export function cycleAway(plans, period, steps) {
 }
 
 /**
- * Each unit's fee for a cycle in which the others are already `billed`. Once those have shared the
- * plan's whole total, a newcomer pays what its equals did, and not a share of the same total.
+ * If the units that are `billed` shared the plan's total among fewer than there are now: the middle
+ * one's share `before`, and what it would be `now`. The middle one, since any may have had an exception.
  */
+export function shareBeforeNewcomers(units, plan, billed) {
+  if (!plan.total || plan.splitMode === 'custom') return undefined;
+  const shares = feesUnder(units, plan)
+    .filter(({ unitId, amount }) => amount > 0 && billed[unitId] && !(unitId in plan.fixedFees))
+    .map(({ unitId, amount }) => ({ now: amount, before: billed[unitId] }))
+    .sort((a, b) => a.before / a.now - b.before / b.now);
+  const middle = shares[Math.floor((shares.length - 1) / 2)];
+  return middle?.before > middle?.now + 1 ? middle : undefined;
+}
+
+/** Each unit's fee for a cycle in which others are `billed`: a newcomer pays what its equals did. */
 export function feesToJoin(units, plan, billed) {
-  const fees = feesUnder(units, plan);
-  const isShare = ({ unitId }) => !(unitId in plan.fixedFees);
-  const before = fees.filter((fee) => isShare(fee) && billed[fee.unitId]);
-  const [planned, raised] = [sumOf(before), sumOf(before, ({ unitId }) => billed[unitId])];
-  if (!plan.total || plan.splitMode === 'custom' || planned === 0 || raised < plan.total)
-    return fees;
-  return fees.map((fee) =>
-    isShare(fee) ? { ...fee, amount: inProportion(fee.amount, planned, plan.total) } : fee,
+  const share = shareBeforeNewcomers(units, plan, billed);
+  return feesUnder(units, plan).map((fee) =>
+    share && !(fee.unitId in plan.fixedFees)
+      ? { ...fee, amount: inProportion(fee.amount, share.now, share.before) }
+      : fee,
   );
 }

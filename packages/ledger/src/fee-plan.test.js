@@ -9,7 +9,8 @@ const shared = { cycleMonths: 1, total: 2000, splitMode: 'equal', fixedFees: {} 
 test('a newcomer pays what its equals did, and a unit that was only not billed yet its share', () => {
   const feeOfE = (billed) => feesToJoin(units, shared, billed).at(-1).amount;
   assert.equal(feeOfE({ A: 500, B: 500, C: 500, D: 500 }), 500);
-  assert.equal(feeOfE({ A: 400, B: 400 }), 400);
+  assert.equal(feeOfE({ B: 900, C: 500, D: 500 }), 500);
+  assert.equal(feeOfE({ A: 900, B: 400 }), 400);
 });
 
 test('another cycle costs the same for each month, and custom amounts still add up', () => {

@@ -1,4 +1,11 @@
-import { billableUnits, hasAmounts, periodsIn, withOwnFees } from '@sullam/ledger';
+import {
+  billableUnits,
+  hasAmounts,
+  periodsIn,
+  previewOf,
+  shareBeforeNewcomers,
+  withOwnFees,
+} from '@sullam/ledger';
 import { isEqual } from 'es-toolkit';
 import { addPlan, termsOf } from '../fee-plan/plans.js';
 
@@ -9,8 +16,9 @@ async function saveIfNew(ctx, before, after, runId) {
 /** Gives these units these fees from this cycle on, under the plans already set for later months too. */
 export async function keepOwnFees(ctx, { plans, units }, month, amounts, runId) {
   const { plan, period } = month.cycle;
-  const billed = new Set(month.charges.map(({ unitId }) => unitId));
-  const newcomers = billed.size > 0 ? Object.keys(amounts).filter((id) => !billed.has(id)) : [];
+  const billed = previewOf(month.charges);
+  const hasNewcomers = plan && shareBeforeNewcomers(units, plan, billed);
+  const newcomers = hasNewcomers ? Object.keys(amounts).filter((id) => !billed[id]) : [];
   const affected = [
     ...(plan ? [{ ...plan, from: period }] : []),
     ...plans.filter(({ from }) => from > period),

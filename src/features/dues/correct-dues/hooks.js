@@ -11,7 +11,7 @@ import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths } from '../../../entities/building/hooks';
-import { startFrom } from '../../../entities/fee-plan/terms';
+import { feesOf, startFrom } from '../../../entities/fee-plan/terms';
 import { useFees } from '../../../entities/fee-plan/use-fees';
 import { useFinish, useLedgerForm } from '../../../shared/ui';
 import { correctDues } from './api';
@@ -40,15 +40,19 @@ export function useCorrection(units, plans, shown) {
   const was = sumOf(month.charges);
   const total = was + sumOf(changed, ({ unitId, amount }) => amount - (before[unitId] ?? 0));
 
-  const canLast = changed.length > 0 && plan?.cycleMonths === month.months;
+  const planned = feesOf(units, plan).previewed ?? {};
+  const canLast =
+    plan?.cycleMonths === month.months &&
+    changed.some(({ unitId, amount }) => amount !== (planned[unitId] ?? 0));
   const isNewFee = !fees.hasPlanTerms && (fees.mode !== start.mode || fees.amount !== start.amount);
   // The plan that this month made is put right along with it.
   const remakesPlan = isNewFee && plan?.madeByRun && plan.from === month.period;
   const fromNowOn = canLast && Boolean(lasts ?? remakesPlan);
 
   function lasting() {
-    if (!isNewFee) return { fromNowOn };
     const { terms, fixedFees, typed, zeros } = fees.draft;
+    const areOwnFees = changed.every(({ unitId }) => unitId in typed || unitId in zeros);
+    if (areOwnFees) return { fromNowOn };
     const isChanged = (_, id) => id in amounts;
     const next = { ...terms, fixedFees: { ...fixedFees, ...pickBy(zeros, isChanged) } };
     return {

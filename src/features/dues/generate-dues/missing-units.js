@@ -1,4 +1,11 @@
-import { dueDateIn, duesDrafts, feesToJoin, previewOf, withOwnFees } from '@sullam/ledger';
+import {
+  dueDateIn,
+  duesDrafts,
+  feesToJoin,
+  previewOf,
+  shareBeforeNewcomers,
+  withOwnFees,
+} from '@sullam/ledger';
 import { mapValues, sum } from 'es-toolkit';
 import { useState } from 'react';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
@@ -45,9 +52,9 @@ export function useMissingUnits(units, cycle, month) {
   // Under a total a newcomer either adds to it or lowers everyone's share, so neither is assumed.
   const isUndecided = differs && Boolean(plan.total) && lasts === null;
   const fromNowOn = differs && Boolean(lasts);
-  const later = fromNowOn
-    ? feesOf(units, withOwnFees(units, plan, overrides, Object.keys(overrides)))
-    : usual;
+  const newcomers =
+    fromNowOn && shareBeforeNewcomers(units, plan, month.billed) ? Object.keys(overrides) : [];
+  const later = fromNowOn ? feesOf(units, withOwnFees(units, plan, overrides, newcomers)) : usual;
 
   async function generate() {
     const customAmounts = previewOf(

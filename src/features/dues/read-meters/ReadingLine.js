@@ -48,6 +48,8 @@ export function ReadingLine({ row, place, onChange, onMore, inputOf, ...remark }
   const field = (name) => (
     <NumberField
       size="compact"
+      // A browser selects a moment after the focus, and would swallow a quick first digit.
+      selectTextOnFocus={false}
       label={f.t(`meters.${name}For`, { unit })}
       value={values[name]}
       onChange={(value) => onChange({ [name]: value })}

@@ -34,7 +34,7 @@ function FactorField({ error, ...props }) {
 }
 
 export function TypeForm({ feePlan, units, typeId, entry }) {
-  const { text } = useFormat();
+  const { t, text, facts } = useFormat();
   const type = useOpenedRow(feePlan.types, typeId);
   const unitIds = units.filter((unit) => unit.typeId === typeId).map(({ id }) => id);
   return (
@@ -43,7 +43,9 @@ export function TypeForm({ feePlan, units, typeId, entry }) {
       saved={type && { ...type, unitIds }}
       entry={entry}
       units={units}
-      captionOf={({ typeName }) => text(typeName)}
+      captionOf={({ id, typeName }) =>
+        facts(text(typeName), id in feePlan.fixedFees && t('feePlan.fixedOverType'))
+      }
       moreFields={(form) => <Bound form={form} name="factor" as={FactorField} />}
     />
   );
