@@ -110,11 +110,12 @@ test('a second import shows each change, and a new unit goes where its label bel
   await phone.setOffline(true);
   await tapAll(phone, 'Add 1 unit · Update 2 units', 'Save');
   await phone.giveReason('From the old notebook', 'Save');
-  await expect(phone.page.getByRole('button', { name: /Mona|Rania|Sami/ })).toHaveText([
-    /Mona/,
-    /Rania/,
-    /Sami/,
-  ]);
+  // The list reuses its rows, so only their places on screen give their order.
+  const topOf = async (label) => (await phone.control(label).boundingBox()).y;
+  await expect(async () => {
+    expect(await topOf('23A')).toBeGreaterThan(await topOf('23'));
+    expect(await topOf('23A')).toBeLessThan(await topOf('24'));
+  }).toPass();
   await phone.setOffline(false);
   await expect
     .poll(() => unitsOf(b, 'ownerName', 'balance'))
