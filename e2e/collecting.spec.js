@@ -5,12 +5,6 @@ import { expect, test } from './support/test.js';
 
 const NOTEBOOK = { at: '/app/units', unitsView: 'notebook' };
 
-const waive = async (b, label, period, amount) => {
-  const { items } = await b.get(`/charges?period=${period}`);
-  const { id } = items.find(({ unitId }) => unitId === b.ids[label]);
-  await b.post(`/charges/${id}/waivers`, { amount, reason: 'Hardship' });
-};
-
 const collectForLift = (b, dueDate) =>
   b.post('/collections', {
     name: 'Lift',
@@ -28,7 +22,8 @@ test('in January the notebook shows December, each state, and the way to a recei
   const b = await server.building();
   await b.bill('2027-12', 50000, { through: '2028-01' });
   await b.pay('A', 50000);
-  await waive(b, 'B', '2027-12', 50000);
+  const { id } = await b.chargeOf('B', '2027-12');
+  await b.post(`/charges/${id}/waivers`, { amount: 50000, reason: 'Hardship' });
   await (await b.admit('owner', ['C'])).transfer('C', 50000);
   const phone = await open(b, NOTEBOOK);
   await phone.reads('Unit B Dec', 'Waived');

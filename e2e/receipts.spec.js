@@ -69,6 +69,9 @@ test('scanning says valid, invalid, voided or cannot check', async ({ open, serv
   }
   await scan(verifyUrl, 'Valid receipt', 'EGP 432.10', 'Unit C', '10 May 2027');
   await scan(verifyUrl.replace(/.{4}$/, 'ffff'), 'Invalid receipt');
+  const foreign = await (await server.building({ name: 'Palm Court' })).pay('A', 100);
+  await scan(foreign.verifyUrl, "Another building's receipt", 'Palm Court');
+  await phone.seesNo('Valid receipt');
   await b.post(`/payments/${id}/void`, { reason: 'Slip' });
   await scan(verifyUrl, 'Voided receipt');
   await phone.setOffline(true);
@@ -97,7 +100,10 @@ test('a rejected payment is resent without retyping, and confirmed for what arri
   await admin.tap('Another amount arrived');
   await admin.type('Amount', '475');
   await admin.tap('Confirm');
-  await resident.sees('EGP 475 for Unit B is confirmed');
+  await resident.sees('EGP 475 for Unit B is confirmed, not the EGP 480');
+  await resident.page.goto(`/app/receipt?paymentId=${id}`);
+  await resident.sees('Open the one that replaces it');
+  await resident.seesNo('Correct and resend');
 });
 
 test('reminders reach members through the polling fake, and others by WhatsApp', async ({

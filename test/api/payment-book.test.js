@@ -58,6 +58,29 @@ test('a payment is moved in one step, and a paid month leads to its receipt', as
   assert.deepEqual([await covering('A'), await covering('B')], [[], [moved.id]]);
 });
 
+test('a month of an opening debt leads to the payments that covered it', async () => {
+  const openingMonths = ['2027-02', '2027-03'].map((period) => ({ period, amount: 300 }));
+  const b = await server.building({ units: [{ label: 'A', openingBalance: -700, openingMonths }] });
+  for (const amount of [100, 350, 250]) await b.pay('A', amount);
+  const covering = async (period) =>
+    (await b.get(`/payments?unitId=${b.ids.A}&covers=${period}`)).items.map(({ amount }) => amount);
+  assert.deepEqual([await covering('2027-02'), await covering('2027-03')], [[350], [250, 350]]);
+});
+
+test('Home counts a waived unit as neither paid nor collected', async () => {
+  const b = await server.building();
+  await b.bill('2027-05', 500);
+  await b.post(`/charges/${(await b.chargeOf('A', '2027-05')).id}/waivers`, {
+    amount: 500,
+    ...because,
+  });
+  const { month, statusCounts } = await b.get('/dashboard');
+  assert.deepEqual(
+    [month.collected, month.expected, statusCounts],
+    [0, 1500, { waived: 1, behind: 3 }],
+  );
+});
+
 test('an owner pays two flats with one photo and one confirmation, and resends a payment once', async () => {
   const b = await server.building();
   const owner = await b.admit('owner', ['A', 'B']);

@@ -15,6 +15,7 @@ const WORDS = {
   reason: (f, reason) => f.text(reason),
   receiptNo: (f, number) => f.code(number),
   role: (f, role) => f.t(`members.role.${role}`),
+  sent: (f, amount) => f.money(amount),
 };
 
 /** The details of a logged action, a notification or a queued write, each put into words. */

@@ -1,4 +1,5 @@
 import { withoutMarks } from '@sullam/ledger';
+import { changeLines } from '../../features/buildings/read-activity/changes';
 import { chequeWords } from '../../features/payments/show-receipt/wording';
 import { createFormat } from './format';
 import { i18n } from './i18next';
@@ -55,6 +56,22 @@ test('months run together, and only other years are named', () => {
   expect(en.months(['2026-11', '2026-12', '2027-01', '2027-02', '2027-05'])).toBe(
     'November 2026 to February and May',
   );
+});
+
+test('a logged edit says which unit changed and how', () => {
+  const units = { a: { label: '1' }, b: { label: '2' } };
+  const before = { customAmounts: { a: 100, b: 200 }, unitIds: ['a'], receiptFileId: 'old' };
+  const after = { customAmounts: { a: 100, b: 300 }, unitIds: ['b'], receiptFileId: 'new' };
+  expect(
+    changeLines(en, { before, after }, units).map((line) =>
+      withoutMarks(line).replaceAll('\u00a0', ' '),
+    ),
+  ).toEqual([
+    'Custom amounts · Flat 2: from EGP 2 to EGP 3',
+    'Units: added Flat 2',
+    'Units: removed Flat 1',
+    'Receipt photo: replaced',
+  ]);
 });
 
 test('amounts are written out as on a cheque', () => {

@@ -24,7 +24,7 @@ export async function raiseCollection(ctx) {
   const units = await allUnits(ctx);
   const drafts = instalmentsOf(sharesFor(units, ctx.body), dueDate, instalments, ctx.body);
   await raiseCharges(ctx, units, { kind: 'collection', sourceId: id, name, ownersPay }, drafts);
-  ctx.log('collection.raised', { name, amount: total });
+  ctx.log('collection.raised', { collectionId: id, name, amount: total });
   return ctx.store.collections.insert({
     id,
     buildingId: ctx.building.id,
@@ -42,6 +42,11 @@ export async function voidCollection(ctx) {
   const collection = await findRowToVoid(ctx, 'collections', ctx.params.collectionId);
   await ctx.store.collections.update({ id: collection.id }, { voidReason: reason });
   await voidCharges(ctx, await liveCharges(ctx, instalmentsIn(collection)), reason);
-  ctx.log('collection.voided', { name: collection.name, amount: collection.total, reason });
+  ctx.log('collection.voided', {
+    collectionId: collection.id,
+    name: collection.name,
+    amount: collection.total,
+    reason,
+  });
   return { ...collection, voidReason: reason };
 }

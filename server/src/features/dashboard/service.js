@@ -1,4 +1,4 @@
-import { isListed, periodOf, totalsOf } from '@sullam/ledger';
+import { isListed, periodOf, shownStatusOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
 import { latestExpenses } from '../expenses/reading.js';
 import { unsettledTwins } from '../payments/twins.js';
@@ -22,7 +22,7 @@ async function figuresOf(ctx) {
       id,
       archived,
       balance,
-      status: caption.kind === 'nothingBilled' ? 'unbilled' : status,
+      status: shownStatusOf({ status, caption }),
     }))
     .filter(isListed);
   if (!viewer.seesTotals(listed)) return WITHHELD;

@@ -5,7 +5,7 @@ export const notebookRoutes = [
   {
     on: 'GET B/notebook/:year',
     summary:
-      'Gives `{ months, rows }`: totals for each month, and for each unit its `earlier` debt, 12 `states` and what is `left`.',
+      'Gives `{ months, rows }`: totals for each month, and for each unit its `earlier` debt, 12 `states`, what is `left`, and any open `instalments` of later months.',
     access: 'readBooks',
     params: yearSchema,
     run: (ctx) => showNotebook(ctx, periodsOfYear(ctx.params.year)),

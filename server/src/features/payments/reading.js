@@ -1,15 +1,10 @@
-import {
-  cashAccountOf,
-  lastMonthOf,
-  paymentSearchFor,
-  receiptSuffix,
-  spanOf,
-} from '@sullam/ledger';
+import { cashAccountOf, paymentSearchFor, receiptSuffix, spanOf } from '@sullam/ledger';
 import { keyBy, mapValues, pick } from 'es-toolkit';
 import { given } from '../../shared/changes.js';
 import { NEWEST_FIRST, mapPage, pageOf, wholeList } from '../../shared/paging.js';
 import { found } from '../../shared/refusals.js';
 import { allUnits } from '../units/lookup.js';
+import { coveringIds, refundedOf } from './covering.js';
 import { daysAround } from './twins.js';
 
 const OUTLINE = ['id', 'buildingId', 'unitId', 'amount', 'date', 'method', 'status', 'byTenant'];
@@ -55,7 +50,11 @@ export async function findPayment(ctx, id = ctx.params.paymentId) {
   return found(payment && seenBy(ctx, payment) && payment);
 }
 
-export const showPayment = async (ctx) => presentPayment(ctx, await findPayment(ctx));
+export async function showPayment(ctx) {
+  const payment = await findPayment(ctx);
+  const refunded = ctx.viewer.can('keepBooks') ? await refundedOf(ctx, payment) : undefined;
+  return { ...presentPayment(ctx, payment), refunded };
+}
 
 /** Narrows a filter to the payments that can be the caller's business. */
 function withinReach({ membership, viewer }, where) {
@@ -80,20 +79,6 @@ async function matchingIds(ctx, where) {
     .map(({ id }) => id);
 }
 
-/** The ids of the payments that cover a unit's charges of one month. */
-async function coveringIds({ store, building, query: { unitId = null, covers } }) {
-  const charges = await store.charges.find(
-    { buildingId: building.id, unitId, period: { lte: covers } },
-    { fields: ['id', 'period', 'months'] },
-  );
-  const chargeId = charges.filter((charge) => lastMonthOf(charge) >= covers).map(({ id }) => id);
-  const sums = await store.coverage.sums(
-    { chargeId, paymentId: { isSet: true } },
-    { by: ['paymentId'] },
-  );
-  return sums.filter(({ amount }) => amount > 0).map(({ paymentId }) => paymentId);
-}
-
 export async function listPayments(ctx) {
   const { store, building, viewer, query } = ctx;
   const [gte, lte] = query.period ? spanOf(query.period) : [];
@@ -102,7 +87,7 @@ export async function listPayments(ctx) {
     ...pick(query, ['status', 'unitId', 'method']),
     date: { gte, lte },
     receiptNo: query.receiptNo && { endsWith: receiptSuffix(query.receiptNo) ?? '?' },
-    id: query.covers && (await coveringIds(ctx)),
+    id: query.covers && (await coveringIds(ctx, query)),
   });
   if (query.search || !viewer.can('readBooks')) where.id = await matchingIds(ctx, where);
   const [page, [counted]] = await Promise.all([

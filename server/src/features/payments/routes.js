@@ -57,7 +57,8 @@ export const paymentRoutes = [
   },
   {
     on: 'GET B/payments/:paymentId',
-    summary: 'Gives the payment, with its frozen `receipt` and the `verifyUrl` for its QR.',
+    summary:
+      'Gives the payment, with its frozen `receipt` and the `verifyUrl` for its QR. An admin is told how much of it was `refunded`.',
     access: 'member',
     run: showPayment,
   },

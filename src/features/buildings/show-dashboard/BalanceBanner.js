@@ -15,7 +15,9 @@ export function BalanceBanner({ units }) {
   if (units.length === 0) return <Text tone="onBanner">{f.t('units.noneLinked')}</Text>;
   const owing = units.filter((unit) => ownBalanceOf(unit) < 0);
   const owesSeveral = owing.length > 1;
-  const paysSeveral = units.filter(({ toPay }) => toPay > 0).length > 1;
+  const paysSeveral =
+    units.filter(({ toPay, pending, waitingAmount = 0 }) => toPay > pending + waitingAmount)
+      .length > 1;
   return (
     <>
       {owesSeveral && (
@@ -26,7 +28,7 @@ export function BalanceBanner({ units }) {
           <Money value={-sumOf(owing, ownBalanceOf)} variant="display" tone="onBanner" />
         </Stack>
       )}
-      <Columns least={150}>
+      <Columns least={owesSeveral ? 130 : 150}>
         {units.map((unit) => (
           <Tap key={unit.id} onPress={() => navigate('Unit', { unitId: unit.id })}>
             <Text variant="caption" tone="onBannerMuted">

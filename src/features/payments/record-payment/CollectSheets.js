@@ -2,10 +2,13 @@ import { useState } from 'react';
 import { StatusChip } from '../../../entities/unit/parts';
 import { titleOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
-import { Button, FormSheet } from '../../../shared/ui';
+import { Button, FormSheet, List } from '../../../shared/ui';
 import { usePaymentForm } from './hooks';
 import { HowAndWhen, PayerAndNote, PaymentFields } from './PaymentFields';
-import { AmountLines, useSeveralPayments } from './several';
+import { AmountLine, AmountLines, Total, useSeveralPayments } from './several';
+
+// A longer round fills the screen, and draws only the lines in view.
+const SHORT_ROUND = 8;
 
 export function CollectSheet({ unit, through, onClose }) {
   const f = useFormat();
@@ -34,17 +37,36 @@ export function CollectSheet({ unit, through, onClose }) {
 export function CollectManySheet({ chosen, onDone, onClose }) {
   const { t } = useFormat();
   const several = useSeveralPayments(chosen);
+  const isLong = chosen.length > SHORT_ROUND;
+  const header = (
+    <>
+      <HowAndWhen form={several.form} />
+      <Total value={several.total} />
+    </>
+  );
   return (
     <FormSheet
       writes
+      list={isLong}
       title={t('notebook.collectFrom', { count: chosen.length })}
       action={t('payments.recordMany', { count: several.count })}
       form={several.form}
       onSave={async (values) => (await several.record(values)) !== false && onDone()}
       onClose={onClose}
     >
-      <HowAndWhen form={several.form} />
-      <AmountLines several={several} />
+      {isLong ? (
+        <List
+          still
+          header={header}
+          items={several.units}
+          renderItem={(unit, place) => <AmountLine form={several.form} unit={unit} {...place} />}
+        />
+      ) : (
+        <>
+          {header}
+          <AmountLines several={several} />
+        </>
+      )}
     </FormSheet>
   );
 }

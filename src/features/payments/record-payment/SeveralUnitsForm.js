@@ -5,7 +5,7 @@ import { useFormat } from '../../../shared/i18n';
 import { PhotoField } from '../../../shared/photos/PhotoField';
 import { Bound, Button, Card, Footer, Page, TextField, useFinish } from '../../../shared/ui';
 import { HowAndWhen } from './PaymentFields';
-import { AmountLines, useSeveralPayments } from './several';
+import { AmountLines, Total, useSeveralPayments } from './several';
 
 /** An owner of several units sends in one transfer for them all, with one photo. */
 export function SeveralUnitsForm({ units, onOne }) {
@@ -26,6 +26,7 @@ export function SeveralUnitsForm({ units, onOne }) {
     <>
       <Page still>
         <Card>
+          <Total value={several.total} />
           <AmountLines several={several} />
           <Bound form={form} name="proofFileId" as={PhotoField} label={t('payments.proof')} />
           <HowAndWhen form={form} />

@@ -64,13 +64,14 @@ export function useSeveralPayments(chosen) {
   return { form, units, record, count: paying.length, total: sumOf(paying, ({ id }) => typed[id]) };
 }
 
-function AmountLine({ form, unit, ...place }) {
+export function AmountLine({ form, unit, ...place }) {
   const f = useFormat();
   const title = f.unit(unit.label);
   const { name } = accountOf(unit, usualPayerOf(unit), useToday());
   const amount = (
     <View style={styles.field}>
       <Bound
+        key={unit.id}
         form={form}
         name={`amounts.${unit.id}`}
         as={AmountField}
@@ -93,25 +94,28 @@ function AmountLine({ form, unit, ...place }) {
   );
 }
 
-export function AmountLines({ several: { form, units, total } }) {
+export function Total({ value }) {
   return (
-    <>
-      <Stack gap="none">
-        <Caption>{useFormat().t('common.total')}</Caption>
-        <Money value={total} variant="display" />
-      </Stack>
-      <Stack gap="none">
-        {units.map((unit, index) => (
-          <AmountLine
-            key={unit.id}
-            form={form}
-            unit={unit}
-            first={index === 0}
-            last={index === units.length - 1}
-          />
-        ))}
-      </Stack>
-    </>
+    <Stack gap="none">
+      <Caption>{useFormat().t('common.total')}</Caption>
+      <Money value={value} variant="display" />
+    </Stack>
+  );
+}
+
+export function AmountLines({ several: { form, units } }) {
+  return (
+    <Stack gap="none">
+      {units.map((unit, index) => (
+        <AmountLine
+          key={unit.id}
+          form={form}
+          unit={unit}
+          first={index === 0}
+          last={index === units.length - 1}
+        />
+      ))}
+    </Stack>
   );
 }
 

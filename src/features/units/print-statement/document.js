@@ -4,6 +4,8 @@ import { titleOf } from '../../../entities/unit/status';
 import { readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
 
+const SHORT_AMOUNT = 7;
+
 /** A column for what was charged, one for what was paid, and one for waivers if there are any. */
 function entriesTable(f, entries, { title, withBalance }) {
   const { t } = f;
@@ -12,9 +14,10 @@ function entriesTable(f, entries, { title, withBalance }) {
   const sides = ['charged', 'paid', 'waived'].filter(
     (side) => (withBalance && side !== 'waived') || entries.some((entry) => sideOf(entry) === side),
   );
+  const width = entries.some(({ effect }) => f.amount(effect).length > SHORT_AMOUNT) ? 14 : 11;
   const amounts = [
-    ...sides.map((side) => ({ title: t(`ledger.side.${side}`), width: 13, align: 'end' })),
-    ...(withBalance ? [{ title: t('units.side.balance'), width: 17, align: 'end' }] : []),
+    ...sides.map((side) => ({ title: t(`ledger.side.${side}`), width, align: 'end' })),
+    ...(withBalance ? [{ title: t('units.side.balance'), width: width + 6, align: 'end' }] : []),
   ];
   return table({
     title,
