@@ -12,6 +12,7 @@ test('a refused waiver and a refused refund are corrected, and land once', async
   await phone.tap('May dues');
   await phone.tap('Waive');
   await goOffline(phone);
+  await phone.type('Amount', '500');
   await phone.giveReason('Away all month', 'Save');
   await phone.seesNo('At most');
   const { id } = await b.chargeOf('A', '2027-05');

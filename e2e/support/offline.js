@@ -20,6 +20,7 @@ export async function addExpense(phone, vendor, withPhoto) {
   if (withPhoto) await phone.attachPhoto();
   await phone.tap('Save expense');
   await phone.reads(vendor, 'Waiting to sync');
+  await expect(phone.page).not.toHaveURL(/record-expense/);
 }
 
 export async function openRefused(phone) {

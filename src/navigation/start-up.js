@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { readInviteCode } from '@sullam/ledger';
 import { focusManager } from '@tanstack/react-query';
-import { once } from 'es-toolkit';
+import { once, throttle } from 'es-toolkit';
 import { loadAsync } from 'expo-font';
 import { Image } from 'expo-image';
 import { addEventListener as addLinkListener, clearInitialURL, getLinkingURL } from 'expo-linking';
@@ -26,6 +26,8 @@ import { clearToasts } from '../shared/ui/toast';
 import { followBrowser } from './browser';
 
 preventAutoHideAsync();
+
+const FLICKER_MS = 5000;
 
 function catchUp() {
   flushOutbox();
@@ -53,7 +55,9 @@ function followLink(url) {
 function followDevice() {
   addLinkListener('url', ({ url }) => followLink(url));
   followNetwork();
-  useConnection.subscribe(({ online }, before) => online && !before.online && catchUp());
+  // A line that loses only some answers goes off and on all the time, and would start every read anew.
+  const catchUpCalmly = throttle(catchUp, FLICKER_MS);
+  useConnection.subscribe(({ online }, before) => online && !before.online && catchUpCalmly());
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') Promise.all([flushOutbox(), fetchAppUpdate()]);
