@@ -29,7 +29,7 @@ test('meters are typed straight down, carry on with no signal, query a jump and 
 
   await phone.field('New reading for Unit A').focus();
   await typeDown(phone, '173', '350');
-  await phone.sees('The reading for B is lower than the last.');
+  await phone.sees('The reading for Unit B is lower than the last.');
   await phone.tap('The meter of Unit B');
   await phone.tap('Meter replaced', 'switch');
   await phone.type('Old one ended at', '1500');

@@ -287,3 +287,9 @@ test('a lasting fee for a unit that was only billed late moves nobody else', asy
   await b.post('/dues', { period: '2027-06', overrides: { [b.ids.D]: 100 }, fromNowOn: true });
   assert.deepEqual(await billedOn(b, '2027-07-01'), [500, 500, 500, 100]);
 });
+
+test('a fixed fee that is kept costs the same for each month under a new cycle', async () => {
+  const b = await automatic(({ ids }) => ({ amountPerUnit: 500, fixedFees: { [ids.A]: 200 } }));
+  await b.put('/fee-plan', { from: '2027-06', cycleMonths: 3, amountPerUnit: 1500 });
+  assert.deepEqual(await billedOn(b, '2027-06-01'), [600, 1500, 1500, 1500]);
+});

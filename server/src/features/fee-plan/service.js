@@ -1,4 +1,4 @@
-import { billableUnits, cycleOf, feesUnder, sumOf } from '@sullam/ledger';
+import { billableUnits, cycleOf, feesUnder, overMonths, sumOf } from '@sullam/ledger';
 import { changesTo, checkSeen } from '../../shared/changes.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { setAutoDues } from '../dues/automatic.js';
@@ -20,11 +20,8 @@ export async function setFeePlan(ctx, request) {
   checkSeen({ id: plans.at(-1)?.id ?? null }, request);
   checkUnitIds(units, request);
   const before = termsOf(cycleOf(plans, from).plan ?? {});
-  const terms = termsOf({
-    cycleMonths: before.cycleMonths,
-    fixedFees: before.fixedFees,
-    ...request,
-  });
+  const { cycleMonths, fixedFees } = overMonths(before, request.cycleMonths ?? before.cycleMonths);
+  const terms = termsOf({ cycleMonths, fixedFees, ...request });
   checkBillable(units, terms);
   await addPlan(ctx, { from, ...terms }, { id });
   ctx.log('feePlan.changed', {

@@ -16,17 +16,6 @@ export function FeeForm({ units, feePlan, unsent }) {
   return (
     <>
       <SplitPreview split={fees}>
-        <Labelled label={t('feePlan.firstMonth')}>
-          <CycleRail plans={change.plans} value={from} onChange={change.setFrom} />
-        </Labelled>
-        {billedSince.length > 0 && (
-          <Notice tone="orange">
-            {t('feePlan.billedStays', { months: f.months(billedSince) })}
-          </Notice>
-        )}
-        {nextChange && (
-          <Notice>{t('feePlan.untilNext', { month: f.month(nextChange.from) })}</Notice>
-        )}
         <Card gap="sm">
           <Choices
             label={t('recurring.howOften')}
@@ -38,6 +27,17 @@ export function FeeForm({ units, feePlan, unsent }) {
           <FeeFields fees={fees} />
         </Card>
         <FixedFeesQuestion fees={fees} />
+        <Labelled label={t('feePlan.firstMonth')}>
+          <CycleRail plans={change.plans} value={from} onChange={change.setFrom} />
+        </Labelled>
+        {billedSince.length > 0 && (
+          <Notice tone="orange">
+            {t('feePlan.billedStays', { months: f.months(billedSince) })}
+          </Notice>
+        )}
+        {nextChange && (
+          <Notice>{t('feePlan.untilNext', { month: f.month(nextChange.from) })}</Notice>
+        )}
       </SplitPreview>
       <Footer dirty={fees.touched}>
         <SplitProblem split={fees} />

@@ -10,7 +10,7 @@ function Remark({ row: { unit, fault, usage, hasJumped, isBilled, values }, amou
   if (fault && !isTyping)
     return (
       <Caption role="alert" tone="red">
-        {f.error({ code: fault, details: unit })}
+        {f.error({ code: fault, details: { label: f.unit(unit.label) } })}
       </Caption>
     );
   if (usage === undefined) return null;
@@ -91,6 +91,6 @@ export function ReadingLine({ row, place, onChange, onMore, inputOf, ...remark }
 const styles = StyleSheet.create({
   line: { paddingVertical: space.xs },
   heads: { paddingStart: space.md, paddingEnd: 45 },
-  column: { width: 80 },
+  column: { flex: 1.4 },
   more: { marginStart: -space.xs, marginEnd: -space.md },
 });

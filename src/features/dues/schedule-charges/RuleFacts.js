@@ -79,6 +79,7 @@ export function RuleFacts({ rule }) {
           {f.facts(
             t(`split.mode.${rule.splitMode}`),
             rule.unitIds && t('units.count', { count: rule.unitIds.length }),
+            rule.ownersPay && t('activity.field.ownersPay'),
           )}
         </Fact>
         <Fact name={t('recurring.starts')}>{f.day(rule.startDate)}</Fact>
