@@ -208,3 +208,18 @@ test("offline, a payment is the tenant's, or that of whoever is picked", async (
   await phone.tap('Remind');
   await phone.sees('WhatsApp reminder opened 10 May');
 });
+
+test("an owner sees a tenant's payment in outline", async ({ open, server }) => {
+  const b = await server.building();
+  await b.post(`/units/${b.ids.A}/households`, {
+    role: 'tenant',
+    name: 'Omar',
+    firstDay: '2027-05-01',
+  });
+  await b.bill('2027-05', 50000);
+  await b.pay('A', 50000);
+  const owner = await open(await b.admit('owner', ['A']));
+  await tapAll(owner, 'Payments and receipts', 'Unit A · Tenant');
+  await owner.sees("This is a tenant's payment.", 'May 2027 dues');
+  await owner.seesNo('Details by WhatsApp');
+});

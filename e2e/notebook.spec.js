@@ -92,6 +92,33 @@ test('a repeat and a tenfold amount ask first, and a year ahead does not', async
   expect((await b.balances()).A).toBe(600000);
 });
 
+test("the grid follows a quarter's dues, and an opening debt by its months", async ({
+  open,
+  server,
+}) => {
+  const openingMonths = ['2027-02', '2027-03'].map((period) => ({ period, amount: 30000 }));
+  const b = await server.building({
+    units: [
+      { label: 'Apartment 101', ownerName: 'Amal', openingBalance: -60000, openingMonths },
+      { label: '115' },
+    ],
+  });
+  await b.put('/fee-plan', { from: '2027-05', cycleMonths: 3, amountPerUnit: 150000 });
+  await b.post('/dues', { period: '2027-05' });
+  server.clock.moveTo('2027-06-10');
+  const phone = await open(b, { ...NOTEBOOK, device: { viewport: { width: 768, height: 700 } } });
+  await phone.reads('Apartment 101 Feb', 'Left to pay 300');
+  await phone.reads('Apartment 101 May', 'Left to pay 1,500');
+  await phone.tap('Apartment 101 Jun');
+  await expect(phone.field('Amount')).toHaveValue('2100');
+  await phone.tap('Save payment');
+  await phone.reads('Apartment 101 Jun', 'Paid');
+  await phone.tap('Search');
+  await phone.type('Unit, owner or phone', 'شقة ١١٥');
+  await phone.seesNo('Amal');
+  await phone.sees('Flat 115');
+});
+
 test('the age chart filters those who are behind', async ({ open, server }) => {
   const b = await server.building();
   await b.bill('2027-01', 50000, { through: '2027-05' });

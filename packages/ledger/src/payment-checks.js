@@ -1,8 +1,5 @@
 import { daysBetween } from './days.js';
 
-export * from './in-words/index.js';
-export * from './payers.js';
-
 export const DUPLICATE_DAYS = 3;
 const UNUSUAL_TIMES = 10;
 

@@ -61,7 +61,7 @@ export function Receipt({ payment, children }) {
           ))}
         </RowsCard>
         {proofFileId && <Photo id={proofFileId} width="100%" height={180} />}
-        {payment.status === 'confirmed' && (
+        {receiptNo && payment.status === 'confirmed' && (
           <Button
             look="confirm"
             icon="whatsapp"

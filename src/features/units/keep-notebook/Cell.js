@@ -33,7 +33,7 @@ export function Cell({ state, left, outlined }) {
     >
       {sign && <Icon name={sign} tone={tone} size={text ? 12 : 18} />}
       {text && (
-        <Text variant="small" weight="semibold" tone={tone} align="center">
+        <Text variant="small" weight={left > 0 ? 'semibold' : 'regular'} tone={tone} align="center">
           {text}
         </Text>
       )}
