@@ -293,3 +293,31 @@ test('a fixed fee that is kept costs the same for each month under a new cycle',
   await b.put('/fee-plan', { from: '2027-06', cycleMonths: 3, amountPerUnit: 1500 });
   assert.deepEqual(await billedOn(b, '2027-06-01'), [600, 1500, 1500, 1500]);
 });
+
+test("in a neighbour's list an archived unit is marked while it owes, and gone once it is settled", async () => {
+  const b = await automatic(flatFee);
+  await b.put('/visibility/owner', {
+    showAllExpenses: true,
+    showOtherUnits: true,
+    showReports: true,
+  });
+  const owner = await b.admit('owner', ['A']);
+  await b.patch(`/units/${b.ids.D}`, { archived: true });
+  assert.equal((await owner.units())[3].archived, true);
+  await b.pay('D', 500);
+  assert.deepEqual(Object.keys(await owner.balances()), ['A', 'B', 'C']);
+});
+
+test('a change of fee is refused if someone has changed it since it was seen', async () => {
+  const b = await automatic(flatFee);
+  const change = {
+    from: '2027-06',
+    amountPerUnit: 600,
+    seen: { version: (await b.get('/fee-plan')).id },
+  };
+  await b.put('/fee-plan', change);
+  assert.equal(
+    await b.refusal('PUT', '/fee-plan', { ...change, amountPerUnit: 700 }),
+    '409 changed_since',
+  );
+});

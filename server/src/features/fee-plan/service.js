@@ -17,7 +17,7 @@ function checkBillable(units, plan) {
 export async function setFeePlan(ctx, request) {
   const { id, from, automatic } = request;
   const { plans, units } = await billingOf(ctx);
-  checkSeen({ id: plans.at(-1)?.id ?? null }, request);
+  checkSeen({ version: plans.at(-1)?.id ?? null }, request);
   checkUnitIds(units, request);
   const before = termsOf(cycleOf(plans, from).plan ?? {});
   const { cycleMonths, fixedFees } = overMonths(before, request.cycleMonths ?? before.cycleMonths);

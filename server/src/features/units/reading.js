@@ -1,5 +1,6 @@
 import {
   captionWithPending,
+  isListed,
   leftOf,
   oldBalanceOf,
   openDebts,
@@ -63,7 +64,7 @@ function presentUnit(viewer, unit) {
   const { id, label, areaM2, shares, ownerName, archived, typeId, standing } = unit;
   const { balance, status } = standing;
   if (viewer.can('collectCash')) return doorOf(unit);
-  if (!viewer.opens(id)) return { id, label, balance, status };
+  if (!viewer.opens(id)) return { id, label, balance, status, ...(archived && { archived }) };
   const phone = viewer.can('manageMembers') ? unit.phone : null;
   const own = viewer.can('readBooks')
     ? booksOf(viewer, unit)
@@ -101,7 +102,11 @@ export function ownUnits(ctx) {
 export const visibleUnits = (ctx) =>
   ctx.viewer.can('seeOtherUnits') ? presentUnits(ctx) : ownUnits(ctx);
 
-export const listUnits = async (ctx) => wholeList(await visibleUnits(ctx));
+/** To its neighbours, an archived unit is gone once it is settled. */
+export async function listUnits(ctx) {
+  const units = await visibleUnits(ctx);
+  return wholeList(units.filter((unit) => isListed(unit) || ctx.viewer.opens(unit.id)));
+}
 
 export function openChargesOf({ viewer }, { unit, book }) {
   // What is unpaid from before a resident moved in is, to them, one old balance.

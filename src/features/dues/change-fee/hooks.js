@@ -40,7 +40,7 @@ export function useFeeChange(units, plans, unsent) {
 
   async function save() {
     const seen =
-      plans.length > others.length && unsent ? unsent.seen : { id: others.at(-1)?.id ?? null };
+      plans.length > others.length && unsent ? unsent.seen : { version: others.at(-1)?.id ?? null };
     await changeFeePlan(paths, { id, from, cycleMonths, ...planOf(fees.draft), seen });
     finish();
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { usePaths } from '../../../entities/building/hooks';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { Progress } from '../../../entities/unit/DebtorList';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
@@ -48,9 +48,12 @@ export function DuesMonths() {
   const { navigate } = useNavigation();
   const [year, setYear] = useState(Number(useToday().slice(0, 4)));
   const query = useItems(usePaths().dues(), { year });
+  const { can } = useViewer();
   const none = () => (
     <Blank icon="calendar-blank-outline" title={t('dues.noneInYear', { year })}>
-      <Button writes title={t('dues.title')} onPress={() => navigate('Dues')} />
+      {can('keepBooks') && (
+        <Button writes title={t('dues.title')} onPress={() => navigate('Dues')} />
+      )}
     </Blank>
   );
   return (

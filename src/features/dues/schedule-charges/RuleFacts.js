@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePaths } from '../../../entities/building/hooks';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import {
   Button,
@@ -62,6 +62,7 @@ function RuleButtons({ rule }) {
 export function RuleFacts({ rule }) {
   const f = useFormat();
   const { t } = f;
+  const { can } = useViewer();
   const header = (
     <>
       {rule.pauseCause && (
@@ -109,7 +110,7 @@ export function RuleFacts({ rule }) {
         empty={rule.history && <Caption>{t('units.caption.nothingBilled')}</Caption>}
         renderItem={line}
       />
-      {rule.state !== 'stopped' && (
+      {can('keepBooks') && rule.state !== 'stopped' && (
         <Footer>
           <RuleButtons rule={rule} />
         </Footer>

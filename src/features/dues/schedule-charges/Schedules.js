@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePaths } from '../../../entities/building/hooks';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { AutoDuesSwitch } from '../../../entities/fee-plan/AutoDuesSwitch';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
@@ -9,6 +9,7 @@ import { ruleState } from './RuleFacts';
 function Section({ query, look, title, hint, add, lineOf }) {
   const { text } = useFormat();
   const { navigate } = useNavigation();
+  const mayAdd = useViewer().can('keepBooks');
   const unsent = { onPress: () => navigate('Outbox') };
   const line = (row) => (
     <Line
@@ -23,7 +24,10 @@ function Section({ query, look, title, hint, add, lineOf }) {
   return (
     <Loaded query={query}>
       {(rows) => (
-        <RowsCard title={title} aside={<Button writes look="plain" icon="plus" {...add} />}>
+        <RowsCard
+          title={title}
+          aside={mayAdd && <Button writes look="plain" icon="plus" {...add} />}
+        >
           {rows.map(line)}
           {rows.length === 0 && <Line icon={look.icon} tone="grey" {...hint} />}
         </RowsCard>
