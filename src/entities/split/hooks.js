@@ -48,7 +48,7 @@ export function useChosenUnits(allUnits, start) {
 export function useSplit(allUnits, amount, start) {
   const chosen = useChosenUnits(allUnits, start);
   const [state, setState] = useState({
-    mode: start.splitMode,
+    mode: start.splitMode ?? 'equal',
     customAmounts: start.customAmounts ?? {},
     ownersPay: start.ownersPay,
   });
