@@ -119,6 +119,36 @@ test("the grid follows a quarter's dues, and an opening debt by its months", asy
   await phone.sees('Flat 115');
 });
 
+for (const [dues, year] of [
+  [50000, '7800'],
+  [0, '1300'],
+])
+  test(`a year ahead counts a monthly charge ${dues ? 'and the dues' : 'alone'}`, async ({
+    open,
+    server,
+  }) => {
+    const b = await server.building();
+    if (dues) await b.bill('2027-05', dues);
+    await b.post('/recurring-charges', {
+      name: 'Lift',
+      total: 40000,
+      splitMode: 'equal',
+      frequency: 'monthly',
+      startDate: '2027-05-01',
+    });
+    const phone = await open(b, NOTEBOOK);
+    await phone.tap('Unit A May');
+    await phone.choose('12 mo');
+    await expect(phone.field('Amount')).toHaveValue(year);
+    await phone.tap('Save payment');
+    await phone.sees('Payment recorded');
+    await phone.page.reload();
+    await phone.tap('After');
+    await phone.reads('Unit A Aug', 'Paid ahead');
+    await phone.tab('List');
+    await phone.sees('Covers 12 months');
+  });
+
 test('the age chart filters those who are behind', async ({ open, server }) => {
   const b = await server.building();
   await b.bill('2027-01', 50000, { through: '2027-05' });
