@@ -7,7 +7,7 @@ import { unsentPhotos } from '../photos/unsent-photos';
 import { useSession } from '../session';
 import { durable } from '../storage/durable';
 import { toast } from '../ui/toast';
-import { senderFor } from './deliver';
+import { photosOf, senderFor } from './deliver';
 import { entryStorageOf } from './entry-storage';
 import { kindOf, registerKind } from './kinds';
 import { overlay } from './overlay';
@@ -22,10 +22,7 @@ export { useOutbox };
 const watchers = new Map();
 let queue = null;
 
-const dropPhotos = (entries) =>
-  Promise.all(
-    entries.filter(({ photoId }) => photoId).map(({ photoId }) => unsentPhotos.drop(photoId)),
-  );
+const dropPhotos = (entries) => Promise.all(entries.flatMap(photosOf).map(unsentPhotos.drop));
 
 async function clearSent(entries) {
   const own = queue;
@@ -138,8 +135,9 @@ function watch(id, onSent) {
 }
 
 /**
- * The one path of every ledger write. `write` is `{ id, kind, method, path, body, photoId, about,
- * creates }`: `about` fills in its card, and `creates` lists the ids that later entries may need.
+ * The one path of every ledger write. `write` is `{ id, kind, method, path, body, photoId,
+ * morePhotoIds, about, creates }`: `about` fills in its card, and `creates` lists the ids that later
+ * entries may need.
  *
  * It is stored first. Then it waits a moment for the server: a refusal in that time is thrown for
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.

@@ -12,7 +12,7 @@ const USUAL = {
   amendBy: null,
   /** `(viewer, entry)`: whether this member could still make it. */
   allowed: (viewer) => viewer.can('keepBooks'),
-  /** `(entry) => name`: the body's field for its photo, if it can go without one. */
+  /** `(entry) => names`: the body's field or fields for its photos, if it can go without them. */
   optionalPhoto: () => null,
   /** `(entry) => writes`, for a batch that can also go one by one. */
   parts: () => null,

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { http } from '../api/client';
@@ -13,6 +13,9 @@ import { Bar, Icon, IconButton, Tap, Text } from '../ui';
 import { unsentPhotos } from './unsent-photos';
 import { useUploads } from './upload';
 import { Zoom } from './Zoom';
+
+// A picture narrower than this is read by scrolling, at the screen's width.
+const LONG_SHAPE = 1 / 2.5;
 
 /** The photo on this device while it waits to go up, and the server's after that. */
 function useSource(id) {
@@ -29,14 +32,14 @@ function useSource(id) {
   return found[id];
 }
 
-function Picture({ id, fit, onError }) {
+function Picture({ id, fit, ...events }) {
   return (
     <Image
       accessibilityLabel={useFormat().t('photos.photo')}
       source={useSource(id)}
       recyclingKey={id}
       contentFit={fit}
-      onError={onError}
+      {...events}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -45,12 +48,19 @@ function Picture({ id, fit, onError }) {
 function Viewer({ id, onClose, onError }) {
   const styles = useStyles();
   const { t } = useFormat();
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const onLoad = ({ source }) => setAspectRatio(source.width / source.height);
+  const picture = <Picture id={id} fit="contain" onLoad={onLoad} onError={onError} />;
   return (
     <Modal aria-label={t('photos.photo')} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.viewer}>
-        <Zoom>
-          <Picture id={id} fit="contain" onError={onError} />
-        </Zoom>
+        {aspectRatio < LONG_SHAPE ? (
+          <ScrollView tabIndex={0}>
+            <View style={{ aspectRatio }}>{picture}</View>
+          </ScrollView>
+        ) : (
+          <Zoom>{picture}</Zoom>
+        )}
         <View style={[styles.close, { top: useSafeAreaInsets().top + space.sm }]}>
           <IconButton icon="close" tone="onBanner" label={t('common.close')} onPress={onClose} />
         </View>

@@ -1,50 +1,71 @@
 import { useState } from 'react';
 import { useFormat } from '../i18n';
-import { Button, Columns, Labelled, Row } from '../ui';
+import { Button, Columns, IconButton, Labelled, Row, Stack } from '../ui';
 import { aheadOfSaving } from '../ui/form';
 import { DeniedNotice } from './DeniedNotice';
 import { Photo, UploadProgress } from './Photo';
 import { keepPhoto, takePhoto } from './take-photo';
 
-/** Its value is the photo's id. */
-export function PhotoField({ label, error, value, onChange }) {
+/** Its value is the ids of at `most` so many photos. */
+export function PhotosField({ label, error, most, value, onChange }) {
   const { t } = useFormat();
   const [denied, setDenied] = useState(null);
+  const [isKeeping, setKeeping] = useState(false);
   const from = (source) => async () => {
     const photo = await takePhoto(source);
     setDenied(photo.denied && source);
-    if (photo.picked) await aheadOfSaving(keepPhoto(photo.picked).then(onChange));
+    if (!photo.picked) return;
+    // One at a time, or the slower would put back a list that lacks the other.
+    setKeeping(true);
+    await aheadOfSaving(keepPhoto(photo.picked).then((id) => onChange([...value, id]))).finally(
+      () => setKeeping(false),
+    );
   };
+  const thumbnail = (id) => (
+    <Stack key={id} gap="none" align="center">
+      <Photo id={id} />
+      <UploadProgress id={id} />
+      <IconButton
+        icon="trash-can-outline"
+        tone="primary"
+        label={t('photos.remove')}
+        disabled={isKeeping}
+        onPress={() => onChange(value.filter((other) => other !== id))}
+      />
+    </Stack>
+  );
   return (
     <Labelled label={label} error={error}>
-      {value ? (
-        <Row gap="md">
-          <Photo id={value} />
-          <Button
-            look="plain"
-            icon="trash-can-outline"
-            title={t('photos.remove')}
-            onPress={() => onChange(null)}
-          />
-        </Row>
-      ) : (
+      {value.length > 0 && <Row wrap>{value.map(thumbnail)}</Row>}
+      {value.length < most && (
         <Columns least={110} gap="sm">
           <Button
             look="tinted"
             icon="camera-outline"
             title={t('photos.camera')}
+            disabled={isKeeping}
             onPress={from('camera')}
           />
           <Button
             look="tinted"
             icon="image-outline"
             title={t('photos.library')}
+            disabled={isKeeping}
             onPress={from('library')}
           />
         </Columns>
       )}
-      <UploadProgress id={value} />
       {denied && <DeniedNotice source={denied} />}
     </Labelled>
   );
 }
+
+/** Its value is one photo's id. */
+export const PhotoField = ({ value, onChange, ...props }) => (
+  <PhotosField
+    {...props}
+    most={1}
+    value={value ? [value] : []}
+    onChange={([id = null]) => onChange(id)}
+  />
+);

@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -6,19 +6,32 @@ import {
 } from 'expo-image-picker';
 import { Failure } from '../api/failure';
 import { newId } from '../api/new-id';
+import { formatOnWhite } from './on-white';
 import { unsentPhotos } from './unsent-photos';
 
 // Enough to read a receipt, and far under the server's 10 MB.
 const LONGEST_SIDE = 2000;
+// A long screenshot keeps a phone's width, within the most pixels that the server keeps.
+const SHORTEST_SIDE = 1080;
+const MOST_PIXELS = 8_000_000;
 const QUALITY = 0.75;
 
-async function toJpeg({ uri, width, height }) {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > LONGEST_SIDE)
-    context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
-  return (
-    await (await context.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })
-  ).uri;
+function scaleFor({ width, height }) {
+  const legible = Math.max(
+    LONGEST_SIDE / Math.max(width, height),
+    SHORTEST_SIDE / Math.min(width, height),
+  );
+  return Math.min(1, legible, Math.sqrt(MOST_PIXELS / (width * height)));
+}
+
+async function convert(picked) {
+  const context = ImageManipulator.manipulate(picked.uri);
+  const [width, height] = [picked.width, picked.height].map((side) =>
+    Math.round(side * scaleFor(picked)),
+  );
+  const format = formatOnWhite(context, picked);
+  if (scaleFor(picked) < 1) context.resize(width > height ? { width } : { height });
+  return (await (await context.renderAsync()).saveAsync({ format, compress: QUALITY })).uri;
 }
 
 const failAs = (code) => () => Promise.reject(new Failure({ code }));
@@ -39,10 +52,10 @@ export async function takePhoto(source) {
   }
 }
 
-/** Keeps a picked photo as a JPEG, and gives its id. */
+/** Keeps a picked photo scaled down, and gives its id. */
 export async function keepPhoto(picked) {
   const id = newId();
-  const uri = await toJpeg(picked).catch(failAs('not_a_photo'));
+  const uri = await convert(picked).catch(failAs('not_a_photo'));
   await unsentPhotos.keep(id, uri).catch(failAs('device_full'));
   return id;
 }

@@ -1,7 +1,8 @@
-import { omit } from 'es-toolkit';
+import { keyBy, omit } from 'es-toolkit';
 import { BothVersions } from '../../../entities/change/BothVersions';
 import { useFormat } from '../../../shared/i18n';
 import { discardEntry, retryEntry, splitEntry } from '../../../shared/outbox';
+import { photosOf } from '../../../shared/outbox/deliver';
 import { conflictsOf, overruling, yielding } from '../../../shared/outbox/edits';
 import { kindOf } from '../../../shared/outbox/kinds';
 import { goWhenReady } from '../../../shared/session/destination';
@@ -37,8 +38,10 @@ function sendWithout(entry, fields) {
     ? yielding(entry.body, fields)
     : omit(entry.body, Object.keys(fields));
   if (!body) return discardEntry(entry);
-  const photoId = Object.values(body).includes(entry.photoId) ? entry.photoId : undefined;
-  return retryEntry(entry, { body, photoId });
+  const [photoId, ...morePhotoIds] = photosOf(entry).filter((id) =>
+    JSON.stringify(body).includes(id),
+  );
+  return retryEntry(entry, { body, photoId, morePhotoIds });
 }
 
 function Clash({ entry, conflicts, edit }) {
@@ -111,7 +114,7 @@ export function Remedies({ entry }) {
       {photoField && (
         <Button
           title={t('outbox.withoutPhoto')}
-          onPress={() => sendWithout(entry, { [photoField]: true })}
+          onPress={() => sendWithout(entry, keyBy([photoField].flat(), String))}
         />
       )}
       <Columns least={80} gap="xs">

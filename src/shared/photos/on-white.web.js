@@ -1,0 +1,6 @@
+import { SaveFormat } from 'expo-image-manipulator';
+
+export function formatOnWhite(context, { width, height }) {
+  context.extent({ backgroundColor: 'white', width, height });
+  return SaveFormat.JPEG;
+}
