@@ -69,7 +69,7 @@ test('two switches flipped on a slow line both stay', async ({ open, server }) =
 });
 
 test('a waiting entry can be edited or discarded', async ({ open, server }) => {
-  const b = await server.building();
+  const b = await server.building({ openingFund: 500_000 });
   const phone = await open(b);
   await goOffline(phone);
   await addExpense(phone, 'Kept');
@@ -106,7 +106,7 @@ test('money whose answer was lost is allowed for once, and cannot be discarded',
 });
 
 test('a photo that cannot be stored is set aside, and the rest go on', async ({ open, server }) => {
-  const b = await server.building();
+  const b = await server.building({ openingFund: 500_000 });
   const phone = await open(b, UNROUTED);
   await phone.page.route('**/files', (route) =>
     route.fulfill({ status: 503, json: { error: { code: 'storage_unavailable' } } }),
@@ -147,7 +147,7 @@ test('ledgers, the payment book and another building open offline without a visi
 });
 
 test('a forced sign-out closes dialogs, and says why and what waits', async ({ open, server }) => {
-  const b = await server.building();
+  const b = await server.building({ openingFund: 500_000 });
   const phone = await open(b);
   await goOffline(phone);
   await addExpense(phone, 'Mine');

@@ -70,7 +70,7 @@ test('automatic dues take one switch, and a repair is collected in instalments',
   await phone.sees('from 10 May to 10 July');
   await phone.tap('Save');
   await phone.tap('Roof');
-  await phone.sees('0 of EGP 1,200');
+  await phone.sees('Agreed', 'EGP 1,200', '100 late');
 
   await phone.page.goto('/app/units');
   await phone.tab('Notebook');

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { cashTourOf } from './cash-tour.js';
 
 /** The app's own words for a key, so that one tour can be walked in either language. */
 export const wordsIn = (language) => (key) => {
@@ -29,7 +30,8 @@ const collectFromAll = async (phone, t) => {
 };
 
 /** Every screen and sheet of the demo, as `[name, who, address, steps?]`. */
-export async function tourOf({ treasurer: b, resident, owner, expired, kuwait }, newcomer) {
+export async function tourOf(demo, newcomer) {
+  const { treasurer: b, resident, owner, expired, kuwait } = demo;
   const first = async (path) => (await b.get(path)).items[0].id;
   const unit = (label) => `unit?unitId=${b.ids[label]}`;
   const payment = async (query) => `receipt?paymentId=${await first(`/payments?${query}`)}`;
@@ -129,5 +131,6 @@ export async function tourOf({ treasurer: b, resident, owner, expired, kuwait },
     ['resident-unit', resident, unit(3)],
     ['resident-pay', resident, 'record-payment'],
     ['inbox', resident, 'inbox'],
+    ...(await cashTourOf(demo, taps)),
   ];
 }

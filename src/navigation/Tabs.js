@@ -6,6 +6,7 @@ import { DashboardScreen } from '../screens/DashboardScreen';
 import { ExpenseBookScreen } from '../screens/ExpenseBookScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
+import { RoundScreen } from '../screens/RoundScreen';
 import { UnitsScreen } from '../screens/UnitsScreen';
 import { useFormat } from '../shared/i18n';
 import { radius, themed } from '../shared/theme';
@@ -81,15 +82,18 @@ function TabBar({ state, navigation, insets }) {
   );
 }
 
+const COLLECTOR_TABS = { Dashboard: { component: RoundScreen }, Preferences: TABS.Preferences };
+
 export function Tabs() {
   const viewer = useViewer();
+  const tabs = viewer.can('collectCash') ? COLLECTOR_TABS : TABS;
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={sceneLayout}
       screenOptions={{ headerShown: false }}
     >
-      {Object.entries(TABS).map(([name, { component, needs }]) =>
+      {Object.entries(tabs).map(([name, { component, needs }]) =>
         !needs || viewer.can(needs) ? (
           <Tab.Screen key={name} name={name} component={component} />
         ) : null,

@@ -1,6 +1,7 @@
 import { addMonths, latestMonths, periodOf, viewerOf } from '@sullam/ledger';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { cashBookParams } from '../entities/cash/hooks';
 import { bookParams } from '../entities/expense/hooks';
 import { PENDING } from '../entities/payment/hooks';
 import { keepLedgers, ledgersOf } from '../entities/unit/kept-ledgers';
@@ -22,7 +23,6 @@ function everydayReads(building, today) {
     readOf(at.notebook(), latestMonths(today)),
     readOf(at.dues('draft')),
     readOf(at.feePlan),
-    readOf(at.payments('nearby'), { date: today }),
     pagesOf(at.payments(), PENDING),
   ];
   return [
@@ -30,6 +30,8 @@ function everydayReads(building, today) {
     readOf(at.units()),
     can('seeExpenses') && pagesOf(at.expenses(), bookParams(periodOf(today))),
     can('seeReports') && readOf(at.reports(periodOf(today))),
+    can('takeMoney') && readOf(at.payments('nearby'), { date: today }),
+    can('takeMoney') && readOf(at.cashAccounts()),
     ...(can('keepBooks') ? forAdmins : []),
   ].filter(Boolean);
 }
@@ -40,9 +42,13 @@ function spareReads(building, today) {
   const { can } = viewerOf(building, building);
   const expensesOf = (months) =>
     pagesOf(at.expenses(), bookParams(addMonths(periodOf(today), months)));
+  const cashBook = pagesOf(
+    at.cashBook,
+    cashBookParams(periodOf(today), building.cashAccountId ?? undefined),
+  );
   return [
     ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
-    ...(can('readBooks') ? [pagesOf(at.payments())] : []),
+    ...(can('readBooks') || can('collectCash') ? [pagesOf(at.payments()), cashBook] : []),
     ...(can('keepBooks')
       ? [at.rules(), at.collections(), at.unitGroups(), at.meters()].map((path) => readOf(path))
       : []),

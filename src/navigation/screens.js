@@ -6,6 +6,8 @@ import { BuildingDetailsScreen } from '../screens/BuildingDetailsScreen';
 import { BuildingPickerScreen } from '../screens/BuildingPickerScreen';
 import { BuildingSetupScreen } from '../screens/BuildingSetupScreen';
 import { ChangeFeeScreen } from '../screens/ChangeFeeScreen';
+import { CashBookScreen } from '../screens/CashBookScreen';
+import { CategoriesScreen } from '../screens/CategoriesScreen';
 import { CheckReceiptScreen } from '../screens/CheckReceiptScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { CorrectDuesScreen } from '../screens/CorrectDuesScreen';
@@ -13,7 +15,9 @@ import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DuesHistoryScreen } from '../screens/DuesHistoryScreen';
 import { DuesMonthScreen } from '../screens/DuesMonthScreen';
 import { DuesScreen } from '../screens/DuesScreen';
+import { EditCashAccountScreen } from '../screens/EditCashAccountScreen';
 import { EditExpenseScreen } from '../screens/EditExpenseScreen';
+import { EditIncomeScreen } from '../screens/EditIncomeScreen';
 import { EditRuleScreen } from '../screens/EditRuleScreen';
 import { EditUnitScreen } from '../screens/EditUnitScreen';
 import { ExpenseScreen } from '../screens/ExpenseScreen';
@@ -45,6 +49,7 @@ import { UnitGroupScreen } from '../screens/UnitGroupScreen';
 import { UnitOrderScreen } from '../screens/UnitOrderScreen';
 import { UnitScreen } from '../screens/UnitScreen';
 import { UnitTypeScreen } from '../screens/UnitTypeScreen';
+import { UsualBillsScreen } from '../screens/UsualBillsScreen';
 import { VisibilityScreen } from '../screens/VisibilityScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { Tabs } from './Tabs';
@@ -71,9 +76,11 @@ const FOR_MEMBERS = {
 };
 
 const BY_CAPABILITY = {
+  seeFund: { Collection: CollectionScreen },
+  collectCash: { CashBook: CashBookScreen },
   readBooks: {
     Activity: ActivityScreen,
-    Collection: CollectionScreen,
+    CashBook: CashBookScreen,
     DuesHistory: DuesHistoryScreen,
     DuesMonth: DuesMonthScreen,
     FeePlan: FeePlanScreen,
@@ -86,8 +93,11 @@ const BY_CAPABILITY = {
     AddUnits: AddUnitsScreen,
     ChangeFee: ChangeFeeScreen,
     CorrectDues: CorrectDuesScreen,
+    Categories: CategoriesScreen,
     Dues: DuesScreen,
+    EditCashAccount: EditCashAccountScreen,
     EditExpense: EditExpenseScreen,
+    EditIncome: EditIncomeScreen,
     EditRule: EditRuleScreen,
     EditUnit: EditUnitScreen,
     MeterReadings: MeterReadingsScreen,
@@ -96,6 +106,7 @@ const BY_CAPABILITY = {
     RecordExpense: RecordExpenseScreen,
     RecordIncome: RecordIncomeScreen,
     UnitDirectory: UnitDirectoryScreen,
+    UsualBills: UsualBillsScreen,
     UnitGroup: UnitGroupScreen,
     UnitOrder: UnitOrderScreen,
     UnitType: UnitTypeScreen,

@@ -14,7 +14,9 @@ import {
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
 import { UnbilledNotices } from '../features/dues/review-dues/UnbilledNotices';
+import { BillsLeft } from '../features/expenses/pay-usual-bills/BillsLeft';
 import { TwinCards } from '../features/payments/settle-twins/TwinCards';
+import { OpenRepairs } from '../features/repairs/follow-repair/OpenRepairs';
 import { LatestEntries } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
 import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from '../shared/ui';
@@ -71,6 +73,8 @@ export function DashboardScreen({ navigation: { navigate } }) {
               {can('keepBooks') && <UnbilledNotices />}
               {can('keepBooks') && <AdminTiles />}
               {can('keepBooks') && <SetupCard />}
+              {can('keepBooks') && <BillsLeft />}
+              <OpenRepairs />
               {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
               {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
               <Shortcuts />

@@ -7,13 +7,14 @@ import { useEntryToEdit } from '../shared/outbox/hooks';
 import { Loaded, Screen } from '../shared/ui';
 
 export function RecordExpenseScreen({ route }) {
-  const { repeatId, entryId } = route.params ?? {};
-  const repeated = useExpense(repeatId).data ?? {};
-  const start = useEntryToEdit(entryId)?.body ?? repeatOf(repeated);
+  const { repeatId, entryId, collectionId } = route.params ?? {};
+  const like =
+    useExpense(repeatId).data ?? (collectionId ? { collectionId, category: 'repairs' } : {});
+  const unsent = useEntryToEdit(entryId)?.body;
   return (
     <Screen title={useFormat().t('expenses.new')}>
       <Loaded query={useUnits()}>
-        {(units) => <NewExpenseForm units={units} start={start} />}
+        {(units) => <NewExpenseForm units={units} start={unsent ?? repeatOf(like, units)} />}
       </Loaded>
     </Screen>
   );

@@ -11,13 +11,24 @@ import { Loaded, Screen } from '../shared/ui';
 const COPIED = Object.keys(paymentSchema.shape).filter((name) => name !== 'id');
 
 export function RecordPaymentScreen({ navigation, route: { params = {} } }) {
-  const { entryId, resendId, reissueId, unitId = null, householdId, chargeId, amount } = params;
+  const {
+    entryId,
+    resendId,
+    reissueId,
+    unitId = null,
+    householdId,
+    chargeId,
+    collectionId,
+    amount,
+  } = params;
   const old = usePayment(resendId ?? reissueId);
   const start = useEntryToEdit(entryId)?.body ?? {
     unitId,
     householdId,
     resends: resendId,
-    ...(chargeId && { chargeIds: [chargeId], amount: Number(amount), isAsked: true }),
+    collectionId,
+    chargeIds: chargeId && [chargeId],
+    ...(amount && { amount: Number(amount), isAsked: true }),
     ...pick(old.data ?? {}, COPIED),
   };
   const formFor = (units) =>

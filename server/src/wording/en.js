@@ -30,6 +30,7 @@ export const en = {
     invalid: 'Invalid clearance letter',
     advice: 'A letter speaks of its own day only. Do not rely on one that differs from this page.',
   },
+  paidAnExpense: 'Paid an expense of the building',
   surplusReturned: 'Surplus credited back',
   reasons: {
     '#replaced': 'Replaced by a correction',

@@ -1,9 +1,10 @@
 import { chargeTitle } from '../charge/wording';
+import { categoryNameWords } from '../expense/categories';
 
 const WORDS = {
   amount: (f, amount) => f.money(amount),
   at: (f, instant) => f.moment(instant),
-  category: (f, category) => f.t(`expenses.category.${category}`),
+  category: categoryNameWords,
   cause: (f, code) => f.error({ code }),
   charge: (f, charge) => chargeTitle(f, charge),
   count: (f, count) => count,

@@ -1,4 +1,18 @@
-const MONEY = ['amount', 'amountPerUnit', 'total', 'openingFund', 'openingBalance'];
+import { useSession } from '../../shared/session';
+import { categoryOf } from '../expense/categories';
+
+const MONEY = [
+  'advanceAmount',
+  'balance',
+  'expected',
+  'opening',
+  'spent',
+  'amount',
+  'amountPerUnit',
+  'total',
+  'openingFund',
+  'openingBalance',
+];
 const DAYS = ['date', 'dueDate', 'openedOn', 'endDate'];
 
 /** One field's value in words. Lists and photos are only said to be there. */
@@ -8,8 +22,12 @@ export function valueWords(f, name, value) {
   if (name === 'openingMonths') return f.months(value.map(({ period }) => period));
   if (MONEY.includes(name)) return f.money(value);
   if (DAYS.includes(name)) return f.day(value);
+  if (name === 'category') return categoryOf(f, useSession.getState().building, value).title;
+  if (name === 'moreFileIds') return f.number(value.length);
+  if (name === 'previewed') return f.t('units.count', { count: Object.keys(value).length });
   const term = {
-    category: `expenses.category.${value}`,
+    kind: `cash.kind.${value}`,
+    icon: `expenses.icon.${value}`,
     cycleMonths: `dues.every.${value}`,
     role: `members.role.${value}`,
     splitMode: `split.mode.${value}`,

@@ -1,4 +1,5 @@
 import { monthsOf, periodsBetween } from '@sullam/ledger';
+import { categoryNameWords } from '../expense/categories';
 
 /** What a charge is called, wherever it is listed. It may stand for several `periods`. */
 export function chargeTitle(
@@ -9,7 +10,7 @@ export function chargeTitle(
   const isOneCycle = !periods || periods.length === months;
   const values = {
     month: period && (isOneCycle ? f.cycle({ period, months }) : f.months(periods)),
-    name: kind === 'expenseShare' ? f.t(`expenses.category.${name}`) : f.text(name),
+    name: kind === 'expenseShare' ? categoryNameWords(f, name) : f.text(name),
   };
   return f.t(`ledger.charge.${kind}`, values);
 }

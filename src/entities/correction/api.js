@@ -12,6 +12,7 @@ const saveVoid = entryKind('void', {
       [`${list}/${id}`]: lock,
       [list]: inRows(locked),
       [at.units('*', 'ledger')]: inRows(locked),
+      [at.cashBook]: inRows(locked, { key: 'sourceId' }),
       [at.dashboard]: [inRows(locked, { list: 'latestExpenses' }), withoutTwinsOf(id)],
     };
   },

@@ -1,4 +1,4 @@
-import { fromLists, useRead } from '../../shared/api/reads';
+import { fromLists, useItems, useRead } from '../../shared/api/reads';
 import { usePaths } from '../building/hooks';
 
 /** A month of the book in as few pages as can be, with its voided rows. */
@@ -16,3 +16,7 @@ export function useExpense(id) {
     fromLists(expenses(), id, (row) => (row.splitMode ? undefined : { ...row, shares: [] })),
   );
 }
+
+/** The collections that are not voided, newest first. */
+export const useRepairs = () =>
+  (useItems(usePaths().collections()).data ?? []).filter(({ voidReason }) => !voidReason);

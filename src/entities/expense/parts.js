@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../shared/i18n';
 import { UploadProgress } from '../../shared/photos/Photo';
 import { Bar, Icon, Line, Money, Row, Stack, Text, WaitingChip } from '../../shared/ui';
-import { categoryLook } from './categories';
+import { useBuilding } from '../building/hooks';
+import { categoryOf } from './categories';
 
 /** A row of the book: an expense, or with its own icon and title, other income. */
 export function BookLine({ row, caption, amountTone = 'text', ...props }) {
@@ -36,16 +37,16 @@ export function BookLine({ row, caption, amountTone = 'text', ...props }) {
 }
 
 export function ExpenseLine({ expense }) {
-  const { t, text } = useFormat();
+  const f = useFormat();
   const { navigate } = useNavigation();
   const { id, vendor, isNew } = expense;
-  const category = t(`expenses.category.${expense.category}`);
+  const { title: category, ...look } = categoryOf(f, useBuilding(), expense.category);
   const open = () => (isNew ? navigate('Outbox') : navigate('Expense', { expenseId: id }));
   return (
     <BookLine
-      {...categoryLook(expense.category)}
+      {...look}
       row={expense}
-      title={text(vendor) || category}
+      title={f.text(vendor) || category}
       caption={vendor && category}
       onPress={open}
     />
@@ -54,14 +55,15 @@ export function ExpenseLine({ expense }) {
 
 /** A report's `byCategory`, largest first. */
 export function CategoryBars({ categories }) {
-  const { t } = useFormat();
+  const f = useFormat();
+  const building = useBuilding();
   return categories.map(({ category, amount }) => (
     <Stack key={category} gap="xxs">
       <Row spread>
-        <Text>{t(`expenses.category.${category}`)}</Text>
+        <Text>{categoryOf(f, building, category).title}</Text>
         <Money bare value={amount} />
       </Row>
-      <Bar value={amount} of={categories[0].amount} tone={categoryLook(category).tone} />
+      <Bar value={amount} of={categories[0].amount} tone={categoryOf(f, building, category).tone} />
     </Stack>
   ));
 }

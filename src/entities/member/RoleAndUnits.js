@@ -1,7 +1,8 @@
-import { ROLES } from '@sullam/ledger';
+import { ROLES, roleCan } from '@sullam/ledger';
+import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../shared/i18n';
 import { useToday } from '../../shared/session/today';
-import { Bound, Card, Choices, DayField } from '../../shared/ui';
+import { Bound, Card, Choices, DayField, Page } from '../../shared/ui';
 import { UnitChecklist } from '../unit/UnitChecklist';
 
 function RoleField(props) {
@@ -38,5 +39,7 @@ export function RoleAndUnits({ form, units, children }) {
       {children}
     </Card>
   );
+  const role = useWatch({ control: form.control, name: 'role' });
+  if (!roleCan(role, 'holdUnits')) return <Page still>{above}</Page>;
   return <Bound form={form} name="unitIds" as={UnitChecklist} units={units} above={above} />;
 }

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { readOf, revisionOf, useItems, useRead } from '../../shared/api/reads';
-import { usePaths } from '../building/hooks';
+import { usePaths, useViewer } from '../building/hooks';
 import { keptLedger } from './kept-ledgers';
 
 export const useUnits = () => useItems(usePaths().units());
@@ -14,7 +14,9 @@ export function useUnitsById() {
 /** One unit. Its row in the list stands in while the details load, and when offline. */
 export function useUnit(unitId) {
   const paths = usePaths();
-  const query = useRead(paths.units(unitId), {}, { enabled: Boolean(unitId) });
+  // The list's row is all that a collector may have.
+  const enabled = !useViewer().can('collectCash') && Boolean(unitId);
+  const query = useRead(paths.units(unitId), {}, { enabled });
   const list = useUnits();
   const listed = useMemo(() => list.data?.find(({ id }) => id === unitId), [list.data, unitId]);
   const detailed = query.data;

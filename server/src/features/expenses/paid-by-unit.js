@@ -15,9 +15,12 @@ export async function matchPayment(ctx, expense) {
   const { id: expenseId, paidByUnitId: unitId, amount, date, voidReason } = expense;
   const payment = await paymentOf(ctx, expense);
   const wanted = unitId && !voidReason && { unitId, amount, date };
-  const { reasons } = await wordingFor(ctx);
+  const { reasons, paidAnExpense: note } = await wordingFor(ctx);
   const reason = reasons[voidReason ? SHARE_REASONS.expenseVoided : SHARE_REASONS.replaced];
   if (!wanted) return payment && voidReceipt(ctx, payment, reason);
   if (payment) return changesTo(payment, wanted) && reissue(ctx, payment, { ...wanted, reason });
-  return recordConfirmed(ctx, await draftsOf(ctx, [{ ...wanted, method: 'other', expenseId }]));
+  return recordConfirmed(
+    ctx,
+    await draftsOf(ctx, [{ ...wanted, method: 'other', note, expenseId }]),
+  );
 }

@@ -6,6 +6,7 @@ import {
   previewOf,
   reshare,
 } from '@sullam/ledger';
+import { intersection } from 'es-toolkit';
 import { changeEntries } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
 import { rebill } from '../charges/rebill.js';
@@ -67,8 +68,10 @@ export async function replanOf(ctx, expense, plan) {
   if (!splitMode) refuse('invalid_input', { fields: { splitMode: 'required' } });
   const { dueDate = ctx.today, ownersPay } = expense.split ?? plan;
   const { shares, leftOut } = sharedAmong(await allUnits(ctx), { ...plan, splitMode, total });
+  // A unit that was added after the expense is still new to a repeat of it.
+  const known = expense.split?.leftOut?.concat(expense.split.shares.map(({ unitId }) => unitId));
   return {
-    split: { dueDate, ownersPay, shares, leftOut },
+    split: { dueDate, ownersPay, shares, leftOut: intersection(leftOut, known ?? leftOut) },
     before: previewOf(expense.split ? await chargesOf(ctx, expense) : []),
     after: previewOf(shares),
   };

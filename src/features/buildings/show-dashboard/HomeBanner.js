@@ -57,10 +57,13 @@ export function FundFigures({ dashboard }) {
   );
   return (
     <>
-      <Tap onPress={() => navigate('Reports')}>
-        <Text variant="caption" tone="onBannerMuted">
-          {t('home.fund')}
-        </Text>
+      <Tap onPress={() => navigate('CashBook')}>
+        <Row gap="xxs">
+          <Text variant="caption" tone="onBannerMuted">
+            {t('home.fund')}
+          </Text>
+          <Icon name="chevron-right" size={16} tone="onBannerMuted" />
+        </Row>
         <Money value={dashboard.fundBalance} variant="display" tone="onBanner" />
       </Tap>
       <Columns least={120} gap="sm">

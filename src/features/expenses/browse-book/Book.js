@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { CATEGORIES, periodOf } from '@sullam/ledger';
+import { periodOf } from '@sullam/ledger';
 import { useState } from 'react';
-import { usePaths, useViewer } from '../../../entities/building/hooks';
-import { useVoid } from '../../../entities/correction/hooks';
+import { useViewer } from '../../../entities/building/hooks';
+import { useCategoryOptions } from '../../../entities/expense/CategoryField';
 import { BookLine, ExpenseLine } from '../../../entities/expense/parts';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -16,21 +16,20 @@ import {
   Loaded,
   Money,
   MonthRail,
-  NoMatches,
   Row,
+  RowsCard,
   Stack,
 } from '../../../shared/ui';
 import { useBook } from './hooks';
 
+const FIRST_FOUND = 3;
+
 function IncomeLine({ income }) {
   const { text } = useFormat();
-  const paths = usePaths();
-  const voidIt = useVoid();
-  const { id, amount, source } = income;
-  const canVoid = useViewer().can('keepBooks') && !income.voidReason && !income.waiting;
-  const onPress = canVoid
-    ? () => voidIt('income', paths.incomes(id), { amount, name: source })
-    : undefined;
+  const { navigate } = useNavigation();
+  const { id: incomeId, source, isNew } = income;
+  const canChange = useViewer().can('keepBooks') && !income.voidReason && !income.locked;
+  const open = () => (isNew ? navigate('Outbox') : navigate('EditIncome', { incomeId }));
   return (
     <BookLine
       row={income}
@@ -39,12 +38,29 @@ function IncomeLine({ income }) {
       amountTone="green"
       title={text(source)}
       caption={text(income.note)}
-      onPress={onPress}
+      onPress={canChange ? open : undefined}
     />
   );
 }
 
-export function Book({ search }) {
+/** The first of the other income that a search of the expenses also finds. */
+function FoundIncome({ period, search, onShowAll }) {
+  const { t } = useFormat();
+  const { rows } = useBook({ period, search, filter: 'income' });
+  const all = <Button look="plain" title={t('common.showAll')} onPress={onShowAll} />;
+  return (
+    rows.length > 0 && (
+      <RowsCard title={t('reports.term.otherIncome')} aside={all}>
+        {rows.slice(0, FIRST_FOUND).map((income) => (
+          <IncomeLine key={income.id} income={income} />
+        ))}
+      </RowsCard>
+    )
+  );
+}
+
+/** The children stand under the month's total, except during a search. */
+export function Book({ search, children }) {
   const { t, month } = useFormat();
   const { navigate } = useNavigation();
   const { can } = useViewer();
@@ -57,7 +73,7 @@ export function Book({ search }) {
   const options = [
     { value: 'all', title: t('units.filter.all') },
     { value: 'income', title: t('reports.term.otherIncome') },
-    ...CATEGORIES.map((value) => ({ value, title: t(`expenses.category.${value}`) })),
+    ...useCategoryOptions().map(({ value, title }) => ({ value, title })),
   ];
   const header = (
     <>
@@ -66,7 +82,7 @@ export function Book({ search }) {
         <Stack gap="none">
           <Caption>
             {everywhere
-              ? t('expenses.foundTotal')
+              ? t(`expenses.foundTotal.${kind}`)
               : t(`expenses.totalOf.${kind}`, { month: month(period) })}
           </Caption>
           {query.data && <Money value={total} variant="title" />}
@@ -80,12 +96,18 @@ export function Book({ search }) {
           />
         )}
       </Row>
+      {!search.text && children}
       <Filters options={options} value={filter} onChange={setFilter} />
+      {filter === 'all' && search.text.trim() !== '' && (
+        <FoundIncome period={period} search={search.text} onShowAll={() => setFilter('income')} />
+      )}
     </>
   );
   const none = () =>
     search.text ? (
-      <NoMatches onClear={search.clear} />
+      <Blank icon="magnify" tone="grey" title={t(`expenses.noneFound.${kind}`)}>
+        <Button look="tinted" title={t('common.endSearch')} onPress={search.clear} />
+      </Blank>
     ) : (
       <Blank
         icon="receipt-text-outline"

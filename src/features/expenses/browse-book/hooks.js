@@ -1,9 +1,10 @@
-import { searchFor, sumOf } from '@sullam/ledger';
-import { keepPreviousData } from '@tanstack/react-query';
-import { usePaths } from '../../../entities/building/hooks';
+import { entrySearchFor, sumOf } from '@sullam/ledger';
+import { useBuilding, usePaths } from '../../../entities/building/hooks';
+import { categoryOf } from '../../../entities/expense/categories';
 import { bookParams, newestFirst } from '../../../entities/expense/hooks';
 import { useOnline } from '../../../shared/api/connection';
 import { usePages } from '../../../shared/api/reads';
+import { useFormat } from '../../../shared/i18n';
 
 const NO_ROWS = [];
 const select = ({ pages }) => ({
@@ -16,16 +17,15 @@ const select = ({ pages }) => ({
  * and with no connection, the month on screen.
  */
 export function useBook({ period, filter, search }) {
+  const f = useFormat();
+  const building = useBuilding();
   const paths = usePaths();
   const kind = filter === 'income' ? 'income' : 'expense';
+  const path = kind === 'income' ? paths.incomes() : paths.expenses();
   const category = ['all', 'income'].includes(filter) ? undefined : filter;
-  const everywhere = useOnline() && kind === 'expense' && search.trim() !== '';
+  const everywhere = useOnline() && search.trim() !== '';
 
-  const month = usePages(
-    kind === 'income' ? paths.incomes() : paths.expenses(),
-    bookParams(period),
-    { select },
-  );
+  const month = usePages(path, bookParams(period), { select });
   // A month that has come whole is narrowed here, at once and offline. Any other asks the server.
   const asksServer = everywhere || Boolean(category && month.hasNextPage);
   const params = {
@@ -33,18 +33,28 @@ export function useBook({ period, filter, search }) {
     category,
     search: everywhere ? search : undefined,
   };
+  const placeholderData = (data, before) => (before?.queryKey[0] === path ? data : undefined);
   const narrowed = usePages(
-    paths.expenses(),
+    path,
     { ...params, limit: 50 },
-    { select, enabled: asksServer, placeholderData: keepPreviousData },
+    { select, enabled: asksServer, placeholderData },
   );
 
   const query = asksServer ? narrowed : month;
-  const matches = searchFor(search);
+  const matches = entrySearchFor(search, building);
+  // The server also knows a category by its name in the other language.
+  const isFound = (row) =>
+    (everywhere && !query.isPlaceholderData && !row.waiting) ||
+    matches(
+      row.amount,
+      row.vendor,
+      row.source ?? categoryOf(f, building, row.category).title,
+      row.note,
+    );
   const isWanted = (row) =>
     (everywhere || row.date.startsWith(period)) &&
     (!category || row.category === category) &&
-    matches(row.vendor, row.source, row.note);
+    isFound(row);
   const listed = query.data?.rows ?? NO_ROWS;
   const rows = newestFirst(listed.filter(isWanted));
   // The total is that of the books, as in the report: what is waiting is not in it yet.

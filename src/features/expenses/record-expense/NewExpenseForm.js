@@ -1,7 +1,10 @@
 import { expenseSchema } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { usePaths } from '../../../entities/building/hooks';
+import { useBuilding } from '../../../entities/building/hooks';
+import { useOverdraftCheck, useUsualAccounts } from '../../../entities/cash/hooks';
+import { recordExpense } from '../../../entities/expense/api';
 import { useSplit } from '../../../entities/split/hooks';
 import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
 import { DueDayField } from '../../../entities/unit/day-fields';
@@ -17,17 +20,23 @@ import {
   useFinish,
   useLedgerForm,
 } from '../../../shared/ui';
-import { recordExpense } from './api';
 import { ExpenseFields, expenseValues } from './ExpenseFields';
+import { withPayer } from './PayerFields';
+
+const schema = withPayer(expenseSchema);
+const OF_USUAL_BILL = ['usualBillId', 'usualPeriod', 'advanceAccountId', 'advanceAmount'];
 
 /** `start` is empty, an expense to repeat, or an unsent one that is being edited. */
 export function NewExpenseForm({ units, start }) {
   const { t } = useFormat();
-  const paths = usePaths();
+  const building = useBuilding();
+  const { usualFor, settleOn } = useUsualAccounts();
+  const mayTake = useOverdraftCheck();
   const today = useToday();
   const finish = useFinish();
-  const form = useLedgerForm(expenseSchema, () => ({
-    ...expenseValues({ date: today, ...start }),
+  const form = useLedgerForm(schema, () => ({
+    ...expenseValues({ date: today, ...start }, usualFor('expense')),
+    ...pick(start, OF_USUAL_BILL),
     id: start.id ?? newId(),
     dueDate: start.dueDate ?? today,
   }));
@@ -38,14 +47,19 @@ export function NewExpenseForm({ units, start }) {
   const [isSplit, setSplit] = useState(Boolean(start.splitMode));
 
   const record = form.submit(async ({ dueDate, ...expense }) => {
-    await recordExpense(paths, isSplit ? { ...expense, ...split.request, dueDate } : expense);
+    const { cashAccountId, amount } = expense;
+    // An unsent one has been taken off its account already.
+    const taken = start.id && start.cashAccountId === cashAccountId ? start.amount : 0;
+    if (!(await mayTake(cashAccountId, amount - taken))) return;
+    settleOn('expense', cashAccountId);
+    await recordExpense(building, isSplit ? { ...expense, ...split.request, dueDate } : expense);
     finish();
   });
 
   return (
     <>
       <SplitPreview split={split} hidden={!isSplit}>
-        <ExpenseFields form={form} />
+        <ExpenseFields isNew form={form} units={units} />
         <Card gap="sm">
           <SwitchLine
             title={t('expenses.split')}

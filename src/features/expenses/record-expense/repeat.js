@@ -1,10 +1,28 @@
 import { previewOf } from '@sullam/ledger';
-import { pick } from 'es-toolkit';
+import { difference, pick } from 'es-toolkit';
 
-/** An expense as the start of another like it, split the same way among the same units. */
-export function repeatOf({ splitMode, shares, ...expense }) {
-  const typed = pick(expense, ['amount', 'category', 'vendor', 'note']);
-  if (!shares?.length) return typed;
-  const unitIds = shares.filter(({ voided }) => !voided).map(({ unitId }) => unitId);
-  return { ...typed, splitMode, unitIds, customAmounts: previewOf(shares) };
+const idsOf = (shares) => shares.map(({ unitId }) => unitId);
+
+/** A saved split as the start of a form's: the same mode, and the units that pay now. */
+export const splitOf = ({ splitMode, shares, ownersPay }) => ({
+  splitMode,
+  ownersPay,
+  unitIds: idsOf(shares.filter(({ voided }) => !voided)),
+  customAmounts: previewOf(shares),
+});
+
+/** An expense as the start of another like it. Those who were left out still are, and new units share it. */
+export function repeatOf(expense, units) {
+  const typed = pick(expense, ['amount', 'category', 'vendor', 'note', 'collectionId']);
+  if (!expense.shares?.length) return typed;
+  const all = units.map(({ id }) => id);
+  const shared = idsOf(expense.shares);
+  // Release 1.0.0 did not keep who was left out, and added new units last.
+  const leftOut = expense.leftOut ?? difference(all.slice(0, all.indexOf(shared.at(-1))), shared);
+  const split = splitOf(expense);
+  return {
+    ...typed,
+    ...split,
+    unitIds: [...split.unitIds, ...difference(all, [...shared, ...leftOut])],
+  };
 }

@@ -1,65 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { categoryNameIn } from '@sullam/ledger';
+import { useBuilding, usePaths, useViewer } from '../../../entities/building/hooks';
 import { VoidButton } from '../../../entities/correction/VoidButton';
-import { categoryLook } from '../../../entities/expense/categories';
+import { ShareLine } from '../../../entities/split/ShareLine';
+import { useUnitsById } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
-import { Photo } from '../../../shared/photos/Photo';
-import {
-  Button,
-  Card,
-  Columns,
-  Fact,
-  Footer,
-  IconDisc,
-  Money,
-  Notice,
-  Page,
-  RowsCard,
-  Stack,
-  Text,
-  WaitingChip,
-} from '../../../shared/ui';
+import { Button, Columns, Footer, Heading, List } from '../../../shared/ui';
+import { ExpenseDetails } from './ExpenseDetails';
 
 export function ExpenseFacts({ expense }) {
-  const { t, text, day } = useFormat();
+  const { t } = useFormat();
   const navigation = useNavigation();
+  const building = useBuilding();
   const paths = usePaths();
-  const { id: expenseId, amount, category, voidReason, splitMode, waiting } = expense;
+  const units = useUnitsById();
+  const { id: expenseId, amount, category, voidReason } = expense;
   const canChange = useViewer().can('keepBooks') && !voidReason && !expense.locked;
+  const shares = voidReason ? [] : expense.shares.filter(({ unitId }) => units[unitId]);
+  const header = (
+    <>
+      <ExpenseDetails expense={expense} />
+      {canChange && (
+        <VoidButton
+          what="expense"
+          path={paths.expenses(expenseId)}
+          about={{ amount, category: categoryNameIn(building, category), name: expense.vendor }}
+          seen={{ amount, category, date: expense.date, vendor: expense.vendor }}
+          warning={expense.paidByUnitId && t('expenses.voidsPayment')}
+        />
+      )}
+      {shares.length > 0 && <Heading>{t('expenses.shares')}</Heading>}
+    </>
+  );
+  const line = ({ unitId, ...share }, place) => (
+    <ShareLine
+      unit={units[unitId]}
+      place={place}
+      amount={share.voided ? null : share.amount}
+      onPress={() => navigation.navigate('Unit', { unitId })}
+    />
+  );
   return (
     <>
-      <Page>
-        {voidReason && (
-          <Notice tone="red">{t('ledger.voidedFor', { reason: text(voidReason) })}</Notice>
-        )}
-        <Card>
-          <Stack align="center" gap="xxs">
-            <IconDisc
-              name={categoryLook(category).icon}
-              tone={categoryLook(category).tone}
-              size={56}
-            />
-            <Money value={amount} variant="display" struck={Boolean(voidReason)} />
-            <Text tone="muted">{t(`expenses.category.${category}`)}</Text>
-            {waiting && <WaitingChip />}
-          </Stack>
-        </Card>
-        <RowsCard>
-          <Fact name={t('common.date')}>{day(expense.date)}</Fact>
-          {expense.vendor && <Fact name={t('activity.field.vendor')}>{text(expense.vendor)}</Fact>}
-          {expense.note && <Fact name={t('common.note')}>{text(expense.note)}</Fact>}
-          {splitMode && <Fact name={t('expenses.split')}>{t(`split.mode.${splitMode}`)}</Fact>}
-        </RowsCard>
-        {expense.receiptFileId && <Photo id={expense.receiptFileId} width="100%" height={220} />}
-        {canChange && (
-          <VoidButton
-            what="expense"
-            path={paths.expenses(expenseId)}
-            about={{ amount, category, name: expense.vendor }}
-            seen={{ amount, category, date: expense.date, vendor: expense.vendor }}
-          />
-        )}
-      </Page>
+      <List header={header} items={shares} keyOf={({ unitId }) => unitId} renderItem={line} />
       {canChange && (
         <Footer>
           <Columns least={120} gap="sm">

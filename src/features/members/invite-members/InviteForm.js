@@ -32,7 +32,9 @@ export function InviteForm({ units, unitId }) {
   return (
     <>
       <RoleAndUnits form={form} units={units}>
-        {!roleCan(role, 'seeHistory') && <Bound form={form} name="movedInOn" as={MoveInField} />}
+        {roleCan(role, 'holdUnits') && !roleCan(role, 'seeHistory') && (
+          <Bound form={form} name="movedInOn" as={MoveInField} />
+        )}
       </RoleAndUnits>
       <Footer>
         <Button

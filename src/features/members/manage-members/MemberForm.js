@@ -43,7 +43,7 @@ export function MemberForm({ member, units }) {
   return (
     <>
       <RoleAndUnits form={form} units={units}>
-        {!roleCan(role, 'seeHistory') && (
+        {roleCan(role, 'holdUnits') && !roleCan(role, 'seeHistory') && (
           <Bound
             form={form}
             name="moveIns"

@@ -7,6 +7,8 @@ import { Caption, CardSlice, Line, List, Loaded } from '../../../shared/ui';
 const LOOK = {
   admin: { icon: 'shield-account-outline', tone: 'blue' },
   owner: { icon: 'key-outline', tone: 'purple' },
+  collector: { icon: 'hand-coin-outline', tone: 'orange' },
+  auditor: { icon: 'file-search-outline', tone: 'pink' },
   resident: { icon: 'account-outline', tone: 'teal' },
 };
 

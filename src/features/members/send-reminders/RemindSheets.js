@@ -85,7 +85,7 @@ function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
     </>
   );
   return (
-    <Sheet list title={f.t('reminders.remindAll')} onClose={onClose}>
+    <Sheet list title={f.t('reminders.remind')} onClose={onClose}>
       <List
         still
         header={header}
@@ -103,19 +103,20 @@ function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
   );
 }
 
-export function RemindAllButton() {
+/** Reminds every unit that owes, or those of `unitIds`. */
+export function RemindAllButton({ unitIds, ...button }) {
   const { t } = useFormat();
   const { remind } = useReminders();
   const [sheet, show] = useSheet();
   async function remindAll() {
     if (
       await confirm({
-        title: t('reminders.remindAll'),
-        message: t('reminders.remindAllMessage'),
+        title: t(unitIds ? 'reminders.remind' : 'reminders.remindAll'),
+        message: t(unitIds ? 'repairs.remindMessage' : 'reminders.remindAllMessage'),
         action: t('reminders.remind'),
       })
     )
-      show(OutcomeSheet, await remind());
+      show(OutcomeSheet, await remind(unitIds));
   }
   return (
     <>
@@ -125,6 +126,7 @@ export function RemindAllButton() {
         icon="bell-ring-outline"
         title={t('reminders.remindAll')}
         onPress={remindAll}
+        {...button}
       />
       {sheet}
     </>

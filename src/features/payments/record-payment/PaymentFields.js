@@ -1,5 +1,7 @@
 import { PAYMENT_METHODS, coverage } from '@sullam/ledger';
+import { useWatch } from 'react-hook-form';
 import { useViewer } from '../../../entities/building/hooks';
+import { CashAccountField } from '../../../entities/cash/CashAccountField';
 import { coverageWords } from '../../../entities/charge/wording';
 import { CashDayField } from '../../../entities/unit/day-fields';
 import { PayerField } from '../../../entities/unit/PayerField';
@@ -23,12 +25,18 @@ export function HowAndWhen({ form }) {
   const { can } = useViewer();
   const methods = PAYMENT_METHODS.map((value) => ({ value, title: t(`payments.method.${value}`) }));
   const date = <Bound form={form} name="date" as={CashDayField} asPill={can('takeMoney')} />;
+  const method = useWatch({ control: form.control, name: 'method' });
   if (!can('takeMoney')) return date;
+  if (can('collectCash')) return <Row>{date}</Row>;
+  const toUsualAccount = () => form.setValue('cashAccountId', null);
   return (
-    <Row spread wrap gap="none">
-      <Bound form={form} name="method" as={Choices} options={methods} />
-      {date}
-    </Row>
+    <>
+      <Row spread wrap gap="none">
+        <Bound form={form} name="method" as={Choices} options={methods} onChange={toUsualAccount} />
+        {date}
+      </Row>
+      <Bound form={form} name="cashAccountId" as={CashAccountField} use={method} />
+    </>
   );
 }
 

@@ -23,7 +23,7 @@ export function PaymentForm({ units, start, replaces }) {
   const finish = useFinish();
   const { can, opens } = useViewer();
   const choices = units.filter(
-    (unit) => opens(unit.id) && (isListed(unit) || unit.id === start.unitId),
+    (unit) => (can('takeMoney') || opens(unit.id)) && (isListed(unit) || unit.id === start.unitId),
   );
   const unitId =
     choices.find(({ id }) => (start.unitId ? id === start.unitId : choices.length === 1))?.id ??

@@ -1,5 +1,6 @@
 import { sumOf } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
+import { cashOnItsWay } from '../../../entities/cash/changes';
 import { moneyOnItsWay } from '../../../entities/payment/changes';
 import { announceReceipt } from '../../../entities/payment/hooks';
 import { entryKind } from '../../../shared/outbox';
@@ -20,6 +21,10 @@ function showPayments(payments, at, newMoney = payments) {
   ]);
   return {
     ...moneyOnItsWay(newMoney, at),
+    ...cashOnItsWay(
+      newMoney.map((payment) => ({ ...payment, type: 'payment' })),
+      at,
+    ),
     ...Object.fromEntries(ledgers),
     ...Object.fromEntries(payments.map((payment) => [at.payments(payment.id), standIn(payment)])),
     [at.payments()]: payments.map((payment) =>

@@ -1,5 +1,6 @@
 import { isUnusuallyLarge, likelyDuplicate } from '@sullam/ledger';
 import { useViewer } from '../../../entities/building/hooks';
+import { useUsualAccounts } from '../../../entities/cash/hooks';
 import { useNearbyPayments } from '../../../entities/payment/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { confirm } from '../../../shared/ui';
@@ -30,6 +31,7 @@ export function useDuplicateCheck(date, replacedId) {
   const nearby = useNearbyPayments(date).filter(({ id }) => id !== replacedId);
   // So that the server never takes a former treasurer's cash for a transfer to review.
   const confirmed = useViewer().can('takeMoney') || undefined;
+  const { settleOn } = useUsualAccounts();
   const twinsOf = (payment) => nearby.filter((other) => likelyDuplicate(payment, [other]));
   return async (payments, labelOf) => {
     const twins = payments.map((payment) => twinsOf(payment)[0]).filter(Boolean);
@@ -48,6 +50,7 @@ export function useDuplicateCheck(date, replacedId) {
     return payments.map((payment) => ({
       ...payment,
       confirmed,
+      cashAccountId: confirmed && settleOn(payment.method, payment.cashAccountId),
       notTwinOf: [...new Set(twinsOf(payment).map(({ id }) => id))].slice(0, TWINS_NAMED),
     }));
   };

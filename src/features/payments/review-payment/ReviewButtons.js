@@ -14,11 +14,11 @@ import {
   useSheet,
 } from '../../../shared/ui';
 import { movePayment } from './api';
+import { useArrival } from './arrival';
 import { PaidSince } from './PaidSince';
 
-function OtherAmountSheet({ payment, onClose }) {
+function OtherAmountSheet({ payment, onConfirm, onClose }) {
   const { t, money } = useFormat();
-  const paths = usePaths();
   const form = useLedgerForm(confirmationSchema, { amount: payment.amount });
 
   async function save({ amount }) {
@@ -28,7 +28,7 @@ function OtherAmountSheet({ payment, onClose }) {
       action: t('payments.recordAnyway'),
     };
     if (isUnlikelyInstead(amount, payment.amount) && !(await confirm(doubt))) return false;
-    return movePayment(paths, payment, 'confirm', { amount });
+    return onConfirm({ amount });
   }
 
   return (
@@ -50,6 +50,9 @@ export function ReviewButtons({ payment }) {
   const { t } = useFormat();
   const paths = usePaths();
   const [sheet, show] = useSheet();
+  const arrival = useArrival(payment);
+  const onConfirm = (more) =>
+    movePayment(paths, payment, 'confirm', { ...arrival.chosen(), ...more });
 
   async function reject() {
     const reason = await askReason({
@@ -63,13 +66,14 @@ export function ReviewButtons({ payment }) {
   return (
     <>
       <PaidSince payment={payment} />
+      {arrival.field}
       <Columns least={110} gap="sm">
         <Button
           writes
           look="confirm"
           icon="check"
           title={t('payments.confirm')}
-          onPress={() => movePayment(paths, payment, 'confirm')}
+          onPress={() => onConfirm()}
         />
         <Button writes look="danger" icon="close" title={t('payments.reject')} onPress={reject} />
       </Columns>
@@ -77,7 +81,7 @@ export function ReviewButtons({ payment }) {
         writes
         look="plain"
         title={t('payments.otherAmount')}
-        onPress={() => show(OtherAmountSheet, { payment })}
+        onPress={() => show(OtherAmountSheet, { payment, onConfirm })}
       />
       {sheet}
     </>

@@ -23,6 +23,7 @@ import {
   WaitingChip,
 } from '../../../shared/ui';
 import { confirmTogether } from './api';
+import { useArrival } from './arrival';
 import { PaidSince } from './PaidSince';
 import { ReviewButtons } from './ReviewButtons';
 
@@ -31,6 +32,7 @@ function Shares({ payments, units }) {
   const f = useFormat();
   const { navigate } = useNavigation();
   const paths = usePaths();
+  const arrival = useArrival(payments[0]);
   const undecided = payments.filter(({ locked }) => !locked);
   return (
     <>
@@ -47,13 +49,14 @@ function Shares({ payments, units }) {
           </Fragment>
         ))}
       </Stack>
+      {undecided.length > 0 && arrival.field}
       {undecided.length > 0 && (
         <Button
           writes
           look="confirm"
           icon="check-all"
           title={f.t('payments.confirmAll')}
-          onPress={() => confirmTogether(paths, undecided)}
+          onPress={() => confirmTogether(paths, undecided, arrival.chosen())}
         />
       )}
     </>
@@ -81,7 +84,7 @@ function ReviewCard({ payments, units }) {
         </Stack>
         <Photo id={payment.proofFileId} />
       </Row>
-      {!isOne && <Shares payments={payments} units={units} />}
+      {!isOne && <Shares key={payment.id} payments={payments} units={units} />}
       {isOne && !payment.locked && <ReviewButtons key={payment.id} payment={payment} />}
     </Card>
   );

@@ -33,11 +33,11 @@ const saveConfirmations = entryKind('confirmations', {
   }),
 });
 
-export const confirmTogether = (paths, payments) =>
+export const confirmTogether = (paths, payments, { cashAccountId }) =>
   saveConfirmations(
     {
       path: paths.payments('confirm'),
-      body: { paymentIds: payments.map(({ id }) => id) },
+      body: { paymentIds: payments.map(({ id }) => id), cashAccountId },
       about: { amount: sumOf(payments), money: payments.map(moneyOf) },
     },
     { onSent: () => toast((f) => f.t('payments.recordedMany'), { opens: ['PaymentBook'] }) },
@@ -47,7 +47,7 @@ const SAVE = {
   confirm: entryKind('confirm', {
     title: 'outbox.kind.confirm',
     shows: (entry, at) => ({ ...showDecision(entry, at), ...moneyOnItsWay([entry.about], at) }),
-    amendBy: confirmationSchema.required(),
+    amendBy: confirmationSchema.required({ amount: true }),
   }),
   reject: entryKind('reject', {
     title: 'outbox.kind.reject',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useViewer } from '../../../entities/building/hooks';
+import { AccountLine } from '../../../entities/cash/AccountLine';
 import { CategoryBars } from '../../../entities/expense/parts';
 import { UnitLine } from '../../../entities/unit/parts';
 import { useFormat } from '../../../shared/i18n';
@@ -18,6 +19,18 @@ import {
 } from '../../../shared/ui';
 import { TERMS, isYear } from './terms';
 import { YearChart } from './YearChart';
+
+function WhereItIs({ report: { cashAccounts, owedToPeople, asOf } }) {
+  const { t, day, money } = useFormat();
+  return (
+    <RowsCard title={t('cash.whereOn', { day: day(asOf) })}>
+      {cashAccounts.map((account) => (
+        <AccountLine key={account.id} account={account} />
+      ))}
+      {owedToPeople > 0 && <Fact name={t('cash.owedNow')}>{money(owedToPeople)}</Fact>}
+    </RowsCard>
+  );
+}
 
 function Summary({ report }) {
   const { t, day, money } = useFormat();
@@ -40,6 +53,7 @@ function Summary({ report }) {
           end={<Money value={report.closingBalance} variant="title" tone="primary" />}
         />
       </RowsCard>
+      {report.cashAccounts?.length > 1 && <WhereItIs report={report} />}
       {isYear(period) && <YearChart key={period} report={report} />}
       {byCategory.length > 0 && (
         <Card title={t('reports.byCategory')}>

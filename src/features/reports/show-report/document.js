@@ -1,19 +1,12 @@
 import { viewerOf } from '@sullam/ledger';
-import { categoryLook } from '../../../entities/expense/categories';
+import { whereItIsTable } from '../../../entities/cash/print';
+import { categoryOf } from '../../../entities/expense/categories';
 import { bookParams } from '../../../entities/expense/hooks';
+import { amountColumn, expenseTable } from '../../../entities/expense/print';
 import { pagesOf, readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
 import { bar, columnChart } from '../../../shared/print/drawings';
 import { SERIES, TERMS, isYear } from './terms';
-
-// A row is never cut, so a note that could outgrow a page runs on in rows of its own.
-const NOTE_PARTS = /[^]{1,400}(?:\s|$)|[^]{1,400}/gu;
-
-const amountColumn = (f, width) => ({
-  title: f.t('reports.amountIn', { symbol: f.symbol }),
-  width,
-  align: 'end',
-});
 
 function fundBlocks(f, report) {
   const { t } = f;
@@ -47,7 +40,7 @@ function fundBlocks(f, report) {
   ];
 }
 
-function categoryTable(f, { byCategory, expenses }) {
+function categoryTable(f, building, { byCategory, expenses }) {
   return table({
     title: f.t('reports.byCategory'),
     columns: [
@@ -56,8 +49,8 @@ function categoryTable(f, { byCategory, expenses }) {
       amountColumn(f, 24),
     ],
     rows: byCategory.map(({ category, amount }) => [
-      f.t(`expenses.category.${category}`),
-      { html: bar(amount, byCategory[0].amount, categoryLook(category).tone) },
+      categoryOf(f, building, category).title,
+      { html: bar(amount, byCategory[0].amount, categoryOf(f, building, category).tone) },
       f.amount(amount),
     ]),
     totals: [[f.t('common.total'), '', f.amount(expenses)]],
@@ -77,35 +70,6 @@ function monthTable(f, report) {
       .filter(({ period }) => period <= report.asOf)
       .map((month) => row(f.monthName(month.period), month)),
     totals: [row(f.t('common.total'), report)],
-  });
-}
-
-function expenseTable(f, { pages }, total) {
-  const { t } = f;
-  const expenses = pages
-    .flatMap(({ items }) => items)
-    .filter(({ voidReason }) => !voidReason)
-    .reverse();
-  return table({
-    title: t('reports.everyExpense'),
-    empty: t('reports.noExpenses'),
-    columns: [
-      { title: t('common.date'), width: 18 },
-      { title: t('activity.field.category'), width: 16 },
-      { title: t('reports.details'), width: 46 },
-      amountColumn(f, 20),
-    ],
-    rows: expenses.flatMap(({ date, category, vendor, note, amount }) => {
-      const [start, ...rest] = (note?.match(NOTE_PARTS) ?? []).map(f.text);
-      const first = [
-        f.date(date, 'd MMMM'),
-        t(`expenses.category.${category}`),
-        f.facts(f.text(vendor), start),
-        f.amount(amount),
-      ];
-      return [first, ...rest.map((part) => ['', '', part, ''])];
-    }),
-    totals: [[t('common.total'), '', '', f.amount(total)]],
   });
 }
 
@@ -154,8 +118,17 @@ export const reportDocument =
       ),
       blocks: [
         ...fundBlocks(f, report),
-        report.byCategory.length > 0 && categoryTable(f, report),
-        isYear(period) ? monthTable(f, report) : book && expenseTable(f, book, report.expenses),
+        whereItIsTable(f, report, { namesPeople: copy === 'treasurer' }),
+        report.byCategory.length > 0 && categoryTable(f, building, report),
+        isYear(period)
+          ? monthTable(f, report)
+          : book &&
+            expenseTable(
+              f,
+              building,
+              book.pages.flatMap(({ items }) => items),
+              report.expenses,
+            ),
         ...arrearsBlocks(f, report, copy === 'treasurer'),
       ],
     };

@@ -1,4 +1,5 @@
 import { refundSchema, waiverSchema } from '@sullam/ledger';
+import { cashOnItsWay } from '../../../entities/cash/changes';
 import { entryKind } from '../../../shared/outbox';
 import { addRows, inRows, lock } from '../../../shared/outbox/changes';
 import { todayIn } from '../../../shared/session/today';
@@ -18,7 +19,10 @@ const saveWaiver = entryKind('waiver', {
 
 const saveRefund = entryKind('refund', {
   title: 'outbox.kind.refund',
-  shows: ({ body }, at) => ({ [at.units(body.unitId, 'ledger')]: ledgerRow('refund', body) }),
+  shows: ({ body }, at) => ({
+    [at.units(body.unitId, 'ledger')]: ledgerRow('refund', body),
+    ...cashOnItsWay([{ ...body, type: 'refund' }], at),
+  }),
   amendBy: refundSchema,
 });
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { accountsOf, isInstalment, netOf, refundSchema, waiverSchema } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
-import { useBuilding, usePaths } from '../../../entities/building/hooks';
+import { usePaths } from '../../../entities/building/hooks';
+import { CashAccountField } from '../../../entities/cash/CashAccountField';
+import { useOverdraftCheck, useUsualAccounts } from '../../../entities/cash/hooks';
 import { useVoid } from '../../../entities/correction/hooks';
 import { entryTitle } from '../../../entities/entry/wording';
 import { CashDayField } from '../../../entities/unit/day-fields';
@@ -17,7 +19,6 @@ import {
   MenuSheet,
   RowsCard,
   TextField,
-  confirm,
   useLedgerForm,
 } from '../../../shared/ui';
 import { refundCredit, waiveCharge } from './api';
@@ -70,8 +71,9 @@ function WaiveSheet({ entry, unit, onClose }) {
 
 /** The credit is that of `householdId`, or else of the first household that has any. */
 export function RefundSheet({ unit, householdId, onClose }) {
-  const { t, money } = useFormat();
-  const { fundBalance } = useBuilding();
+  const { t } = useFormat();
+  const mayTake = useOverdraftCheck();
+  const { settleOn } = useUsualAccounts();
   const paths = usePaths();
   const today = useToday();
   const accounts = accountsOf(unit, today).filter(({ balance }) => balance > 0);
@@ -87,17 +89,9 @@ export function RefundSheet({ unit, householdId, onClose }) {
   const receiver = accountOf(useWatch({ control: form.control, name: 'householdId' }));
 
   async function save(refund) {
-    const doubt = {
-      title: t('corrections.overFund.title'),
-      message: t('corrections.overFund.message', {
-        fund: money(fundBalance),
-        after: money(fundBalance - refund.amount),
-      }),
-      action: t('common.continue'),
-      danger: true,
-    };
-    if (refund.amount > fundBalance && !(await confirm(doubt))) return false;
-    return refundCredit(paths, refund, unit);
+    const cashAccountId = settleOn('refund', refund.cashAccountId);
+    if (!(await mayTake(cashAccountId, refund.amount))) return false;
+    return refundCredit(paths, { ...refund, cashAccountId }, unit);
   }
 
   return (
@@ -111,6 +105,7 @@ export function RefundSheet({ unit, householdId, onClose }) {
         onChange={(id) => form.setValue('amount', accountOf(id).balance)}
       />
       <AmountAndReason form={form} most={receiver?.balance ?? 0} />
+      <Bound form={form} name="cashAccountId" as={CashAccountField} use="refund" />
       <Bound form={form} name="date" as={CashDayField} />
     </FormSheet>
   );

@@ -1,6 +1,8 @@
 import account from './account.json';
 import activity from './activity.json';
+import bills from './bills.json';
 import building from './building.json';
+import cash from './cash.json';
 import common from './common.json';
 import corrections from './corrections.json';
 import documents from './documents.json';
@@ -24,6 +26,7 @@ import preferences from './preferences.json';
 import receipts from './receipts.json';
 import recurring from './recurring.json';
 import reminders from './reminders.json';
+import repairs from './repairs.json';
 import reports from './reports.json';
 import signIn from './signIn.json';
 import split from './split.json';
@@ -34,7 +37,9 @@ import units from './units.json';
 export const en = {
   account,
   activity,
+  bills,
   building,
+  cash,
   common,
   corrections,
   documents,
@@ -58,6 +63,7 @@ export const en = {
   receipts,
   recurring,
   reminders,
+  repairs,
   reports,
   signIn,
   split,

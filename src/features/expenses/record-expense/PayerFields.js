@@ -1,0 +1,85 @@
+import { billableUnits } from '@sullam/ledger';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useBuilding } from '../../../entities/building/hooks';
+import { accountOptions, useOfferedAccounts } from '../../../entities/cash/CashAccountField';
+import { UnitField } from '../../../entities/unit/parts';
+import { useFormat } from '../../../shared/i18n';
+import { useUser } from '../../../shared/session';
+import { Bound, Button, Choices, TextField } from '../../../shared/ui';
+
+const NOBODY = { cashAccountId: null, paidByUnitId: null, owedTo: null };
+const OTHERS = { person: 'account-plus-outline', unit: 'home-outline', later: 'clock-outline' };
+
+/** A form must name its payer, where a request that names none means the first account. */
+export const withPayer = (schema) =>
+  schema.superRefine((values, ctx) => {
+    if (Object.keys(NOBODY).some((name) => values[name])) return;
+    for (const name of ['paidByUnitId', 'owedTo'])
+      ctx.addIssue({ code: 'custom', path: [name], message: 'required' });
+  });
+
+/** Who paid: a cash account, a person, a unit, or nobody yet. With one cash box it is only a link. */
+export function PayerFields({ form, units }) {
+  const f = useFormat();
+  const { t } = f;
+  const user = useUser();
+  const building = useBuilding();
+  const [cashAccountId, paidByUnitId] = useWatch({
+    control: form.control,
+    name: Object.keys(NOBODY),
+  });
+  const accounts = useOfferedAccounts(cashAccountId);
+  const [chosen, setChosen] = useState(null);
+  const payer = cashAccountId ?? chosen ?? (paidByUnitId ? 'unit' : 'person');
+
+  function choose(next) {
+    const start = {
+      person: { owedTo: user.displayName },
+      later: { owedTo: form.getValues('vendor') },
+      unit: {},
+    }[next] ?? { cashAccountId: next };
+    for (const [name, value] of Object.entries({ ...NOBODY, ...start }))
+      form.setValue(name, value, { shouldDirty: true });
+    form.clearErrors(Object.keys(NOBODY));
+    setChosen(next);
+  }
+
+  if (accounts.length < 2 && payer === building.id && !chosen)
+    return (
+      <Button look="plain" title={t('expenses.notFromBox')} onPress={() => setChosen(payer)} />
+    );
+  const options = [
+    ...accountOptions(f, accounts.length > 0 ? accounts : [{ id: building.id, kind: 'cash' }]),
+    ...Object.entries(OTHERS).map(([value, icon]) => ({
+      value,
+      icon,
+      title: t(`expenses.payer.${value}`),
+    })),
+  ];
+  const words = payer in OTHERS && {
+    label: t(`expenses.payerName.${payer}`),
+    hint: t(`expenses.payerHint.${payer}`),
+  };
+  const offered = [
+    ...billableUnits(units),
+    ...units.filter(({ id, archived }) => archived && id === paidByUnitId),
+  ];
+  return (
+    <>
+      <Choices label={t('cash.paidFrom')} options={options} value={payer} onChange={choose} />
+      {payer === 'unit' ? (
+        <Bound
+          key="unit"
+          form={form}
+          name="paidByUnitId"
+          as={UnitField}
+          units={offered}
+          {...words}
+        />
+      ) : (
+        words && <Bound form={form} name="owedTo" as={TextField} {...words} />
+      )}
+    </>
+  );
+}
