@@ -5,7 +5,7 @@ export async function goOffline(phone) {
   await phone.settled();
   const isKept = async () =>
     Boolean(await caches.match('/')) &&
-    ['notebook', 'reports', 'draft', 'expenses', 'units', 'ledgers'].every((name) =>
+    ['notebook', 'reports', 'fee-plan', 'expenses', 'units', 'ledgers'].every((name) =>
       Object.keys(localStorage).join().includes(name),
     );
   await expect.poll(() => phone.page.evaluate(isKept)).toBe(true);

@@ -35,6 +35,7 @@ export async function tourOf(demo, newcomer) {
   const first = async (path) => (await b.get(path)).items[0].id;
   const unit = (label) => `unit?unitId=${b.ids[label]}`;
   const payment = async (query) => `receipt?paymentId=${await first(`/payments?${query}`)}`;
+  const [meterBill] = (await kuwait.get('/meter-bills')).items;
   const expenseId = await first('/expenses');
   return [
     ['sign-in', {}, 'sign-in'],
@@ -74,6 +75,19 @@ export async function tourOf(demo, newcomer) {
     ['dues', b, 'dues'],
     ['dues-by-area', kuwait, 'dues'],
     ['dues-billed', b, 'dues?period=2027-05'],
+    ['fee-plan', b, 'fee-plan'],
+    ['fee-plan-empty', expired, 'fee-plan'],
+    ['fee-history', b, 'fee-plan', taps('feePlan.history')],
+    ['change-fee', b, 'change-fee'],
+    ['unit-type', b, `unit-type?typeId=${await first('/unit-types')}`],
+    ['unit-group', b, `unit-group?groupId=${await first('/unit-groups')}`],
+    ['unit-order', b, 'unit-order'],
+    ['add-charge', b, unit(3), taps('dues.addCharge')],
+    ['archive-unit', b, `edit-${unit(11)}`, taps('units.archive')],
+    ['meter-readings', kuwait, `meter-readings?name=${meterBill.name}`],
+    ['meter-bills', kuwait, 'meter-bills'],
+    ['meter-bill', kuwait, `meter-bill?billId=${meterBill.id}`],
+    ['correct-dues', b, 'correct-dues?period=2027-05'],
     ['dues-history', b, 'dues-history'],
     ['dues-month', b, 'dues-month?period=2027-05'],
     ['void', b, 'dues-month?period=2027-05', taps('corrections.void.dues')],

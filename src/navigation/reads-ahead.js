@@ -21,7 +21,6 @@ function everydayReads(building, today) {
   const { can } = viewerOf(building, building);
   const forAdmins = [
     readOf(at.notebook(), latestMonths(today)),
-    readOf(at.dues('draft')),
     readOf(at.feePlan),
     pagesOf(at.payments(), PENDING),
   ];
