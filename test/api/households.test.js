@@ -198,3 +198,80 @@ test('joining shows what a code is for, a used code opens its building, and a ne
   await person.in(b).post('/close', { name: 'jasmine house' });
   assert.deepEqual((await person.get('/buildings')).items, []);
 });
+
+test("what a tenant paid of the next tenant's month is his again, and no credit of hers", async () => {
+  const { b } = await withTenant();
+  await b.bill('2027-06', 500);
+  const { householdId } = await b.pay('A', 2000);
+  const newcomer = await b.admit('resident', ['A'], {
+    name: 'Nour',
+    movedInOn: '2027-06-01',
+    replaces: true,
+  });
+  server.clock.moveTo('2027-06-02');
+  assert.equal((await ownOf(newcomer)).ownBalance, -500);
+  const { items } = await b.get(`/units/${b.ids.A}/households`);
+  assert.deepEqual(
+    items.slice(1).map(({ name, state, balance }) => [name, state, balance]),
+    [
+      ['Tarek', 'former', 500],
+      ['Nour', 'present', -500],
+    ],
+  );
+  await b.post('/refunds', b.payment('A', 500, { householdId, ...because }));
+  assert.equal(
+    await b.refusal('POST', '/invites', { role: 'resident', unitIds: [b.ids.A], householdId }),
+    '404 not_found',
+  );
+  assert.deepEqual(await COMMANDS.recount.run(server.parts, b.id), ['Recounted 1, mended 0']);
+});
+
+test("a seller's pending transfer is not the buyer's, and a new tenant replaces the buyer's residents", async () => {
+  const b = await server.building();
+  await (await b.admit('owner', ['A'])).transfer('A', 90);
+  await handOver(b, 'owner', b.today(), 'Rania');
+  const buyer = await b.admit('owner', ['A']);
+  await buyer.transfer('A', 7);
+  assert.equal((await ownOf(buyer)).pending, 7);
+  const resident = await b.admit('resident', ['A'], { movedInOn: null });
+  await b.invite('resident', ['A'], { replaces: true });
+  assert.equal(await resident.refusal('GET', ''), '404 not_found');
+});
+
+test('whoever moves in after a tenant leaves starts a tenancy, and a leaving can be taken back', async () => {
+  const { b, tenant } = await withTenant();
+  const at = `/households/${tenant.building.households[b.ids.A].id}`;
+  assert.equal(await b.refusal('PATCH', at, { leftSpare: true }), '409 household_fixed');
+  await b.patch(at, { lastDay: '2027-04-30' });
+  const back = await b.patch(at, { lastDay: '2027-12-31' });
+  assert.deepEqual([back.state, back.balance], ['present', -1500]);
+  await b.admit('resident', ['A']);
+  const next = await b.admit('resident', ['A'], { movedInOn: '2028-01-01' });
+  assert.equal((await ownOf(next)).ownBalance, 0);
+});
+
+test('a tenant who was treasurer for a while still has her own account', async () => {
+  const { b, tenant } = await withTenant();
+  await b.pay('A', 500, { date: '2027-04-01' });
+  for (const role of ['admin', 'resident'])
+    await b.patch(`/members/${tenant.building.membershipId}`, { role });
+  assert.equal((await tenant.get('/payments')).items.length, 1);
+});
+
+test("a share is announced as new, changed and voided, and the owners' share not to the tenant", async () => {
+  const { b, owner, tenant } = await withTenant();
+  const { id } = await b.spend(400, { splitMode: 'equal', ownersPay: true });
+  await b.patch(`/expenses/${id}`, { amount: 800, version: 1 });
+  assert.equal((await ownOf(tenant)).ownBalance, -1500);
+  await b.post(`/expenses/${id}/void`, because);
+  const heardBy = async (member) =>
+    (await member.inbox())
+      .filter(({ details }) => details.charge?.kind === 'expenseShare')
+      .map(({ kind, details }) => [kind, details.amount]);
+  assert.deepEqual(await heardBy(owner), [
+    ['charge_voided', 200],
+    ['charge_changed', 200],
+    ['charge_raised', 100],
+  ]);
+  assert.deepEqual(await heardBy(tenant), []);
+});

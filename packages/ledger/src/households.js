@@ -1,4 +1,5 @@
 import { periodOf } from './days.js';
+import { roleCan } from './roles.js';
 
 export const HOUSEHOLD_ROLES = ['owner', 'tenant'];
 
@@ -33,3 +34,23 @@ export function tenantOf({ kind, period, dueDate, ownersPay }, tenancies) {
   };
   return (!ownersPay && tenancies.find(isWithin)?.id) || null;
 }
+
+/** Whether people of this role are the ones that a new owner, or a new tenant, takes the place of. */
+export const isOnSideOf = (household, role) => isTenancy(household) !== roleCan(role, 'seeHistory');
+
+/** Whether a member loses the unit as this household comes or goes. `staying` are its side's ids that do not. */
+export function losesUnit({ role, unitIds, households }, household, staying = []) {
+  const { unitId } = household;
+  const { id = unitId, isTenant } = households?.[unitId] ?? {};
+  const isAffected = isTenant
+    ? isTenancy(household)
+    : isOnSideOf(household, role) || id === household.id;
+  return unitIds.includes(unitId) && isAffected && !staying.includes(id);
+}
+
+/** The same for an open invite. */
+export const losesCode = ({ role, unitIds, householdId }, household, staying = []) =>
+  unitIds.includes(household.unitId) &&
+  roleCan(role, 'sendMoney') &&
+  isOnSideOf(household, role) &&
+  !staying.includes(householdId);

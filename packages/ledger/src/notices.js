@@ -7,6 +7,7 @@ export const TOPIC_OF = {
   payment_voided: 'payments',
   charge_raised: 'charges',
   charge_changed: 'charges',
+  charge_voided: 'charges',
   reminder: 'reminders',
   auto_dues_billed: 'billing',
   auto_dues_stopped: 'billing',
@@ -18,3 +19,6 @@ export const TOPIC_OF = {
 };
 
 export const TOPICS = [...new Set(Object.values(TOPIC_OF).filter(Boolean))];
+
+/** The topics that only those with a capability ever hear of. */
+export const TOPIC_NEEDS = { review: 'keepBooks', billing: 'keepBooks', plan: 'manageBuilding' };

@@ -31,6 +31,13 @@ export function tenantBookOf(book, tenancy, today) {
   };
 }
 
+/** In a unit that changes hands, what each owner has sent in. */
+function pendingByOwner({ households, pending }) {
+  const owners = households.filter((one) => !isTenancy(one));
+  const sentBy = ({ id }) => [id, sumOf(pending.filter(({ householdId }) => householdId === id))];
+  return owners.length > 1 && { pendingByOwner: Object.fromEntries(owners.map(sentBy)) };
+}
+
 /** A unit's standing, with that of each of its `tenants` who is still there or not yet settled. */
 export function standingWithTenants(book, today) {
   const tenants = book.households
@@ -46,13 +53,21 @@ export function standingWithTenants(book, today) {
       ({ state, balance, toPay, pending }) => state !== 'former' || balance || toPay || pending,
     );
   const ownerId = book.households.find((one) => !isTenancy(one) && one.state === 'present')?.id;
-  return { ...standingOf(book, today), ...(tenants.length > 0 && { tenants, ownerId }) };
+  return {
+    ...standingOf(book, today),
+    ...pendingByOwner(book),
+    ...(tenants.length > 0 && { tenants, ownerId }),
+  };
 }
 
 /** The standing that speaks to the household with this id: a tenant's own, or else the unit's. */
-export function standingFor({ tenants = [], ownerId, ...whole }, householdId) {
+export function standingFor(
+  { tenants = [], ownerId, pendingByOwner: sent, ...whole },
+  householdId,
+) {
   const own = tenants.find((tenant) => tenant.householdId === householdId);
-  if (!own) return { ...whole, pending: whole.pending - sumOf(tenants, ({ pending }) => pending) };
+  const notTenants = whole.pending - sumOf(tenants, ({ pending }) => pending);
+  if (!own) return { ...whole, pending: sent?.[householdId] ?? notTenants };
   return Object.fromEntries(Object.keys(whole).map((key) => [key, own[key]]));
 }
 

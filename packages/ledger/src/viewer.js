@@ -38,6 +38,7 @@ export function viewerOf({ role, unitIds, moveIns, households, cashAccountId }, 
     householdIn,
     tenancyIn,
     sightOf,
+    seesOnlyTenancy: (unitId) => !can('readBooks') && Boolean(tenancyIn(unitId)),
     /** Whether the unit's whole balance is theirs, and not only a tenancy's part of it. */
     owesFor: (unitId) =>
       holds(unitId) && (!tenancyIn(unitId) || Boolean(households[unitId].inherits)),

@@ -14,12 +14,15 @@ const KINDS = {
   payment_voided: ['cancel', 'red', toReceipt],
   charge_raised: ['calendar-month-outline', 'blue', toUnit],
   charge_changed: ['calendar-edit', 'blue', toUnit],
+  charge_voided: ['calendar-remove-outline', 'grey', toUnit],
   reminder: ['bell-ring-outline', 'orange', toUnit],
   auto_dues_billed: ['calendar-sync-outline', 'blue', ({ period }) => ['DuesMonth', { period }]],
   auto_dues_stopped: ['calendar-alert', 'red', () => ['Recurring']],
   rule_paused: ['pause-circle-outline', 'red', ({ ruleId }) => ['Rule', { ruleId }]],
   plan_ending: ['star-outline', 'purple', () => ['Subscription']],
   books_restored: ['backup-restore', 'red', () => ['Activity']],
+  made_treasurer: ['shield-account-outline', 'blue', () => ['Members']],
+  codes_revoked: ['ticket-confirmation-outline', 'orange', () => ['Members']],
 };
 // A newer server may send a kind that this version of the app does not know.
 const UNKNOWN = ['bell-outline', 'grey', () => ['Inbox']];

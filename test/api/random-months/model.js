@@ -21,6 +21,8 @@ export class Model {
   incomes = [];
   collections = [];
   transfers = [];
+  /** Each `{ id, unit, first, last, leftSpare }`. A payment or refund with no `tenancy` is the owner's. */
+  tenancies = [];
   /** Each `{ id, opening }`, beside the first. A row with no `account` is the first one's. */
   accounts = [];
   /** Each `{ money, debt, amount, day }`. */
@@ -69,16 +71,60 @@ export class Model {
     return this.debts(unit).filter((debt) => this.left(debt) > 0);
   }
 
+  tenantOf(debt) {
+    if (debt.kind === 'refund') return debt.tenancy;
+    if (debt.kind === 'opening' || debt.ownersPay) return undefined;
+    const [at, cut] = debt.kind === 'dues' ? [debt.period, monthOf] : [debt.day, String];
+    return this.tenancies.find(
+      ({ unit, first, last }) =>
+        unit === debt.unit && cut(first) <= at && at <= cut(last ?? ALWAYS),
+    );
+  }
+  /** The tenancy that this money is kept for, if any. */
+  holderOf({ tenancy }) {
+    return tenancy?.leftSpare ? undefined : tenancy;
+  }
+  mayCover(money, debt) {
+    return [undefined, this.tenantOf(debt)].includes(this.holderOf(money));
+  }
+  moneyOf(unit, tenancy) {
+    return this.money(unit).filter((one) => this.holderOf(one) === tenancy);
+  }
+  /** A household's spare money, with what it has put to charges that are not due yet. */
+  creditOf(unit, tenancy) {
+    const isAhead = ({ debt }) => debt.day > this.today && !isInstalment(debt);
+    return sum(
+      this.moneyOf(unit, tenancy),
+      (one) => this.left(one) + sum(this.coversOf(one).filter(isAhead)),
+    );
+  }
+  ownBalance(tenancy) {
+    const due = this.debts(tenancy.unit).filter(
+      (debt) => debt.day <= this.today && this.tenantOf(debt) === tenancy,
+    );
+    return this.creditOf(tenancy.unit, tenancy) - sum(due, (debt) => this.left(debt));
+  }
+  /** After a tenancy's days change, its money comes off the charges that are no longer its own. */
+  freeTenantsMoney(unit) {
+    for (const debt of this.live('charges', unit)) {
+      const isAstray = (money) => !this.mayCover(money, debt);
+      debt.wasLowered ||= this.coversOf(debt).some(({ money }) => isAstray(money));
+      this.uncover(debt, Infinity, isAstray);
+    }
+  }
+
   cover(money, debts, day) {
-    for (const debt of debts) {
+    for (const debt of debts.filter((one) => this.mayCover(money, one))) {
       const amount = Math.min(this.left(money), this.left(debt));
       if (amount > 0) this.covers.push({ money, debt, amount, day });
     }
   }
   /** Takes up to `wanted` off a row, the latest cover first, and gives what is still wanted. */
-  uncover(row, wanted) {
+  uncover(row, wanted, isFrom = () => true) {
     const isEarly = ({ debt, day }) => isInstalment(debt) && day < debt.day;
-    for (const cover of this.coversOf(row).reverse()) {
+    for (const cover of this.coversOf(row)
+      .filter(({ money }) => isFrom(money))
+      .reverse()) {
       const { money, debt, early = isEarly(cover) } = cover;
       const alike = this.coversOf(row).filter(
         (one) => one.money === money && one.debt === debt && (one.early ?? isEarly(one)) === early,
@@ -93,14 +139,14 @@ export class Model {
   confirm(payment) {
     const { collectionId, chargeIds, paysAhead } = payment.purpose;
     const open = this.open(payment.unit);
-    payment.pending = false;
-    this.cover(
-      payment,
-      open.filter(
-        (debt) => (collectionId && debt.source === collectionId) || chargeIds?.includes(debt.id),
-      ),
-      payment.day,
+    const chosen = open.filter(
+      (debt) => (collectionId && debt.source === collectionId) || chargeIds?.includes(debt.id),
     );
+    const isForOwner = chosen.length > 0 && !chosen.some((debt) => this.tenantOf(debt));
+    if (!('tenancy' in payment) && !isForOwner)
+      payment.tenancy = this.tenantOf({ unit: payment.unit, day: payment.day });
+    payment.pending = false;
+    this.cover(payment, chosen, payment.day);
     this.cover(
       payment,
       open.filter((debt) => !paysAhead || !isInstalment(debt) || hasBegun(debt, this.today)),
@@ -108,10 +154,11 @@ export class Model {
     );
   }
   refund(refund) {
-    const money = this.money(refund.unit).reverse();
+    const money = this.moneyOf(refund.unit, refund.tenancy).reverse();
     let lacking = refund.amount - sum(money, (one) => this.left(one));
     for (const debt of this.debts(refund.unit).reverse())
-      if (debt.day > this.today && !isInstalment(debt)) lacking = this.uncover(debt, lacking);
+      if (debt.day > this.today && !isInstalment(debt))
+        lacking = this.uncover(debt, lacking, (one) => money.includes(one));
     this.refunds.push(refund);
     for (const one of [...money.filter(({ day }) => day <= refund.day), ...money])
       this.cover(one, [refund], refund.day);

@@ -30,3 +30,7 @@ export const voiding =
 
 /** One of the model's cash accounts, or nothing for the first. */
 export const anyAccount = ({ model, any }) => any([undefined, ...model.accounts]);
+
+/** One of the unit's tenancies, or nothing for its owner. */
+export const anyTenancy = ({ model, unit, any }) =>
+  any([undefined, ...model.tenancies.filter((one) => one.unit === unit)]);

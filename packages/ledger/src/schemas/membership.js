@@ -13,11 +13,18 @@ export const inviteSchema = z
     // Left out, it is today. Null means "has lived here all along".
     movedInOn: field.day.nullish(),
     householdId: field.id.nullish(),
+    replaces: z.boolean().optional(),
   })
   .refine((body) => !roleCan(body.role, 'sendMoney') || body.unitIds.length > 0, {
     path: ['unitIds'],
     error: 'no_units_chosen',
-  });
+  })
+  .refine(
+    ({ replaces, role, unitIds }) =>
+      !replaces ||
+      (unitIds.length === 1 && roleCan(role, 'sendMoney') && !roleCan(role, 'seeHistory')),
+    { path: ['replaces'], error: 'invalid_input' },
+  );
 
 export const unitRoleSchema = z.object({ role: role.extract(rolesThatCan('sendMoney')) });
 

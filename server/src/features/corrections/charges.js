@@ -1,20 +1,27 @@
 import { netOf } from '@sullam/ledger';
+import { sortBy, uniq } from 'es-toolkit';
 import { changeEntries } from '../../books/entries.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow, findRow, findRowToVoid } from '../../shared/rows.js';
+import { announceCharges } from '../charges/service.js';
 import { findUnit } from '../units/lookup.js';
 import { addWaivers, voidWaivers } from './waivers.js';
 
 export const liveCharges = ({ store, building }, where) =>
   store.charges.find({ ...where, buildingId: building.id, voidReason: null });
 
-/** Voids these live charges, with their waivers, and gives them. */
+/** Voids these live charges, with their waivers, tells those who owed them, and gives them. */
 export async function voidCharges(ctx, charges, voidReason) {
   const waivers = await ctx.store.waivers.find({
     chargeId: charges.map(({ id }) => id),
     voidReason: null,
   });
   await changeEntries(ctx, 'waivers', waivers, () => ({ voidReason }));
+  const units = await ctx.store.units.find(
+    { id: uniq(charges.map(({ unitId }) => unitId)) },
+    { fields: ['id', 'label'] },
+  );
+  await announceCharges(ctx, 'charge_voided', units, sortBy(charges, ['period']));
   return changeEntries(ctx, 'charges', charges, () => ({ voidReason }));
 }
 

@@ -1,17 +1,15 @@
-import { householdOn, isTenancy, occupantOn, roleCan } from '@sullam/ledger';
+import { householdOn, isTenancy, occupantOn, roleCan, viewerOf } from '@sullam/ledger';
 import { readUnitBooks } from '../../books/unit-books.js';
 import { addHousehold } from './service.js';
 import { stateOn } from './turnover.js';
 
-async function startTenancy(ctx, households, { userId }, movedInOn) {
+async function startTenancy(ctx, households, movedInOn) {
   const { store, today } = ctx;
   const before = households.findLast(isTenancy);
   const firstDay = before?.firstDay > movedInOn ? before.firstDay : movedInOn;
-  const name = (await store.users.findOne({ id: userId })).displayName || null;
   const tenancy = await addHousehold(ctx, households, {
     role: 'tenant',
     firstDay,
-    name,
     state: stateOn({ firstDay }, today),
   });
   // Nobody's access ends by this, and a housemate's code must stay good.
@@ -31,13 +29,16 @@ async function householdFor(
   if (named) return named;
   if (roleCan(member.role, 'seeHistory')) return householdOn(households, 'owner', ctx.today);
   const there = occupantOn(households, movedInOn > ctx.today ? movedInOn : ctx.today);
-  const hasResident = others.some(
-    ({ role, unitIds }) => unitIds.includes(unitId) && !roleCan(role, 'seeHistory'),
-  );
+  const hasResident = others
+    .map((other) => viewerOf(other, ctx.building))
+    .some(
+      ({ holds, can, householdIn }) =>
+        holds(unitId) && !can('seeHistory') && householdIn(unitId) === there.id,
+    );
   // A tenant who was recorded without an account is the one who now joins.
   const isAwaited = isTenancy(there) && !there.hadMembers;
   return namesMoveIn && !hasResident && !isAwaited
-    ? startTenancy(ctx, households, member, movedInOn)
+    ? startTenancy(ctx, households, movedInOn)
     : there;
 }
 
@@ -50,11 +51,13 @@ export async function joinHouseholds(ctx, member, unitIds, termsFor) {
   const others = (await store.memberships.find({ buildingId: building.id })).filter(
     ({ id }) => id !== member.id,
   );
+  const { displayName } = await store.users.findOne({ id: member.userId });
   const joined = { households: {}, moveIns: {} };
   for (const { book } of await readUnitBooks(ctx, unitIds)) {
     const terms = termsFor(book.unitId);
     const household = await householdFor(ctx, book, member, terms, others);
-    await store.households.update({ id: household.id }, { hadMembers: true });
+    const named = isTenancy(household) && !household.name && { name: displayName || null };
+    await store.households.update({ id: household.id }, { hadMembers: true, ...named });
     joined.households[book.unitId] = { id: household.id, isTenant: isTenancy(household) };
     // A tenancy shows only its own entries, so just those who come later need a day to see from.
     const isLater = terms.movedInOn && !(household.firstDay >= terms.movedInOn);

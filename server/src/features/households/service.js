@@ -8,6 +8,7 @@ import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { storedPhone } from '../units/checks.js';
+import { freeTenantsMoney } from './own-money.js';
 import { followHouseholds, stateOn } from './turnover.js';
 
 const SHOWN = ['id', 'unitId', 'role', 'name', 'firstDay', 'lastDay', 'state'];
@@ -55,18 +56,27 @@ export async function addHousehold(
     await store.households.update({ id: before.id }, { lastDay: addDays(firstDay, -1) });
   }
   ctx.touch([own.unitId]);
-  return store.households.insert({ ...own, id, firstDay, state: 'coming', ...details });
+  const added = await store.households.insert({
+    ...own,
+    id,
+    firstDay,
+    state: 'coming',
+    ...details,
+  });
+  await freeTenantsMoney(ctx, own.unitId);
+  return added;
 }
 
-export async function handOverUnit(ctx) {
-  const { body, building } = ctx;
-  const { unit, book } = await readUnitBook(ctx, ctx.params.unitId);
-  const phone = storedPhone({ ...body, label: unit.label }, building);
-  const household = await addHousehold(ctx, book.households, { ...body, phone });
-  const logged = { unitId: unit.id, label: unit.label, day: body.firstDay };
+export async function handOver(ctx, unitId, newcomer) {
+  const { unit, book } = await readUnitBook(ctx, unitId);
+  const phone = storedPhone({ ...newcomer, label: unit.label }, ctx.building);
+  const household = await addHousehold(ctx, book.households, { ...newcomer, phone });
+  const logged = { unitId, label: unit.label, day: newcomer.firstDay };
   ctx.log(isTenancy(household) ? 'unit.let' : 'unit.sold', logged);
   return presentChanged(ctx, household);
 }
+
+export const handOverUnit = (ctx) => handOver(ctx, ctx.params.unitId, ctx.body);
 
 async function findHousehold(ctx) {
   const { id, unitId } = await findRow(ctx, 'households', ctx.params.householdId);
@@ -75,6 +85,14 @@ async function findHousehold(ctx) {
   const line = book.households.filter(({ role }) => role === household.role);
   const place = line.indexOf(household);
   return { unit, household, before: line[place - 1], after: line[place + 1] };
+}
+
+/** A tenant who was thought to have left, and has not, is back with their own money. */
+async function followLastDay(ctx, tenancy) {
+  const state = stateOn(tenancy, ctx.today);
+  if (tenancy.state === 'former' && state !== 'former')
+    await ctx.store.households.update({ id: tenancy.id }, { state, leftSpare: false });
+  await freeTenantsMoney(ctx, tenancy.unitId);
 }
 
 export async function changeHousehold(ctx) {
@@ -89,9 +107,11 @@ export async function changeHousehold(ctx) {
   if (lastDay !== undefined && (after || !isTenancy(household))) refuse('household_fixed');
   if (lastDay && lastDay < household.firstDay)
     refuse('invalid_input', { fields: { lastDay: 'ends_before_start' } });
-  if (leftSpare && !isTenancy(household)) refuse('household_fixed');
+  if (leftSpare && !(isTenancy(household) && household.state === 'former'))
+    refuse('household_fixed');
   if (changes) {
     await store.households.update({ id: household.id }, changes.after);
+    if (lastDay !== undefined) await followLastDay(ctx, { ...household, lastDay });
     if (!isTenancy(household) && household.state === 'present')
       await store.units.update({ id: unit.id }, { ownerName: name, phone });
     ctx.log('household.changed', { unitId: unit.id, label: unit.label, ...changes });

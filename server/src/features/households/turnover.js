@@ -1,8 +1,5 @@
-import { isTenancy, roleCan, viewerOf } from '@sullam/ledger';
+import { isTenancy, losesCode, losesUnit, roleCan } from '@sullam/ledger';
 import { omit } from 'es-toolkit';
-
-/** Whether people of this role are the ones that a new owner, or a new tenant, takes the place of. */
-export const isOnSideOf = (household, role) => isTenancy(household) !== roleCan(role, 'seeHistory');
 
 async function takeUnitFrom(ctx, member, unitId) {
   const { store } = ctx;
@@ -28,21 +25,10 @@ async function takeUnitFrom(ctx, member, unitId) {
 /** Ends the access, and the open codes, of all on this household's side of the unit but the `staying`. */
 async function endAccess(ctx, household, staying) {
   const { store, building } = ctx;
-  const { unitId } = household;
-  const isAffected = ({ unitIds, role }) => unitIds.includes(unitId) && isOnSideOf(household, role);
-  for (const member of await store.memberships.find({ buildingId: building.id })) {
-    const own = viewerOf(member, building).householdIn(unitId);
-    const isLeaving =
-      isAffected(member) || (member.unitIds.includes(unitId) && own === household.id);
-    if (isLeaving && !staying.includes(own)) await takeUnitFrom(ctx, member, unitId);
-  }
+  for (const member of await store.memberships.find({ buildingId: building.id }))
+    if (losesUnit(member, household, staying)) await takeUnitFrom(ctx, member, household.unitId);
   const open = await store.invites.find({ buildingId: building.id, usedBy: null });
-  const ending = open.filter(
-    (invite) =>
-      isAffected(invite) &&
-      roleCan(invite.role, 'sendMoney') &&
-      !staying.includes(invite.householdId),
-  );
+  const ending = open.filter((invite) => losesCode(invite, household, staying));
   await store.invites.remove({ id: ending.map(({ id }) => id) });
 }
 
@@ -69,7 +55,8 @@ export async function followHouseholds(ctx) {
     { buildingId: building.id, state: ['coming', 'present'] },
     { order: ['seq'] },
   );
-  const staying = rows.filter((one) => stateOn(one, today) !== 'former').map(({ id }) => id);
+  const stayingBeside = ({ role }) =>
+    rows.filter((one) => one.role === role && stateOn(one, today) !== 'former').map(({ id }) => id);
   for (const household of rows.filter((one) => stateOn(one, today) !== one.state))
-    await enter(ctx, household, stateOn(household, today), staying);
+    await enter(ctx, household, stateOn(household, today), stayingBeside(household));
 }

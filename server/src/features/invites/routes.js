@@ -25,7 +25,7 @@ export const inviteRoutes = [
   {
     on: 'POST B/invites',
     summary:
-      'Gives a new invite, with its `code`, `link` and `expiresAt`. A null `movedInOn` means "all along". A day, which may be ahead, starts a tenancy in a unit with no resident. Any other invite joins the household that is there, or the one in `householdId`.',
+      'Gives a new invite, with its `code`, `link` and `expiresAt`. A null `movedInOn` means "all along". A day, which may be ahead, starts a tenancy in a unit with no resident. Any other invite joins the household that is there, or the one in `householdId`. A resident\'s invite for one unit that `replaces` changes its tenant from that day.',
     access: 'manageMembers',
     body: inviteSchema,
     status: 201,

@@ -6,12 +6,13 @@ import {
   INVITE_LENGTH,
   LIMITS,
   billableUnits,
+  isOnSideOf,
   roleCan,
 } from '@sullam/ledger';
 import { wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
-import { isOnSideOf } from '../households/turnover.js';
+import { handOver } from '../households/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 
 const newCode = () =>
@@ -41,8 +42,8 @@ async function checkRoomFor({ store, building }, count) {
     refuse('too_many_invites');
 }
 
-async function issue(ctx, drafts) {
-  const { role, householdId = null, movedInOn = householdId ? null : ctx.today } = ctx.body;
+async function issue(ctx, drafts, householdId = null) {
+  const { role, movedInOn = householdId ? null : ctx.today } = ctx.body;
   await checkRoomFor(ctx, drafts.length);
   const invites = drafts.map(({ id = randomUUID(), unitIds }) => ({
     id,
@@ -62,14 +63,21 @@ async function issue(ctx, drafts) {
   return invites.map((invite) => present(ctx, invite));
 }
 
+/** The household that an invite is tied to, if any: the one that it names, or a new tenancy. */
+async function householdOf(ctx) {
+  const { householdId, role, unitIds, replaces, movedInOn } = ctx.body;
+  if (replaces)
+    return handOver(ctx, unitIds[0], { role: 'tenant', firstDay: movedInOn ?? ctx.today });
+  if (!householdId) return null;
+  const named = await findRow(ctx, 'households', householdId);
+  return found(
+    unitIds.includes(named.unitId) && isOnSideOf(named, role) && named.state !== 'former' && named,
+  );
+}
+
 export async function createInvite(ctx) {
   checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
-  const { householdId, role, unitIds } = ctx.body;
-  if (householdId) {
-    const household = await findRow(ctx, 'households', householdId);
-    found(unitIds.includes(household.unitId) && isOnSideOf(household, role));
-  }
-  return (await issue(ctx, [ctx.body]))[0];
+  return (await issue(ctx, [ctx.body], (await householdOf(ctx))?.id))[0];
 }
 
 export async function inviteEveryUnit(ctx) {

@@ -51,7 +51,11 @@ const forgetNotices = ({ store }, { userId, buildingId }) =>
 async function placeOf(ctx, member, { role, unitIds }) {
   const named = roleCan(role, 'seeHistory') ? {} : pick(ctx.body.moveIns ?? {}, unitIds);
   const staysOnSide = roleCan(role, 'seeHistory') === roleCan(member.role, 'seeHistory');
-  const kept = staysOnSide ? intersection(member.unitIds, unitIds) : [];
+  const isOwner = roleCan(role, 'seeHistory') && roleCan(role, 'sendMoney');
+  // A tenant who keeps the books for a while is still the tenant.
+  const kept = intersection(member.unitIds, unitIds).filter((id) =>
+    member.households[id]?.isTenant ? !isOwner : staysOnSide,
+  );
   const joined = await joinHouseholds(
     ctx,
     { ...member, role },

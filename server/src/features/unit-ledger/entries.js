@@ -27,7 +27,13 @@ function firstLine({ viewer, building }, { unit, book }, balance, entries) {
       ({ refundId, period, dueDate }) => period && !refundId && dueDate < movedIn,
     );
     return [
-      { ...line, type: 'earlier', date: movedIn, unpaidRuns: periodRuns(unpaid.flatMap(monthsOf)) },
+      {
+        ...line,
+        type: 'earlier',
+        bought: viewer.can('seeHistory'),
+        date: movedIn,
+        unpaidRuns: periodRuns(unpaid.flatMap(monthsOf)),
+      },
     ];
   }
   if (balance === 0) return [];

@@ -25,7 +25,9 @@ export async function voidDues({ b, model, any }) {
 export async function raiseCollection({ b, model, below, amount }) {
   const [first, instalments] = [addMonths(model.today, below(3) - 1), 1 + below(4)];
   const total = amount * instalments * model.units.length;
+  const ownersPay = below(3) === 0;
   const { id } = await b.post('/collections', {
+    ownersPay,
     name: 'Lift',
     total,
     splitMode: 'equal',
@@ -39,6 +41,7 @@ export async function raiseCollection({ b, model, below, amount }) {
       model.charges.push({
         unit,
         kind: 'collection',
+        ownersPay,
         source: id,
         name: 'Lift',
         period,
@@ -49,7 +52,8 @@ export async function raiseCollection({ b, model, below, amount }) {
 }
 raiseCollection.weight = 2;
 
-export async function addRule({ b, model, onNewDay }) {
+export async function addRule({ b, model, below, onNewDay }) {
+  const ownersPay = below(3) === 0;
   let day = `${monthOf(model.today)}-20`;
   const total = 100 * model.units.length;
   const { id } = await b.post('/recurring-charges', {
@@ -57,6 +61,7 @@ export async function addRule({ b, model, onNewDay }) {
     total,
     splitMode: 'equal',
     frequency: 'monthly',
+    ownersPay,
     startDate: day,
   });
   function bill() {
@@ -65,6 +70,7 @@ export async function addRule({ b, model, onNewDay }) {
         model.charges.push({
           unit,
           kind: 'recurring',
+          ownersPay,
           source: id,
           name: 'Guard',
           period: monthOf(day),
@@ -96,8 +102,17 @@ export async function correctDues({ b, model, any, below, amount }) {
 
 export async function addCharge({ b, model, unit, amount, below }) {
   const day = addDays(model.today, below(60) - 20);
-  await b.post('/charges', { unitId: b.ids[unit], name: 'Key', amount, dueDate: day });
-  model.charges.push({ unit, kind: 'single', name: 'Key', period: monthOf(day), day, amount });
+  const ownersPay = below(3) === 0;
+  await b.post('/charges', { unitId: b.ids[unit], name: 'Key', amount, dueDate: day, ownersPay });
+  model.charges.push({
+    unit,
+    kind: 'single',
+    name: 'Key',
+    period: monthOf(day),
+    day,
+    amount,
+    ownersPay,
+  });
 }
 
 export async function billMeter({ b, model, unit, amount, pastDay: day }) {

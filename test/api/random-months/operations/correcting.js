@@ -1,5 +1,5 @@
-import { monthOf, net } from '../model.js';
-import { attempt, because, voiding } from '../support.js';
+import { monthOf, net, sum } from '../model.js';
+import { anyTenancy, attempt, because, voiding } from '../support.js';
 
 export async function waive({ b, model, any, amount }) {
   const charge = any(model.charges);
@@ -25,10 +25,15 @@ export async function voidWaiver({ b, model, any }) {
 
 export async function refund({ b, model, unit, any, pastDay }) {
   const day = any([model.today, pastDay]);
-  const credit = Math.min(model.balance(unit, day), model.balance(unit));
+  const tenancy = anyTenancy({ model, unit, any });
+  const paid = sum(model.live('payments', unit, day).filter((one) => one.tenancy === tenancy));
+  const credit = tenancy
+    ? Math.min(model.ownBalance(tenancy), paid)
+    : Math.min(model.balance(unit, day), model.balance(unit), model.creditOf(unit));
   const amount = any([100, Math.max(1, credit), Math.max(1, credit + 1)]);
   const saved = await attempt(b, amount <= credit, '/refunds', {
     unitId: b.ids[unit],
+    householdId: tenancy?.id ?? b.ids[unit],
     amount,
     date: day,
     ...because,
@@ -40,6 +45,7 @@ export async function refund({ b, model, unit, any, pastDay }) {
     id: saved.id,
     seq: saved.seq,
     unit,
+    tenancy,
     kind: 'refund',
     period: monthOf(day),
     day,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { uploadPhoto } from '../../../../dev/harness/photo.js';
-import { anyAccount, attempt, because, voiding } from '../support.js';
+import { anyAccount, anyTenancy, attempt, because, voiding } from '../support.js';
 
 function purposeOf({ model, unit, any }) {
   const [collection, charge] = [any(model.collections), any(model.live('charges', unit))];
@@ -37,7 +37,7 @@ function confirm(model, payment, { receipt }) {
         model.left(debt) === 0,
       ]),
       model.left(payment),
-      model.balance(payment.unit),
+      payment.tenancy ? model.ownBalance(payment.tenancy) : model.balance(payment.unit),
     ],
   );
 }
@@ -59,13 +59,19 @@ async function send(client, step, more) {
 
 export async function pay(step) {
   const account = anyAccount(step);
-  const [payment, answer] = await send(step.b, step, { cashAccountId: account?.id });
-  confirm(step.model, Object.assign(payment, { account }), answer);
+  const picked = step.below(2) === 0 && { tenancy: anyTenancy(step) };
+  const householdId = picked ? (picked.tenancy?.id ?? step.b.ids[step.unit]) : undefined;
+  const [payment, answer] = await send(step.b, step, { cashAccountId: account?.id, householdId });
+  confirm(step.model, Object.assign(payment, { account }, picked), answer);
 }
 pay.weight = 8;
 
-export const sendTransfer = async (step) =>
-  send(step.owner, step, { proofFileId: await uploadPhoto(step.owner.person) });
+export async function sendTransfer(step) {
+  const [payment] = await send(step.owner, step, {
+    proofFileId: await uploadPhoto(step.owner.person),
+  });
+  payment.tenancy = undefined;
+}
 sendTransfer.weight = 3;
 
 export async function review({ b, owner, model, any, amount }) {

@@ -5,19 +5,20 @@ import { anyAccount, attempt, voiding } from '../support.js';
 export async function spend({ b, model, below, any, amount, pastDay }) {
   const [account, repair] = [anyAccount({ model, any }), any(model.collections)];
   const day = addDays(model.today, below(40));
-  const isSplit = below(2) === 0;
+  const [isSplit, ownersPay] = [below(2) === 0, below(3) === 0];
   const total = amount * model.units.length;
   const { id } = await b.spend(total, {
     date: pastDay,
     cashAccountId: account?.id,
     collectionId: repair?.id,
-    ...(isSplit && { splitMode: 'equal', dueDate: day }),
+    ...(isSplit && { splitMode: 'equal', dueDate: day, ownersPay }),
   });
   model.expenses.push({ id, day: pastDay, amount: total, category: 'repairs', account, repair });
   for (const unit of isSplit ? model.units : [])
     model.charges.push({
       unit,
       kind: 'expenseShare',
+      ownersPay,
       source: id,
       name: 'repairs',
       period: monthOf(day),
