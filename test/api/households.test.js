@@ -275,3 +275,17 @@ test("a share is announced as new, changed and voided, and the owners' share not
   ]);
   assert.deepEqual(await heardBy(tenant), []);
 });
+
+test("a tenant is still paid up in a month whose only charge is the owner's", async () => {
+  const { b, tenant } = await withTenant();
+  await b.pay('A', 1500);
+  server.clock.moveTo('2027-06-02');
+  await b.post('/charges', {
+    unitId: b.ids.A,
+    name: 'Roof',
+    amount: 900,
+    dueDate: b.today(),
+    ownersPay: true,
+  });
+  assert.deepEqual((await ownOf(tenant)).caption, { kind: 'paidThrough', period: '2027-05' });
+});

@@ -6,7 +6,7 @@ const CHARGE =
 export const unitBookStore = (db) => ({
   /**
    * These units' live rows that are not settled, and their charges of this month on, or from the
-   * last month that had one due. That is the same few rows after ten years as after one.
+   * last month that had one due from the occupant. That is the same few rows after ten years as after one.
    */
   async currentRows(buildingId, unitIds, today) {
     const [charges, payments, refunds] = await Promise.all([
@@ -17,7 +17,7 @@ export const unitBookStore = (db) => ({
          SELECT ${CHARGE} FROM unnest($2::uuid[]) unit, LATERAL (
            SELECT * FROM charges WHERE unit_id = unit AND void_reason IS NULL AND later_month(period, due_date) >= least($4, (
              SELECT to_char(coalesce(max(due_date), '${FIRST_DAY}'), 'YYYY-MM') FROM charges
-             WHERE unit_id = unit AND due_date <= $3 AND void_reason IS NULL AND kind <> 'collection'))
+             WHERE unit_id = unit AND due_date <= $3 AND void_reason IS NULL AND kind <> 'collection' AND NOT owners_pay))
            OFFSET 0) recent
          UNION
          SELECT ${CHARGE} FROM charges

@@ -58,6 +58,7 @@ export async function joinHouseholds(ctx, member, unitIds, termsFor) {
     const household = await householdFor(ctx, book, member, terms, others);
     const named = isTenancy(household) && !household.name && { name: displayName || null };
     await store.households.update({ id: household.id }, { hadMembers: true, ...named });
+    if (named) ctx.touch([book.unitId]);
     joined.households[book.unitId] = { id: household.id, isTenant: isTenancy(household) };
     // A tenancy shows only its own entries, so just those who come later need a day to see from.
     const isLater = terms.movedInOn && !(household.firstDay >= terms.movedInOn);
