@@ -3,12 +3,20 @@ import { create } from 'zustand';
 /** The toasts on screen, and after them those that wait their turn. */
 export const useToasts = create(() => ({ toasts: [] }));
 
+const NEWS_KEPT = 3;
+
 let lastId = 0;
 
+/** News waits in the inbox too, so a flood of it never holds up the answer to the user's own tap. */
+const inTurn = (toasts) => [
+  ...toasts.filter(({ isNews }) => !isNews),
+  ...toasts.filter(({ isNews }) => isNews).slice(-NEWS_KEPT),
+];
+
 /** `say` is the text, or makes it from the reader's formats. `opens` is a route to offer. */
-export function toast(say, { tone = 'green', opens } = {}) {
-  const next = { id: (lastId += 1), say, tone, opens };
-  useToasts.setState(({ toasts }) => ({ toasts: [...toasts, next] }));
+export function toast(say, { tone = 'green', opens, isNews } = {}) {
+  const next = { id: (lastId += 1), say, tone, opens, isNews };
+  useToasts.setState(({ toasts }) => ({ toasts: inTurn([...toasts, next]) }));
 }
 
 export const hideToasts = (isGone) =>
