@@ -13,7 +13,11 @@ export function CollectionScreen({ route }) {
   const { actions, finish, sheet } = useRepairActions(query.data);
   const late = query.data?.units.filter((share) => share.late > 0).map(({ unitId }) => unitId);
   const remind = useViewer().can('keepBooks') && late?.length > 0 && (
-    <RemindAllButton unitIds={late} title={t('repairs.remindLate', { number: late.length })} />
+    <RemindAllButton
+      icon={null}
+      unitIds={late}
+      title={t('repairs.remindLate', { number: late.length })}
+    />
   );
   return (
     <Screen title={text(query.data?.name) || t('outbox.kind.collection')} actions={actions}>

@@ -15,10 +15,13 @@ export const useOfferedAccounts = (chosen) =>
   useCashAccounts().filter(({ id, wasPutAway }) => !wasPutAway || id === chosen);
 
 /** With no value it shows the usual account for its `use`. A building with one account sees nothing. */
-export function CashAccountField({ use, value, ...props }) {
+export function CashAccountField({ use, value, except, ...props }) {
   const f = useFormat();
   const { usualFor } = useUsualAccounts();
-  const options = accountOptions(f, useOfferedAccounts(value));
+  const options = accountOptions(
+    f,
+    useOfferedAccounts(value).filter(({ id }) => id !== except),
+  );
   const label = f.t(['expense', 'refund'].includes(use) ? 'cash.paidFrom' : 'cash.paidInto');
   return (
     options.length > 1 && (

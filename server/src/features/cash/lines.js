@@ -2,7 +2,10 @@ import { groupBy, keyBy } from 'es-toolkit';
 
 /** Where the words of each source's movements are kept. */
 const WORDS = {
-  payment: ['payments', { name: 'paidBy', receiptNo: 'receiptNo', expenseId: 'expenseId' }],
+  payment: [
+    'payments',
+    { name: 'paidBy', receiptNo: 'receiptNo', expenseId: 'expenseId', recordedBy: 'recordedBy' },
+  ],
   expense: ['expenses', { name: 'vendor', note: 'note', unitId: 'paidByUnitId' }],
   income: ['incomes', { name: 'source', note: 'note' }],
   refund: ['refunds', { note: 'reason' }],

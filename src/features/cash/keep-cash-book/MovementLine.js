@@ -3,7 +3,7 @@ import { isPerson } from '@sullam/ledger';
 import { useBuilding, usePaths, useViewer } from '../../../entities/building/hooks';
 import { useVoid } from '../../../entities/correction/hooks';
 import { useFormat } from '../../../shared/i18n';
-import { useReadOnly } from '../../../shared/session';
+import { useReadOnly, useUser } from '../../../shared/session';
 import { Line, Money, Row, Text, WaitingChip } from '../../../shared/ui';
 import { balanceWords, describeLine } from './wording';
 
@@ -11,14 +11,15 @@ const SIDES = { 1: ['cash.in', 'green'], 0: ['cash.moved', 'text'], '-1': ['cash
 const LONGEST_BESIDE = 9;
 
 /** What a tap on the line does, if anything: opens its entry, or offers to void a transfer. */
-function useOpening({ source, sourceId, unitId, amount, isNew, locked }, title) {
+function useOpening({ source, sourceId, unitId, amount, recordedBy, isNew, locked }, title) {
   const { navigate } = useNavigation();
   const { can } = useViewer();
   const paths = usePaths();
   const voidIt = useVoid();
   const canChange = !useReadOnly() && can('keepBooks') && !locked;
+  const seesReceipt = useUser()?.id === recordedBy || can('readBooks');
   const actions = {
-    payment: () => navigate('Receipt', { paymentId: sourceId }),
+    payment: seesReceipt && (() => navigate('Receipt', { paymentId: sourceId })),
     expense: can('seeExpenses') && (() => navigate('Expense', { expenseId: sourceId })),
     refund: can('readBooks') && (() => navigate('Unit', { unitId })),
     income: canChange && (() => navigate('EditIncome', { incomeId: sourceId })),

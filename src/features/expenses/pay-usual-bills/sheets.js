@@ -150,7 +150,13 @@ export function AdvanceSheet({ bill, onClose }) {
   return (
     <FormSheet writes title={t('bills.giveAdvance')} form={form} onSave={save} onClose={onClose}>
       <Bound form={form} name="amount" as={AmountField} size="large" label={t('common.amount')} />
-      <Bound form={form} name="cashAccountId" as={CashAccountField} use="expense" />
+      <Bound
+        form={form}
+        name="cashAccountId"
+        as={CashAccountField}
+        use="expense"
+        except={bill.advanceAccountId}
+      />
       <Notice>{t('bills.advanceHint', { name: text(bill.name) })}</Notice>
     </FormSheet>
   );
