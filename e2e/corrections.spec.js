@@ -45,6 +45,7 @@ test('a charge is waived, credit refunded, a payment voided and an opening figur
 
   await phone.tap('Payment');
   await phone.tap('Void payment');
+  await phone.tap('Continue');
   await phone.giveReason('The note was forged', 'Void');
   await phone.sees('Voided: The note was forged');
   await phone.tap('Back');

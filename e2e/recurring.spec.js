@@ -69,6 +69,7 @@ test('automatic dues take one switch, and a repair is collected in instalments',
   await phone.type('Instalments', '3');
   await phone.sees('from 10 May to 10 July');
   await phone.tap('Save');
+  await phone.reads('Roof', '10 May');
   await phone.tap('Roof');
   await phone.sees('Agreed', 'EGP 1,200', '100 late');
 

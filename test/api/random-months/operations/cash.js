@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { net, sum } from '../model.js';
 import { anyAccount, attempt, because } from '../support.js';
 
 export async function openAccount({ b, model, any }) {
@@ -49,4 +50,45 @@ export async function unitPaysExpense({ b, model, unit, amount, pastDay: day }) 
   model.payments.push(payment);
   model.confirm(payment);
   payment.named = model.coversOf(payment);
+}
+
+/** Finishes a repair and credits its surplus back, or reopens one that is finished. */
+export async function finishOrReopen({ b, model, any }) {
+  const repair = any(model.collections.filter(({ voided }) => !voided));
+  if (!repair) return;
+  if (repair.credits) {
+    await b.post(`/collections/${repair.id}/reopen`, because);
+    for (const waiver of repair.credits) waiver.voided = true;
+    repair.credits = null;
+    return;
+  }
+  const charges = model.live('charges').filter(({ source }) => source === repair.id);
+  const spent = sum(model.live('expenses').filter((expense) => expense.repair === repair));
+  const surplus = Math.max(0, sum(charges, net) - spent);
+  const { credited } = await b.post(`/collections/${repair.id}/finish`, { surplus: 'credit' });
+  assert.equal(credited, surplus);
+
+  const shares = model.units
+    .map((unit) =>
+      charges
+        .filter((one) => one.unit === unit)
+        .sort((one, other) => other.day.localeCompare(one.day)),
+    )
+    .sort((one, other) => sum(other, net) - sum(one, net))
+    .map((own) => ({
+      own,
+      amount: surplus && Math.floor((surplus * sum(own, net)) / sum(charges, net)),
+    }));
+  for (const share of shares.slice(0, surplus - sum(shares))) share.amount += 1;
+  repair.credits = shares.flatMap((share) =>
+    share.own.flatMap((charge) => {
+      const amount = Math.min(share.amount, net(charge));
+      if (amount === 0) return [];
+      const waiver = { amount, givenOn: model.today, day: [charge.day, model.today].sort()[1] };
+      share.amount -= amount;
+      charge.wasLowered = true;
+      (charge.waivers ??= []).push(waiver);
+      return waiver;
+    }),
+  );
 }

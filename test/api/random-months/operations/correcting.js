@@ -18,7 +18,9 @@ export async function waive({ b, model, any, amount }) {
 waive.weight = 2;
 
 export async function voidWaiver({ b, model, any }) {
-  const waiver = any(model.live('charges').flatMap(({ waivers = [] }) => waivers));
+  const waiver = any(
+    model.live('charges').flatMap(({ waivers = [] }) => waivers.filter(({ id }) => id)),
+  );
   if (waiver && (await attempt(b, !waiver.voided, `/waivers/${waiver.id}/void`, because)))
     waiver.voided = true;
 }
