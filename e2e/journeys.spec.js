@@ -114,7 +114,7 @@ test('a manager sets up nine buildings in KWD, and lets them bill themselves for
   await phone.reads('Arrears', 'KWD 1,200.012');
 });
 
-test("a tenant who moves in mid-year sees the debt, and not the last tenant's receipts", async ({
+test('a tenant who moves in mid-year owes from that month, and sees nothing of the last tenant', async ({
   open,
   server,
 }) => {
@@ -129,8 +129,8 @@ test("a tenant who moves in mid-year sees the debt, and not the last tenant's re
 
   await turnTo('2027-10', server, admin);
   const tenant = await invited(admin, 'Resident', ['B Basem'], { open, server });
-  await tenant.reads('Unit B', 'EGP 1,000', '2 months, since September');
-  await tenant.sees('Before you moved in', 'Still unpaid: September and October');
+  await tenant.reads('Unit B', 'EGP 500', '1 month, since October');
+  await tenant.seesNo('September');
   await tenant.tap('Payments and receipts');
   await tenant.sees('No payments yet');
 
@@ -139,12 +139,13 @@ test("a tenant who moves in mid-year sees the debt, and not the last tenant's re
     await tenant.sees('You owe', `${monthName(period)} dues`);
     await tenant.tap('I have paid');
     const isFirst = period === '2027-11';
-    await tenant.type('Amount', isFirst ? '1500' : '500');
-    await tenant.sees(`Covers: ${isFirst ? 'Old balance · ' : ''}${monthName(period)} dues`);
+    await tenant.type('Amount', isFirst ? '1000' : '500');
+    await tenant.sees(`Covers: ${isFirst ? 'October and ' : ''}${monthName(period)} dues`);
     await sendAndConfirm(tenant, admin);
     await tenant.sees(`Paid through ${monthName(period)}`);
   }
-  await admin.reads('Fund balance', pounds(12 * 500));
+  // September was before her time, and stays the owner's to pay.
+  await admin.reads('Fund balance', pounds(11 * 500));
   await tenant.tap('Payments and receipts');
   await tenant.sees('B-2028-0007', 'B-2027-0002');
   await tenant.seesNo('B-2027-0001');

@@ -19,12 +19,12 @@ test("check 6: a resident invited for unit B joins by the link, and sees only B'
   await resident.sees('Sign in or sign up');
   await resident.page.reload();
   await signUp(resident, server, 'Sami');
-  await resident.sees('Enter your code');
+  await resident.sees('Enter your code', 'Jasmine House', 'Resident', 'Unit B');
   await resident.tap('Join');
   await resident.sees('Jasmine House', 'Your role: Resident');
   await resident.tap('Open the building');
   await resident.reads('Unit B', 'You owe', 'EGP 321');
-  await resident.sees('Wallet 0100', 'Before you moved in');
+  await resident.sees('Wallet 0100', 'May dues');
   for (const hidden of ['Amal', 'Unit A', 'Record payment', 'New expense', 'Members'])
     await resident.seesNo(hidden);
   await expect(resident.control('Units', 'tab')).toHaveCount(0);
@@ -53,7 +53,13 @@ test('invalid, expired and used codes each have their message, and a QR joins', 
   }
   await holdUpQr(phone.page, good.link);
   await phone.tap('Scan a QR');
+  await phone.sees('Jasmine House', 'Unit C');
+  expect((await b.get('/invites')).items.map(({ code }) => code)).toContain(good.code);
+  await phone.tap('Join');
   await phone.sees('Your role: Owner');
+
+  await phone.page.goto(good.link);
+  await phone.reads('Unit C', 'You owe nothing');
 });
 
 test("visibility and removal reach a member's open app, and its cache", async ({
@@ -106,4 +112,49 @@ test('the last treasurer hands over before leaving', async ({ open, server }) =>
   await phone.tap('Back');
   await leave();
   await phone.sees('Start with your building');
+});
+
+test('stepping down asks first and names the codes that end, as deleting the account does', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const owner = await b.admit('owner', ['A'], { email: 'sami@example.com' });
+  const { code } = await b.invite('admin');
+  const ending = `will stop working: ${code.slice(0, 4)}-${code.slice(4)}`;
+  const phone = await open(b, { at: '/app/delete-account' });
+  await phone.sees(ending);
+  await phone.tap('Next treasurer');
+  await phone.sees('Owner · Unit A · sami@example.com');
+
+  await b.patch(`/members/${owner.building.membershipId}`, { role: 'admin' });
+  await phone.page.goto(`/app/member?membershipId=${b.building.membershipId}`);
+  await phone.choose('Resident');
+  await phone.tap('Save');
+  await phone.sees('Choose at least one unit.');
+  await phone.tap('B Basem', 'checkbox');
+  await phone.tap('Save');
+  await phone.sees('Step down as treasurer?', ending);
+  await phone.tap('Step down');
+  await expect.poll(async () => (await b.get('')).role).toBe('resident');
+});
+
+test('a sole member closes a building by typing its name', async ({ open, server }) => {
+  const phone = await open(await server.building(), { at: '/app/preferences' });
+  await phone.tap('Close building');
+  await phone.type("Type the building's name", 'Jasmine');
+  await phone.tap('Close building');
+  await phone.sees("This is not the building's name.");
+  await phone.type("Type the building's name", 'Jasmine House');
+  await phone.tap('Close building');
+  await phone.sees('Start with your building');
+});
+
+test("a resident is not shown the treasurers' switches", async ({ open, server }) => {
+  const b = await server.building();
+  const at = '/app/notice-preferences';
+  await (await open(b, { at })).sees('Payments to review', 'Automatic billing');
+  const resident = await open(await b.admit('resident', ['B']), { at });
+  await resident.sees('My payments');
+  await resident.seesNo('For treasurers');
 });

@@ -105,6 +105,21 @@ async function liveToday(b, { owner, resident }, today) {
   await b.invite('owner', ['7']);
 }
 
+/** A flat whose last tenant left owing, and one that is being sold with its clearance letter. */
+async function changeHands(b, today) {
+  const handOver = (label, role, name, months, phone) =>
+    b.post(`/units/${b.ids[label]}/households`, {
+      role,
+      name,
+      phone,
+      firstDay: firstDayOf(addMonths(today, months)),
+    });
+  await handOver('18', 'tenant', 'وليد فاروق', -1, '+201000000031');
+  await handOver('18', 'tenant', 'مها عبد الرحمن', 0, '+201000000032');
+  await handOver('8', 'owner', 'ياسر الدسوقي', 1, '+201000000033');
+  await b.post(`/units/${b.ids[8]}/clearances`, {});
+}
+
 /** 24 units in Cairo, with a year behind them. */
 export async function jasmineHouse(server, admin, { today, goTo }) {
   const periods = periodsBetween(addMonths(today, -12), periodOf(today));
@@ -138,5 +153,6 @@ export async function jasmineHouse(server, admin, { today, goTo }) {
     movedInOn: firstDayOf(periods[6]),
   });
   await liveToday(b, { owner, resident }, today);
+  await changeHands(b, today);
   return { treasurer: b, owner, resident };
 }

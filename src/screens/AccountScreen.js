@@ -1,3 +1,4 @@
+import { useTakesPhone } from '../entities/user/hooks';
 import { ContactSheet } from '../features/account/add-contact/ContactSheet';
 import { NameSheet } from '../features/account/change-name/NameForm';
 import { useSignOut } from '../features/account/sign-out/hooks';
@@ -8,6 +9,7 @@ import { Card, LinksCard, Page, Screen, Text, useSheet } from '../shared/ui';
 export function AccountScreen() {
   const { t, text, code } = useFormat();
   const { displayName, email, phone } = useUser() ?? {};
+  const takesPhone = useTakesPhone();
   const signOut = useSignOut();
   const [sheet, show] = useSheet();
   const contact = (icon, title, value) => ({
@@ -16,6 +18,7 @@ export function AccountScreen() {
     caption: code(value) || t('account.notAdded'),
     onPress: () => show(ContactSheet),
   });
+  const phoneLink = contact('phone-outline', t('units.column.phone'), phone);
   const profile = [
     {
       icon: 'account-outline',
@@ -24,7 +27,7 @@ export function AccountScreen() {
       onPress: () => show(NameSheet),
     },
     contact('email-outline', t('signIn.email'), email),
-    contact('phone-outline', t('units.column.phone'), phone),
+    takesPhone ? phoneLink : phone && { ...phoneLink, onPress: undefined },
   ];
   const exits = [
     {

@@ -7,7 +7,7 @@ export function InviteScreen({ route }) {
   return (
     <Screen title={useFormat().t('invites.invite')}>
       <Loaded query={useUnits()}>
-        {(units) => <InviteForm units={units} unitId={route.params?.unitId} />}
+        {(units) => <InviteForm units={units} start={route.params ?? {}} />}
       </Loaded>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useBuilding } from '../entities/building/hooks';
 import { AppearanceCard } from '../features/account/set-appearance/AppearanceCard';
 import { useSignOut } from '../features/account/sign-out/hooks';
 import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
-import { useLeaveBuilding } from '../features/members/leave-building/hooks';
+import { useWayOut } from '../features/members/leave-building/hooks';
 import { useFormat } from '../shared/i18n';
 import { useUser } from '../shared/session';
 import { Button, Caption, LinksCard, Page, Screen } from '../shared/ui';
@@ -32,18 +32,23 @@ function buildingLinks(
   ];
 }
 
+function BuildingCard({ building }) {
+  const f = useFormat();
+  const [sheet, wayOut] = useWayOut();
+  return (
+    <>
+      <LinksCard title={f.text(building.name)} links={[...buildingLinks(f, building), wayOut]} />
+      {sheet}
+    </>
+  );
+}
+
 export function PreferencesScreen() {
   const f = useFormat();
   const { t } = f;
   const user = useUser();
   const building = useBuilding();
   const signOut = useSignOut();
-  const leave = {
-    icon: 'exit-run',
-    tone: 'red',
-    title: t('members.leave'),
-    onPress: useLeaveBuilding(),
-  };
   const own = [
     {
       opens: 'Account',
@@ -60,9 +65,7 @@ export function PreferencesScreen() {
         <UpdateOffer />
         <LinksCard links={own} />
         <AppearanceCard />
-        {building && (
-          <LinksCard title={f.text(building.name)} links={[...buildingLinks(f, building), leave]} />
-        )}
+        {building && <BuildingCard building={building} />}
         <Button look="outline" icon="logout" title={t('preferences.signOut')} onPress={signOut} />
         <Caption align="center">
           {t('preferences.version', { version: f.code(Constants.expoConfig.version) })}

@@ -3,6 +3,7 @@ import { useUnit } from '../entities/unit/hooks';
 import { UnitMembers } from '../features/members/manage-members/UnitMembers';
 import { RemindSheet } from '../features/members/send-reminders/RemindSheets';
 import { ChargeSheet } from '../features/units/add-charge/ChargeSheet';
+import { UnitPeople } from '../features/units/change-hands/UnitPeople';
 import { EntrySheet, RefundSheet } from '../features/units/correct-entry/sheets';
 import { StatementSheet } from '../features/units/print-statement/StatementSheet';
 import { StandingCard } from '../features/units/show-ledger/StandingCard';
@@ -23,6 +24,9 @@ export function UnitScreen({ navigation, route }) {
     writes: true,
     onPress: () => navigation.navigate('EditUnit', { unitId }),
   };
+  const openPeople = () => navigation.navigate('Households', { unitId });
+  // One household's credit does not pay another's debt.
+  const balances = [unit, ...(unit?.tenants ?? [])].map((one) => one?.balance);
   return (
     <Screen title={unit ? nameOf(unit.label) : t('units.unit')} actions={[edit]}>
       <Loaded query={query}>
@@ -39,14 +43,14 @@ export function UnitScreen({ navigation, route }) {
                   title={t('ledger.statement')}
                   onPress={() => show(StatementSheet, { unit })}
                 />
-                {can('keepBooks') && unit.balance < 0 && (
+                {can('keepBooks') && balances.some((balance) => balance < 0) && (
                   <Pill
                     icon="bell-ring-outline"
                     title={t('reminders.remind')}
                     onPress={() => show(RemindSheet, { unitId })}
                   />
                 )}
-                {can('keepBooks') && unit.balance > 0 && (
+                {can('keepBooks') && balances.some((balance) => balance > 0) && (
                   <Pill
                     writes
                     icon="cash-refund"
@@ -70,7 +74,15 @@ export function UnitScreen({ navigation, route }) {
                     onPress={() => navigation.navigate('Invite', { unitId })}
                   />
                 )}
+                {can('readBooks') && !unit.tenants && (
+                  <Pill
+                    icon="account-key-outline"
+                    title={t('households.title')}
+                    onPress={openPeople}
+                  />
+                )}
               </PillRow>
+              {can('readBooks') && unit.tenants && <UnitPeople unit={unit} onOpen={openPeople} />}
               {can('manageMembers') && <UnitMembers unitId={unitId} />}
             </UnitLedger>
             <Footer>

@@ -4,6 +4,7 @@ import { chargeTitle } from '../charge/wording';
 /** A row of a unit's ledger, in words. */
 export function entryTitle(f, entry) {
   if (entry.type === 'charge') return chargeTitle(f, entry);
+  if (entry.bought) return f.t('ledger.beforeBuying');
   return entry.type === 'waiver' && entry.charge
     ? f.t('ledger.waiverOf', { charge: chargeTitle(f, entry.charge) })
     : f.t(`ledger.type.${entry.type}`);

@@ -1,18 +1,33 @@
-import { billableUnits } from '@sullam/ledger';
+import { roleCan } from '@sullam/ledger';
+import { get } from '../../shared/api/client';
+import { pathsIn } from '../../shared/api/paths';
 import { useItems } from '../../shared/api/reads';
-import { usePaths } from '../building/hooks';
-import { useUnits } from '../unit/hooks';
 import { useFormat } from '../../shared/i18n';
+import { confirm } from '../../shared/ui';
+import { useBuilding, usePaths } from '../building/hooks';
+import { useUnits } from '../unit/hooks';
+import { roleWords, steppingDownWords } from './wording';
 
-export const useMembers = () => useItems(usePaths().members());
+export const useMembers = (options) => useItems(usePaths().members(), {}, options);
+
+export const useInvites = () => useItems(usePaths().invites());
 
 /** Gives the words for a member's or an invite's role and units. */
 export function useRoleWords() {
   const f = useFormat();
-  const units = billableUnits(useUnits().data ?? []);
-  return ({ role, unitIds }) =>
-    f.facts(
-      f.t(`members.role.${role}`),
-      f.list(units.filter(({ id }) => unitIds.includes(id)).map(({ label }) => f.unit(label))),
-    );
+  const units = useUnits().data ?? [];
+  return (holder) => roleWords(f, units, holder);
+}
+
+/** Gives a `confirm` for ending a member's role. For an admin it names the codes that end too. */
+export function useConfirmEnding() {
+  const f = useFormat();
+  const building = useBuilding();
+  return async ({ role }, question) => {
+    const invites = roleCan(role, 'manageMembers')
+      ? (await get(pathsIn(building).invites())).items
+      : [];
+    const message = [question.message, steppingDownWords(f, invites)].filter(Boolean).join('\n\n');
+    return confirm({ ...question, message, danger: true });
+  };
 }

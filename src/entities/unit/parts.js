@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../shared/i18n';
 import { radius, themed } from '../../shared/theme';
 import { Chip, Line, SelectField, Text } from '../../shared/ui';
-import { lookOf, titleOf } from './status';
+import { lookOf, ownBalanceOf, titleOf } from './status';
 
 const SHORT_LABEL = 4;
 
@@ -47,9 +47,9 @@ export function StatusChip({ unit }) {
 export function BalanceWords({ unit }) {
   const f = useFormat();
   return (
-    unit.balance !== 0 && (
+    ownBalanceOf(unit) !== 0 && (
       <Text variant="label" align="end" tone={lookOf(unit).tone}>
-        {f.balance(unit.balance)}
+        {f.balance(ownBalanceOf(unit))}
       </Text>
     )
   );

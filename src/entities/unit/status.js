@@ -13,6 +13,9 @@ export const STATUS_LOOK = {
 
 export const lookOf = (unit) => lookIn(STATUS_LOOK, shownStatusOf(unit));
 
+/** The balance that speaks to the reader: for a tenant, never the whole unit's. */
+export const ownBalanceOf = ({ ownBalance, balance }) => ownBalance ?? balance;
+
 export function captionOf(f, { caption }) {
   if (!caption) return null;
   const { kind, count, period, amount, day } = caption;

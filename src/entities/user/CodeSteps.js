@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { send } from '../../shared/api/client';
 import { paths } from '../../shared/api/paths';
-import { useRead } from '../../shared/api/reads';
 import { useFormat } from '../../shared/i18n';
 import { deviceCountry } from '../../shared/i18n/device';
 import { Bound, Button, Notice, Row, Text, TextField, toast, useLedgerForm } from '../../shared/ui';
 import { CountryField } from '../country/CountryField';
+import { useTakesPhone } from './hooks';
 
 const RESEND_SECONDS = 30;
 
@@ -26,7 +26,7 @@ function useAttempt(form, work) {
 
 function AskStep({ start, onSent }) {
   const { t, language } = useFormat();
-  const takesPhone = useRead(paths.signInMethods).data?.phone;
+  const takesPhone = useTakesPhone();
   const form = useLedgerForm(codeRequestSchema, start);
   const typed = useWatch({ control: form.control, name: 'identifier' });
   const [ask, notice] = useAttempt(form, async (values) => {

@@ -1,8 +1,11 @@
 import { paths } from '../../shared/api/paths';
 import { queryClient } from '../../shared/api/query-client';
 import { send } from '../../shared/api/client';
-import { readOf } from '../../shared/api/reads';
+import { readOf, useRead } from '../../shared/api/reads';
 import { setUser } from '../../shared/session';
+
+/** Whether the server can send a code to a phone. */
+export const useTakesPhone = () => Boolean(useRead(paths.signInMethods).data?.phone);
 
 export function keepUser(user) {
   queryClient.setQueryData(readOf(paths.me).queryKey, user);

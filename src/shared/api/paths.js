@@ -11,8 +11,10 @@ export const paths = {
   previewImport: '/imports/preview',
   notifications: '/notifications',
   markRead: '/notifications/read',
+  previewInvite: '/invites/preview',
   redeemInvite: '/invites/redeem',
   verifyReceipt: '/receipts/verify',
+  verifyClearance: '/clearances/verify',
   buildings: '/buildings',
 };
 
@@ -32,6 +34,7 @@ export function pathsIn({ id }) {
     export: `${building}/export`,
     ledgers: `${building}/ledgers`,
     feePlan: `${building}/fee-plan`,
+    close: `${building}/close`,
     leave: `${building}/leave`,
     reminders: `${building}/reminders`,
     subscription: `${building}/subscription`,
@@ -55,6 +58,7 @@ export function pathsIn({ id }) {
     rules: under('recurring-charges'),
     collections: under('collections'),
     reports: under('reports'),
+    households: under('households'),
     members: under('members'),
     invites: under('invites'),
     visibility: under('visibility'),

@@ -85,6 +85,7 @@ function dateFormats({ digits, t, list, language, year }) {
     day: (day) => dated(day, 'd MMMM'),
     shortMonth: (period) => date(firstDayOf(period), language === 'ar' ? 'LLLL' : 'LLL'),
     months: (periods) => list(periodRuns(periods).flatMap(run)),
+    hour: (hour) => show(new Date(2000, 0, 1, hour), language === 'ar' ? 'h:mm a' : 'HH:mm'),
     moment: (instant) =>
       show(new Date(instant), language === 'ar' ? 'd MMMM y، h:mm a' : 'd MMM y, HH:mm'),
   };

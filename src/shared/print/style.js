@@ -1,5 +1,5 @@
 import { light } from '../theme/tokens';
-import { DENSE_TEXT, TEXT } from './measure';
+import { DENSE_TEXT, LETTER_TEXT, TEXT } from './measure';
 
 const { text, muted, border, outline, primary, tint, well, track, tones } = light;
 
@@ -47,6 +47,12 @@ ${Object.entries(tones).map(toneRule).join('\n')}
 .chart div { flex: 1 }
 .chart p { display: flex; align-items: flex-end; justify-content: center; gap: 0.8mm; height: 28mm; border-bottom: 0.25mm solid ${outline} }
 .chart i { width: 4mm; border-radius: 1mm 1mm 0 0 }
+.letter, .signatures { display: flex; gap: 10mm }
+.letter div, .signatures div { flex: 1 }
+.letter h2 { padding: 4mm 0 2mm; font-size: 4.8mm; color: ${primary} }
+.letter p { padding-bottom: 2mm; font-size: ${LETTER_TEXT.size}mm; line-height: ${LETTER_TEXT.line}mm }
+.signatures div { margin: 18mm 0 3mm; padding-top: 1mm; border-top: 0.3mm solid ${muted} }
+.signatures b { display: block }
 .ticket { display: flex; align-items: center; gap: 5mm; padding: 5mm; border: 0.3mm dashed ${muted}; border-radius: 3mm }
 .pair .ticket { width: calc(50% - 1.5mm) }
 .ticket > div { flex: 1 }

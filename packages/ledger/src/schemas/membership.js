@@ -5,6 +5,11 @@ import * as field from './fields.js';
 
 const role = z.enum(ROLES);
 
+const NEEDS_UNITS = [
+  (body) => !roleCan(body.role, 'sendMoney') || body.unitIds.length > 0,
+  { path: ['unitIds'], error: 'no_units_chosen' },
+];
+
 export const inviteSchema = z
   .object({
     id: field.id.optional(),
@@ -15,10 +20,7 @@ export const inviteSchema = z
     householdId: field.id.nullish(),
     replaces: z.boolean().optional(),
   })
-  .refine((body) => !roleCan(body.role, 'sendMoney') || body.unitIds.length > 0, {
-    path: ['unitIds'],
-    error: 'no_units_chosen',
-  })
+  .refine(...NEEDS_UNITS)
   .refine(
     ({ replaces, role, unitIds }) =>
       !replaces ||
@@ -40,6 +42,9 @@ export const membershipChangeSchema = z
     seen: field.seen,
   })
   .partial();
+
+/** A whole membership, as its form holds it. */
+export const membershipSchema = membershipChangeSchema.refine(...NEEDS_UNITS);
 
 export const visibilitySchema = z.object({
   showAllExpenses: z.boolean(),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CheckStep, CodeSteps, requestCode } from '../../../entities/user/CodeSteps';
+import { useTakesPhone } from '../../../entities/user/hooks';
 import { Failure } from '../../../shared/api/failure';
 import { useFormat } from '../../../shared/i18n';
 import { Button, Sheet, Text } from '../../../shared/ui';
@@ -34,6 +35,7 @@ function PresentContactSteps({ contacts, onProve }) {
 
 export function ContactSheet({ onClose }) {
   const { t } = useFormat();
+  const adding = useTakesPhone() ? 'account.addContact' : 'account.addEmail';
   const [replacing, setReplacing] = useState(null);
 
   const add = (proof) =>
@@ -53,7 +55,7 @@ export function ContactSheet({ onClose }) {
     });
 
   return (
-    <Sheet title={t(replacing ? 'account.replaceContact' : 'account.addContact')} onClose={onClose}>
+    <Sheet title={t(replacing ? 'account.replaceContact' : adding)} onClose={onClose}>
       {replacing ? (
         <PresentContactSteps contacts={replacing.contacts} onProve={replace} />
       ) : (

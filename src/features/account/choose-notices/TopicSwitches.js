@@ -1,4 +1,5 @@
-import { TOPICS } from '@sullam/ledger';
+import { TOPICS, TOPIC_NEEDS, roleCan } from '@sullam/ledger';
+import { useBuildings } from '../../../entities/building/hooks';
 import { changeProfile } from '../../../entities/user/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { useUser } from '../../../shared/session';
@@ -11,9 +12,12 @@ export function TopicSwitches() {
     Object.fromEntries(TOPICS.map((topic) => [topic, !muted.includes(topic)])),
     (topic, on) => changeProfile({ topics: { [topic]: on } }),
   );
+  const buildings = useBuildings().data ?? [];
+  const isHeard = (topic) =>
+    !TOPIC_NEEDS[topic] || buildings.some(({ role }) => roleCan(role, TOPIC_NEEDS[topic]));
   return (
     <RowsCard>
-      {TOPICS.map((topic) => (
+      {TOPICS.filter(isHeard).map((topic) => (
         <SwitchLine
           key={topic}
           title={t(`notices.topic.${topic}`)}

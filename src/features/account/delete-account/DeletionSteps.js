@@ -2,12 +2,14 @@ import { searchText } from '@sullam/ledger';
 import { useState } from 'react';
 import { exportLedger } from '../../../entities/building/export-ledger';
 import { changeMember } from '../../../entities/member/api';
+import { roleWords, steppingDownWords } from '../../../entities/member/wording';
 import { useFormat } from '../../../shared/i18n';
 import {
   Button,
   Card,
   Footer,
   Line,
+  Notice,
   Page,
   RowsCard,
   SelectField,
@@ -17,11 +19,21 @@ import {
 } from '../../../shared/ui';
 import { deleteAccount } from './hooks';
 
-function BuildingStep({ building, others, ...answer }) {
+function EndingCodes({ building, invites }) {
   const f = useFormat();
-  const describe = (id) => ({
-    title: f.text(others.find((member) => member.id === id).displayName),
-  });
+  const words = steppingDownWords(f, invites);
+  return words && <Notice tone="orange">{`${f.text(building.name)}\n${words}`}</Notice>;
+}
+
+function BuildingStep({ step: { building, others, units }, ...answer }) {
+  const f = useFormat();
+  function describe(id) {
+    const member = others.find((other) => other.id === id);
+    return {
+      title: f.text(member.displayName),
+      caption: f.facts(roleWords(f, units, member), f.code(member.phone ?? member.email)),
+    };
+  }
   return (
     <Card stripe="orange" title={f.text(building.name)}>
       <Text tone="muted">
@@ -32,6 +44,7 @@ function BuildingStep({ building, others, ...answer }) {
           label={f.t('account.successor')}
           values={others.map(({ id }) => id)}
           describe={describe}
+          hint={answer.value && describe(answer.value).caption}
           {...answer}
         />
       ) : (
@@ -51,6 +64,7 @@ function BuildingStep({ building, others, ...answer }) {
 
 export function DeletionSteps({ dependents }) {
   const { t } = useFormat();
+  const steps = dependents.filter(({ isOnlyAdmin }) => isOnlyAdmin);
   // For each building: its successor's membership, or its name as typed.
   const [answers, setAnswers] = useState({});
   const isAnswered = ({ building, others }) =>
@@ -68,7 +82,7 @@ export function DeletionSteps({ dependents }) {
       }))
     )
       return;
-    for (const { building } of dependents.filter(({ others }) => others.length > 0))
+    for (const { building } of steps.filter(({ others }) => others.length > 0))
       await changeMember(building, { id: answers[building.id] }, { role: 'admin' });
     await deleteAccount();
   }
@@ -89,20 +103,23 @@ export function DeletionSteps({ dependents }) {
             caption={t('account.keptHint')}
           />
         </RowsCard>
-        {dependents.map((step) => (
+        {steps.map((step) => (
           <BuildingStep
             key={step.building.id}
-            {...step}
+            step={step}
             value={answers[step.building.id]}
             onChange={(answer) => setAnswers({ ...answers, [step.building.id]: answer })}
           />
+        ))}
+        {dependents.map(({ building, invites }) => (
+          <EndingCodes key={building.id} building={building} invites={invites} />
         ))}
       </Page>
       <Footer>
         <Button
           look="danger"
           title={t('account.delete')}
-          disabled={!dependents.every(isAnswered)}
+          disabled={!steps.every(isAnswered)}
           onPress={erase}
         />
       </Footer>

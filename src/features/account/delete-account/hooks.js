@@ -5,22 +5,21 @@ import { paths, pathsIn } from '../../../shared/api/paths';
 import { emptyOutbox } from '../../../shared/outbox';
 import { endSession } from '../../../shared/session';
 
-async function findDependents() {
-  const run = (await get(paths.buildings)).items.filter(({ role }) =>
-    roleCan(role, 'manageMembers'),
+const isAdmin = ({ role }) => roleCan(role, 'manageMembers');
+
+async function dependenceOf(building) {
+  const at = pathsIn(building);
+  const [members, invites, units] = await Promise.all(
+    [at.members(), at.invites(), at.units()].map(async (path) => (await get(path)).items),
   );
-  const withOthers = async (building) => ({
-    building,
-    others: (await get(pathsIn(building).members())).items.filter(
-      ({ id }) => id !== building.membershipId,
-    ),
-  });
-  return (await Promise.all(run.map(withOthers))).filter(
-    ({ others }) => !others.some(({ role }) => roleCan(role, 'manageMembers')),
-  );
+  const others = members.filter(({ id }) => id !== building.membershipId);
+  return { building, others, invites, units, isOnlyAdmin: !others.some(isAdmin) };
 }
 
-/** The buildings whose only admin this user is, each with its `others`. Never shown stale. */
+const findDependents = async () =>
+  Promise.all((await get(paths.buildings)).items.filter(isAdmin).map(dependenceOf));
+
+/** The buildings that this user is an admin of, each with its `others` and open `invites`. Never shown stale. */
 export function useDependentBuildings() {
   const query = useQuery({
     queryKey: [paths.buildings, 'dependent'],

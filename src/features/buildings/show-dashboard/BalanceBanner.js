@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumOf } from '@sullam/ledger';
-import { captionOf } from '../../../entities/unit/status';
+import { captionOf, ownBalanceOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Button, Columns, Money, Row, Stack, Tap, Text, WaitingChip } from '../../../shared/ui';
 
 const SIDES = { '-1': 'youOwe', 0: 'youOweNothing', 1: 'yourCredit' };
-
-const ownBalanceOf = ({ ownBalance, balance }) => ownBalance ?? balance;
 
 /** One's own balance, for each unit apart: a debt is never set against another unit's credit. */
 export function BalanceBanner({ units }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { periodOf } from '@sullam/ledger';
+import { periodOf, standingFor } from '@sullam/ledger';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { newestFirst } from '../../../entities/expense/hooks';
 import { CategoryBars, ExpenseLine } from '../../../entities/expense/parts';
@@ -75,16 +75,21 @@ export function LatestExpenses({ dashboard }) {
   );
 }
 
-/** The units that an admin holds. */
+/** The units that an admin holds. Of one that they rent, it shows their own part. */
 export function OwnUnits({ units }) {
   const f = useFormat();
   const { navigate } = useNavigation();
+  const { tenancyIn } = useViewer();
+  function asOwn(unit) {
+    const own = standingFor(unit, tenancyIn(unit.id));
+    return { ...own, id: unit.id, label: unit.label };
+  }
   const end = (unit) =>
     unit.balance === 0 ? <StatusChip unit={unit} /> : <BalanceWords unit={unit} />;
   return (
     units.length > 0 && (
       <RowsCard title={f.t('home.myAccount')}>
-        {units.map((unit) => (
+        {units.map(asOwn).map((unit) => (
           <UnitLine
             key={unit.id}
             unit={unit}

@@ -1,10 +1,11 @@
 import { useBuilding } from '../../../entities/building/hooks';
 import { useRoleWords } from '../../../entities/member/hooks';
+import { codeWords } from '../../../entities/member/wording';
 import { useFormat } from '../../../shared/i18n';
 import { Qr } from '../../../shared/scan/Qr';
 import { copyText } from '../../../shared/share/text';
 import { Button, Caption, Card, Columns, Text } from '../../../shared/ui';
-import { codeWords, expiryWords, useInviteMessage } from './hooks';
+import { expiryWords, useInviteMessage } from './hooks';
 
 export function InviteCard({ invite }) {
   const f = useFormat();

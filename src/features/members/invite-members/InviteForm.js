@@ -1,26 +1,27 @@
-import { inviteSchema, roleCan } from '@sullam/ledger';
+import { inviteSchema } from '@sullam/ledger';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
-import { MoveInField, RoleAndUnits } from '../../../entities/member/RoleAndUnits';
+import { RoleAndUnits } from '../../../entities/member/RoleAndUnits';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import { Bound, Button, Footer, Page, useLedgerForm } from '../../../shared/ui';
 import { createInvite } from './api';
+import { HouseholdFields, useInviteHousehold } from './HouseholdFields';
 import { InviteCard } from './InviteCard';
 
-export function InviteForm({ units, unitId }) {
+export function InviteForm({ units, start: { unitId, role = 'owner', householdId } }) {
   const { t } = useFormat();
   const building = useBuilding();
   const today = useToday();
   const form = useLedgerForm(inviteSchema, () => ({
     id: newId(),
-    role: 'owner',
+    role,
     unitIds: unitId ? [unitId] : [],
-    movedInOn: today,
+    movedInOn: householdId ? null : today,
+    picked: householdId,
   }));
-  const role = useWatch({ control: form.control, name: 'role' });
+  const choice = useInviteHousehold(form);
   const [invite, setInvite] = useState(null);
 
   if (invite)
@@ -32,15 +33,16 @@ export function InviteForm({ units, unitId }) {
   return (
     <>
       <RoleAndUnits form={form} units={units}>
-        {roleCan(role, 'holdUnits') && !roleCan(role, 'seeHistory') && (
-          <Bound form={form} name="movedInOn" as={MoveInField} />
-        )}
+        <HouseholdFields form={form} units={units} choice={choice} />
       </RoleAndUnits>
       <Footer>
         <Button
           writes
           title={t('invites.create')}
-          onPress={form.submit(async (values) => setInvite(await createInvite(building, values)))}
+          disabled={choice.isLoading}
+          onPress={form.submit(async (values) =>
+            setInvite(await createInvite(building, { ...values, ...choice.terms })),
+          )}
         />
       </Footer>
     </>

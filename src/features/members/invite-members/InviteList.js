@@ -1,7 +1,7 @@
-import { useBuilding, usePaths } from '../../../entities/building/hooks';
+import { useBuilding } from '../../../entities/building/hooks';
 import { DocumentSheet } from '../../../entities/document/DocumentSheet';
-import { useRoleWords } from '../../../entities/member/hooks';
-import { useItems } from '../../../shared/api/reads';
+import { useInvites, useRoleWords } from '../../../entities/member/hooks';
+import { codeWords } from '../../../entities/member/wording';
 import { useFormat } from '../../../shared/i18n';
 import {
   Blank,
@@ -16,14 +16,14 @@ import {
   useSheet,
 } from '../../../shared/ui';
 import { hasSlip, slipsDocument } from './document';
-import { codeWords, expiryWords, useInviteMessage } from './hooks';
+import { expiryWords, useInviteMessage } from './hooks';
 import { InviteAllSheet, InviteSheet } from './sheets';
 
 export function InviteList() {
   const f = useFormat();
   const { t } = f;
   const building = useBuilding();
-  const query = useItems(usePaths().invites());
+  const query = useInvites();
   const roleWords = useRoleWords();
   const openMessage = useInviteMessage();
   const [sheet, show] = useSheet();

@@ -1,11 +1,12 @@
 import { roleCan } from '@sullam/ledger';
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
+import { codeWords, roleWords } from '../../../entities/member/wording';
 import { readOf } from '../../../shared/api/reads';
 import { whole } from '../../../shared/print/blocks';
 import { qrCode } from '../../../shared/print/drawings';
 import { markup } from '../../../shared/print/html';
 import { TEXT, linesOf } from '../../../shared/print/measure';
-import { codeWords, expiryWords } from './hooks';
+import { expiryWords } from './hooks';
 
 const TEXT_WIDTH = 48;
 const FRAME_HEIGHT = 22;
@@ -19,13 +20,9 @@ export async function slipsDocument({ f, building, paths, load }) {
     load(readOf(paths.invites())),
     load(readOf(paths.units())),
   ]);
-  const byId = keyBy(units.items, ({ id }) => id);
 
   async function slipOf(invite) {
-    const whom = f.facts(
-      f.list(invite.unitIds.map((id) => f.unit(byId[id].label))),
-      f.text(building.name),
-    );
+    const whom = f.facts(roleWords(f, units.items, invite), f.text(building.name));
     const notes = [f.t('invites.slipSteps'), expiryWords(f, building, invite)];
     return {
       height:

@@ -1,14 +1,24 @@
-import { dayIn } from '@sullam/ledger';
+import { dayIn, hourIn } from '@sullam/ledger';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useRoleWords } from '../../../entities/member/hooks';
+import { codeWords } from '../../../entities/member/wording';
 import { useUnits } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { openWhatsApp } from '../../../shared/share/text';
 
-export const codeWords = (f, { code }) => f.code(`${code.slice(0, 4)}-${code.slice(4)}`);
+/** By the building's clock, and rounded down to the hour, so that it never promises too much. */
+export function expiryWords(f, { timeZone }, { expiresAt }) {
+  const ends = Date.parse(expiresAt);
+  const day = dayIn(timeZone, ends);
+  return f.t('invites.validUntil', { day: f.day(day), hour: f.hour(hourIn(timeZone, ends)) });
+}
 
-export const expiryWords = (f, { timeZone }, { expiresAt }) =>
-  f.t('invites.validUntil', { day: f.day(dayIn(timeZone, Date.parse(expiresAt))) });
+/** A code is addressed only to the phone of the household that it lets in. */
+function phoneFor({ role, householdId }, unit) {
+  if (householdId)
+    return unit?.tenants?.find((tenant) => tenant.householdId === householdId)?.phone;
+  return role === 'owner' ? unit?.phone : null;
+}
 
 /** Gives a function that opens WhatsApp with an invite's message ready. */
 export function useInviteMessage() {
@@ -23,9 +33,10 @@ export function useInviteMessage() {
       code: codeWords(f, invite),
       expiry: expiryWords(f, building, invite),
     };
-    // The phone on file is the owner's, so only an owner's code is addressed to it.
-    const phone =
-      invite.role === 'owner' ? units?.find(({ id }) => id === invite.unitIds[0])?.phone : null;
+    const phone = phoneFor(
+      invite,
+      units?.find(({ id }) => id === invite.unitIds[0]),
+    );
     return openWhatsApp(`${f.t('invites.message', values)}\n${invite.link}`, phone);
   };
 }

@@ -1,9 +1,7 @@
 import { inviteAllSchema, roleCan } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
-import { MoveInField } from '../../../entities/member/RoleAndUnits';
 import { useFormat } from '../../../shared/i18n';
-import { useToday } from '../../../shared/session/today';
 import {
   Bound,
   Button,
@@ -19,6 +17,7 @@ import {
 } from '../../../shared/ui';
 import { inviteEveryUnit, renewInvite, revokeInvite } from './api';
 import { InviteCard } from './InviteCard';
+import { StayField } from './StayField';
 
 export function InviteSheet({ invite, onClose }) {
   const { t, error } = useFormat();
@@ -59,7 +58,7 @@ export function InviteSheet({ invite, onClose }) {
 export function InviteAllSheet({ onClose }) {
   const { t } = useFormat();
   const building = useBuilding();
-  const form = useLedgerForm(inviteAllSchema, { role: 'owner', movedInOn: useToday() });
+  const form = useLedgerForm(inviteAllSchema, { role: 'owner', movedInOn: null });
   const roles = ['owner', 'resident'].map((value) => ({
     value,
     title: t(`members.role.${value}`),
@@ -88,7 +87,7 @@ export function InviteAllSheet({ onClose }) {
         options={roles}
       />
       {!roleCan(useWatch({ control: form.control, name: 'role' }), 'seeHistory') && (
-        <Bound form={form} name="movedInOn" as={MoveInField} />
+        <Bound form={form} name="movedInOn" as={StayField} startsTenancy />
       )}
     </FormSheet>
   );

@@ -1,5 +1,6 @@
 import { INVITE_LENGTH, readInviteCode, redeemSchema } from '@sullam/ledger';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useEnterBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Scanner } from '../../../shared/scan/Scanner';
@@ -7,13 +8,16 @@ import {
   Blank,
   Bound,
   Button,
+  Fact,
   Page,
+  RowsCard,
   Sheet,
   TextField,
   useLedgerForm,
   useSheet,
 } from '../../../shared/ui';
 import { redeemInvite } from './api';
+import { useInvitePreview } from './hooks';
 
 const wholeCode = redeemSchema.refine(({ code }) => readInviteCode(code).length === INVITE_LENGTH, {
   path: ['code'],
@@ -32,23 +36,34 @@ function ScanSheet({ onScan, onClose }) {
   );
 }
 
+function InviteFacts({ invite: { buildingName, role, labels } }) {
+  const f = useFormat();
+  return (
+    <RowsCard>
+      <Fact name={f.t('receipts.building')}>{f.text(buildingName)}</Fact>
+      <Fact name={f.t('activity.field.role')}>{f.t(`members.role.${role}`)}</Fact>
+      {labels.length > 0 && <Fact name={f.t('units.unit')}>{f.list(labels.map(f.unit))}</Fact>}
+    </RowsCard>
+  );
+}
+
 export function JoinForm({ code = '' }) {
-  const { t, text } = useFormat();
+  const { t, text, error } = useFormat();
   const enter = useEnterBuilding();
   const form = useLedgerForm(wholeCode, { code });
   const [joined, setJoined] = useState(null);
   const [sheet, show] = useSheet();
-  // With one field, whatever goes wrong is said beside it.
+  const preview = useInvitePreview(useWatch({ control: form.control, name: 'code' }));
+  // A code is spent only once it has been shown. With one field, whatever goes wrong is said beside it.
   const join = form.submit((body) =>
-    redeemInvite(body).then(setJoined, (failure) =>
-      Promise.reject({ fields: { code: failure.code } }),
-    ),
+    preview.data
+      ? redeemInvite(body).then(setJoined, (failure) =>
+          Promise.reject({ fields: { code: failure.code } }),
+        )
+      : preview.mutate(body.code),
   );
-
-  function onScan(scanned) {
-    form.setValue('code', readInviteCode(scanned));
-    join();
-  }
+  const onScan = (scanned) =>
+    form.setValue('code', readInviteCode(scanned), { shouldValidate: true });
 
   return (
     <Page still>
@@ -78,8 +93,14 @@ export function JoinForm({ code = '' }) {
             autoCapitalize="characters"
             autoCorrect={false}
             onSubmitEditing={join}
+            {...(preview.error && { error: error(preview.error) })}
           />
-          <Button title={t('invites.join')} disabled={form.formState.isSubmitting} onPress={join} />
+          {preview.data && <InviteFacts invite={preview.data} />}
+          <Button
+            title={t('invites.join')}
+            disabled={preview.isPending || form.formState.isSubmitting}
+            onPress={join}
+          />
           <Button
             look="tinted"
             icon="qrcode-scan"

@@ -4,7 +4,7 @@ import { useFormat } from '../../../shared/i18n';
 import { Scanner } from '../../../shared/scan/Scanner';
 import { lookIn } from '../../../shared/theme';
 import { Blank, Button, Fact, RowsCard } from '../../../shared/ui';
-import { checkReceipt } from './api';
+import { checkPaper } from './api';
 
 const LOOK = {
   valid: { icon: 'check-decagram-outline', tone: 'green' },
@@ -14,7 +14,7 @@ const LOOK = {
   unchecked: { icon: 'cloud-off-outline', tone: 'grey' },
 };
 
-function ServerFacts({ check }) {
+function ReceiptFacts({ check }) {
   const f = useFormat().with({ building: check });
   return (
     <RowsCard>
@@ -28,20 +28,36 @@ function ServerFacts({ check }) {
   );
 }
 
+function LetterFacts({ check }) {
+  const f = useFormat();
+  return (
+    <RowsCard>
+      <Fact name={f.t('receipts.building')}>{f.text(check.buildingName)}</Fact>
+      <Fact name={f.t('clearance.number')}>{f.code(check.number)}</Fact>
+      <Fact name={f.t('units.unit')}>{f.unit(check.unitLabel)}</Fact>
+      <Fact name={f.t('common.date')}>{f.date(check.date, 'd MMMM y')}</Fact>
+      <Fact name={f.t('clearance.issuedBy')}>{f.text(check.issuedBy)}</Fact>
+    </RowsCard>
+  );
+}
+
 export function ReceiptChecker() {
   const { t } = useFormat();
   const building = useBuilding();
   const [check, setCheck] = useState(null);
-  if (!check) return <Scanner onScan={async (scanned) => setCheck(await checkReceipt(scanned))} />;
+  if (!check) return <Scanner onScan={async (scanned) => setCheck(await checkPaper(scanned))} />;
   const result =
     check.result === 'valid' && check.buildingId !== building.id ? 'elsewhere' : check.result;
   return (
     <Blank
       {...lookIn(LOOK, result)}
-      title={t(`receipts.result.${result}`)}
-      message={t(`receipts.resultHint.${result}`)}
+      title={t(check.isLetter ? `clearance.result.${result}` : `receipts.result.${result}`)}
+      message={t(
+        check.isLetter ? `clearance.resultHint.${result}` : `receipts.resultHint.${result}`,
+      )}
     >
-      {check.receiptNo && <ServerFacts check={check} />}
+      {check.receiptNo && <ReceiptFacts check={check} />}
+      {check.number && <LetterFacts check={check} />}
       <Button
         look="tinted"
         icon="qrcode-scan"

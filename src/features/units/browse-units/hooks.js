@@ -1,5 +1,6 @@
 import { STATUSES, isListed, shownStatusOf, unitSearchFor } from '@sullam/ledger';
 import { useMemo } from 'react';
+import { ownBalanceOf } from '../../../entities/unit/status';
 
 const FILTERS = {
   all: isListed,
@@ -14,8 +15,8 @@ const FILTERS = {
 
 // The units behind the dashboard's figures. Each has a pill only while it is chosen.
 const FIGURES = {
-  owing: (unit) => unit.balance < 0,
-  ahead: (unit) => unit.balance > 0,
+  owing: (unit) => ownBalanceOf(unit) < 0,
+  ahead: (unit) => ownBalanceOf(unit) > 0,
   uncollected: (unit) => unit.collected < unit.expected,
 };
 

@@ -1,4 +1,4 @@
-import { sumOf } from '@sullam/ledger';
+import { sumOf, viewerOf } from '@sullam/ledger';
 import { entryNote, entryTitle } from '../../../entities/entry/wording';
 import { titleOf } from '../../../entities/unit/status';
 import { readOf } from '../../../shared/api/reads';
@@ -50,7 +50,7 @@ const openingTable = (f, months) =>
 
 export const statementDocument =
   (unit, range) =>
-  async ({ f, paths, load }) => {
+  async ({ f, building, paths, load }) => {
     const { t } = f;
     const statement = await load(readOf(paths.units(unit.id, 'statement'), range));
     const { from, to, items, notDue = [], openingMonths = [] } = statement;
@@ -59,6 +59,9 @@ export const statementDocument =
       value: f.balance(statement[name], f.money),
       tone: statement[name] < 0 ? 'red' : 'blue',
     });
+    const whose = viewerOf(building, building).seesOnlyTenancy(unit.id)
+      ? f.facts(f.unit(unit.label), t('ledger.tenantsOwn'))
+      : titleOf(f, unit);
     const toCome = sumOf(notDue, ({ effect }) => -effect);
     return {
       title: f.facts(t('ledger.statement'), f.unit(unit.label)),
@@ -71,7 +74,7 @@ export const statementDocument =
             ? [{ name: t('ledger.billedNotDue'), value: f.money(toCome), tone: 'orange' }]
             : []),
         ]),
-        entriesTable(f, items, { title: titleOf(f, unit), withBalance: true }),
+        entriesTable(f, items, { title: whose, withBalance: true }),
         toCome > 0 && entriesTable(f, notDue, { title: t('ledger.billedNotDue') }),
         openingMonths.length > 0 && openingTable(f, openingMonths),
       ],

@@ -1,5 +1,6 @@
+import { useViewer } from '../../../entities/building/hooks';
 import { StatusChip } from '../../../entities/unit/parts';
-import { captionOf, lookOf, weightsOf } from '../../../entities/unit/status';
+import { captionOf, lookOf, ownBalanceOf, weightsOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Caption, Card, Money, Row, Text } from '../../../shared/ui';
 
@@ -8,8 +9,11 @@ const SIDES = { '-1': 'owed', 0: 'balance', 1: 'credit' };
 export function StandingCard({ unit }) {
   const f = useFormat();
   const { tone } = lookOf(unit);
-  const balance = unit.ownBalance ?? unit.balance;
-  const details = f.facts(f.text(unit.ownerName), ...weightsOf(f, unit), f.code(unit.phone));
+  const balance = ownBalanceOf(unit);
+  const whose = useViewer().seesOnlyTenancy(unit.id)
+    ? f.t('ledger.tenantsOwn')
+    : f.text(unit.ownerName);
+  const details = f.facts(whose, ...weightsOf(f, unit), f.code(unit.phone));
   return (
     <Card stripe={tone} gap="xxs">
       <Row spread>

@@ -1,0 +1,64 @@
+import { isTenancy } from '@sullam/ledger';
+import { partition, sortBy } from 'es-toolkit';
+import { useViewer } from '../../../entities/building/hooks';
+import { useFormat } from '../../../shared/i18n';
+import { Button, Columns, Line, RowsCard, useSheet } from '../../../shared/ui';
+import { HouseholdLine } from './HouseholdLine';
+import { HouseholdMenu } from './HouseholdMenu';
+import { HandoverSheet } from './sheets';
+
+/** Who has the unit, who is coming, and who had it. */
+export function Households({ unit, households, onRefund }) {
+  const { t } = useFormat();
+  const manages = useViewer().can('manageMembers');
+  const [sheet, show] = useSheet();
+  const [former, current] = partition(households, ({ state }) => state === 'former');
+  const isLet = current.some(isTenancy);
+
+  const line = (household) => (
+    <HouseholdLine
+      key={household.id}
+      household={household}
+      onPress={
+        manages
+          ? () => show(HouseholdMenu, { unit, households, household, show, onRefund })
+          : undefined
+      }
+    />
+  );
+  const change = (role, title) => (
+    <Button
+      writes
+      look="tinted"
+      title={title}
+      onPress={() => show(HandoverSheet, { title, role, unit, households })}
+    />
+  );
+  return (
+    <>
+      <RowsCard>
+        {sortBy(current, ['role']).map(line)}
+        {!isLet && (
+          <Line
+            icon="account-outline"
+            tone="grey"
+            title={t('households.noTenant')}
+            caption={t('households.noTenantHint')}
+          />
+        )}
+      </RowsCard>
+      {manages && (
+        <Columns least={130} gap="sm">
+          {change('tenant', t(isLet ? 'households.changeTenant' : 'households.addTenant'))}
+          {change('owner', t('households.changeOwner'))}
+        </Columns>
+      )}
+      {former.length > 0 && (
+        <RowsCard title={t('households.history')}>
+          {sortBy(former, ['lastDay']).reverse().map(line)}
+        </RowsCard>
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { LIMITS, addDays, householdChangeSchema, householdSchema } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { useBuilding } from '../../../entities/building/hooks';
+import { HandoverNotes } from '../../../entities/household/HandoverNotes';
+import { newId } from '../../../shared/api/new-id';
+import { useFormat } from '../../../shared/i18n';
+import { editOf } from '../../../shared/outbox/edits';
+import { useToday } from '../../../shared/session/today';
+import {
+  Bound,
+  Columns,
+  DayField,
+  FormSheet,
+  TextField,
+  toast,
+  useLedgerForm,
+} from '../../../shared/ui';
+import { changeHousehold, handOver } from './api';
+
+function PhoneField(props) {
+  const { t } = useFormat();
+  return (
+    <TextField
+      label={t('units.column.phone')}
+      inputMode="tel"
+      latin
+      maxLength={LIMITS.name}
+      {...props}
+    />
+  );
+}
+
+export function HandoverSheet({ title, role, unit, households, onClose }) {
+  const { t } = useFormat();
+  const building = useBuilding();
+  const today = useToday();
+  const earliest = households.findLast((one) => one.role === role)?.firstDay ?? undefined;
+  const form = useLedgerForm(householdSchema, () => ({
+    id: newId(),
+    role,
+    name: null,
+    phone: null,
+    firstDay: earliest > today ? earliest : today,
+  }));
+  const day = useWatch({ control: form.control, name: 'firstDay' });
+
+  async function save(newcomer) {
+    await handOver(building, unit, newcomer);
+    toast(t('common.saved'));
+  }
+
+  return (
+    <FormSheet writes title={title} form={form} onSave={save} onClose={onClose}>
+      <Bound form={form} name="name" as={TextField} label={t(`households.newName.${role}`)} />
+      <Columns least={130}>
+        <Bound form={form} name="phone" as={PhoneField} />
+        <Bound
+          form={form}
+          name="firstDay"
+          as={DayField}
+          label={t('households.firstDay')}
+          min={earliest}
+        />
+      </Columns>
+      <HandoverNotes unit={unit} households={households} role={role} day={day} />
+    </FormSheet>
+  );
+}
+
+function EditSheet({ household, ...props }) {
+  const { t } = useFormat();
+  const building = useBuilding();
+  async function save(values) {
+    const edit = editOf(household, values);
+    if (edit) await changeHousehold(building, household, edit).then(() => toast(t('common.saved')));
+  }
+  return <FormSheet writes onSave={save} {...props} />;
+}
+
+export function RenameSheet({ household, onClose }) {
+  const { t } = useFormat();
+  const form = useLedgerForm(householdChangeSchema, pick(household, ['name', 'phone']));
+  return (
+    <EditSheet title={t('households.rename')} household={household} form={form} onClose={onClose}>
+      <Bound
+        form={form}
+        name="name"
+        as={TextField}
+        label={t('activity.field.name')}
+        hint={t('households.renameHint')}
+      />
+      <Bound form={form} name="phone" as={PhoneField} />
+    </EditSheet>
+  );
+}
+
+export function LeavingSheet({ household, unit, households, onClose }) {
+  const { t } = useFormat();
+  const today = useToday();
+  const form = useLedgerForm(householdChangeSchema, { lastDay: household.lastDay ?? today });
+  const lastDay = useWatch({ control: form.control, name: 'lastDay' });
+  return (
+    <EditSheet title={t('households.leaves')} household={household} form={form} onClose={onClose}>
+      <Bound
+        form={form}
+        name="lastDay"
+        as={DayField}
+        label={t('activity.field.lastDay')}
+        hint={t('households.lastDayHint')}
+        min={household.firstDay}
+        noneTitle={household.lastDay && t('households.staying')}
+      />
+      {lastDay && (
+        <HandoverNotes
+          nobodyFollows
+          unit={unit}
+          households={households}
+          role={household.role}
+          day={addDays(lastDay, 1)}
+        />
+      )}
+    </EditSheet>
+  );
+}

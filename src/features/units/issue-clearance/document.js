@@ -1,0 +1,90 @@
+import { leftOf, sumOf } from '@sullam/ledger';
+import { chargeTitle } from '../../../entities/charge/wording';
+import { inOtherLanguage } from '../../../shared/i18n/other-language';
+import { figures, table, whole } from '../../../shared/print/blocks';
+import { qrCode } from '../../../shared/print/drawings';
+import { markup } from '../../../shared/print/html';
+import { LETTER_TEXT, linesOf } from '../../../shared/print/measure';
+
+const TICKET_HEIGHT = 48;
+const SIGNATURES_HEIGHT = 34;
+const HEADING_HEIGHT = 14;
+const GUTTER = 5;
+
+export const statementWords = (f, { unitLabel, buildingName, issuedOn }) =>
+  f.t('clearance.statement', {
+    unit: f.unit(unitLabel),
+    building: f.text(buildingName),
+    day: f.date(issuedOn, 'd MMMM y'),
+  });
+
+function paragraphsOf(f, letter) {
+  const { ownerName, tenantName, spare, notDue } = letter;
+  const fact = (key, value) => value && `${f.t(key)}: ${value}`;
+  return [
+    statementWords(f, letter),
+    f.t(notDue.length > 0 ? 'clearance.exceptBelow' : 'clearance.exceptLater'),
+    fact('households.place.owner.present', f.text(ownerName)),
+    fact('households.place.tenant.present', f.text(tenantName)),
+    fact('home.credit', spare > 0 && f.money(spare)),
+  ].filter(Boolean);
+}
+
+/** The letter's words in each language, side by side. */
+const wording = (formats, letter) => (width) => {
+  const heightOf = (text) =>
+    2 + LETTER_TEXT.line * linesOf(text, width / 2 - GUTTER, LETTER_TEXT.size);
+  const column = (f) =>
+    markup`<div lang="${f.language}" dir="${f.direction}"><h2>${f.t('clearance.toWhom')}</h2>${paragraphsOf(f, letter).map((text) => markup`<p>${text}</p>`)}</div>`;
+  return whole(
+    HEADING_HEIGHT + Math.max(...formats.map((f) => sumOf(paragraphsOf(f, letter), heightOf))),
+    markup`<div class="letter">${formats.map(column)}</div>`,
+  )();
+};
+
+function notDueTable([f, other], both, notDue) {
+  const words = (one, debt) =>
+    one.facts(chargeTitle(one, debt), one.t('clearance.dueOn', { day: one.day(debt.dueDate) }));
+  return table({
+    title: both('ledger.billedNotDue'),
+    columns: [{ width: 39 }, { width: 22, align: 'center' }, { width: 39, align: 'end' }],
+    rows: notDue.map((debt) => [words(f, debt), f.money(debt.left), f.text(words(other, debt))]),
+    totals: [[f.t('common.total'), f.money(sumOf(notDue, leftOf)), other.t('common.total')]],
+  });
+}
+
+/** One letter in both languages, the reader's first, since it goes to buyers, agents and notaries. */
+export const clearanceDocument =
+  (letter) =>
+  async ({ f }) => {
+    const formats = [f, inOtherLanguage(f)];
+    const both = (key) => formats.map((one) => f.text(one.t(key))).join(' | ');
+    const advice = formats.map(
+      (one) => markup`<p class="muted">${f.text(one.t('clearance.scanToCheck'))}</p>`,
+    );
+    const number = markup`<div><span class="muted">${both('clearance.number')}</span><strong>${f.code(letter.number)}</strong>${advice}</div>`;
+    return {
+      title: f.facts(f.t('clearance.title'), f.unit(letter.unitLabel)),
+      period: f.code(letter.number),
+      blocks: [
+        !letter.holds &&
+          figures([
+            {
+              name: f.t('clearance.resultHint.voided'),
+              value: both('clearance.void'),
+              tone: 'red',
+            },
+          ]),
+        wording(formats, letter),
+        letter.notDue.length > 0 && notDueTable(formats, both, letter.notDue),
+        whole(
+          SIGNATURES_HEIGHT,
+          markup`<div class="signatures"><div><span class="muted">${both('clearance.signature')}</span><b>${f.text(letter.issuedBy)}</b></div><div class="muted">${both('clearance.stamp')}</div></div>`,
+        ),
+        whole(
+          TICKET_HEIGHT,
+          markup`<div class="ticket">${number}${await qrCode(letter.verifyUrl)}</div>`,
+        ),
+      ],
+    };
+  };
