@@ -89,7 +89,7 @@ test("what owners pay, and the owner's money, never reach the tenant's screens",
   await admin.choose('Repairs');
   await admin.tap('Charge it to the units', 'switch');
   await admin.tap('Owners pay', 'switch');
-  await admin.tap('Save expense');
+  await tapAll(admin, 'Save expense', 'Save anyway');
   await expect.poll(async () => (await b.balances()).A).toBe(-1600000);
   await admin.page.goto(`/app/record-payment?unitId=${b.ids.A}`);
   await admin.choose('Amal');

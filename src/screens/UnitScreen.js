@@ -75,11 +75,7 @@ export function UnitScreen({ navigation, route }) {
                   />
                 )}
                 {can('readBooks') && !unit.tenants && (
-                  <Pill
-                    icon="account-key-outline"
-                    title={t('households.title')}
-                    onPress={openPeople}
-                  />
+                  <Pill icon="key-outline" title={t('households.title')} onPress={openPeople} />
                 )}
               </PillRow>
               {can('readBooks') && unit.tenants && <UnitPeople unit={unit} onOpen={openPeople} />}

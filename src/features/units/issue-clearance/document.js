@@ -45,11 +45,22 @@ const wording = (formats, letter) => (width) => {
 function notDueTable([f, other], both, notDue) {
   const words = (one, debt) =>
     one.facts(chargeTitle(one, debt), one.t('clearance.dueOn', { day: one.day(debt.dueDate) }));
+  const row = (nameIn, amount) => [
+    nameIn(f),
+    f.money(amount),
+    f.text(other.money(amount)),
+    f.text(nameIn(other)),
+  ];
   return table({
     title: both('ledger.billedNotDue'),
-    columns: [{ width: 39 }, { width: 22, align: 'center' }, { width: 39, align: 'end' }],
-    rows: notDue.map((debt) => [words(f, debt), f.money(debt.left), f.text(words(other, debt))]),
-    totals: [[f.t('common.total'), f.money(sumOf(notDue, leftOf)), other.t('common.total')]],
+    columns: [
+      { width: 33 },
+      { width: 17, align: 'end' },
+      { width: 17 },
+      { width: 33, align: 'end' },
+    ],
+    rows: notDue.map((debt) => row((one) => words(one, debt), debt.left)),
+    totals: [row((one) => one.t('common.total'), sumOf(notDue, leftOf))],
   });
 }
 

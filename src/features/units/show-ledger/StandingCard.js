@@ -13,7 +13,10 @@ export function StandingCard({ unit }) {
   const whose = useViewer().seesOnlyTenancy(unit.id)
     ? f.t('ledger.tenantsOwn')
     : f.text(unit.ownerName);
-  const details = f.facts(whose, ...weightsOf(f, unit), f.code(unit.phone));
+  // A let unit's people have a card of their own.
+  const details = unit.tenants
+    ? f.facts(...weightsOf(f, unit))
+    : f.facts(whose, ...weightsOf(f, unit), f.code(unit.phone));
   return (
     <Card stripe={tone} gap="xxs">
       <Row spread>
