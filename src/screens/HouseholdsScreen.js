@@ -23,7 +23,7 @@ export function HouseholdsScreen({ route }) {
     </Page>
   );
   return (
-    <Screen title={f.t('households.title')}>
+    <Screen title={f.t('units.households.title')}>
       <Loaded query={useUnit(unitId)}>
         {(unit) => <Loaded query={query}>{(households) => page(unit, households)}</Loaded>}
       </Loaded>

@@ -10,8 +10,9 @@ import { StandingCard } from '../features/units/show-ledger/StandingCard';
 import { UnitLedger } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
 import { Button, Footer, Loaded, Pill, PillRow, Screen, useSheet } from '../shared/ui';
+import { HouseholdsScreen } from './HouseholdsScreen';
 
-export function UnitScreen({ navigation, route }) {
+function UnitAccountScreen({ navigation, route }) {
   const { t, unit: nameOf } = useFormat();
   const { unitId } = route.params;
   const { can } = useViewer();
@@ -24,7 +25,7 @@ export function UnitScreen({ navigation, route }) {
     writes: true,
     onPress: () => navigation.navigate('EditUnit', { unitId }),
   };
-  const openPeople = () => navigation.navigate('Households', { unitId });
+  const openPeople = () => navigation.push('Unit', { unitId, view: 'people' });
   // One household's credit does not pay another's debt.
   const balances = [unit, ...(unit?.tenants ?? [])].map((one) => one?.balance);
   return (
@@ -75,7 +76,11 @@ export function UnitScreen({ navigation, route }) {
                   />
                 )}
                 {can('readBooks') && !unit.tenants && (
-                  <Pill icon="key-outline" title={t('households.title')} onPress={openPeople} />
+                  <Pill
+                    icon="key-outline"
+                    title={t('units.households.title')}
+                    onPress={openPeople}
+                  />
                 )}
               </PillRow>
               {can('readBooks') && unit.tenants && <UnitPeople unit={unit} onOpen={openPeople} />}
@@ -96,3 +101,10 @@ export function UnitScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+export const UnitScreen = (props) =>
+  props.route.params.view === 'people' ? (
+    <HouseholdsScreen {...props} />
+  ) : (
+    <UnitAccountScreen {...props} />
+  );

@@ -12,17 +12,19 @@ function TenantsMoney({ tenancy }) {
   const [key, tone] =
     balance < 0 ? ['owes', 'orange'] : balance > 0 ? ['spare', 'blue'] : ['settled', 'green'];
   const values = { name: nameOf(f, tenancy), amount: f.money(Math.abs(balance)) };
-  return <Notice tone={tone}>{f.t(`households.tenantMoney.${key}`, values)}</Notice>;
+  return <Notice tone={tone}>{f.t(`units.households.tenantMoney.${key}`, values)}</Notice>;
 }
 
 function UnitsMoney({ unit: { balance, spare, tenants = [] } }) {
   const { t, money } = useFormat();
   const ownersSpare = spare - sumOf(tenants, (tenant) => tenant.spare);
   if (balance < 0)
-    return <Notice tone="orange">{t('households.unitOwes', { amount: money(-balance) })}</Notice>;
+    return (
+      <Notice tone="orange">{t('units.households.unitOwes', { amount: money(-balance) })}</Notice>
+    );
   if (ownersSpare > 0)
-    return <Notice>{t('households.unitSpare', { amount: money(ownersSpare) })}</Notice>;
-  return <Notice tone="green">{t('households.unitSettled')}</Notice>;
+    return <Notice>{t('units.households.unitSpare', { amount: money(ownersSpare) })}</Notice>;
+  return <Notice tone="green">{t('units.households.unitSettled')}</Notice>;
 }
 
 function EndingAccess({ household, day }) {
@@ -36,7 +38,7 @@ function EndingAccess({ household, day }) {
   };
   const lines = [
     members.length > 0 &&
-      f.t(isAhead ? 'households.accessEndsOn' : 'households.accessEnds', values),
+      f.t(isAhead ? 'units.households.accessEndsOn' : 'units.households.accessEnds', values),
     endingCodesWords(f, invites),
   ].filter(Boolean);
   return (
@@ -63,7 +65,7 @@ export function HandoverNotes({ unit, households, role, day, nobodyFollows }) {
     <>
       {isLet && !nobodyFollows && (
         <Notice>
-          {f.t('households.duesFrom', { month: f.month(firstMonthAfter(before, day)) })}
+          {f.t('units.households.duesFrom', { month: f.month(firstMonthAfter(before, day)) })}
         </Notice>
       )}
       {isLet ? before && <TenantsMoney tenancy={before} /> : <UnitsMoney unit={unit} />}

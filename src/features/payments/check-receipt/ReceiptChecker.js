@@ -33,10 +33,10 @@ function LetterFacts({ check }) {
   return (
     <RowsCard>
       <Fact name={f.t('receipts.building')}>{f.text(check.buildingName)}</Fact>
-      <Fact name={f.t('clearance.number')}>{f.code(check.number)}</Fact>
+      <Fact name={f.t('units.clearance.number')}>{f.code(check.number)}</Fact>
       <Fact name={f.t('units.unit')}>{f.unit(check.unitLabel)}</Fact>
       <Fact name={f.t('common.date')}>{f.date(check.date, 'd MMMM y')}</Fact>
-      <Fact name={f.t('clearance.issuedBy')}>{f.text(check.issuedBy)}</Fact>
+      <Fact name={f.t('units.clearance.issuedBy')}>{f.text(check.issuedBy)}</Fact>
     </RowsCard>
   );
 }
@@ -51,9 +51,9 @@ export function ReceiptChecker() {
   return (
     <Blank
       {...lookIn(LOOK, result)}
-      title={t(check.isLetter ? `clearance.result.${result}` : `receipts.result.${result}`)}
+      title={t(check.isLetter ? `units.clearance.result.${result}` : `receipts.result.${result}`)}
       message={t(
-        check.isLetter ? `clearance.resultHint.${result}` : `receipts.resultHint.${result}`,
+        check.isLetter ? `units.clearance.resultHint.${result}` : `receipts.resultHint.${result}`,
       )}
     >
       {check.receiptNo && <ReceiptFacts check={check} />}

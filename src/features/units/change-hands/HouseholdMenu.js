@@ -44,8 +44,8 @@ function useMoneyActions({ household, onRefund }) {
       state === 'former' &&
       askingFirst({
         icon: 'home-import-outline',
-        title: t('households.leaveSpare'),
-        caption: t('households.leaveSpareHint', { amount: money(spare) }),
+        title: t('units.households.leaveSpare'),
+        caption: t('units.households.leaveSpareHint', { amount: money(spare) }),
         onPress: () => changeHousehold(building, household, { leftSpare: true }),
       }),
   ];
@@ -66,13 +66,13 @@ export function HouseholdMenu({ show, onClose, onRefund, ...about }) {
     state !== 'former' && {
       icon: 'account-plus-outline',
       tone: 'teal',
-      title: t('households.invite'),
+      title: t('units.households.invite'),
       onPress: () =>
         navigate('Invite', { unitId, role: isTenant ? 'resident' : 'owner', householdId: id }),
     },
     {
       icon: 'pencil-outline',
-      title: t('households.rename'),
+      title: t('units.households.rename'),
       // The present owner's name and phone are the unit's own.
       onPress: () =>
         !isTenant && state === 'present'
@@ -84,7 +84,7 @@ export function HouseholdMenu({ show, onClose, onRefund, ...about }) {
       state !== 'coming' && {
         icon: 'exit-run',
         tone: 'orange',
-        title: t(lastDay ? 'households.changeLastDay' : 'households.leaves'),
+        title: t(lastDay ? 'units.households.changeLastDay' : 'units.households.leaves'),
         onPress: () => show(LeavingSheet, about),
       },
     isLast &&
@@ -93,8 +93,8 @@ export function HouseholdMenu({ show, onClose, onRefund, ...about }) {
       askingFirst({
         icon: 'undo',
         tone: 'red',
-        title: t('households.takeBack'),
-        caption: t('households.takeBackHint'),
+        title: t('units.households.takeBack'),
+        caption: t('units.households.takeBackHint'),
         onPress: () => takeBackHousehold(building, household),
       }),
   ];

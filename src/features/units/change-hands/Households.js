@@ -42,19 +42,22 @@ export function Households({ unit, households, onRefund }) {
           <Line
             icon="account-outline"
             tone="grey"
-            title={t('households.noTenant')}
-            caption={t('households.noTenantHint')}
+            title={t('units.households.noTenant')}
+            caption={t('units.households.noTenantHint')}
           />
         )}
       </RowsCard>
       {manages && (
         <Columns least={130} gap="sm">
-          {change('tenant', t(isLet ? 'households.changeTenant' : 'households.addTenant'))}
-          {change('owner', t('households.changeOwner'))}
+          {change(
+            'tenant',
+            t(isLet ? 'units.households.changeTenant' : 'units.households.addTenant'),
+          )}
+          {change('owner', t('units.households.changeOwner'))}
         </Columns>
       )}
       {former.length > 0 && (
-        <RowsCard title={t('households.history')}>
+        <RowsCard title={t('units.households.history')}>
           {sortBy(former, ['lastDay']).reverse().map(line)}
         </RowsCard>
       )}

@@ -17,7 +17,7 @@ export function UnitPeople({ unit, onOpen }) {
   ];
   return (
     <RowsCard
-      title={t('households.title')}
+      title={t('units.households.title')}
       aside={<Button look="plain" title={t('common.open')} onPress={onOpen} />}
     >
       {people.map((one) => (

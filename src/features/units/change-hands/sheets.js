@@ -52,14 +52,14 @@ export function HandoverSheet({ title, role, unit, households, onClose }) {
 
   return (
     <FormSheet writes title={title} form={form} onSave={save} onClose={onClose}>
-      <Bound form={form} name="name" as={TextField} label={t(`households.newName.${role}`)} />
+      <Bound form={form} name="name" as={TextField} label={t(`units.households.newName.${role}`)} />
       <Columns least={130}>
         <Bound form={form} name="phone" as={PhoneField} />
         <Bound
           form={form}
           name="firstDay"
           as={DayField}
-          label={t('households.firstDay')}
+          label={t('units.households.firstDay')}
           min={earliest}
         />
       </Columns>
@@ -82,13 +82,18 @@ export function RenameSheet({ household, onClose }) {
   const { t } = useFormat();
   const form = useLedgerForm(householdChangeSchema, pick(household, ['name', 'phone']));
   return (
-    <EditSheet title={t('households.rename')} household={household} form={form} onClose={onClose}>
+    <EditSheet
+      title={t('units.households.rename')}
+      household={household}
+      form={form}
+      onClose={onClose}
+    >
       <Bound
         form={form}
         name="name"
         as={TextField}
         label={t('activity.field.name')}
-        hint={t('households.renameHint')}
+        hint={t('units.households.renameHint')}
       />
       <Bound form={form} name="phone" as={PhoneField} />
     </EditSheet>
@@ -101,15 +106,20 @@ export function LeavingSheet({ household, unit, households, onClose }) {
   const form = useLedgerForm(householdChangeSchema, { lastDay: household.lastDay ?? today });
   const lastDay = useWatch({ control: form.control, name: 'lastDay' });
   return (
-    <EditSheet title={t('households.leaves')} household={household} form={form} onClose={onClose}>
+    <EditSheet
+      title={t('units.households.leaves')}
+      household={household}
+      form={form}
+      onClose={onClose}
+    >
       <Bound
         form={form}
         name="lastDay"
         as={DayField}
         label={t('activity.field.lastDay')}
-        hint={t('households.lastDayHint')}
+        hint={t('units.households.lastDayHint')}
         min={household.firstDay}
-        noneTitle={household.lastDay && t('households.staying')}
+        noneTitle={household.lastDay && t('units.households.staying')}
       />
       {lastDay && (
         <HandoverNotes

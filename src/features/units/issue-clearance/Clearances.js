@@ -25,14 +25,14 @@ function LetterSheet({ letter, onClose }) {
   const { t } = f;
   return (
     <DocumentSheet
-      title={t('clearance.title')}
+      title={t('units.clearance.title')}
       document={clearanceDocument(letter)}
       onClose={onClose}
     >
-      {!letter.holds && <Notice tone="red">{t('clearance.resultHint.voided')}</Notice>}
+      {!letter.holds && <Notice tone="red">{t('units.clearance.resultHint.voided')}</Notice>}
       <Text>{statementWords(f, letter)}</Text>
       <RowsCard>
-        <Fact name={t('clearance.number')}>{f.code(letter.number)}</Fact>
+        <Fact name={t('units.clearance.number')}>{f.code(letter.number)}</Fact>
         {letter.notDue.length > 0 && (
           <Fact name={t('ledger.billedNotDue')}>{f.money(sumOf(letter.notDue, leftOf))}</Fact>
         )}
@@ -59,7 +59,7 @@ function IssueButton({ unit, onIssued }) {
       writes
       look="outline"
       icon="file-sign"
-      title={t('clearance.issue')}
+      title={t('units.clearance.issue')}
       onPress={async () => onIssued(await sendNow(building, 'post', path, {}))}
     />
   );
@@ -80,13 +80,13 @@ export function Clearances({ unit }) {
       tone={letter.holds ? 'green' : 'grey'}
       title={f.code(letter.number)}
       caption={f.facts(f.day(letter.issuedOn), f.text(letter.issuedBy))}
-      below={!letter.holds && <Chip tone="red" icon="cancel" title={t('clearance.void')} />}
+      below={!letter.holds && <Chip tone="red" icon="cancel" title={t('units.clearance.void')} />}
       onPress={() => open(letter)}
     />
   );
   return (
-    <Card title={t('clearance.title')} gap="sm">
-      <Caption>{t('clearance.hint')}</Caption>
+    <Card title={t('units.clearance.title')} gap="sm">
+      <Caption>{t('units.clearance.hint')}</Caption>
       <Loaded query={query}>{(letters) => letters.map(line)}</Loaded>
       {can('keepBooks') && <IssueButton unit={unit} onIssued={open} />}
       {sheet}

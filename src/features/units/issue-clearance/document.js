@@ -12,7 +12,7 @@ const HEADING_HEIGHT = 14;
 const GUTTER = 5;
 
 export const statementWords = (f, { unitLabel, buildingName, issuedOn }) =>
-  f.t('clearance.statement', {
+  f.t('units.clearance.statement', {
     unit: f.unit(unitLabel),
     building: f.text(buildingName),
     day: f.date(issuedOn, 'd MMMM y'),
@@ -23,9 +23,9 @@ function paragraphsOf(f, letter) {
   const fact = (key, value) => value && `${f.t(key)}: ${value}`;
   return [
     statementWords(f, letter),
-    f.t(notDue.length > 0 ? 'clearance.exceptBelow' : 'clearance.exceptLater'),
-    fact('households.place.owner.present', f.text(ownerName)),
-    fact('households.place.tenant.present', f.text(tenantName)),
+    f.t(notDue.length > 0 ? 'units.clearance.exceptBelow' : 'units.clearance.exceptLater'),
+    fact('units.households.place.owner.present', f.text(ownerName)),
+    fact('units.households.place.tenant.present', f.text(tenantName)),
     fact('home.credit', spare > 0 && f.money(spare)),
   ].filter(Boolean);
 }
@@ -35,7 +35,7 @@ const wording = (formats, letter) => (width) => {
   const heightOf = (text) =>
     2 + LETTER_TEXT.line * linesOf(text, width / 2 - GUTTER, LETTER_TEXT.size);
   const column = (f) =>
-    markup`<div lang="${f.language}" dir="${f.direction}"><h2>${f.t('clearance.toWhom')}</h2>${paragraphsOf(f, letter).map((text) => markup`<p>${text}</p>`)}</div>`;
+    markup`<div lang="${f.language}" dir="${f.direction}"><h2>${f.t('units.clearance.toWhom')}</h2>${paragraphsOf(f, letter).map((text) => markup`<p>${text}</p>`)}</div>`;
   return whole(
     HEADING_HEIGHT + Math.max(...formats.map((f) => sumOf(paragraphsOf(f, letter), heightOf))),
     markup`<div class="letter">${formats.map(column)}</div>`,
@@ -44,7 +44,10 @@ const wording = (formats, letter) => (width) => {
 
 function notDueTable([f, other], both, notDue) {
   const words = (one, debt) =>
-    one.facts(chargeTitle(one, debt), one.t('clearance.dueOn', { day: one.day(debt.dueDate) }));
+    one.facts(
+      chargeTitle(one, debt),
+      one.t('units.clearance.dueOn', { day: one.day(debt.dueDate) }),
+    );
   const row = (nameIn, amount) => [
     nameIn(f),
     f.money(amount),
@@ -71,18 +74,18 @@ export const clearanceDocument =
     const formats = [f, inOtherLanguage(f)];
     const both = (key) => formats.map((one) => f.text(one.t(key))).join(' | ');
     const advice = formats.map(
-      (one) => markup`<p class="muted">${f.text(one.t('clearance.scanToCheck'))}</p>`,
+      (one) => markup`<p class="muted">${f.text(one.t('units.clearance.scanToCheck'))}</p>`,
     );
-    const number = markup`<div><span class="muted">${both('clearance.number')}</span><strong>${f.code(letter.number)}</strong>${advice}</div>`;
+    const number = markup`<div><span class="muted">${both('units.clearance.number')}</span><strong>${f.code(letter.number)}</strong>${advice}</div>`;
     return {
-      title: f.facts(f.t('clearance.title'), f.unit(letter.unitLabel)),
+      title: f.facts(f.t('units.clearance.title'), f.unit(letter.unitLabel)),
       period: f.code(letter.number),
       blocks: [
         !letter.holds &&
           figures([
             {
-              name: f.t('clearance.resultHint.voided'),
-              value: both('clearance.void'),
+              name: f.t('units.clearance.resultHint.voided'),
+              value: both('units.clearance.void'),
               tone: 'red',
             },
           ]),
@@ -90,7 +93,7 @@ export const clearanceDocument =
         letter.notDue.length > 0 && notDueTable(formats, both, letter.notDue),
         whole(
           SIGNATURES_HEIGHT,
-          markup`<div class="signatures"><div><span class="muted">${both('clearance.signature')}</span><b>${f.text(letter.issuedBy)}</b></div><div class="muted">${both('clearance.stamp')}</div></div>`,
+          markup`<div class="signatures"><div><span class="muted">${both('units.clearance.signature')}</span><b>${f.text(letter.issuedBy)}</b></div><div class="muted">${both('units.clearance.stamp')}</div></div>`,
         ),
         whole(
           TICKET_HEIGHT,
