@@ -5,7 +5,7 @@ import { RoleAndUnits } from '../../../entities/member/RoleAndUnits';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { Bound, Button, Footer, Page, useLedgerForm } from '../../../shared/ui';
+import { Button, Footer, Page, useLedgerForm } from '../../../shared/ui';
 import { createInvite } from './api';
 import { HouseholdFields, useInviteHousehold } from './HouseholdFields';
 import { InviteCard } from './InviteCard';
