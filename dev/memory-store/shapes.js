@@ -17,10 +17,11 @@ const shape = (unique, blanks = '', defaults = () => ({})) => ({
 /** Each table's unique keys, the fields that are null until they are set, and its other defaults. */
 export const SHAPES = {
   activity: shape('seq'),
+  budgets: shape('buildingId+year'),
   buildings: shape(
     'id',
-    'country howToPay subscriptionExpiresAt subscriptionOwnerId planId closedAt autoDuesFrom planWarning',
-    () => ({ categories: {}, clearanceCount: 0 }),
+    'country howToPay subscriptionExpiresAt subscriptionOwnerId planId closedAt autoDuesFrom planWarning monthNames',
+    () => ({ categories: {}, clearanceCount: 0, yearStart: 1, showsHijri: false, closings: [] }),
   ),
   cashAccounts: shape('id', 'name countedOn userId', () => ({ opening: 0, archived: false })),
   cashTransfers: shape('id', 'note feeId voidReason'),
@@ -38,6 +39,7 @@ export const SHAPES = {
   feePlans: shape('id'),
   files: shape('id', 'buildingId'),
   formerAdmins: shape('seq'),
+  handovers: shape('id', 'answeredOn'),
   households: shape('id', 'name phone firstDay lastDay', () => ({
     hadMembers: false,
     leftSpare: false,
@@ -51,7 +53,7 @@ export const SHAPES = {
   meterBills: shape('id', 'voidReason'),
   movements: shape(''),
   notifications: shape('id'),
-  payments: shape('id', 'receiptNo verifyToken receipt twinId', () => ({ used: 0 })),
+  payments: shape('id', 'receiptNo verifyToken receipt twinId forRepairs', () => ({ used: 0 })),
   purchases: shape('id'),
   rateLimits: shape('key'),
   recurringCharges: shape('id', 'customAmounts unitIds endDate pauseCause dueDay groupId', () => ({

@@ -1,11 +1,13 @@
 import { accountRoutes } from './features/account/routes.js';
 import { activityRoutes } from './features/activity/routes.js';
 import { authRoutes } from './features/auth/routes.js';
+import { budgetRoutes } from './features/budgets/routes.js';
 import { buildingRoutes } from './features/buildings/routes.js';
 import { cashRoutes } from './features/cash/routes.js';
 import { categoryRoutes } from './features/categories/routes.js';
 import { chargeRoutes } from './features/charges/routes.js';
 import { clearanceRoutes } from './features/clearances/routes.js';
+import { closingRoutes } from './features/closings/routes.js';
 import { collectionRoutes } from './features/collections/routes.js';
 import { correctionRoutes } from './features/corrections/routes.js';
 import { dashboardRoutes } from './features/dashboard/routes.js';
@@ -14,6 +16,7 @@ import { expenseRoutes } from './features/expenses/routes.js';
 import { exportRoutes } from './features/export/routes.js';
 import { feePlanRoutes } from './features/fee-plan/routes.js';
 import { fileRoutes } from './features/files/routes.js';
+import { handoverRoutes } from './features/handovers/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { householdRoutes } from './features/households/routes.js';
 import { importRoutes } from './features/imports/routes.js';
@@ -48,6 +51,7 @@ export const ROUTE_GROUPS = {
   'Dues and charges': [...duesRoutes, ...chargeRoutes, ...meterRoutes, ...correctionRoutes],
   'Recurring charges and collections': [...recurringRoutes, ...collectionRoutes],
   Reports: [...reportRoutes, ...exportRoutes],
+  'The year': [...budgetRoutes, ...closingRoutes, ...handoverRoutes],
   'Owners and tenants': [...householdRoutes, ...clearanceRoutes],
   'Members and invites': [...memberRoutes, ...inviteRoutes],
   Notifications: [...notificationRoutes, ...reminderRoutes],

@@ -12,8 +12,8 @@ const server = testServer();
 const PUBLIC =
   /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|clearances|updates|app|join|\.well-known)/;
 const FOR_MEMBERS =
-  /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes|collections.*)$)/;
-const ABOUT_UNIT_A = /^GET B\/(units|payments)\/:|withdraw$|^GET \/files/;
+  /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes|handovers|collections.*)$)/;
+const ABOUT_UNIT_A = /^GET B\/(units|payments)\/:|accept$|decline$|^GET \/files/;
 const FOR_ADMINS_OF_A_UNIT = /\/(households|clearances)$/;
 const ENDS_THE_CALLER = /sign-out|DELETE \/me|B\/leave/;
 
@@ -138,6 +138,7 @@ test('a collector gets the doors, his own cash and his own receipts, and nothing
     'GET B/expenses',
     'GET B/incomes',
     'GET B/charges',
+    'GET B/handovers',
     'GET /notifications',
   ];
   assert.deepEqual(
@@ -194,6 +195,8 @@ test('a unit id from another building is refused in every request body', async (
     total: 5,
     splitMode: 'equal',
     seen: {},
+    successorId: (await b.admit('owner', ['C'])).building.membershipId,
+    counts: [],
     unitId: own,
     unitIds: [own],
   };

@@ -68,6 +68,10 @@ export async function furnishedBuilding(server) {
       role: 'tenant',
       firstDay: '2027-05-01',
     }),
+    handoverId: await idOf('/handovers', {
+      successorId: neighbour.building.membershipId,
+      counts: [{ cashAccountId: b.id, counted: (await b.cash())[0] }],
+    }),
     year: '2027',
     period: '2027-05',
     role: 'owner',

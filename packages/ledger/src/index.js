@@ -13,6 +13,7 @@ export * from './limits.js';
 export * from './mark.js';
 export * from './meters.js';
 export * from './money.js';
+export * from './month-names.js';
 export * from './movements.js';
 export * from './notebook.js';
 export * from './notices.js';
@@ -34,6 +35,7 @@ export * from './subscription.js';
 export * from './typed-number.js';
 export * from './unit-book.js';
 export * from './viewer.js';
+export * from './year.js';
 
 export * from './unit-list/index.js';
 
@@ -51,3 +53,4 @@ export * from './schemas/membership.js';
 export * from './schemas/notification.js';
 export * from './schemas/recurring.js';
 export * from './schemas/reading.js';
+export * from './schemas/year.js';

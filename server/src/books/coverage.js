@@ -1,5 +1,6 @@
 import { sumOf } from '@sullam/ledger';
 import { groupBy, uniq } from 'es-toolkit';
+import { checkOpen } from './closed.js';
 
 /** The kept sums of the coverage rows: each one's table and field, and the row that a link adds to. */
 export const KEPT_SUMS = [
@@ -26,7 +27,12 @@ const keepSums = (store, links, sign) =>
     }),
   );
 
-export async function saveLinks({ store, building }, links) {
+// Only these move a balance: an instalment counts as due from the day that it is covered.
+const early = (links) => links.filter(({ day, earlyUntil }) => earlyUntil && day < earlyUntil);
+
+export async function saveLinks(ctx, links) {
+  const { store, building } = ctx;
+  checkOpen(ctx, [], early(links));
   await Promise.all([
     store.coverage.insertMany(links.map((link) => ({ ...link, buildingId: building.id }))),
     keepSums(store, links, 1),
@@ -34,12 +40,15 @@ export async function saveLinks({ store, building }, links) {
 }
 
 /** A voided entry counts nowhere, in the past too, so its links go as if they had never been. */
-export async function unlink({ store }, table, entries) {
+export async function unlink(ctx, table, entries) {
+  const { store } = ctx;
   if (!LINKED_BY[table] || entries.length === 0) return;
   const where = {
     unitId: uniq(entries.map(({ unitId }) => unitId)),
     [LINKED_BY[table]]: entries.map(({ id }) => id),
   };
-  await keepSums(store, await store.coverage.find(where), -1);
+  const links = await store.coverage.find(where);
+  checkOpen(ctx, early(links), []);
+  await keepSums(store, links, -1);
   await store.coverage.remove(where);
 }

@@ -1,6 +1,7 @@
 import { movementsOf } from '@sullam/ledger';
 import { compact } from 'es-toolkit';
 import { findRowToVoid } from '../shared/rows.js';
+import { checkOpen } from './closed.js';
 import { unlink } from './coverage.js';
 import { post } from './journal.js';
 
@@ -21,7 +22,20 @@ export const movementsIn = (table, rows) =>
 
 const isPending = ({ status }) => status === 'pending';
 
+const mayCount = ({ voidReason, status }) =>
+  !voidReason && !['rejected', 'withdrawn'].includes(status);
+
+/** All that reports take from these rows, beside their cash. */
+const figuresOf = (rows) =>
+  rows.filter(mayCount).map(({ id, date, dueDate, amount, source, collectionId }) => ({
+    id,
+    day: date ?? dueDate,
+    amount,
+    filedUnder: source ?? collectionId ?? null,
+  }));
+
 async function followUp(ctx, table, before, after) {
+  checkOpen(ctx, figuresOf(before), figuresOf(after), table === 'charges' ? 'dueDate' : 'date');
   await post(ctx, movementsIn(table, before), movementsIn(table, after));
   await unlink(
     ctx,

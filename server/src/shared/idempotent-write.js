@@ -1,4 +1,5 @@
 import { field } from '@sullam/ledger';
+import { checkYearsUnmoved } from '../books/past-years.js';
 import { admit } from './access.js';
 import { digest } from './hash.js';
 import { refuse } from './refusals.js';
@@ -10,6 +11,7 @@ export function idempotentWrite(route, req, outer) {
     field.id.safeParse(req.get('idempotency-key')).data ?? refuse('idempotency_key_required');
   const claim = { userId: outer.user.id, key };
   const buildingId = outer.building?.id ?? null;
+  const unmovedThrough = field.day.safeParse(req.get('unmoved-through')).data;
   const fingerprint = digest(
     JSON.stringify([route.on, outer.params, outer.body, outer.photo?.digest]),
   );
@@ -26,6 +28,7 @@ export function idempotentWrite(route, req, outer) {
     if (buildingId && !route.whenExpired && isExpired(locked)) refuse('building_read_only');
 
     const answer = await route.run({ ...locked, user, membership, viewer });
+    if (unmovedThrough && viewer?.can('keepBooks')) await checkYearsUnmoved(locked, unmovedThrough);
     const revision = locked.building?.revision ?? null;
     await locked.store.idempotencyKeys.insertMany([
       { ...claim, buildingId, fingerprint, answer, revision },

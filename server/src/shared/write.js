@@ -59,6 +59,7 @@ export async function withBuilding(outer, buildingId, work) {
     activity,
     notices,
     touched,
+    postings: [],
     change: (patch) => Object.assign(building, patch),
     touch: (unitIds) => unitIds.forEach((id) => touched.add(id)),
     touchAll: () => touched.add(EVERY_UNIT),

@@ -9,6 +9,7 @@ const AREAS = [authStore, buildingStore, notificationStore, restoreStore, unitBo
 
 export const TABLES = {
   activity: 'activity',
+  budgets: 'budgets',
   buildings: 'buildings',
   cashAccounts: 'cash_accounts',
   cashTransfers: 'cash_transfers',
@@ -22,6 +23,7 @@ export const TABLES = {
   feePlans: 'fee_plans',
   files: 'files',
   formerAdmins: 'former_admins',
+  handovers: 'handovers',
   households: 'households',
   idempotencyKeys: 'idempotency_keys',
   incomes: 'incomes',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { decimalsOf } from '../currency.js';
 import { isTimeZone } from '../days.js';
 import { LIMITS } from '../limits.js';
+import { MONTH_NAME_SETS } from '../month-names.js';
 import { feePlanSchema, unitTypeSchema } from './fee-plan.js';
 import * as field from './fields.js';
 
@@ -53,6 +54,9 @@ const details = z.object({
   dueDay: field.dueDay.optional(),
   openingFund: field.signedAmount.optional(),
   openedOn: field.day.optional(),
+  yearStart: z.int().min(1).max(12).optional(),
+  monthNames: z.enum(MONTH_NAME_SETS).nullish(),
+  showsHijri: z.boolean().optional(),
 });
 
 export const buildingSchema = details.extend({ id: field.id.optional(), ...withUnits });

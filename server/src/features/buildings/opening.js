@@ -30,6 +30,10 @@ export async function checkOpeningFits(ctx, field) {
   }
 }
 
+/** The first day of the books. Where there are no opening figures, entries may come before their day. */
+export const firstDayOfBooks = async ({ store, building }) =>
+  [building.openedOn, await store.firstEntryDay(building.id)].filter(Boolean).sort()[0];
+
 /** Minor units mean something else in another currency, so any figure at all locks it. */
 export async function checkCurrencyFree(ctx) {
   const tables = [
@@ -42,6 +46,7 @@ export async function checkCurrencyFree(ctx) {
     'incomes',
     'cashTransfers',
     'usualBills',
+    'budgets',
   ];
   const where = { buildingId: ctx.building.id };
   const rows = await Promise.all(tables.map((table) => ctx.store[table].findOne(where)));

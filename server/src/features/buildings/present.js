@@ -1,4 +1,4 @@
-import { dayIn, subscriptionOf, viewerOf } from '@sullam/ledger';
+import { closedThrough, dayIn, subscriptionOf, viewerOf } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 
 const FOR_EVERY_MEMBER = [
@@ -10,6 +10,10 @@ const FOR_EVERY_MEMBER = [
   'timeZone',
   'dueDay',
   'openedOn',
+  'yearStart',
+  'monthNames',
+  'showsHijri',
+  'closings',
   'howToPay',
   'visibility',
   'categories',
@@ -32,6 +36,7 @@ export function presentBuilding({ building, membership, now }) {
     ...subscriptionOf(building, dayIn(building.timeZone, now)),
     fundBalance: viewer.can('seeFund') ? building.fundBalance : null,
     openingFund: viewer.can('seeReports') ? building.openingFund : null,
+    closedThrough: closedThrough(building),
     hasFeePlan: building.cycles.length > 0,
     membershipId: membership.id,
     role: membership.role,

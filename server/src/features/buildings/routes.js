@@ -1,6 +1,7 @@
 import { buildingChangeSchema, buildingSchema, closeBuildingSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
 import { closeOwnBuilding } from './closing-down.js';
+import { listPortfolio } from './portfolio.js';
 import { presentBuilding } from './present.js';
 import { changeBuilding, createBuilding, listBuildings } from './service.js';
 
@@ -10,6 +11,13 @@ export const buildingRoutes = [
     summary: "Lists the caller's buildings.",
     access: 'user',
     ...shortList(listBuildings),
+  },
+  {
+    on: 'GET /portfolio',
+    summary:
+      "Lists `id, totalArrears, totalCredit`, and this month's `expected` and `collected`, for each building whose books the caller reads.",
+    access: 'user',
+    ...shortList(listPortfolio),
   },
   {
     on: 'POST /buildings',

@@ -8,12 +8,14 @@ import {
   periodOf,
   trialEndFrom,
 } from '@sullam/ledger';
+import { checkOpen, openingFigures } from '../../books/closed.js';
 import { openingMovements, post, withOpening } from '../../books/journal.js';
 import { changesTo, editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
 import { bringUnits } from '../units/adding.js';
+import { allUnits } from '../units/lookup.js';
 import { checkCurrencyFree, checkOpeningFits } from './opening.js';
 import { presentBuilding } from './present.js';
 
@@ -103,8 +105,12 @@ export async function changeBuilding(ctx) {
     await checkCurrencyFree(ctx);
     patch.decimals = decimalsOf(currency);
   }
+  if (openedOn) {
+    const units = await allUnits(ctx, ['id', 'openingBalance']);
+    checkOpen(ctx, openingFigures(units, ctx.building), openingFigures(units, { openedOn }));
+    ctx.touchAll();
+  }
   await withOpening(ctx, () => saveBuilding(ctx, patch, 'building.changed', { reason }));
   if (openingFund || openedOn) await checkOpeningFits(ctx, 'openedOn');
-  if (openedOn) ctx.touchAll();
   return presentBuilding(ctx);
 }

@@ -1,6 +1,7 @@
 import { isListed, periodOf, shownStatusOf, totalsOf } from '@sullam/ledger';
 import { countBy } from 'es-toolkit';
 import { latestExpenses } from '../expenses/reading.js';
+import { handoverNews } from '../handovers/reading.js';
 import { unsettledTwins } from '../payments/twins.js';
 import { allUnits } from '../units/lookup.js';
 import { ownUnits } from '../units/reading.js';
@@ -31,12 +32,9 @@ async function figuresOf(ctx) {
 }
 
 export async function showDashboard(ctx) {
-  const [{ expected, collected, ...figures }, myUnits, latest, twins] = await Promise.all([
-    figuresOf(ctx),
-    ownUnits(ctx),
-    latestExpenses(ctx),
-    unsettledTwins(ctx),
-  ]);
+  const [{ expected, collected, ...figures }, myUnits, latest, twins, handover] = await Promise.all(
+    [figuresOf(ctx), ownUnits(ctx), latestExpenses(ctx), unsettledTwins(ctx), handoverNews(ctx)],
+  );
   return {
     fundBalance: ctx.viewer.can('seeFund') ? ctx.building.fundBalance : null,
     ...figures,
@@ -44,5 +42,6 @@ export async function showDashboard(ctx) {
     latestExpenses: latest,
     myUnits,
     twins,
+    handover,
   };
 }

@@ -4,6 +4,7 @@ import {
   cycleOf,
   feesUnder,
   firstDayOf,
+  openDayFrom,
   periodOf,
   periodsBetween,
   sumOf,
@@ -13,7 +14,7 @@ import { refusalIn } from '../../shared/write.js';
 import { presentBuilding } from '../buildings/present.js';
 import { billingOf } from '../fee-plan/plans.js';
 import { readMonth, stillToBill } from './month.js';
-import { saveRun } from './runs.js';
+import { dueDateOf, saveRun } from './runs.js';
 
 const NAMED_AT_MOST = 5;
 
@@ -26,7 +27,8 @@ async function billIfCycleStarts(ctx, period) {
   if (month.runs.some(({ voidedOn }) => voidedOn >= firstDayOf(period))) return;
   const drafts = stillToBill(billing, month);
   if (drafts.length === 0) return;
-  await saveRun(ctx, billing.units, month, { drafts });
+  const dueDate = openDayFrom(ctx.building, dueDateOf(ctx, month));
+  await saveRun(ctx, billing.units, month, { drafts, dueDate });
 
   const billed = new Set([...month.charges, ...drafts].map(({ unitId }) => unitId));
   const leftOut = billableUnits(billing.units)

@@ -2,11 +2,13 @@ import {
   balanceOf,
   householdOn,
   isChosenBy,
+  isInstalment,
   isTenancy,
   occupantOn,
   openDebts,
   receiptNumber,
   receive,
+  sumOf,
   tenantBookOf,
 } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
@@ -57,6 +59,7 @@ function confirm(ctx, unit, before, payment) {
       receiptNo,
       verifyToken: newVerifyToken(),
       receipt,
+      forRepairs: sumOf(coverage.covers.filter(isInstalment)) || null,
     },
   };
 }

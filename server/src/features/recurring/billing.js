@@ -1,4 +1,4 @@
-import { datesDue, periodOf, splitAmong, sumOf } from '@sullam/ledger';
+import { datesDue, openDayFrom, periodOf, splitAmong, sumOf } from '@sullam/ledger';
 import { refusalIn } from '../../shared/write.js';
 import { raiseCharges } from '../charges/service.js';
 import { billAutoDues } from '../dues/automatic.js';
@@ -15,9 +15,10 @@ export async function billRule(ctx, rule) {
   if (due.length > 0) {
     const units = await allUnits(ctx);
     const shares = splitAmong(units, rule);
-    const drafts = due.flatMap((dueDate) =>
-      shares.map(({ unitId, amount }) => ({ unitId, amount, dueDate, period: periodOf(dueDate) })),
-    );
+    const drafts = due.flatMap((day) => {
+      const when = { period: periodOf(day), dueDate: openDayFrom(ctx.building, day) };
+      return shares.map(({ unitId, amount }) => ({ unitId, amount, ...when }));
+    });
     const charges = await raiseCharges(
       ctx,
       units,

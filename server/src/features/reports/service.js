@@ -1,14 +1,20 @@
 import {
   FLOWS,
+  isYear,
   owedToPeople,
+  periodAway,
   periodOf,
   periodsBetween,
-  spanOf,
+  spanIn,
   sumOf,
   totalsOf,
+  yearOf,
 } from '@sullam/ledger';
-import { mapValues } from 'es-toolkit';
+import { mapValues, partition } from 'es-toolkit';
+import { againstBudget } from '../budgets/service.js';
+import { firstDayOfBooks } from '../buildings/opening.js';
 import { closingOn } from './closing.js';
+import { otherIncomeIn, repairIncomeIn, spendingIn } from './sums.js';
 
 /** The four terms of the fund, each with the source of its movements. */
 const TERMS = { income: 'payment', otherIncome: 'income', expenses: 'expense', refunds: 'refund' };
@@ -26,25 +32,58 @@ function arrearsFor(viewer, units, asOf) {
     }));
 }
 
+const changeBy = (sums) => sumOf(sums, ({ source, amount }) => FLOWS[source] * amount);
+
+/** A period's first and `last` day, and the day that its figures are `asOf`. */
+export function daysOf({ building, today }, period) {
+  const [from, last] = spanIn(building, period);
+  return { from, last, asOf: last < today ? last : today };
+}
+
+/** What only those who see expenses are told. */
+async function detailsOf(ctx, days) {
+  const { building, viewer, params } = ctx;
+  if (!viewer.can('seeExpenses'))
+    return { repairIncome: null, bySource: [], byCategory: [], budget: null };
+  const [repairs, bySource, byCategory] = await Promise.all(
+    [repairIncomeIn, otherIncomeIn, spendingIn].map((sums) => sums(ctx, days)),
+  );
+  const year = yearOf(building, days.gte);
+  const yearSoFar = () =>
+    isYear(params.period)
+      ? byCategory
+      : spendingIn(ctx, { ...days, gte: spanIn(building, year)[0] });
+  return {
+    repairIncome: viewer.seesTotals(repairs.map(({ unitId }) => ({ id: unitId })))
+      ? sumOf(repairs, ({ forRepairs }) => forRepairs)
+      : null,
+    bySource,
+    byCategory,
+    budget: await againstBudget(ctx, year, yearSoFar),
+  };
+}
+
 export async function showReport(ctx) {
-  const { store, building, viewer, params, today } = ctx;
-  const [from, last] = spanOf(params.period);
-  const asOf = last < today ? last : today;
-  const where = { buildingId: building.id, day: { gte: from, lte: asOf } };
-  const [closing, cash, categories] = await Promise.all([
+  const { store, building, viewer } = ctx;
+  const { period } = ctx.params;
+  const { from, last, asOf } = daysOf(ctx, period);
+  const periodBefore = periodAway(period, -1);
+  const day = { gte: spanIn(building, periodBefore)[0], lte: asOf };
+  const [closing, beganOn, sums, details] = await Promise.all([
     closingOn(ctx, asOf),
-    store.movements.sums({ ...where, source: Object.values(TERMS) }, { by: ['source', 'day'] }),
-    viewer.can('seeExpenses')
-      ? store.movements.sums({ ...where, source: 'expense' }, { by: ['category'] })
-      : [],
+    firstDayOfBooks(ctx),
+    store.movements.sums(
+      { buildingId: building.id, day, source: Object.values(TERMS) },
+      { by: ['source', 'day'] },
+    ),
+    detailsOf(ctx, { gte: from, lte: asOf }),
   ]);
+  const [cash, earlier] = partition(sums, (sum) => sum.day >= from);
   const { totalArrears = null, totalCredit = null } = viewer.seesTotals(closing.units)
     ? totalsOf(closing.units)
     : {};
-  function termsIn(period) {
-    const terms = mapValues(TERMS, (source) =>
-      sumOf(cash.filter((sum) => sum.source === source && sum.day.startsWith(period))),
-    );
+  function termsOf(some) {
+    const terms = mapValues(TERMS, (source) => sumOf(some.filter((sum) => sum.source === source)));
     // Other income is hidden along with the expenses, and the report must still add up.
     return viewer.can('seeExpenses')
       ? terms
@@ -52,21 +91,21 @@ export async function showReport(ctx) {
   }
 
   return {
-    period: params.period,
+    period,
     asOf,
-    openingBalance: closing.fund - sumOf(cash, ({ source, amount }) => FLOWS[source] * amount),
-    ...termsIn(params.period),
+    beganOn,
+    openingBalance: closing.fund - changeBy(cash),
+    ...termsOf(cash),
     closingBalance: closing.fund,
+    before: beganOn < from ? { period: periodBefore, change: changeBy(earlier) } : null,
     cashAccounts: viewer.can('readBooks') ? closing.cashAccounts : null,
     owedToPeople: viewer.can('readBooks') ? owedToPeople(closing.cashAccounts) : null,
     totalArrears,
     totalCredit,
-    byCategory: categories
-      .map(({ category, amount }) => ({ category, amount }))
-      .sort((a, b) => b.amount - a.amount || a.category.localeCompare(b.category)),
-    byMonth: periodsBetween(periodOf(from), periodOf(last)).map((period) => ({
-      period,
-      ...termsIn(period),
+    ...details,
+    byMonth: periodsBetween(periodOf(from), periodOf(last)).map((month) => ({
+      period: month,
+      ...termsOf(cash.filter((sum) => periodOf(sum.day) === month)),
     })),
     arrears: arrearsFor(viewer, closing.units, asOf),
   };

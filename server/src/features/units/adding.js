@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@sullam/ledger';
+import { checkOpen, openingFigures } from '../../books/closed.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { setFeePlan } from '../fee-plan/service.js';
@@ -32,6 +33,7 @@ export async function bringUnits(ctx, { units: given, unitTypes = [], changes = 
   for (const type of unitTypes) await addUnitType(ctx, type);
 
   const units = given.map(({ id = randomUUID(), ...unit }) => ({ id, ...BLANK, ...unit }));
+  checkOpen(ctx, [], openingFigures(units, building));
   await store.units.insertMany(
     units.map(({ beforeId, ...unit }, index) => ({
       ...unit,

@@ -1,5 +1,6 @@
 import { SHARE_REASONS, periodOf } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
+import { checkOpen, openingFigures } from '../../books/closed.js';
 import { settleTouched } from '../../books/settling.js';
 import { editOf } from '../../shared/changes.js';
 import { found } from '../../shared/refusals.js';
@@ -22,6 +23,8 @@ async function changeOne(ctx, unit, { id, reason, voidAhead, ...patch }) {
     phone: storedPhone({ label: unit.label, ...patch }, ctx.building),
   });
   if (!changes) return {};
+  const openingWith = (fields) => openingFigures([{ ...unit, ...fields }], ctx.building);
+  checkOpen(ctx, openingWith(changes.before), openingWith(changes.after));
   await ctx.store.units.update({ id }, changes.after);
   if (voidAhead && changes.after.archived) {
     const ahead = await liveCharges(ctx, {

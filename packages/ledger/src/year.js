@@ -1,0 +1,54 @@
+import { addDays, addMonths, firstDayOf, lastDayOf, spanOf } from './days.js';
+import { minor, sumOf } from './money.js';
+import { billableUnits, timesFactor } from './split.js';
+
+// A building's year starts in its month `yearStart`, from 1 to 12, and is named for its start.
+
+export const isYear = (period) => period.length === 4;
+
+export const yearOf = ({ yearStart = 1 }, day) => addMonths(day, 1 - yearStart).slice(0, 4);
+
+/** The first and last day of a month, or of one of the building's years. */
+export function spanIn({ yearStart = 1 }, period) {
+  if (!isYear(period)) return spanOf(period);
+  const first = addMonths(`${period}-01`, yearStart - 1);
+  return [firstDayOf(first), lastDayOf(addMonths(first, 11))];
+}
+
+export const periodAway = (period, steps) =>
+  isYear(period) ? String(Number(period) + steps) : addMonths(period, steps);
+
+export const closedThrough = ({ closings }) => closings?.at(-1) ?? null;
+
+export const isClosedOn = (building, day) => day <= (closedThrough(building) ?? '');
+
+/** This day or, if it is closed, the first open one. */
+export const openDayFrom = (building, day) =>
+  isClosedOn(building, day) ? addDays(closedThrough(building), 1) : day;
+
+export const NO_BUDGET = { spending: {}, reserve: 0, otherIncome: 0 };
+
+export const plannedSpending = ({ spending }) => sumOf(Object.values(spending), Number);
+
+/** What a budget asks of the units in its year. */
+export const budgetNeed = (budget) => plannedSpending(budget) + budget.reserve - budget.otherIncome;
+
+/** Who pays a budget under this plan: the `fixed` fees of a cycle, and the others' factors in `hundredths`. */
+export function feeBasisOf(units, { cycleMonths = 1, fixedFees = {} } = {}) {
+  const billed = billableUnits(units);
+  return {
+    cycleMonths,
+    fixed: sumOf(billed, ({ id }) => fixedFees[id] ?? 0),
+    hundredths: sumOf(billed, (unit) => (unit.id in fixedFees ? 0 : timesFactor(100, unit))),
+  };
+}
+
+/** The plain fee that pays for a budget, rounded up to a whole currency unit. Null if none is needed, or can be. */
+export function budgetFee(budget, { cycleMonths, fixed, hundredths }, decimals) {
+  const cycles = 12 / cycleMonths;
+  const need = minor(budgetNeed(budget) - fixed * cycles);
+  if (need <= 0 || hundredths === 0) return null;
+  const whole = 10n ** BigInt(decimals);
+  const divisor = BigInt(cycles * hundredths) * whole;
+  return Number(((BigInt(need) * 100n + divisor - 1n) / divisor) * whole);
+}
