@@ -1,56 +1,63 @@
-import { periodOf } from '@sullam/ledger';
-import { useState } from 'react';
+import { closedThrough, isYear, periodOf, spanIn, yearOf } from '@sullam/ledger';
 import { exportLedger } from '../entities/building/export-ledger';
-import { useBuilding, usePaths, useViewer } from '../entities/building/hooks';
+import { useBuilding, useViewer } from '../entities/building/hooks';
 import { Report } from '../features/reports/show-report/Report';
-import { ReportSheet } from '../features/reports/show-report/ReportSheet';
-import { useRead } from '../shared/api/reads';
+import { MeetingSheet, ReportSheet } from '../features/reports/show-report/ReportSheet';
 import { useFormat } from '../shared/i18n';
 import { useToday } from '../shared/session/today';
-import { Button, Columns, MonthRail, Screen, Segments, Stepper, useSheet } from '../shared/ui';
+import { LinksCard, Screen, Segments, useSheet } from '../shared/ui';
 
-export function ReportsScreen() {
+export function ReportsScreen({ navigation, route }) {
   const f = useFormat();
+  const { t } = f;
   const building = useBuilding();
-  const thisMonth = periodOf(useToday());
-  const thisYear = thisMonth.slice(0, 4);
+  const today = useToday();
+  const readsBooks = useViewer().can('readBooks');
   const [sheet, show] = useSheet();
-  const [span, setSpan] = useState('month');
-  const [chosen, setChosen] = useState({});
-  const period = { month: thisMonth, year: thisYear, ...chosen }[span];
-  const choose = (next) => setChosen({ ...chosen, [span]: String(next) });
-  const spans = ['month', 'year'].map((value) => ({ value, title: f.t(`reports.span.${value}`) }));
+  const { period = yearOf(building, today) } = route.params ?? {};
+  const choose = (next) => navigation.setParams({ period: next });
+  const lastDay = [spanIn(building, period)[1], today].sort()[0];
+  const spans = { year: yearOf(building, lastDay), month: periodOf(lastDay) };
+  const { year } = spans;
+  const through = closedThrough(building);
+
+  const actions = [
+    { icon: 'file-pdf-box', label: t('reports.exportPdf'), onPress: () => show(ReportSheet, { period }) },
+    readsBooks && { icon: 'table-large', label: t('reports.exportSheets'), onPress: () => exportLedger(f, building) },
+  ];
+  const links = [
+    {
+      icon: 'account-group-outline',
+      title: t('meeting.title'),
+      caption: t('meeting.hint', { year }),
+      onPress: () => show(MeetingSheet, { year }),
+    },
+    {
+      icon: 'calculator-variant-outline',
+      tone: 'teal',
+      title: t('budget.title'),
+      caption: t('budget.linkHint'),
+      onPress: () => navigation.navigate('Budget', { year }),
+    },
+    {
+      opens: 'CloseBooks',
+      icon: 'lock-outline',
+      tone: 'purple',
+      title: t('closing.close'),
+      caption: through ? t('closing.closedThrough', { day: f.day(through) }) : t('closing.linkHint'),
+    },
+  ];
+  const segments = (
+    <Segments
+      options={Object.keys(spans).map((value) => ({ value, title: t(`reports.span.${value}`) }))}
+      value={isYear(period) ? 'year' : 'month'}
+      onChange={(span) => choose(spans[span])}
+    />
+  );
   return (
-    <Screen
-      tab
-      title={f.t('reports.title')}
-      below={<Segments options={spans} value={span} onChange={setSpan} />}
-    >
-      <Report query={useRead(usePaths().reports(period))}>
-        {span === 'month' ? (
-          <MonthRail value={period} max={thisMonth} onChange={choose} />
-        ) : (
-          <Stepper
-            title={f.digits(period)}
-            atEnd={period >= thisYear}
-            onStep={(step) => choose(Number(period) + step)}
-          />
-        )}
-        <Columns least={130} gap="sm">
-          <Button
-            icon="file-pdf-box"
-            title={f.t('reports.exportPdf')}
-            onPress={() => show(ReportSheet, { period })}
-          />
-          {useViewer().can('readBooks') && (
-            <Button
-              look="tinted"
-              icon="table-large"
-              title={f.t('reports.exportSheets')}
-              onPress={() => exportLedger(f, building)}
-            />
-          )}
-        </Columns>
+    <Screen tab title={t('reports.title')} actions={actions} below={segments}>
+      <Report period={period} onPeriod={choose}>
+        {readsBooks && <LinksCard links={links} />}
       </Report>
       {sheet}
     </Screen>

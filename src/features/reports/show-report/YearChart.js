@@ -1,72 +1,77 @@
-import { useState } from 'react';
+import { firstDayOf, periodOf } from '@sullam/ledger';
 import { View } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
 import { radius, themed, useColors } from '../../../shared/theme';
-import { Card, Chip, Row, Stepper, Text } from '../../../shared/ui';
+import { Row, Text } from '../../../shared/ui';
 import { SERIES } from './terms';
 
-const TALLEST = 96;
+const TALLEST = 92;
 
-/** Money in against money out for each month, with one month's figures written out. */
-export function YearChart({ report: { byMonth, asOf } }) {
+/** Money in against money out for each month of a year's `report`. The `chosen` month stands out. */
+export function YearChart({ report: { byMonth, beganOn = '', asOf }, chosen }) {
   const styles = useStyles();
   const f = useFormat();
   const { tones } = useColors();
-  const [shown, setShown] = useState(Number(asOf.slice(5, 7)) - 1);
   const largest = Math.max(1, ...byMonth.flatMap((month) => SERIES.map(({ of }) => of(month))));
+  const isInBooks = ({ period }) => period >= periodOf(beganOn) && period <= asOf;
+  const inWords = (month) =>
+    f.facts(
+      f.monthName(month.period),
+      ...SERIES.map(({ name, of }) => `${f.t(`reports.${name}`)} ${f.amount(of(month))}`),
+    );
+  const barsOf = (month) =>
+    SERIES.map(({ name, tone, of }) => {
+      const height = of(month) && Math.max(2, (TALLEST * of(month)) / largest);
+      return <View key={name} style={[styles.bar, { height, backgroundColor: tones[tone].solid }]} />;
+    });
   return (
-    <Card title={f.t('reports.byMonth')} gap="xs">
-      <Row aria-hidden gap="none">
-        {byMonth.map((month, index) => (
-          <View key={month.period} style={[styles.month, index === shown && styles.shown]}>
-            <View style={styles.bars}>
-              {SERIES.map(({ name, tone, of }) => (
-                <View
-                  key={name}
-                  style={[
-                    styles.bar,
-                    { height: (TALLEST * of(month)) / largest, backgroundColor: tones[tone].solid },
-                  ]}
-                />
-              ))}
-            </View>
-            <Text variant="small" tone="grey" align="center" maxFontSizeMultiplier={1.2}>
-              {f.digits(index + 1)}
-            </Text>
-          </View>
-        ))}
-      </Row>
-      <Stepper
-        title={f.monthName(byMonth[shown].period)}
-        atStart={shown === 0}
-        atEnd={shown === 11}
-        onStep={(step) => setShown(shown + step)}
-      />
-      <Row wrap style={styles.key}>
-        {SERIES.map(({ name, tone, of }) => (
-          <Chip
-            key={name}
-            tone={tone}
-            title={`${f.t(`reports.${name}`)} ${f.money(of(byMonth[shown]))}`}
-          />
-        ))}
-      </Row>
-    </Card>
+    <Row accessible role="img" aria-label={byMonth.filter(isInBooks).map(inWords).join('. ')} gap="none">
+      {byMonth.map((month) => (
+        <View key={month.period} style={[styles.month, month.period === chosen && styles.chosen]}>
+          <View style={[styles.bars, isInBooks(month) && styles.inBooks]}>{barsOf(month)}</View>
+          <Text variant="small" tone="grey" align="center" maxFontSizeMultiplier={1.2}>
+            {f.date(firstDayOf(month.period), f.language === 'ar' ? 'L' : 'LLLLL')}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** The chart's colours, with the period's two totals. */
+export function ChartKey({ report }) {
+  const styles = useStyles();
+  const f = useFormat();
+  const { tones } = useColors();
+  return (
+    <Row wrap gap="none" style={styles.key}>
+      {SERIES.map(({ name, tone, of }) => (
+        <Row key={name} gap="xs">
+          <View style={[styles.swatch, { backgroundColor: tones[tone].solid }]} />
+          <Text variant="caption" tone="muted">
+            {f.t(`reports.${name}`)}
+          </Text>
+          <Text variant="label">{f.amount(of(report))}</Text>
+        </Row>
+      ))}
+    </Row>
   );
 }
 
 const useStyles = themed((colors) => ({
   month: { flex: 1, paddingTop: 6, borderRadius: radius.xs },
-  shown: { backgroundColor: colors.tint },
+  chosen: { backgroundColor: colors.tint },
   bars: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
     gap: 2,
-    height: TALLEST,
+    height: TALLEST + 1,
     borderBottomWidth: 1,
-    borderColor: colors.outline,
+    borderColor: 'transparent',
   },
-  bar: { width: '30%', borderTopStartRadius: 3, borderTopEndRadius: 3 },
-  key: { justifyContent: 'center' },
+  inBooks: { borderColor: colors.outline },
+  bar: { width: '34%', borderTopStartRadius: 3, borderTopEndRadius: 3 },
+  key: { justifyContent: 'center', columnGap: 20 },
+  swatch: { width: 12, height: 6, borderRadius: 2 },
 }));

@@ -1,15 +1,37 @@
-/** The lines from a period's opening to its closing, each with the sign that it counts by. */
-export const TERMS = [
-  { name: 'openingBalance', icon: 'flag-outline', tone: 'grey' },
-  { name: 'income', icon: 'plus', tone: 'green', sign: '+' },
-  { name: 'otherIncome', icon: 'plus', tone: 'green', sign: '+' },
-  { name: 'expenses', icon: 'minus', tone: 'orange', sign: '−' },
-  { name: 'refunds', icon: 'minus', tone: 'orange', sign: '−' },
-];
-
 export const SERIES = [
-  { name: 'moneyIn', tone: 'green', of: (terms) => terms.income + terms.otherIncome },
+  { name: 'moneyIn', tone: 'green', of: (terms) => terms.income + (terms.otherIncome ?? 0) },
   { name: 'moneyOut', tone: 'orange', of: (terms) => terms.expenses + terms.refunds },
 ];
 
-export const isYear = (period) => period.length === 4;
+export const isQuiet = (report) => SERIES.every(({ of }) => of(report) === 0);
+
+/** The terms between a period's opening and its closing, each with the sign that it counts by. */
+const SIGNS = { income: '+', otherIncome: '+', expenses: '−', refunds: '−' };
+
+/**
+ * The terms that this reader is shown, each `{ term, sign, title, amount, parts }`. Hidden other
+ * income is null, and is inside `income`, which then is not only the units'.
+ */
+export function termsOf(f, report) {
+  const { income, otherIncome, repairIncome = null, bySource = [] } = report;
+  const named = (term, amount) => ({ term, amount, title: f.t(`reports.term.${term}`) });
+  const parts = {
+    income:
+      repairIncome === null
+        ? []
+        : [named('dues', income - repairIncome), named('repairs', repairIncome)],
+    otherIncome: bySource.map((one) => ({ ...one, term: 'otherIncome', title: f.text(one.source) })),
+  };
+  return Object.entries(SIGNS)
+    .filter(([term]) => report[term] !== null)
+    .map(([term, sign]) => ({
+      ...named(term, report[term]),
+      ...(term === 'income' && otherIncome === null && { title: f.t('reports.moneyIn') }),
+      sign,
+      parts: (parts[term] ?? []).filter(({ amount }) => amount > 0),
+    }));
+}
+
+/** Whether a term's entries are this viewer's to list. */
+export const mayList = ({ can }, term) =>
+  can(['expenses', 'otherIncome'].includes(term) ? 'seeExpenses' : 'readBooks');
