@@ -2,6 +2,7 @@ import { viewerOf } from '@sullam/ledger';
 import { AccountScreen } from '../screens/AccountScreen';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddUnitsScreen } from '../screens/AddUnitsScreen';
+import { BudgetScreen } from '../screens/BudgetScreen';
 import { BuildingDetailsScreen } from '../screens/BuildingDetailsScreen';
 import { BuildingPickerScreen } from '../screens/BuildingPickerScreen';
 import { BuildingSetupScreen } from '../screens/BuildingSetupScreen';
@@ -9,12 +10,14 @@ import { ChangeFeeScreen } from '../screens/ChangeFeeScreen';
 import { CashBookScreen } from '../screens/CashBookScreen';
 import { CategoriesScreen } from '../screens/CategoriesScreen';
 import { CheckReceiptScreen } from '../screens/CheckReceiptScreen';
+import { CloseBooksScreen } from '../screens/CloseBooksScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { CorrectDuesScreen } from '../screens/CorrectDuesScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DuesHistoryScreen } from '../screens/DuesHistoryScreen';
 import { DuesMonthScreen } from '../screens/DuesMonthScreen';
 import { DuesScreen } from '../screens/DuesScreen';
+import { EditBudgetScreen } from '../screens/EditBudgetScreen';
 import { EditCashAccountScreen } from '../screens/EditCashAccountScreen';
 import { EditExpenseScreen } from '../screens/EditExpenseScreen';
 import { EditIncomeScreen } from '../screens/EditIncomeScreen';
@@ -22,6 +25,7 @@ import { EditRuleScreen } from '../screens/EditRuleScreen';
 import { EditUnitScreen } from '../screens/EditUnitScreen';
 import { ExpenseScreen } from '../screens/ExpenseScreen';
 import { FeePlanScreen } from '../screens/FeePlanScreen';
+import { HandoverScreen } from '../screens/HandoverScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { InviteScreen } from '../screens/InviteScreen';
 import { JoinScreen } from '../screens/JoinScreen';
@@ -31,6 +35,7 @@ import { MeterBillScreen } from '../screens/MeterBillScreen';
 import { MeterBillsScreen } from '../screens/MeterBillsScreen';
 import { MeterReadingsScreen } from '../screens/MeterReadingsScreen';
 import { NewCollectionScreen } from '../screens/NewCollectionScreen';
+import { NewHandoverScreen } from '../screens/NewHandoverScreen';
 import { NoticePreferencesScreen } from '../screens/NoticePreferencesScreen';
 import { OutboxScreen } from '../screens/OutboxScreen';
 import { PaymentBookScreen } from '../screens/PaymentBookScreen';
@@ -41,6 +46,7 @@ import { RecordExpenseScreen } from '../screens/RecordExpenseScreen';
 import { RecordIncomeScreen } from '../screens/RecordIncomeScreen';
 import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
 import { RecurringScreen } from '../screens/RecurringScreen';
+import { ReportEntriesScreen } from '../screens/ReportEntriesScreen';
 import { RuleScreen } from '../screens/RuleScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SubscriptionScreen } from '../screens/SubscriptionScreen';
@@ -69,6 +75,7 @@ const FOR_MEMBERS = {
   Tabs,
   CheckReceipt: CheckReceiptScreen,
   Expense: ExpenseScreen,
+  Handover: HandoverScreen,
   PaymentBook: PaymentBookScreen,
   Receipt: ReceiptScreen,
   RecordPayment: RecordPaymentScreen,
@@ -78,8 +85,10 @@ const FOR_MEMBERS = {
 const BY_CAPABILITY = {
   seeFund: { Collection: CollectionScreen },
   collectCash: { CashBook: CashBookScreen },
+  seeReports: { ReportEntries: ReportEntriesScreen },
   readBooks: {
     Activity: ActivityScreen,
+    Budget: BudgetScreen,
     CashBook: CashBookScreen,
     DuesHistory: DuesHistoryScreen,
     DuesMonth: DuesMonthScreen,
@@ -92,9 +101,11 @@ const BY_CAPABILITY = {
   keepBooks: {
     AddUnits: AddUnitsScreen,
     ChangeFee: ChangeFeeScreen,
+    CloseBooks: CloseBooksScreen,
     CorrectDues: CorrectDuesScreen,
     Categories: CategoriesScreen,
     Dues: DuesScreen,
+    EditBudget: EditBudgetScreen,
     EditCashAccount: EditCashAccountScreen,
     EditExpense: EditExpenseScreen,
     EditIncome: EditIncomeScreen,
@@ -115,6 +126,7 @@ const BY_CAPABILITY = {
     Invite: InviteScreen,
     Member: MemberScreen,
     Members: MembersScreen,
+    NewHandover: NewHandoverScreen,
     Visibility: VisibilityScreen,
   },
   manageBuilding: {

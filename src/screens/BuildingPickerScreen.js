@@ -1,5 +1,7 @@
 import { useBuilding, useBuildings, useEnterBuilding } from '../entities/building/hooks';
 import { BuildingCard } from '../features/buildings/pick-building/BuildingCard';
+import { usePortfolio } from '../features/buildings/pick-building/hooks';
+import { PortfolioTotals } from '../features/buildings/pick-building/PortfolioTotals';
 import { useFormat } from '../shared/i18n';
 import { Blank, Button, Columns, List, Loaded, Screen } from '../shared/ui';
 
@@ -7,6 +9,8 @@ export function BuildingPickerScreen({ navigation }) {
   const { t } = useFormat();
   const open = useBuilding();
   const choose = useEnterBuilding();
+  const query = useBuildings();
+  const buildings = usePortfolio(query.data);
   const ways = [
     <Button
       key="create"
@@ -34,10 +38,11 @@ export function BuildingPickerScreen({ navigation }) {
         },
       ]}
     >
-      <Loaded query={useBuildings()}>
-        {(buildings) => (
+      <Loaded query={query}>
+        {() => (
           <List
             gap="sm"
+            header={<PortfolioTotals buildings={buildings} />}
             items={buildings}
             footer={
               buildings.length > 0 && (

@@ -16,7 +16,8 @@ export function CashBookScreen({ navigation, route }) {
   const { cashAccountId = ownId } = route.params ?? {};
   const query = useCashAccountsQuery();
   const account = query.data?.find(({ id }) => id === cashAccountId);
-  const [period, setPeriod] = useState(periodOf(useToday()));
+  const thisMonth = periodOf(useToday());
+  const [period, setPeriod] = useState(route.params?.period ?? thisMonth);
   const [sheet, show] = useSheet();
   const title = account ? accountTitle(f, account) : f.t('cash.book');
   const edit = useViewer().can('keepBooks') &&

@@ -18,6 +18,8 @@ import { BillsLeft } from '../features/expenses/pay-usual-bills/BillsLeft';
 import { TwinCards } from '../features/payments/settle-twins/TwinCards';
 import { OpenRepairs } from '../features/repairs/follow-repair/OpenRepairs';
 import { LatestEntries } from '../features/units/show-ledger/UnitLedger';
+import { YearEnded } from '../features/year/close-books/YearEnded';
+import { HandoverNews } from '../features/year/hand-over/HandoverNews';
 import { useFormat } from '../shared/i18n';
 import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from '../shared/ui';
 
@@ -65,6 +67,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
         <Loaded query={query}>
           {(dashboard) => (
             <>
+              {dashboard.handover && <HandoverNews handover={dashboard.handover} />}
               {can('keepBooks') && <TwinCards twins={dashboard.twins} />}
               {can('sendMoney') && dashboard.myUnits.map(account)}
               {can('sendMoney') && <FundCard dashboard={dashboard} />}
@@ -74,6 +77,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
               {can('keepBooks') && <AdminTiles />}
               {can('keepBooks') && <SetupCard />}
               {can('keepBooks') && <BillsLeft />}
+              {can('keepBooks') && <YearEnded />}
               <OpenRepairs />
               {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
               {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}

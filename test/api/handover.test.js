@@ -54,6 +54,7 @@ for (const [name, options] of Object.entries({ PostgreSQL: {}, memory: { store: 
       same(accepted, { status: 'accepted', answeredOn: '2027-05-10', fundBalance: 10_630 });
       assert.deepEqual([await roleOf(b), await roleOf(heir)], ['owner', 'admin']);
       assert.equal((await b.inbox())[0].kind, 'handover_accepted');
+      assert.equal((await b.get('/handovers')).items[0].fundBalance, 10_630);
       assert.equal(
         await heir.refusal('POST', `/handovers/${record.id}/accept`),
         '409 handover_ended',

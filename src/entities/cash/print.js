@@ -4,8 +4,8 @@ import { table } from '../../shared/print/blocks';
 import { accountTitle } from './wording';
 
 /** Where a report's closing balance is, if in more than one place. A copy for the lobby names no person. */
-export function whereItIsTable(f, { cashAccounts, closingBalance }, { namesPeople }) {
-  if (!(cashAccounts?.length > 1)) return null;
+export function whereItIsTable(f, { cashAccounts, closingBalance }, { namesPeople, evenOne }) {
+  if (!evenOne && !(cashAccounts?.length > 1)) return null;
   const [people, places] = partition(cashAccounts, isPerson);
   const [holders, owed] = partition(people, ({ balance }) => balance > 0);
   const rowsOf = (sign, key, some) =>

@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../session';
 import { usePreferences } from '../session/preferences';
 import { useToday } from '../session/today';
@@ -9,15 +11,18 @@ import { createFormat } from './format';
 import { i18n } from './i18next';
 import { FormatContext, useFormat } from './index';
 
+const CALENDAR = ['country', 'monthNames', 'showsHijri'];
+
 export function LocaleProvider({ children }) {
   const language = usePreferences((state) => state.language);
   const arabicDigits = usePreferences(usesArabicDigits);
   const building = useSession((state) => state.building);
+  const calendar = useSession(useShallow((state) => pick(state.building ?? {}, CALENDAR)));
   const year = useToday().slice(0, 4);
   const { t: translate } = useTranslation('translation', { i18n, lng: language });
   const format = useMemo(
-    () => createFormat({ translate, language, arabicDigits, year }),
-    [translate, language, arabicDigits, year],
+    () => createFormat({ translate, language, arabicDigits, year, calendar }),
+    [translate, language, arabicDigits, year, calendar],
   );
   useEffect(() => {
     applyDirection(format);

@@ -21,8 +21,9 @@ export function senderFor(token) {
         });
       uploadedFor = key;
     },
-    async deliver({ method, path, body, key }) {
-      const { data, stamp } = await exchange({ method, url: path, data: body, key, token });
+    async deliver({ method, path, body, key, unmovedThrough }) {
+      const headers = { 'Unmoved-Through': unmovedThrough };
+      const { data, stamp } = await exchange({ method, url: path, data: body, key, token, headers });
       return { answer: data, revision: stamp?.revision };
     },
   };

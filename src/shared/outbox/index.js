@@ -11,6 +11,7 @@ import { photosOf, senderFor } from './deliver';
 import { entryStorageOf } from './entry-storage';
 import { kindOf, registerKind } from './kinds';
 import { overlay } from './overlay';
+import { agreedTo, isBackdated, lastYearEnd } from './past-years';
 import { createQueue } from './queue';
 import { useOutbox } from './state';
 
@@ -143,9 +144,11 @@ function watch(id, onSent) {
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.
  */
 async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
-  const { id, name, currency, decimals } = useSession.getState().building;
+  const { building } = useSession.getState();
+  const { id, name, currency, decimals } = building;
   const entry = {
     method: 'post',
+    unmovedThrough: lastYearEnd(building),
     ...write,
     id: write.id ?? write.body?.id ?? newId(),
     key: newId(),
@@ -156,11 +159,12 @@ async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
   await queue.add(entry).catch((error) => {
     throw error instanceof Failure ? error : new Failure({ code: 'device_full' });
   });
-  if (patience === 0) settle({});
-  else delay(patience).then(() => settle({}));
+  if (patience === 0 && !isBackdated(entry)) settle({});
+  else delay(patience || PATIENCE_MS).then(() => settle({}));
 
   const { answer, failure, told } = await outcome;
   if (failure && !wasKept) await queue.remove([entry]);
+  if (failure?.code === 'past_year_moves') return save(await agreedTo(entry, failure), { patience, onSent });
   if (failure) throw failure;
   if (told) return undefined;
   if (!answer) toast((f) => f.t('outbox.queued'), { tone: 'blue' });

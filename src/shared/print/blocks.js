@@ -1,4 +1,5 @@
 import { markup } from './html';
+import { lineUp } from './line-up';
 import { DENSE_TEXT, TEXT, linesOf } from './measure';
 
 // A block takes the page's width and gives `{ rows, head?, wrap? }`. Each row has a `height` and
@@ -23,13 +24,14 @@ export const figures = (items) => (width) => {
   return whole(11 + 7 * lines, markup`<div class="figures">${cards}</div>`)();
 };
 
+const asCells = (values) => values.map((cell) => (typeof cell === 'string' ? { text: cell } : cell));
+
 /** A column is `{ title, width, align }`, in percent. A cell is text, or `{ text | html, tone }`. */
 export const table =
   ({ title, columns, rows, totals = [], empty, dense }) =>
   (width) => {
     const type = dense ? DENSE_TEXT : TEXT;
-    function row(values, kind = '') {
-      const cells = values.map((cell) => (typeof cell === 'string' ? { text: cell } : cell));
+    function row(cells, kind = '') {
       const lines = cells.map(({ text = '' }, i) =>
         linesOf(text, (width * columns[i].width) / 100 - 2 * type.gutter, type.size),
       );
@@ -44,7 +46,8 @@ export const table =
     }
 
     const head =
-      columns.some((column) => column.title) && row(columns.map((column) => column.title));
+      columns.some((column) => column.title) && row(asCells(columns.map((column) => column.title)));
+    const body = lineUp(columns, [...rows, ...totals].map(asCells));
     const nothing = {
       height: 12,
       html: markup`<tr><td class="muted center" colspan="${columns.length}">${empty}</td></tr>`,
@@ -54,9 +57,9 @@ export const table =
       head: (title ? TITLE_HEIGHT * linesOf(title, width, 4) : 0) + (head ? head.height : 0),
       rows:
         rows.length > 0
-          ? [...rows.map((cells) => row(cells)), ...totals.map((cells) => row(cells, 'total'))]
+          ? body.map((cells, i) => row(cells, i < rows.length ? '' : 'total'))
           : [nothing],
-      wrap: (body) =>
-        markup`${title && markup`<h2>${title}</h2>`}<table class="${dense && 'dense'}">${widths}<thead>${head && head.html}</thead><tbody>${body}</tbody></table>`,
+      wrap: (html) =>
+        markup`${title && markup`<h2>${title}</h2>`}<table class="${dense && 'dense'}">${widths}<thead>${head && head.html}</thead><tbody>${html}</tbody></table>`,
     };
   };

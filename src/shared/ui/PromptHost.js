@@ -30,5 +30,6 @@ function Prompt({ title, message, action, cancel, danger, withReason, answer }) 
 
 export function PromptHost() {
   const shown = useShownPrompt((state) => state.shown);
-  return shown && <Prompt key={shown.title} {...shown} />;
+  const f = useFormat();
+  return shown && <Prompt key={shown.title} {...shown} {...shown.words?.(f)} />;
 }

@@ -14,7 +14,7 @@ export { useFinish } from './leave';
 export { Fact, Line } from './Line';
 export { LinksCard } from './LinksCard';
 export { MenuSheet } from './MenuSheet';
-export { Money } from './Money';
+export { Money, useColumn } from './Money';
 export { MonthRail } from './MonthRail';
 export { AmountField, NumberField } from './NumberField';
 export { List, Page } from './Page';

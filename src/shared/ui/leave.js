@@ -11,7 +11,7 @@ export function useLeaveGuard(dirty, stepBack) {
   const navigation = useNavigation();
   usePreventRemove(dirty, async ({ data: { action } }) => {
     const saved = action.saved || ONWARD.includes(action.type);
-    if (stepBack) stepBack();
+    if (stepBack && !saved) stepBack();
     else if (saved || (await confirmDiscard(t))) navigation.dispatch(action);
   });
 }

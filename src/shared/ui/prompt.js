@@ -16,7 +16,7 @@ const ask = withoutKeyboard((question) => {
 
 export const closePrompt = () => useShownPrompt.getState().shown?.answer(null);
 
-/** Asks `{ title, message, action, danger }`, and gives whether the user went ahead. */
+/** Asks `{ title, message, action, danger }`, or what `words(f)` gives, and gives whether the user went ahead. */
 export const confirm = async (question) => Boolean(await ask(question));
 
 /** The same with a required reason. Gives the reason, or null. */

@@ -18,11 +18,11 @@ export const presentHandover = ({ membership }, { seq, buildingId, record, ...ha
   isYours: handover.successorId === membership.id,
 });
 
-/** Someone who does not read the books is shown only the record that they are asked to accept. */
+/** Someone who does not read the books is shown only a record that they are asked to accept, or have handed over by. */
 export async function listHandovers(ctx) {
   const { store, building, membership, viewer } = ctx;
   const waitingId = (await waitingHandover(ctx))?.handover.id ?? null;
-  const own = !viewer.can('readBooks') && { id: waitingId, successorId: membership.id };
+  const own = !viewer.can('readBooks') && { anyOf: [{ id: waitingId, successorId: membership.id }, { treasurerId: membership.id, status: 'accepted' }] };
   const rows = await store.handovers.find({ buildingId: building.id, ...own }, LATEST_FIRST);
   const hasLapsed = ({ id, status }) => status === 'offered' && id !== waitingId;
   return wholeList(

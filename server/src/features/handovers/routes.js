@@ -7,7 +7,7 @@ export const handoverRoutes = [
   {
     on: 'GET B/handovers',
     summary:
-      'Lists the handover records, newest first. A member who does not read the books gets only one that awaits their answer.',
+      'Lists the handover records, newest first. A member who does not read the books gets only one that awaits their answer, and those by which they handed over.',
     access: 'member',
     ...shortList(listHandovers),
   },

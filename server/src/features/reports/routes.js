@@ -7,7 +7,7 @@ export const reportRoutes = [
   {
     on: 'GET B/reports/:period',
     summary:
-      "For one of the building's years (`YYYY`) or a month, gives `openingBalance, income, otherIncome, expenses, refunds, closingBalance, totalArrears, totalCredit, byCategory, bySource, byMonth, arrears, asOf, beganOn`. `repairIncome` is the part of `income` that receipts name for collections, `before` has the fund's `change` in the period before, and `budget` the year's spending so far against its budget. Those who read the books also get where the closing balance is, as `cashAccounts`, and `owedToPeople`.",
+      "For one of the building's years (`YYYY`) or a month, gives `openingBalance, income, otherIncome, expenses, refunds, closingBalance, totalArrears, totalCredit, byCategory, bySource, byMonth, arrears, credits, asOf, beganOn`. `repairIncome` is the part of `income` that receipts name for collections, `before` has the fund's `change` in the period before, and `budget` the year's spending so far against its budget. Those who read the books also get where the closing balance is, as `cashAccounts`, and `owedToPeople`.",
     access: 'seeReports',
     params: reportPeriodSchema,
     run: showReport,

@@ -19,16 +19,17 @@ import { otherIncomeIn, repairIncomeIn, spendingIn } from './sums.js';
 /** The four terms of the fund, each with the source of its movements. */
 const TERMS = { income: 'payment', otherIncome: 'income', expenses: 'expense', refunds: 'refund' };
 
-function arrearsFor(viewer, units, asOf) {
+/** The units that the viewer may see whose balances have this sign. */
+function balancesFor(viewer, units, asOf, sign) {
   const wasTheirs = (id) => viewer.owesFor(id) && asOf >= viewer.seesFrom(id);
   return units
-    .filter(({ id, balance }) => balance < 0 && (viewer.can('seeOtherUnits') || wasTheirs(id)))
+    .filter(({ id, balance }) => sign * balance > 0 && (viewer.can('seeOtherUnits') || wasTheirs(id)))
     .map(({ id, label, ownerName, balance }) => ({
       unitId: id,
       label,
       ownerName: viewer.opens(id) ? ownerName : null,
       balance,
-      amount: -balance,
+      amount: sign * balance,
     }));
 }
 
@@ -107,6 +108,7 @@ export async function showReport(ctx) {
       period: month,
       ...termsOf(cash.filter((sum) => periodOf(sum.day) === month)),
     })),
-    arrears: arrearsFor(viewer, closing.units, asOf),
+    arrears: balancesFor(viewer, closing.units, asOf, -1),
+    credits: balancesFor(viewer, closing.units, asOf, 1),
   };
 }

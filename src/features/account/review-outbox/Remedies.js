@@ -8,6 +8,7 @@ import { kindOf } from '../../../shared/outbox/kinds';
 import { goWhenReady } from '../../../shared/session/destination';
 import { Button, Columns, Notice, confirm, useSheet } from '../../../shared/ui';
 import { AmendSheet, canAmend } from './AmendSheet';
+import { DateRemedy } from './DateRemedy';
 import { useBar } from './hooks';
 import { causeOf, titleOf } from './wording';
 
@@ -111,6 +112,7 @@ export function Remedies({ entry }) {
       ) : (
         cause && <Notice tone="red">{cause}</Notice>
       )}
+      {isOpen && <DateRemedy entry={entry} />}
       {photoField && (
         <Button
           title={t('outbox.withoutPhoto')}

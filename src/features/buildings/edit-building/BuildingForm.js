@@ -13,6 +13,7 @@ import { InCurrency } from '../../../shared/i18n/LocaleProvider';
 import { useToday } from '../../../shared/session/today';
 import { Bound, Card, DayField, Page, TextField } from '../../../shared/ui';
 import { changeBuilding } from './api';
+import { CalendarCard } from './CalendarCard';
 
 const EDITABLE = [
   'name',
@@ -23,6 +24,9 @@ const EDITABLE = [
   'howToPay',
   'openingFund',
   'openedOn',
+  'yearStart',
+  'monthNames',
+  'showsHijri',
 ];
 
 const amountsIn = ({ openingFund }, move) => ({ openingFund: move(openingFund) });
@@ -65,6 +69,7 @@ export function BuildingForm({ entry }) {
           />
           <Bound form={form} name="openingFund" as={OpeningFundField} />
         </Card>
+        <CalendarCard form={form} />
       </Page>
       <EditFooter form={form} onPress={saveChanges} />
     </InCurrency>

@@ -4,6 +4,7 @@ import { useFormat } from '../../../shared/i18n';
 import { InCurrency } from '../../../shared/i18n/LocaleProvider';
 import { useToday } from '../../../shared/session/today';
 import { Caption, Card, Chip, Line, Money, Row } from '../../../shared/ui';
+import { Collected } from './PortfolioTotals';
 
 export function BuildingCard({ building, isOpen, onPress }) {
   const { t, text, cycle } = useFormat();
@@ -40,6 +41,7 @@ export function BuildingCard({ building, isOpen, onPress }) {
         caption={t(`members.role.${building.role}`)}
         end={fund}
       />
+      {building.totals && <InCurrency of={building}><Collected totals={building.totals} /></InCurrency>}
       {chips.length > 0 && (
         <Row wrap gap="xs">
           {chips.map((chip) => (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths } from '../../../entities/building/hooks';
 import { accountOptions } from '../../../entities/cash/CashAccountField';
+import { CountOutcome } from '../../../entities/cash/CountOutcome';
 import { expectedIn, useCashAccounts } from '../../../entities/cash/hooks';
 import { accountTitle } from '../../../entities/cash/wording';
 import { newId } from '../../../shared/api/new-id';
@@ -14,20 +15,10 @@ import {
   Choices,
   Fact,
   FormSheet,
-  Notice,
   TextField,
   useLedgerForm,
 } from '../../../shared/ui';
 import { countCash } from './api';
-
-function Outcome({ difference }) {
-  const { t, money } = useFormat();
-  if (difference === 0) return <Notice tone="green">{t('cash.agrees')}</Notice>;
-  const amount = money(Math.abs(difference));
-  return (
-    <Notice tone="orange">{t(difference < 0 ? 'cash.isShort' : 'cash.isOver', { amount })}</Notice>
-  );
-}
 
 export function CountSheet({ account: given, onClose }) {
   const f = useFormat();
@@ -67,7 +58,7 @@ export function CountSheet({ account: given, onClose }) {
       )}
       <Fact name={t('cash.booksSay')}>{f.money(balance)}</Fact>
       <Bound form={form} name="counted" as={AmountField} size="large" label={label} />
-      {Number.isFinite(counted) && <Outcome difference={counted - balance} />}
+      {Number.isFinite(counted) && <CountOutcome difference={counted - balance} />}
       {Number.isFinite(counted) && counted !== balance && (
         <Bound form={form} name="note" as={TextField} label={t('common.note')} />
       )}

@@ -27,7 +27,7 @@ export function factsOf(f, payment, { label, buildingName }) {
         ? t('payments.whose.present')
         : text(receipt?.payerName ?? payment.payerName),
     ],
-    [t('common.date'), f.date(payment.date, 'd MMMM y')],
+    [t('common.date'), f.formalDay(payment.date)],
     [t('receipts.method'), t(`payments.method.${payment.method}`)],
     [t('receipts.covers'), covered && coverageWords(f.with({ year: null }), covered)],
     [balance, receipt && f.balance(receipt.balanceAfter, f.money)],

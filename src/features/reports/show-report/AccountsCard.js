@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { periodOf } from '@sullam/ledger';
 import { useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
-import { IconDisc, Line, Money, RowsCard } from '../../../shared/ui';
+import { IconDisc, Line, Money, RowsCard, useColumn } from '../../../shared/ui';
 import { mayList, termsOf } from './terms';
 
 const LOOKS = {
@@ -36,7 +36,7 @@ export function AccountsCard({ report }) {
     ...flows,
     balance('closingBalance', '=', periodOf(asOf)),
   ];
-  const column = lines.map(({ amount }) => amount);
+  const column = useColumn(lines.map(({ amount }) => amount));
   return (
     <RowsCard title={f.t('reports.fund')}>
       {lines.map(({ sign, title, amount, opens }, index) => (

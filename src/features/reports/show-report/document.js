@@ -1,44 +1,28 @@
-import { viewerOf } from '@sullam/ledger';
+import { isYear, periodOf, viewerOf } from '@sullam/ledger';
 import { whereItIsTable } from '../../../entities/cash/print';
 import { categoryOf } from '../../../entities/expense/categories';
 import { bookParams } from '../../../entities/expense/hooks';
 import { amountColumn, expenseTable } from '../../../entities/expense/print';
+import { amountColumns, owedFigures } from '../../../entities/report/print';
 import { pagesOf, readOf } from '../../../shared/api/reads';
-import { figures, table } from '../../../shared/print/blocks';
+import { table } from '../../../shared/print/blocks';
 import { bar, columnChart } from '../../../shared/print/drawings';
-import { SERIES, TERMS, isYear } from './terms';
+import { headlineFigures, partRow, periodLine } from './print';
+import { SERIES, termsOf } from './terms';
 
-function fundBlocks(f, report) {
-  const { t } = f;
-  const balance = (name, tone) => ({
-    name: t(`reports.term.${name}`),
-    value: f.money(report[name]),
-    tone,
-  });
-  const series = SERIES.map(({ name, tone, of }) => ({
-    name: t(`reports.${name}`),
-    value: f.money(of(report)),
-    tone,
-  }));
-  const months = report.byMonth.map((month) => ({
-    name: f.shortMonth(month.period),
-    values: SERIES.map(({ of }) => of(month)),
-  }));
-  return [
-    figures([balance('openingBalance', 'grey'), ...series, balance('closingBalance', 'blue')]),
-    table({
-      title: t('reports.fund'),
-      columns: [{ width: 5, align: 'center' }, { width: 60 }, { width: 35, align: 'end' }],
-      rows: TERMS.map(({ name, sign = '' }) => [
-        sign,
-        t(`reports.term.${name}`),
-        f.money(report[name]),
+const fundTable = (f, report) =>
+  table({
+    title: f.t('reports.fund'),
+    columns: [{ width: 5, align: 'center' }, { width: 60 }, { width: 35, align: 'end' }],
+    rows: [
+      ['', f.t('reports.term.openingBalance'), f.money(report.openingBalance)],
+      ...termsOf(f, report).flatMap(({ sign, title, amount, parts }) => [
+        [sign, title, f.money(amount)],
+        ...parts.map((part) => partRow(part.title, f.money(part.amount))),
       ]),
-      totals: [['=', t('reports.term.closingBalance'), f.money(report.closingBalance)]],
-    }),
-    isYear(report.period) && columnChart({ title: t('reports.byMonth'), series, groups: months }),
-  ];
-}
+    ],
+    totals: [['=', f.t('reports.term.closingBalance'), f.money(report.closingBalance)]],
+  });
 
 function categoryTable(f, building, { byCategory, expenses }) {
   return table({
@@ -48,88 +32,93 @@ function categoryTable(f, building, { byCategory, expenses }) {
       { title: '', width: 54 },
       amountColumn(f, 24),
     ],
-    rows: byCategory.map(({ category, amount }) => [
-      categoryOf(f, building, category).title,
-      { html: bar(amount, byCategory[0].amount, categoryOf(f, building, category).tone) },
-      f.amount(amount),
-    ]),
+    rows: byCategory.map(({ category, amount }) => {
+      const { title, tone } = categoryOf(f, building, category);
+      return [title, { html: bar(amount, byCategory[0].amount, tone) }, f.amount(amount)];
+    }),
     totals: [[f.t('common.total'), '', f.amount(expenses)]],
   });
 }
 
-function monthTable(f, report) {
-  const terms = TERMS.filter(({ sign }) => sign).map(({ name }) => name);
-  const row = (title, sums) => [title, ...terms.map((name) => f.amount(sums[name]))];
-  return table({
-    title: f.t('reports.eachMonth'),
-    columns: [
-      { title: f.t('common.month'), width: 16 },
-      ...terms.map((name) => ({ title: f.t(`reports.term.${name}`), width: 21, align: 'end' })),
-    ],
-    rows: report.byMonth
-      .filter(({ period }) => period <= report.asOf)
-      .map((month) => row(f.monthName(month.period), month)),
-    totals: [row(f.t('common.total'), report)],
-  });
-}
-
-function arrearsBlocks(f, { arrears, totalArrears, totalCredit, asOf }, byUnit) {
-  const { t } = f;
-  const title = t('reports.arrearsOn', { day: f.day(asOf) });
+function monthBlocks(f, report) {
+  const { byMonth, beganOn = '', asOf } = report;
+  const months = byMonth.filter(({ period }) => period >= periodOf(beganOn) && period <= asOf);
+  const terms = termsOf(f, report);
+  const row = (title, sums) => [title, ...terms.map(({ term }) => f.amount(sums[term]))];
   return [
-    totalArrears !== null &&
-      figures([
-        { name: title, value: f.money(totalArrears), tone: 'red' },
-        { name: t('home.credit'), value: f.money(totalCredit), tone: 'blue' },
-      ]),
-    byUnit &&
-      table({
-        title: t('reports.byUnit'),
-        empty: t('reports.noArrears'),
-        columns: [
-          { title: t('units.unit'), width: 24 },
-          { title: t('units.column.ownerName'), width: 52 },
-          amountColumn(f, 24),
-        ],
-        rows: arrears.map(({ label, ownerName, amount }) => [
-          f.unit(label),
-          f.text(ownerName),
-          f.amount(amount),
-        ]),
-        totals: [[t('common.total'), '', f.amount(totalArrears)]],
-      }),
+    columnChart({
+      title: f.t('reports.byMonth'),
+      series: SERIES.map(({ name, tone }) => ({ name: f.t(`reports.${name}`), tone })),
+      groups: months.map((month) => ({
+        name: f.shortMonth(month.period),
+        values: SERIES.map(({ of }) => of(month)),
+      })),
+    }),
+    table({
+      title: f.t('reports.eachMonth'),
+      columns: [{ title: f.t('common.month'), width: 16 }, ...amountColumns(terms.map(({ title }) => title), 84)],
+      rows: months.map((month) => row(f.monthName(month.period), month)),
+      totals: [row(f.t('common.total'), report)],
+    }),
   ];
 }
 
-/** `copy` is `treasurer`, with each unit's arrears, or `building`, with totals only. */
+const paymentTable = (f, payments, total) =>
+  table({
+    title: f.t('reports.everyPayment'),
+    empty: f.t('reports.noPayments'),
+    columns: [
+      { title: f.t('common.date'), width: 18 },
+      { title: f.t('receipts.number'), width: 18 },
+      { title: f.t('units.unit'), width: 44 },
+      amountColumn(f, 20),
+    ],
+    rows: [...payments].reverse().map(({ date, receiptNo, label, name, amount }) => [
+      f.date(date, 'd MMMM'),
+      f.code(receiptNo),
+      f.facts(f.unit(label), f.text(name)),
+      f.amount(amount),
+    ]),
+    totals: [[f.t('common.total'), '', '', f.amount(total)]],
+  });
+
+const arrearsTable = (f, { arrears, totalArrears }) =>
+  table({
+    title: f.t('reports.byUnit'),
+    empty: f.t('reports.noArrears'),
+    columns: [
+      { title: f.t('units.unit'), width: 24 },
+      { title: f.t('units.column.ownerName'), width: 52 },
+      amountColumn(f, 24),
+    ],
+    rows: arrears.map(({ label, ownerName, amount }) => [f.unit(label), f.text(ownerName), f.amount(amount)]),
+    totals: [[f.t('common.total'), '', f.amount(totalArrears)]],
+  });
+
+/** A `copy` that `namesPeople` has each unit's arrears and a month's payments. Any other has totals only. */
 export const reportDocument =
   (period, copy) =>
   async ({ f, building, paths, load }) => {
-    const listsExpenses = !isYear(period) && viewerOf(building, building).can('seeExpenses');
-    const [report, book] = await Promise.all([
+    const listsEntries = !isYear(period) && viewerOf(building, building).can('seeExpenses');
+    const all = async (...read) => (await load(pagesOf(...read))).pages.flatMap(({ items }) => items);
+    const [report, expenses, payments] = await Promise.all([
       load(readOf(paths.reports(period))),
-      listsExpenses && load(pagesOf(paths.expenses(), bookParams(period))),
+      listsEntries && all(paths.expenses(), bookParams(period)),
+      listsEntries && copy.namesPeople && all(paths.reports(period, 'entries'), { term: 'income', limit: 200 }),
     ]);
     return {
       title: f.t(isYear(period) ? 'reports.yearly' : 'reports.monthly'),
-      period: f.facts(
-        isYear(period) ? f.digits(period) : f.month(period),
-        copy === 'treasurer' && f.t('reports.copy.treasurer'),
-      ),
+      period: periodLine(f, building, period, copy),
       blocks: [
-        ...fundBlocks(f, report),
-        whereItIsTable(f, report, { namesPeople: copy === 'treasurer' }),
+        headlineFigures(f, report),
+        fundTable(f, report),
+        whereItIsTable(f, report, copy),
         report.byCategory.length > 0 && categoryTable(f, building, report),
-        isYear(period)
-          ? monthTable(f, report)
-          : book &&
-            expenseTable(
-              f,
-              building,
-              book.pages.flatMap(({ items }) => items),
-              report.expenses,
-            ),
-        ...arrearsBlocks(f, report, copy === 'treasurer'),
+        ...(isYear(period) ? monthBlocks(f, report) : []),
+        payments && paymentTable(f, payments, report.income),
+        expenses && expenseTable(f, building, expenses, report.expenses),
+        report.totalArrears !== null && owedFigures(f, report, report.asOf),
+        copy.namesPeople && arrearsTable(f, report),
       ],
     };
   };

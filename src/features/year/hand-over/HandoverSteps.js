@@ -46,7 +46,7 @@ export function HandoverSteps({ accounts }) {
         <Bar tone="blue" value={index + 1} of={STEPS.length} />
       </Stack>
       <Step form={form} accounts={accounts} />
-      <Footer dirty={form.dirty} stepBack={index > 0 && !form.formState.isSubmitting && (() => setIndex(index - 1))}>
+      <Footer dirty={form.dirty} stepBack={index > 0 && (() => setIndex(index - 1))}>
         {hasUnsent && (
           <Notice tone="orange" action={{ title: t('common.open'), onPress: () => navigation.navigate('Outbox') }}>
             {t('handover.syncFirst')}

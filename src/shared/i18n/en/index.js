@@ -1,8 +1,11 @@
 import account from './account.json';
 import activity from './activity.json';
 import bills from './bills.json';
+import budget from './budget.json';
 import building from './building.json';
+import calendar from './calendar.json';
 import cash from './cash.json';
+import closing from './closing.json';
 import common from './common.json';
 import corrections from './corrections.json';
 import documents from './documents.json';
@@ -10,9 +13,11 @@ import dues from './dues.json';
 import errors from './errors.json';
 import expenses from './expenses.json';
 import feePlan from './feePlan.json';
+import handover from './handover.json';
 import home from './home.json';
 import invites from './invites.json';
 import ledger from './ledger.json';
+import meeting from './meeting.json';
 import members from './members.json';
 import meters from './meters.json';
 import names from './names.json';
@@ -22,6 +27,7 @@ import outbox from './outbox.json';
 import payments from './payments.json';
 import photos from './photos.json';
 import plan from './plan.json';
+import portfolio from './portfolio.json';
 import preferences from './preferences.json';
 import receipts from './receipts.json';
 import recurring from './recurring.json';
@@ -38,8 +44,11 @@ export const en = {
   account,
   activity,
   bills,
+  budget,
   building,
+  calendar,
   cash,
+  closing,
   common,
   corrections,
   documents,
@@ -47,9 +56,11 @@ export const en = {
   errors,
   expenses,
   feePlan,
+  handover,
   home,
   invites,
   ledger,
+  meeting,
   members,
   meters,
   names,
@@ -59,6 +70,7 @@ export const en = {
   payments,
   photos,
   plan,
+  portfolio,
   preferences,
   receipts,
   recurring,
