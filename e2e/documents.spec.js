@@ -46,6 +46,7 @@ test('markup and formulas in names stay text, on paper and in the spreadsheet', 
   const saving = phone.page.waitForEvent('download');
   await phone.tap('All to Excel');
   expect((await saving).suggestedFilename()).toBe('Whole ledger - title script.xlsx');
+  await phone.tab('Month');
   await phone.tap('Export PDF');
   expect((await printed(phone, 'markup')).text).toContain('<img src=x onerror=alert(1)> · =1+1');
 });
@@ -84,6 +85,13 @@ for (const language of ['ar', 'en']) {
           note: count > 4 ? LONG[language].repeat(1 + 14 * i) : null,
         });
       await b.post('/invites/all', { role: 'owner' });
+      for (const year of [2027, 2028])
+        await b.patch(`/budgets/${year}`, { spending: { water: dues * 900 }, reserve: dues });
+      await b.post('/handovers', {
+        successorId: (await b.admit('auditor', [], { name: nameOf(2) })).building.membershipId,
+        counts: [{ cashAccountId: b.id, counted: dues }],
+        note: count > 4 ? LONG[language].repeat(29) : null,
+      });
 
       const phone = await open(b, { language, at: '/app/reports' });
       async function print(name, address, ...steps) {
@@ -94,13 +102,10 @@ for (const language of ['ar', 'en']) {
         return pdf;
       }
       const exporting = [[t('reports.exportPdf')], [t('reports.copy.treasurer'), 'radio']];
-      await print('month', 'reports', ...exporting);
-      await print(
-        'empty',
-        'reports',
-        [language === 'ar' ? 'فبراير' : 'Feb', 'radio'],
-        ...exporting,
-      );
+      await print('month', 'reports?period=2027-05', ...exporting);
+      await print('empty', 'reports?period=2027-02', ...exporting);
+      await print('meeting', 'reports', [t('meeting.title')], exporting[1]);
+      await print('handover', 'handover');
       expect(
         (await print('year', 'reports', [t('reports.span.year'), 'tab'], ...exporting)).size,
       ).toBeLessThan(500_000);

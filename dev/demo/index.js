@@ -4,6 +4,7 @@ import { setUpBuilding } from '../harness/building.js';
 import { jasmineHouse } from './jasmine.js';
 import { LOGINS } from './logins.js';
 import { nileTower } from './nile.js';
+import { openedLastYear, turnTheYear } from './nile-years.js';
 
 const KUWAITI_OWNERS = [
   'فهد العتيبي',
@@ -14,7 +15,7 @@ const KUWAITI_OWNERS = [
   'مريم العنزي',
 ];
 
-/** A building in a three-decimal currency, still on its trial. */
+/** As plain as a new user's building, in a three-decimal currency, still on its trial. */
 async function salmiyaTower(server, admin) {
   const units = KUWAITI_OWNERS.map((ownerName, i) => ({
     label: String(i + 1),
@@ -31,17 +32,6 @@ async function salmiyaTower(server, admin) {
     units,
   });
   await b.post('/dues', { period: periodOf(b.today()), total: 160_000, splitMode: 'area' });
-  await b.post('/meter-bills', {
-    name: 'المياه',
-    period: addMonths(b.today(), -1),
-    dueDate: b.today(),
-    rate: 175,
-    readings: Object.values(b.ids).map((unitId, i) => ({
-      unitId,
-      previous: 310 + 47 * i,
-      current: 328.5 + 49 * i,
-    })),
-  });
   for (const { label, balance } of (await b.units()).slice(0, 4)) await b.pay(label, -balance);
   await b.spend(37_250, { category: 'cleaning', vendor: 'شركة الخليج للنظافة' });
   return b;
@@ -65,6 +55,7 @@ export async function seedDemo(server) {
     name: 'بيت العائلة',
     units: [{ label: '1' }, { label: '2' }],
   });
-  const nile = await nileTower(server, admin, { today, goTo });
+  const nile = await nileTower(server, admin, { today, goTo, open: openedLastYear });
+  await turnTheYear(nile.nile, today);
   return { ...people, ...nile, expired, kuwait: await salmiyaTower(server, admin) };
 }

@@ -2,12 +2,12 @@ import { addMonths, firstDayOf } from '@sullam/ledger';
 import { setUpBuilding } from '../harness/building.js';
 import { uploadPhoto } from '../harness/photo.js';
 import { LOGINS } from './logins.js';
+import { pounds } from './pounds.js';
 
 const OWNERS =
   'عادل فوزي،سميرة كمال،وائل درويش،هدى سليمان،ماجد أنور،طارق منصور،عبير حلمي،فاطمة النجار'.split(
     '،',
   );
-const pounds = (amount) => amount * 100;
 
 /** A repair in three instalments, two of which are due. Units 6 and 8 are late. */
 async function mendTheLift(b, dueDate, cashAccountId) {
@@ -49,17 +49,15 @@ async function listUsualBills(b, advanceAccountId) {
   await b.spend(lift.amount, { category: 'elevator', vendor: lift.name, usualBillId: lift.id });
 }
 
+const openedLastMonth = async (server, details) => ({ b: await setUpBuilding(server, details) });
+
 /** Eight units whose money is in a box, a wallet and the doorman's pocket, in the middle of a repair. */
-export async function nileTower(server, admin, { today, goTo }) {
+export async function nileTower(server, admin, { today, goTo, open = openedLastMonth }) {
   const [lastMonth, thisMonth] = [-1, 0].map((months) => addMonths(today, months));
   await goTo(firstDayOf(lastMonth));
   const units = OWNERS.map((ownerName, i) => ({ label: String(i + 1), ownerName }));
-  const b = await setUpBuilding(server, {
-    admin,
-    name: 'برج النيل',
-    openingFund: pounds(10_000),
-    units,
-  });
+  const details = { admin, name: 'برج النيل', openingFund: pounds(10_000), units };
+  const { b, auditor } = await open(server, details, { today, goTo });
   await b.subscribe();
   await mendTheLift(b, firstDayOf(lastMonth), await b.openAccount('المحفظة', 'wallet'));
   const collector = await b.admit('collector', [], LOGINS.collector);
@@ -81,5 +79,10 @@ export async function nileTower(server, admin, { today, goTo }) {
     splitMode: 'equal',
     dueDate: firstDayOf(addMonths(today, 1)),
   });
-  return { nile: b, collector, nileOwner: await b.admit('owner', ['8'], { name: OWNERS[7] }) };
+  return {
+    nile: b,
+    auditor,
+    collector,
+    nileOwner: await b.admit('owner', ['8'], { name: OWNERS[7] }),
+  };
 }

@@ -57,9 +57,11 @@ async function memberOf(server, person, building) {
     chargeOf: async (label, period) =>
       (await client.get(`/charges?period=${period}&unitId=${ids[label]}`)).items[0],
     inbox: async () => (await person.get('/notifications')).items,
-    /** Invites a new person, and gives them as a member. */
-    async admit(role, labels, { name = 'Sami', email, ...more } = {}) {
-      const newcomer = await server.signIn(name, email);
+    /** The same member, once their role or units have changed. */
+    afresh: async () => memberOf(server, person, await client.get('')),
+    /** Invites a new person, or this `person`, and gives them as a member. */
+    async admit(role, labels, { name = 'Sami', email, person: known, ...more } = {}) {
+      const newcomer = known ?? (await server.signIn(name, email));
       const { code } = await invite(role, labels, more);
       return memberOf(
         server,

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { cashTourOf } from './cash-tour.js';
+import { yearTourOf } from './year-tour.js';
 
 /** The app's own words for a key, so that one tour can be walked in either language. */
 export const wordsIn = (language) => (key) => {
@@ -31,11 +32,11 @@ const collectFromAll = async (phone, t) => {
 
 /** Every screen and sheet of the demo, as `[name, who, address, steps?]`. */
 export async function tourOf(demo, newcomer) {
-  const { treasurer: b, resident, owner, expired, kuwait } = demo;
+  const { treasurer: b, resident, owner, expired, kuwait, nile } = demo;
   const first = async (path) => (await b.get(path)).items[0].id;
   const unit = (label) => `unit?unitId=${b.ids[label]}`;
   const payment = async (query) => `receipt?paymentId=${await first(`/payments?${query}`)}`;
-  const [meterBill] = (await kuwait.get('/meter-bills')).items;
+  const [meterBill] = (await nile.get('/meter-bills')).items;
   const expenseId = await first('/expenses');
   return [
     ['sign-in', {}, 'sign-in'],
@@ -84,9 +85,9 @@ export async function tourOf(demo, newcomer) {
     ['unit-order', b, 'unit-order'],
     ['add-charge', b, unit(3), taps('dues.addCharge')],
     ['archive-unit', b, `edit-${unit(11)}`, taps('units.archive')],
-    ['meter-readings', kuwait, `meter-readings?name=${meterBill.name}`],
-    ['meter-bills', kuwait, 'meter-bills'],
-    ['meter-bill', kuwait, `meter-bill?billId=${meterBill.id}`],
+    ['meter-readings', nile, `meter-readings?name=${meterBill.name}`],
+    ['meter-bills', nile, 'meter-bills'],
+    ['meter-bill', nile, `meter-bill?billId=${meterBill.id}`],
     ['correct-dues', b, 'correct-dues?period=2027-05'],
     ['dues-history', b, 'dues-history'],
     ['dues-month', b, 'dues-month?period=2027-05'],
@@ -106,8 +107,8 @@ export async function tourOf(demo, newcomer) {
     ['edit-expense', b, `edit-expense?expenseId=${expenseId}`],
     ['record-expense', b, 'record-expense', taps('expenses.save')],
     ['record-income', b, 'record-income'],
-    ['report-month', b, 'reports'],
-    ['report-year', b, 'reports', taps('reports.span.year tab')],
+    ['report-year', b, 'reports'],
+    ['report-month', b, 'reports', taps('reports.span.month tab')],
     ['report-export', b, 'reports', taps('reports.exportPdf')],
     ['recurring', b, 'recurring'],
     ['rule', b, `rule?ruleId=${await first('/recurring-charges')}`],
@@ -146,5 +147,6 @@ export async function tourOf(demo, newcomer) {
     ['resident-pay', resident, 'record-payment'],
     ['inbox', resident, 'inbox'],
     ...(await cashTourOf(demo, taps)),
+    ...yearTourOf(demo, taps),
   ];
 }

@@ -1,4 +1,4 @@
-import { addMonths, latestMonths, periodOf, viewerOf } from '@sullam/ledger';
+import { addMonths, latestMonths, periodOf, viewerOf, yearOf } from '@sullam/ledger';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { cashBookParams } from '../entities/cash/hooks';
@@ -28,6 +28,7 @@ function everydayReads(building, today) {
     readOf(at.dashboard),
     readOf(at.units()),
     can('seeExpenses') && pagesOf(at.expenses(), bookParams(periodOf(today))),
+    can('seeReports') && readOf(at.reports(yearOf(building, today))),
     can('seeReports') && readOf(at.reports(periodOf(today))),
     can('takeMoney') && readOf(at.payments('nearby'), { date: today }),
     can('takeMoney') && readOf(at.cashAccounts()),

@@ -15,7 +15,7 @@ test('a report is shared as an A4 PDF with a readable name and its font inside',
   await tap('Share PDF');
   await tap('Share PDF');
   const [uri, options] = await shared();
-  expect(uri).toBe('file:///cache/shared/Monthly report - May 2027 - عمارة الياسمين.pdf');
+  expect(uri).toBe('file:///cache/shared/Yearly report - 2027 - عمارة الياسمين.pdf');
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   expect(printToFileAsync.mock.calls).toMatchObject([
     [{ width: 595, height: 842, html: expect.stringContaining('base64,Zm9udA==') }],

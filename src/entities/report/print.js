@@ -22,7 +22,9 @@ export const repairsTable = (f, title, repairs) =>
     columns: [
       { title: f.t('reports.details'), width: 32 },
       ...amountColumns(
-        ['agreed', 'collected', 'spent', 'inHand'].map((name) => f.t(`repairs.${name}`)),
+        ['repairs.agreed', 'dues.collected', 'repairs.spent', 'repairs.inHand'].map((key) =>
+          f.t(key),
+        ),
         68,
       ),
     ],

@@ -80,3 +80,15 @@ test('amounts are written out as on a cheque', () => {
     'Twenty-one Kuwaiti dinars and fifty fils only',
   );
 });
+
+test("dates take the building's month names, and its receipts the Hijri date", () => {
+  const calendar = { country: 'LB', showsHijri: true };
+  const levant = ar.with({ calendar });
+  expect([levant.day('2027-01-05'), levant.shortMonth('2027-10')]).toEqual([
+    '٥ كانون الثاني',
+    'تشرين\u00a0١',
+  ]);
+  expect(levant.formalDay('2024-03-11')).toBe('١١ آذار ٢٠٢٤ الموافق ١ رمضان ١٤٤٥ هـ');
+  expect(en.with({ calendar }).formalDay('2024-03-11')).toBe('11 March 2024 (1 Ramadan 1445 AH)');
+  expect(en.formalDay('2027-03-11')).toBe('11 March 2027');
+});

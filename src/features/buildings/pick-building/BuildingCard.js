@@ -27,7 +27,7 @@ export function BuildingCard({ building, isOpen, onPress }) {
       title: t('payments.toReview', { count: building.pendingCount }),
     },
   ].filter(Boolean);
-  const fund = (
+  const fund = building.fundBalance !== null && (
     <InCurrency of={building}>
       <Money value={building.fundBalance} />
       <Caption>{t('home.fund')}</Caption>
@@ -41,7 +41,11 @@ export function BuildingCard({ building, isOpen, onPress }) {
         caption={t(`members.role.${building.role}`)}
         end={fund}
       />
-      {building.totals && <InCurrency of={building}><Collected totals={building.totals} /></InCurrency>}
+      {building.totals && (
+        <InCurrency of={building}>
+          <Collected totals={building.totals} />
+        </InCurrency>
+      )}
       {chips.length > 0 && (
         <Row wrap gap="xs">
           {chips.map((chip) => (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBuilding, usePaths, useViewer } from '../../../entities/building/hooks';
+import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { categoryOf } from '../../../entities/expense/categories';
 import { BookLine, ExpenseLine } from '../../../entities/expense/parts';
 import { useReport } from '../../../entities/report/hooks';

@@ -1,0 +1,1 @@
+export const pounds = (amount) => Math.round(amount * 100);
