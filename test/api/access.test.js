@@ -13,7 +13,8 @@ const PUBLIC =
   /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|clearances|updates|app|join|\.well-known)/;
 const FOR_MEMBERS =
   /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes|handovers|collections.*)$)/;
-const ABOUT_UNIT_A = /^GET B\/(units|payments)\/:|accept$|decline$|^GET \/files/;
+const ABOUT_UNIT_A =
+  /^GET B\/(units|payments)\/:|:paymentId\/withdraw$|accept$|decline$|^GET \/files/;
 const FOR_ADMINS_OF_A_UNIT = /\/(households|clearances)$/;
 const ENDS_THE_CALLER = /sign-out|DELETE \/me|B\/leave/;
 

@@ -94,7 +94,9 @@ test('no input to any route gives a 500, and the totals still equal a recount', 
       toId: scene.params.cashAccountId,
       counted: 5,
       readings: [{ unitId: b.ids.B, previous: 0, current: 4 }],
-      through: route.on.includes('notifications') ? 1 : undefined,
+      through: { 'POST /notifications/read': 1, 'POST B/closings': '2027-05-09' }[route.on],
+      successorId: scene.params.membershipId,
+      counts: [{ cashAccountId: b.id, counted: 5 }],
       showAllExpenses: true,
       showOtherUnits: true,
       showReports: true,
@@ -108,6 +110,8 @@ test('no input to any route gives a 500, and the totals still equal a recount', 
       names.filter((name) => name !== 'wait').map((name) => [part, name]),
     );
 
+    if (route.on === 'POST B/handovers')
+      await b.post(`/handovers/${scene.params.handoverId}/withdraw`);
     const service = t.mock.method(route, 'run').mock;
     async function send(part, change) {
       const input = { body: sound, query: SAMPLE_QUERY, params: scene.params };

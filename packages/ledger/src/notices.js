@@ -16,6 +16,9 @@ export const TOPIC_OF = {
   books_restored: null,
   made_treasurer: null,
   codes_revoked: null,
+  handover_offered: null,
+  handover_accepted: null,
+  handover_declined: null,
 };
 
 export const TOPICS = [...new Set(Object.values(TOPIC_OF).filter(Boolean))];

@@ -67,8 +67,9 @@ export async function changeIncome({ b, model, any, amount, pastDay: day }) {
 }
 
 export async function changeOpeningFund({ b, model, any }) {
-  model.openingFund = any([-400, 0, 900]);
-  await b.patch('', { openingFund: model.openingFund });
+  const openingFund = any([-400, 0, 900]);
+  await b.patch('', { openingFund });
+  model.openingFund = openingFund;
 }
 
 export const voidExpense = voiding('expenses');
