@@ -8,11 +8,16 @@ const lastYearOf = (today) => String(today.slice(0, 4) - 1);
 
 const billsOf = (month) => [
   ['security', 'حراسة ليلية', 1500],
-  ['elevator', 'صيانة المصعد', month % 12 === 6 ? 3400 : 600],
+  ['elevator', 'صيانة المصعد', month === 6 ? 3400 : 600],
   ['electricity', 'كهرباء السلم', 380 + 45 * (month % 4)],
   ['cleaning', 'نظافة السلم', 700],
   ...(month % 3 === 1 ? [['repairs', 'السباك', 900 + 150 * (month % 5)]] : []),
 ];
+
+async function payBills(b, date) {
+  for (const [category, vendor, amount] of billsOf(date.slice(5, 7) - 1))
+    await b.spend(pounds(amount), { category, vendor, date });
+}
 
 const readMeters = (b, period) =>
   b.post('/meter-bills', {
@@ -30,8 +35,7 @@ const readMeters = (b, period) =>
 /** On the first of a month: last month's bills are entered, and this month's dues come in. */
 async function startMonth(b, period, index, isLast) {
   const date = addDays(b.today(), -10);
-  for (const [category, vendor, amount] of index > 0 ? billsOf(index - 1) : [])
-    await b.spend(pounds(amount), { category, vendor, date });
+  if (index > 0) await payBills(b, date);
   if (index % 6 === 3)
     await b.post('/incomes', { amount: pounds(1500), date, source: 'برج الاتصالات' });
   await b.bill(period, pounds(500));
@@ -80,8 +84,9 @@ export async function openedLastYear(server, { admin, ...details }, { today, goT
   return handOver(former, admin);
 }
 
-/** Gives last year and this one a budget each, and closes last year. */
+/** Enters last month's bills, gives last year and this one a budget each, and closes last year. */
 export async function turnTheYear(b, today) {
+  await payBills(b, `${addMonths(today, -1)}-21`);
   const lastYear = lastYearOf(today);
   const usual = {
     security: 18_000,

@@ -20,7 +20,7 @@ export const SHAPES = {
   budgets: shape('buildingId+year'),
   buildings: shape(
     'id',
-    'country howToPay subscriptionExpiresAt subscriptionOwnerId planId closedAt autoDuesFrom planWarning monthNames',
+    'country howToPay subscriptionExpiresAt subscriptionOwnerId planId closedAt autoDuesFrom planWarning monthNames handoverId',
     () => ({ categories: {}, clearanceCount: 0, yearStart: 1, showsHijri: false, closings: [] }),
   ),
   cashAccounts: shape('id', 'name countedOn userId', () => ({ opening: 0, archived: false })),

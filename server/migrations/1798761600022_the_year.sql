@@ -1,7 +1,8 @@
 -- `closings` are the days that the books were closed through, in order. The last one holds.
+-- `handover_id` is the handover that has had no answer.
 ALTER TABLE buildings ADD year_start smallint NOT NULL DEFAULT 1 CHECK (year_start BETWEEN 1 AND 12),
   ADD month_names text, ADD shows_hijri boolean NOT NULL DEFAULT false,
-  ADD closings text[] NOT NULL DEFAULT '{}';
+  ADD closings text[] NOT NULL DEFAULT '{}', ADD handover_id uuid;
 
 -- The part that its receipt names for collections, if any.
 ALTER TABLE payments ADD for_repairs entry_amount;

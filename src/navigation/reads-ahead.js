@@ -28,7 +28,6 @@ function everydayReads(building, today) {
     readOf(at.dashboard),
     readOf(at.units()),
     can('seeExpenses') && pagesOf(at.expenses(), bookParams(periodOf(today))),
-    can('seeReports') && readOf(at.reports(yearOf(building, today))),
     can('seeReports') && readOf(at.reports(periodOf(today))),
     can('takeMoney') && readOf(at.payments('nearby'), { date: today }),
     can('takeMoney') && readOf(at.cashAccounts()),
@@ -47,6 +46,7 @@ function spareReads(building, today) {
     cashBookParams(periodOf(today), building.cashAccountId ?? undefined),
   );
   return [
+    ...(can('seeReports') ? [readOf(at.reports(yearOf(building, today)))] : []),
     ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
     ...(can('readBooks') || can('collectCash') ? [pagesOf(at.payments()), cashBook] : []),
     ...(can('keepBooks')

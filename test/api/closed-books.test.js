@@ -102,6 +102,13 @@ test('an old charge can still be paid or waived, and words and open days can sti
   assert.deepEqual(await COMMANDS.recount.run(server.parts, b.id), ['Recounted 1, mended 0']);
 });
 
+test('a recount mends closed books too', async () => {
+  const { b, standsStill } = await closedBuilding();
+  await server.sql('UPDATE movements SET amount = 1 WHERE building_id = $1', [b.id]);
+  assert.equal((await COMMANDS.recount.run(server.parts, b.id)).at(-1), 'Recounted 1, mended 1');
+  await standsStill();
+});
+
 test("the opening day is fixed by a unit's opening balance alone", async () => {
   const units = [{ label: 'A', openingBalance: -5 }];
   const b = await server.building({ units, openedOn: '2027-03-01' });

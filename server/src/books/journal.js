@@ -7,10 +7,11 @@ import { checkOpen } from './closed.js';
  * Puts the `made` movements in the place of the `undone` ones, which are all those of some entries
  * of one type. Nothing else changes a cash balance or the fund.
  */
-export async function post(ctx, undone, made) {
+export async function post(ctx, undone, made, { mends = false } = {}) {
   const { store, building } = ctx;
   if (isEqual(undone, made)) return;
-  checkOpen(ctx, undone, made);
+  // A recount brings the journal back to its entries, in closed books too.
+  if (!mends) checkOpen(ctx, undone, made);
   ctx.postings.push({ undone, made });
   const sourceId = undone.map((movement) => movement.sourceId);
   if (undone.length > 0) await store.movements.remove({ source: undone[0].source, sourceId });

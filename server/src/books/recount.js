@@ -50,7 +50,7 @@ async function recountMovements(ctx, source, right) {
   const [has, needs] = [bySource(stored), bySource(right)];
   const differs = ({ sourceId }) => !isEqual(has[sourceId], needs[sourceId]);
   const [undone, made] = [stored.filter(differs), right.filter(differs)];
-  await post(ctx, undone, made);
+  await post(ctx, undone, made, { mends: true });
   return undone.length + made.length > 0 ? [`${source} movements`] : [];
 }
 

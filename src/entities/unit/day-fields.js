@@ -1,3 +1,4 @@
+import { FIRST_DAY, openDayFrom } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
 import { useToday } from '../../shared/session/today';
 import { DayField } from '../../shared/ui';
@@ -11,9 +12,10 @@ export function useOpeningDay() {
   return hasOpening ? openedOn : undefined;
 }
 
-/** The day of a charge: not one that the opening figures already cover. */
+/** The day of a charge: not one that the opening figures already cover, or that is closed. */
 export function DueDayField(props) {
-  return <DayField label={useFormat().t('dues.dueDate')} min={useOpeningDay()} {...props} />;
+  const min = openDayFrom(useBuilding(), useOpeningDay() ?? FIRST_DAY);
+  return <DayField label={useFormat().t('dues.dueDate')} min={min} {...props} />;
 }
 
 /** The day that money moved, which also cannot be after today. */

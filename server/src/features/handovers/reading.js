@@ -3,8 +3,8 @@ import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
 
 /** The handover that awaits an answer, with both members. It lapses if either has lost their place. */
 export async function waitingHandover({ store, building }) {
-  const handover = await store.handovers.findOne({ buildingId: building.id, status: 'offered' });
-  if (!handover) return null;
+  if (!building.handoverId) return null;
+  const handover = await store.handovers.findOne({ id: building.handoverId });
   const [treasurer, successor] = await Promise.all(
     [handover.treasurerId, handover.successorId].map((id) => store.memberships.findOne({ id })),
   );
@@ -22,7 +22,12 @@ export const presentHandover = ({ membership }, { seq, buildingId, record, ...ha
 export async function listHandovers(ctx) {
   const { store, building, membership, viewer } = ctx;
   const waitingId = (await waitingHandover(ctx))?.handover.id ?? null;
-  const own = !viewer.can('readBooks') && { anyOf: [{ id: waitingId, successorId: membership.id }, { treasurerId: membership.id, status: 'accepted' }] };
+  const own = !viewer.can('readBooks') && {
+    anyOf: [
+      { id: waitingId, successorId: membership.id },
+      { treasurerId: membership.id, status: 'accepted' },
+    ],
+  };
   const rows = await store.handovers.find({ buildingId: building.id, ...own }, LATEST_FIRST);
   const hasLapsed = ({ id, status }) => status === 'offered' && id !== waitingId;
   return wholeList(

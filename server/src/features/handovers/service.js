@@ -36,18 +36,17 @@ export async function offerHandover(ctx) {
     ...(await figuresToHandOver(ctx, await countEveryAccount(ctx))),
   };
 
-  const offered = { buildingId: building.id, status: 'offered' };
-  // One that has lapsed is still stored as offered.
-  await store.handovers.update(offered, { status: 'withdrawn' });
   const handover = await store.handovers.insert({
-    ...offered,
     id,
+    buildingId: building.id,
+    status: 'offered',
     treasurerId: membership.id,
     successorId,
     afterwards,
     date: today,
     record,
   });
+  ctx.change({ handoverId: id });
   ctx.log('handover.offered', { userId: successor.userId, amount: record.fundBalance });
   tell(ctx, successor, 'handover_offered', { name: record.treasurerName });
   return presentHandover(ctx, handover);
@@ -61,6 +60,7 @@ async function end(ctx, status, { bySuccessor }) {
   if (waiting?.handover.id !== id) refuse('handover_ended');
   const patch = { status, answeredOn: ctx.today };
   await ctx.store.handovers.update({ id }, patch);
+  ctx.change({ handoverId: null });
   return { ...waiting, handover: presentHandover(ctx, { ...waiting.handover, ...patch }) };
 }
 

@@ -1,11 +1,20 @@
-import { FIRST_DAY, receiptNumber } from '@sullam/ledger';
-import { range } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
-/** The counter gives all of the last receipt's number but its year. Null if none was issued. */
-export async function lastReceiptNo({ store, building, today }) {
-  const receiptNo = range(parseInt(FIRST_DAY), parseInt(today) + 1).map((year) =>
-    receiptNumber(`${year}-01-01`, building.receiptCount),
+/** The last receipt's number, or null. The counter cannot tell, since a restore skips numbers. */
+export async function lastReceiptNo({ store, building }) {
+  const numbers = async (receiptNo, options) =>
+    (
+      await store.payments.find(
+        { buildingId: building.id, receiptNo },
+        { ...options, fields: ['receiptNo'] },
+      )
+    ).map((row) => row.receiptNo);
+  const [late] = await numbers(
+    { isSet: true },
+    { order: ['receiptNo'], descending: true, limit: 1 },
   );
-  const payment = await store.payments.findOne({ buildingId: building.id, receiptNo });
-  return payment?.receiptNo ?? null;
+  if (!late) return null;
+  // As text, 10000 comes before 9999, so that only finds the year.
+  const ofItsYear = await numbers({ gte: late.replace(/\d+$/, '') });
+  return maxBy(ofItsYear, (number) => Number(number.split('-').at(-1)));
 }

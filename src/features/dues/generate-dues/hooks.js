@@ -6,8 +6,10 @@ import {
   duesDrafts,
   feesAskedFor,
   field,
+  isClosedOn,
   firstDuesPeriod,
   monthsOf,
+  openDayFrom,
   overMonths,
   periodOf,
   previewOf,
@@ -64,7 +66,8 @@ export function useDuesForm(units, plans, start) {
   const paths = usePaths();
   const finish = useFinish();
   const { billed, waiting, next } = useBilling();
-  const { dueDay } = useBuilding();
+  const building = useBuilding();
+  const dueDateOf = (month) => openDayFrom(building, dueDateIn(month, building.dueDay));
   const today = useToday();
   const [picked, setPicked] = useState(start.period ?? next.period);
   const [catchUp, setCatchUp] = useState(Boolean(start.through));
@@ -77,7 +80,7 @@ export function useDuesForm(units, plans, start) {
   const opening = useOpeningWarning(cycle);
   const form = useLedgerForm(typedSchema, () => ({
     id: start.id ?? newId(),
-    dueDate: start.dueDate ?? dueDateIn(period, dueDay),
+    dueDate: start.dueDate ?? dueDateOf(period),
   }));
 
   const leavesForLater = Boolean(plan) && period > periodOf(today) && !lasts;
@@ -94,7 +97,9 @@ export function useDuesForm(units, plans, start) {
   const remakesPlan = plan?.madeByRun && plan.from === period && !fees.hasPlanTerms;
   const fromNowOn = differs && Boolean(lasts ?? (remakesPlan && !fees.unitIds));
 
-  const missed = missedCycles(plans, cycle, { billed, today });
+  // A closed month falls due late, and must not take the months after it along.
+  const isClosed = isClosedOn(building, dueDateIn(period, building.dueDay));
+  const missed = isClosed ? [cycle] : missedCycles(plans, cycle, { billed, today });
   const cycles = catchUp && missed.length > 1 ? missed : [cycle];
   const months = cycles.length * cycle.months;
   const total = fees.total * cycles.length;
@@ -131,7 +136,7 @@ export function useDuesForm(units, plans, start) {
     isWaiting: !isOwn && isIn(waiting),
     choosePeriod(chosen) {
       setPicked(chosen);
-      form.setValue('dueDate', dueDateIn(chosen, dueDay));
+      form.setValue('dueDate', dueDateOf(chosen));
       form.clearErrors('dueDate');
     },
     generate: fees.ifComplete(form.submit(generate)),

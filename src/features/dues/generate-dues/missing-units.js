@@ -2,6 +2,7 @@ import {
   dueDateIn,
   duesDrafts,
   feesToJoin,
+  openDayFrom,
   previewOf,
   shareBeforeNewcomers,
   withOwnFees,
@@ -31,7 +32,7 @@ function offersIn(units, cycle, { billed, taken = [], excused = [] }) {
 export function useMissingUnits(units, cycle, month) {
   const paths = usePaths();
   const finish = useFinish();
-  const { dueDay } = useBuilding();
+  const building = useBuilding();
   const { period, months, plan } = cycle;
   const [id] = useState(newId);
   const [typed, setTyped] = useState({});
@@ -41,7 +42,7 @@ export function useMissingUnits(units, cycle, month) {
   const amounts = mapValues(offersIn(units, cycle, month), (offer, unit) => typed[unit] ?? offer);
   const overrides = readable(amounts);
   const added = sum(Object.values(overrides));
-  const dueDate = day ?? month.dueDate ?? dueDateIn(period, dueDay);
+  const dueDate = day ?? openDayFrom(building, month.dueDate ?? dueDateIn(period, building.dueDay));
 
   const usual = feesOf(units, plan);
   const isWhole = (unitId) => !month.billed[unitId] && months === plan.cycleMonths;

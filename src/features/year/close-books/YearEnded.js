@@ -13,11 +13,15 @@ export function YearEnded() {
   const { id, waitingClosing } = useBuilding();
   const year = useYearToClose()?.year;
   const leftOpen = usePreferences((state) => state.yearsLeftOpen);
-  if (useReadOnly() || !year || waitingClosing || leftOpen[id] === year) return null;
+  if (useReadOnly() || !year || waitingClosing || leftOpen?.[id] === year) return null;
   const putOff = () => setPreference('yearsLeftOpen', { ...leftOpen, [id]: year });
   return (
     <Card gap="xs">
-      <Line icon="calendar-lock-outline" title={t('closing.yearEnded', { year })} caption={t('closing.yearEndedHint')} />
+      <Line
+        icon="calendar-lock-outline"
+        title={t('closing.yearEnded', { year })}
+        caption={t('closing.yearEndedHint')}
+      />
       <Columns least={110} gap="sm">
         <Button look="outline" title={t('closing.notNow')} onPress={putOff} />
         <Button look="tinted" title={t('closing.close')} onPress={() => navigate('CloseBooks')} />
