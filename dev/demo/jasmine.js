@@ -2,6 +2,7 @@ import { addDays, addMonths, firstDayOf, periodOf, periodsBetween } from '@sulla
 import { setUpBuilding } from '../harness/building.js';
 import { uploadPhoto } from '../harness/photo.js';
 import { LOGINS } from './logins.js';
+import { pounds } from './pounds.js';
 
 const OWNERS = `أحمد منصور،منى الشريف،كريم عادل،هالة يوسف،سامي حداد،ليلى نصار،عمر الخطيب،نادية فهمي
 يوسف سالم،رانيا حسن،طارق عبد الله،سلمى رشدي،محمود الجمال،دينا مراد،خالد زكي،ليلى نصار
@@ -10,7 +11,6 @@ const OWNERS = `أحمد منصور،منى الشريف،كريم عادل،ه�
 );
 
 const SHOPS = ['محل أ', 'محل ب'];
-const pounds = (amount) => Math.round(amount * 100);
 
 const UNITS = OWNERS.map((ownerName, i) => ({
   label: SHOPS[i - 22] ?? String(i + 1),

@@ -1,3 +1,4 @@
+import { roleCan } from '@sullam/ledger';
 import Constants from 'expo-constants';
 import { useBuilding } from '../entities/building/hooks';
 import { AppearanceCard } from '../features/account/set-appearance/AppearanceCard';
@@ -10,7 +11,7 @@ import { Button, Caption, LinksCard, Page, Screen } from '../shared/ui';
 
 function buildingLinks(
   { t, day },
-  { subscriptionStatus, trialDaysLeft: count, subscriptionExpiresAt: ends },
+  { role, subscriptionStatus, trialDaysLeft: count, subscriptionExpiresAt: ends },
 ) {
   return [
     { opens: 'BuildingDetails', icon: 'office-building-cog-outline', title: t('building.details') },
@@ -22,6 +23,12 @@ function buildingLinks(
       title: t('members.andInvites'),
     },
     { opens: 'Activity', icon: 'history', tone: 'purple', title: t('activity.title') },
+    roleCan(role, 'readBooks') && {
+      opens: 'Handover',
+      icon: 'account-switch-outline',
+      tone: 'green',
+      title: t(roleCan(role, 'manageMembers') ? 'handover.title' : 'handover.record'),
+    },
     {
       opens: 'Subscription',
       icon: 'star-outline',

@@ -16,6 +16,7 @@ export const paths = {
   verifyReceipt: '/receipts/verify',
   verifyClearance: '/clearances/verify',
   buildings: '/buildings',
+  portfolio: '/portfolio',
 };
 
 /** The paths under one building. */
@@ -59,6 +60,10 @@ export function pathsIn({ id }) {
     collections: under('collections'),
     reports: under('reports'),
     households: under('households'),
+    meetings: under('meetings'),
+    budgets: under('budgets'),
+    closings: under('closings'),
+    handovers: under('handovers'),
     members: under('members'),
     invites: under('invites'),
     visibility: under('visibility'),

@@ -1,5 +1,6 @@
 import {
   amountParts,
+  arabicMonthsOf,
   firstDayOf,
   lastMonthOf,
   monthsBetween,
@@ -12,9 +13,9 @@ import { format as formatDate } from 'date-fns/format';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize, pick } from 'es-toolkit';
+import { hijriOf } from './hijri';
 
-const DATE_LOCALES = { ar, en: enGB };
 const ISOLATED_OR_DIGITS = /[\u2066\u2068][^\u2069]*\u2069|(\d+)/g;
 
 /** Drawn smaller wherever they stand, since «٫» and «٬» look alike. */
@@ -31,9 +32,12 @@ function numberFormats({ digits, arabicDigits, t, language }, { currency, decima
   const grouped = (whole) => digits(whole.replace(/\B(?=(\d{3})+$)/g, group));
   const symbol = currency && t(`names.symbol.${currency}`, { defaultValue: currency });
 
-  function parts(value) {
+  function parts(value, padded) {
     const { whole, fraction } = amountParts(value, decimals);
-    return { whole: grouped(whole), fraction: Number(fraction) ? mark + digits(fraction) : '' };
+    return {
+      whole: grouped(whole),
+      fraction: Number(fraction) || padded ? mark + digits(fraction) : '',
+    };
   }
   const amount = (value) => Object.values(parts(value)).join('');
   const unsigned = (value) =>
@@ -58,9 +62,11 @@ function numberFormats({ digits, arabicDigits, t, language }, { currency, decima
   };
 }
 
-function dateFormats({ digits, t, list, language, year }) {
-  const show = (date, pattern) =>
-    digits(formatDate(date, pattern, { locale: DATE_LOCALES[language] }));
+const arabicWith = (months) => ({ ...ar, localize: { ...ar.localize, month: (i) => months[i] } });
+
+function dateFormats({ digits, t, list, language, year }, calendar) {
+  const locale = language === 'ar' ? arabicWith(arabicMonthsOf(calendar)) : enGB;
+  const show = (date, pattern) => digits(formatDate(date, pattern, { locale }));
   const date = (day, pattern) => show(parseISO(day), pattern);
   // The year is left out only when it is this one.
   const dated = (day, pattern) => date(day, day.startsWith(year) ? pattern : `${pattern} y`);
@@ -76,14 +82,32 @@ function dateFormats({ digits, t, list, language, year }) {
     const from = first.slice(0, 4) === last.slice(0, 4) ? monthName(first) : name(first);
     return first === last ? name(first) : t('common.range', { from, to: name(last) });
   };
+  function hijri(day) {
+    const on = hijriOf(day);
+    return t('calendar.hijri', {
+      day: on.day,
+      month: t(`calendar.hijriMonth.${on.month}`),
+      year: on.year,
+    });
+  }
+  /** A day as receipts and letters give it. */
+  function formalDay(day) {
+    const full = date(day, 'd MMMM y');
+    return calendar.showsHijri ? t('calendar.both', { day: full, hijri: hijri(day) }) : full;
+  }
   return {
     date,
+    hijri,
+    formalDay,
     month,
     monthName,
     cycle: cycleBy(month),
     cycleName: cycleBy(monthName),
     day: (day) => dated(day, 'd MMMM'),
-    shortMonth: (period) => date(firstDayOf(period), language === 'ar' ? 'LLLL' : 'LLL'),
+    shortMonth: (period) =>
+      digits(
+        date(firstDayOf(period), 'LLL').replace(' الأول', '\u00a01').replace(' الثاني', '\u00a02'),
+      ),
     months: (periods) => list(periodRuns(periods).flatMap(run)),
     hour: (hour) => show(new Date(2000, 0, 1, hour), language === 'ar' ? 'h:mm a' : 'HH:mm'),
     moment: (instant) =>
@@ -93,7 +117,7 @@ function dateFormats({ digits, t, list, language, year }) {
 
 /**
  * Everything that turns a value into words, for one language, digit system and currency.
- * `year` is the one that dates may leave out; a document gives none.
+ * `year` is the one that dates may leave out; a document gives none. `calendar` is the building's.
  */
 export function createFormat(options) {
   const { translate, language, arabicDigits, building, year } = options;
@@ -113,7 +137,7 @@ export function createFormat(options) {
         });
   const base = { language, arabicDigits, year, digits, t, list };
   const numbers = numberFormats(base, building ?? {});
-  const dates = dateFormats(base);
+  const dates = dateFormats(base, options.calendar ?? {});
 
   // "C4" is a code, and keeps its digits.
   const label = (value) => text(/[a-z]/i.test(value) ? value : digits(toLatinDigits(value)));
@@ -128,7 +152,7 @@ export function createFormat(options) {
       ...details,
       day: details.day && dates.day(details.day),
       label: details.label && label(details.label),
-      amount: details.amount === undefined ? undefined : numbers.money(details.amount),
+      ...mapValues(pick(details, ['amount', 'before', 'after']), (amount) => numbers.money(amount)),
     });
   }
 

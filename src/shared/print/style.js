@@ -35,6 +35,10 @@ td { ${cellRule(TEXT)}; border-bottom: 0.25mm solid ${border} }
 thead td { background: ${well}; font-weight: 700 }
 .total td { background: ${tint}; font-weight: 700 }
 .end { text-align: end }
+td.end { text-align: right; font-variant-numeric: tabular-nums }
+td.part { padding-inline-start: 6mm }
+.signatures { display: flex; gap: 10mm; padding-top: 15mm }
+.signatures div { flex: 1; padding-top: 1mm; border-top: 0.3mm solid ${muted} }
 .center { text-align: center }
 .muted { color: ${muted} }
 ${Object.entries(tones).map(toneRule).join('\n')}

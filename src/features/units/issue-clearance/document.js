@@ -15,7 +15,7 @@ export const statementWords = (f, { unitLabel, buildingName, issuedOn }) =>
   f.t('units.clearance.statement', {
     unit: f.unit(unitLabel),
     building: f.text(buildingName),
-    day: f.date(issuedOn, 'd MMMM y'),
+    day: f.formalDay(issuedOn),
   });
 
 function paragraphsOf(f, letter) {
