@@ -24,9 +24,13 @@ export const figures = (items) => (width) => {
   return whole(11 + 7 * lines, markup`<div class="figures">${cards}</div>`)();
 };
 
-const asCells = (values) => values.map((cell) => (typeof cell === 'string' ? { text: cell } : cell));
+const asCells = (values) =>
+  values.map((cell) => (typeof cell === 'string' ? { text: cell } : cell));
 
-/** A column is `{ title, width, align }`, in percent. A cell is text, or `{ text | html, tone }`. */
+/**
+ * A column is `{ title, width, align }`, in percent. Amounts align by their `end`, which is the right in
+ * Arabic too; `far` is for text. A cell is text, or `{ text | html, tone }`.
+ */
 export const table =
   ({ title, columns, rows, totals = [], empty, dense }) =>
   (width) => {

@@ -34,7 +34,7 @@ td { ${cellRule(TEXT)}; border-bottom: 0.25mm solid ${border} }
 .dense td { ${cellRule(DENSE_TEXT)}; border: 0.25mm solid ${outline} }
 thead td { background: ${well}; font-weight: 700 }
 .total td { background: ${tint}; font-weight: 700 }
-.end { text-align: end }
+.end, .far { text-align: end }
 td.end { text-align: right; font-variant-numeric: tabular-nums }
 td.part { padding-inline-start: 6mm }
 .signatures { display: flex; gap: 10mm; padding-top: 15mm }
@@ -51,12 +51,10 @@ ${Object.entries(tones).map(toneRule).join('\n')}
 .chart div { flex: 1 }
 .chart p { display: flex; align-items: flex-end; justify-content: center; gap: 0.8mm; height: 28mm; border-bottom: 0.25mm solid ${outline} }
 .chart i { width: 4mm; border-radius: 1mm 1mm 0 0 }
-.letter, .signatures { display: flex; gap: 10mm }
-.letter div, .signatures div { flex: 1 }
+.letter { display: flex; gap: 10mm }
+.letter div { flex: 1 }
 .letter h2 { padding: 4mm 0 2mm; font-size: 4.8mm; color: ${primary} }
 .letter p { padding-bottom: 2mm; font-size: ${LETTER_TEXT.size}mm; line-height: ${LETTER_TEXT.line}mm }
-.signatures div { margin: 18mm 0 3mm; padding-top: 1mm; border-top: 0.3mm solid ${muted} }
-.signatures b { display: block }
 .ticket { display: flex; align-items: center; gap: 5mm; padding: 5mm; border: 0.3mm dashed ${muted}; border-radius: 3mm }
 .pair .ticket { width: calc(50% - 1.5mm) }
 .ticket > div { flex: 1 }

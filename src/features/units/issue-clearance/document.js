@@ -5,9 +5,9 @@ import { figures, table, whole } from '../../../shared/print/blocks';
 import { qrCode } from '../../../shared/print/drawings';
 import { markup } from '../../../shared/print/html';
 import { LETTER_TEXT, linesOf } from '../../../shared/print/measure';
+import { signatures } from '../../../shared/print/signatures';
 
 const TICKET_HEIGHT = 48;
-const SIGNATURES_HEIGHT = 34;
 const HEADING_HEIGHT = 14;
 const GUTTER = 5;
 
@@ -58,9 +58,9 @@ function notDueTable([f, other], both, notDue) {
     title: both('ledger.billedNotDue'),
     columns: [
       { width: 33 },
-      { width: 17, align: 'end' },
+      { width: 17, align: 'far' },
       { width: 17 },
-      { width: 33, align: 'end' },
+      { width: 33, align: 'far' },
     ],
     rows: notDue.map((debt) => row((one) => words(one, debt), debt.left)),
     totals: [row((one) => one.t('common.total'), sumOf(notDue, leftOf))],
@@ -91,10 +91,10 @@ export const clearanceDocument =
           ]),
         wording(formats, letter),
         letter.notDue.length > 0 && notDueTable(formats, both, letter.notDue),
-        whole(
-          SIGNATURES_HEIGHT,
-          markup`<div class="signatures"><div><span class="muted">${both('units.clearance.signature')}</span><b>${f.text(letter.issuedBy)}</b></div><div class="muted">${both('units.clearance.stamp')}</div></div>`,
-        ),
+        signatures([
+          [both('units.clearance.signature'), f.text(letter.issuedBy)],
+          [both('units.clearance.stamp')],
+        ]),
         whole(
           TICKET_HEIGHT,
           markup`<div class="ticket">${number}${await qrCode(letter.verifyUrl)}</div>`,
