@@ -1,5 +1,9 @@
 const { version } = require('./package.json');
 
+// The stores refuse an upload that does not raise it. It is also the runtime version, so an update,
+// or its rollback, reaches only the build that it was made for.
+const BUILD = 2;
+
 const BLUE = '#0369a1';
 const APP_ID = 'app.sullam.accounts';
 const permissions = require('./src/assets/native/en.json').ios;
@@ -28,8 +32,7 @@ module.exports = ({ projectRoot }) => {
     slug: 'sullam',
     scheme: 'sullam',
     version,
-    // Raise it when native code changes: an update reaches only builds with the same one.
-    runtimeVersion: '1',
+    runtimeVersion: String(BUILD),
     updates: server && certificate ? signedUpdates() : { enabled: false },
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -38,6 +41,7 @@ module.exports = ({ projectRoot }) => {
     locales: { ar: './src/assets/native/ar.json', en: './src/assets/native/en.json' },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(BUILD),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
@@ -45,6 +49,9 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: APP_ID,
+      versionCode: BUILD,
+      // Expo's template asks for it, for React Native's debugging overlay.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: './src/assets/mark.png',
         monochromeImage: './src/assets/mark.png',

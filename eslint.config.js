@@ -62,6 +62,24 @@ const restrict = (files, ignores, ...bans) => ({
   rules: { 'no-restricted-syntax': ['error', noBuildBranch, ...bans] },
 });
 
+const message = 'Hermes lacks it, so it would fail on a phone.';
+const NOT_IN_HERMES = [
+  ...[
+    'RelativeTimeFormat',
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'Segmenter',
+    'DurationFormat',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+].map((api) => ({ ...api, message }));
+
 module.exports = [
   { ignores: ['**/dist', '**/.expo', 'e2e/.*', 'dev/.data'] },
   ...expo,
@@ -81,6 +99,14 @@ module.exports = [
     files: SHIPPED,
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: walls }] },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**', 'packages/**'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-globals': ['error', { name: 'crypto', message }],
+    },
   },
   restrict(['index.js', 'App.js', 'src/**'], ['src/shared/theme/**'], ...appBans, noColour),
   restrict(

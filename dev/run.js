@@ -79,6 +79,7 @@ try {
 Sullam
   In a browser:  http://localhost:${appPort}
   On a phone:    join this Wi-Fi, open Expo Go (SDK 57), and scan the QR code below
+                 Android: get it at expo.dev/go. The App Store's does not run this SDK.
   API:           http://localhost:${port}
   Test logins:   ${Object.values(LOGINS)
     .map(({ email }) => email)

@@ -56,6 +56,7 @@ test('a release build needs the address of its server', () => {
 
 test('a published export is served signed, once, to its own runtime, and can be taken back', async () => {
   const { visitor } = await site.start();
+  const { runtimeVersion } = JSON.parse(readFileSync(`${folder}/app.json`));
   const keyFile = `${site.env.FILES_DIR}/key.pem`;
   writeFileSync(keyFile, privateKey.export({ type: 'pkcs1', format: 'pem' }));
 
@@ -63,7 +64,7 @@ test('a published export is served signed, once, to its own runtime, and can be 
     const answer = await visitor.call('GET', '/updates/manifest', undefined, {
       'expo-protocol-version': '1',
       'expo-platform': 'ios',
-      'expo-runtime-version': '1',
+      'expo-runtime-version': runtimeVersion,
       ...headers,
     });
     assert.deepEqual(
@@ -98,17 +99,19 @@ test('a published export is served signed, once, to its own runtime, and can be 
     }
   }
   assert.equal(await check({ 'expo-current-update-id': first.id.toUpperCase() }), null);
-  assert.equal(await check({ 'expo-runtime-version': '2' }), null);
+  const nextBuild = { 'expo-runtime-version': String(Number(runtimeVersion) + 1) };
+  assert.equal(await check(nextBuild), null);
 
   await site.admin('publish', folder, keyFile);
   const second = await check();
-  await site.admin('roll-back', '1', keyFile);
+  await site.admin('roll-back', runtimeVersion, keyFile);
+  assert.equal(await check(nextBuild), null);
   const again = await check({ 'expo-current-update-id': second.id });
   assert.deepEqual(
     [again.launchAsset, again.createdAt > second.createdAt],
     [first.launchAsset, true],
   );
-  await site.admin('roll-back', '1', keyFile);
+  await site.admin('roll-back', runtimeVersion, keyFile);
   assert.deepEqual(
     [(await check()).name, (await check()).type],
     ['directive', 'rollBackToEmbedded'],

@@ -101,7 +101,7 @@ export const COMMANDS = {
     run: async (parts, folder, key) => publishUpdate(parts, folder, await readFile(key)),
   },
   'roll-back': {
-    usage: '<runtime-version> <private-key.pem>',
+    usage: '<build> <private-key.pem>',
     run: async (parts, version, key) => rollBackUpdate(parts, version, await readFile(key)),
   },
 };
