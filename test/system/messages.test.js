@@ -55,12 +55,34 @@ test("a mail is dropped for a mailbox that does not exist, and kept for the rela
   assert.deepEqual([await stored(), reached()], [2, [emails[3]]]);
 });
 
+test('a sign-in code that the relay refuses or sits on is reported, and the next one signs in', async (t) => {
+  const site = await siteFor(t);
+  const { visitor } = await site.start();
+  const identifier = 'hala@example.com';
+  const ask = () => visitor.refusal('POST', '/auth/request', { identifier });
+
+  site.smtp.refusals = { [identifier]: [550, '5.7.1 Relaying denied'] };
+  assert.equal(await ask(), '503 delivery_failed');
+
+  Object.assign(site.smtp, { refusals: {}, hangs: true, connections: 0 });
+  const waiting = ask();
+  await until(() => site.smtp.connections > 0);
+  assert.equal((await visitor.call('GET', '/health')).status, 200);
+  assert.deepEqual([await waiting, site.sent], ['503 delivery_failed', []]);
+
+  site.smtp.hangs = false;
+  await visitor.post('/auth/request', { identifier });
+  const { user } = await visitor.post('/auth/verify', { identifier, code: codeIn(site.sent[0]) });
+  assert.deepEqual([user.email, site.sent.length], [identifier, 1]);
+});
+
+/** Asks for a code through a gateway that answers with `status`, or with none never answers. */
 async function gatewayFor(t, status, settingsFor) {
   const posted = [];
   const gateway = createServer(async (req, res) => {
     if (req.method === 'POST')
       posted.push({ ...(await json(req)), from: req.headers.authorization });
-    res.writeHead(req.method === 'POST' ? status : 200, { Location: '/moved' }).end();
+    if (status) res.writeHead(req.method === 'POST' ? status : 200, { Location: '/moved' }).end();
   });
   const server = await (
     await siteFor(t)
@@ -96,3 +118,18 @@ test("a gateway's redirect is no delivery, and its password goes in a header and
   assert.match(server.output(), /answered 301/);
   assert.doesNotMatch(server.output(), /s3cret/);
 });
+
+for (const [what, status, cause] of [
+  ['refuses', 402, /answered 402/],
+  ['hangs', null, /did not answer/],
+]) {
+  test(`a gateway that ${what} is reported, and neither the phone nor the code is logged`, async (t) => {
+    const { server, posted, answer } = await gatewayFor(t, status, (host) => ({
+      SMS_GATEWAY_URL: `http://${host}`,
+    }));
+    assert.deepEqual([answer, posted.length], ['503 delivery_failed', 1]);
+    await server.stop();
+    assert.match(server.output(), cause);
+    assert.doesNotMatch(server.output(), new RegExp(`1000000001|\\b${codeIn(posted[0])}\\b`));
+  });
+}
