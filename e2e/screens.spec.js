@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { seedDemo } from '../dev/demo/index.js';
+import { flawsOnScreen } from './support/flaws.js';
 import { expect, test } from './support/test.js';
 import { tourOf, wordsIn } from './support/tour.js';
 
@@ -34,32 +35,6 @@ async function typeSlips(page) {
   for (let place = 0; place < Math.min(6, await fields.count()); place += 1) {
     for (const slip of SLIPS) await fields.nth(place).fill(slip);
   }
-}
-
-/** Runs in the page: what is too small to tap, runs off the side, or is a missing translation. */
-function flawsOnScreen() {
-  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
-  const all = (selector) => [...document.querySelectorAll(selector)].filter(isShown);
-  const box = (element) => element.getBoundingClientRect();
-  const texts = all('#root [dir]').filter(
-    (element) => element.firstChild?.nodeType === Node.TEXT_NODE,
-  );
-  const named = (flaw) => (element) => `${flaw}: ${element.ariaLabel ?? element.textContent}`;
-  return [
-    ...all('button, select, [role=radio], [role=tab], [role=checkbox]')
-      .filter((one) => Math.min(box(one).width, box(one).height) < 43.5)
-      .map(named('small')),
-    ...texts
-      .filter(
-        (one) =>
-          !one.closest('[role=radiogroup]') &&
-          (box(one).left < -1 || box(one).right > innerWidth + 1),
-      )
-      .map(named('cut off')),
-    ...texts
-      .filter((one) => /^[a-z]+[A-Za-z]*\.[a-z][\w.]+$|\{\{|undefined|NaN/.test(one.textContent))
-      .map(named('untranslated')),
-  ];
 }
 
 for (const [language, theme, width] of LOOKS) {

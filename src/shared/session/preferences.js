@@ -9,6 +9,7 @@ export const usePreferences = create(
       language: 'ar',
       digits: 'device',
       theme: 'system',
+      textSize: 'normal',
       unitsView: 'list',
       setUpBuildingIds: [],
       cashAccounts: {},

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
 import { useFormat } from '../i18n';
 import { usePreferences } from '../session/preferences';
-import { ColorsContext } from './index';
+import { ChosenScaleContext, ColorsContext, TEXT_SIZES } from './index';
 import { COLUMN_WIDTH, dark, fonts, light } from './tokens';
 
 function paperThemeOf(colors) {
@@ -28,6 +28,7 @@ function paperThemeOf(colors) {
 export function LookProvider({ children }) {
   const system = useColorScheme();
   const chosen = usePreferences((state) => state.theme);
+  const scale = usePreferences((state) => TEXT_SIZES[state.textSize] ?? 1);
   const { direction } = useFormat();
   const colors = (chosen === 'system' ? system : chosen) === 'dark' ? dark : light;
   const paperTheme = useMemo(() => paperThemeOf(colors), [colors]);
@@ -42,7 +43,9 @@ export function LookProvider({ children }) {
         ]}
       >
         <View style={[styles.column, { backgroundColor: colors.page }]}>
-          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <ChosenScaleContext value={scale}>
+            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          </ChosenScaleContext>
         </View>
       </View>
     </ColorsContext>

@@ -9,10 +9,17 @@ export const ColorsContext = createContext(light);
 
 export const useColors = () => use(ColorsContext);
 
+export const TEXT_SIZES = { normal: 1, large: 1.2, largest: 1.45 };
 export const LARGEST_TEXT = 2;
 
-/** How much the reader's system enlarges text, as far as the app follows it. */
-export const useTextScale = () => Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+export const ChosenScaleContext = createContext(1);
+
+/** How much the text size chosen in Settings enlarges text. */
+export const useChosenScale = () => use(ChosenScaleContext);
+
+/** How much that and the reader's system enlarge it together, as far as the app follows them. */
+export const useTextScale = () =>
+  Math.min(useWindowDimensions().fontScale * useChosenScale(), LARGEST_TEXT);
 
 /** Makes a hook that gives these styles in the current colours, built once for each scheme. */
 export function themed(build) {

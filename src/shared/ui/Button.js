@@ -80,5 +80,5 @@ const useStyles = themed((colors) => ({
   confirm: { backgroundColor: colors.tones.green.fill },
   onBanner: { backgroundColor: colors.paper },
   iconButton: { alignItems: 'center' },
-  badge: { position: 'absolute', top: 2, end: 2, fontFamily: fonts.semibold, fontSize: 11 },
+  badge: { position: 'absolute', top: 2, end: 2, fontFamily: fonts.semibold, fontSize: 12 },
 }));

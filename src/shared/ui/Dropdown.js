@@ -1,34 +1,46 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform } from 'react-native';
-import { fonts, radius, space, themed, useColors } from '../theme';
+import { Platform, View } from 'react-native';
+import { fonts, radius, space, themed, useChosenScale, useColors } from '../theme';
 import { Labelled } from './Field';
+import { Icon } from './Icon';
 
 /** The platform's own picker, for a short list of `{ value, title }`. */
 export function Dropdown({ label, hint, options, value, onChange }) {
   const styles = useStyles();
+  const size = { fontSize: 15 * useChosenScale() };
   return (
     <Labelled label={label} hint={hint}>
-      <Picker
-        aria-label={label}
-        selectedValue={value}
-        onValueChange={(chosen) => onChange(chosen)}
-        dropdownIconColor={useColors().muted}
-        style={styles.picker}
-        itemStyle={styles.wheel}
-      >
-        {options.map((option) => (
-          <Picker.Item key={option.value} value={option.value} label={option.title} />
-        ))}
-      </Picker>
+      <View>
+        <Picker
+          aria-label={label}
+          selectedValue={value}
+          onValueChange={(chosen) => onChange(chosen)}
+          dropdownIconColor={useColors().muted}
+          style={[styles.picker, size]}
+          itemStyle={[styles.wheel, size]}
+        >
+          {options.map((option) => (
+            <Picker.Item key={option.value} value={option.value} label={option.title} />
+          ))}
+        </Picker>
+        {Platform.OS === 'web' && (
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" size={20} tone="muted" />
+          </View>
+        )}
+      </View>
     </Labelled>
   );
 }
 
 const useStyles = themed((colors) => {
-  const text = { fontFamily: fonts.regular, fontSize: 15, color: colors.text };
+  const text = { fontFamily: fonts.regular, color: colors.text };
   const box = {
+    appearance: 'none',
     height: 48,
-    paddingHorizontal: space.sm,
+    paddingStart: space.md,
+    paddingEnd: 36,
+    textOverflow: 'ellipsis',
     borderWidth: 1,
     borderRadius: radius.md,
     borderColor: colors.outline,
@@ -36,5 +48,6 @@ const useStyles = themed((colors) => {
   return {
     picker: { ...text, backgroundColor: colors.card, ...Platform.select({ web: box }) },
     wheel: { ...text, height: 110 },
+    arrow: { position: 'absolute', top: 14, end: space.md, pointerEvents: 'none' },
   };
 });

@@ -1,10 +1,23 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useFormat } from '../i18n';
-import { TOUCH, fonts, radius, space, themed, useColors } from '../theme';
+import {
+  LARGEST_TEXT,
+  TOUCH,
+  fonts,
+  radius,
+  space,
+  styleBy,
+  themed,
+  useChosenScale,
+  useColors,
+} from '../theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Caption, Text } from './Text';
+
+const FONT_SIZES = { large: 24, code: 26 };
+const sized = styleBy('fontSize');
 
 /** A label above a control, and its error or hint below it. */
 export function Labelled({ label, error, hint, children }) {
@@ -49,7 +62,8 @@ export function Input({
   ...props
 }) {
   const styles = useStyles();
-  const { direction } = useFormat();
+  const { t, direction } = useFormat();
+  const scale = useChosenScale();
   const [focused, setFocused] = useState(false);
   const focus = (on) => {
     setFocused(on);
@@ -74,9 +88,17 @@ export function Input({
         onFocus={() => focus(true)}
         onBlur={() => focus(false)}
         placeholderTextColor={useColors().muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_TEXT / scale}
+        // The iPhone's number pads have no return key. With this they get a button that closes them.
+        inputAccessoryViewButtonLabel={t('common.done')}
         {...props}
-        style={[styles.input, styles[direction], styles[size], props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          styles[direction],
+          styles[size],
+          sized(FONT_SIZES[size] ?? 16 * scale),
+          props.multiline && styles.multiline,
+        ]}
       />
       {suffix ? <Caption style={styles.suffix}>{suffix}</Caption> : null}
     </View>
@@ -158,7 +180,6 @@ const useStyles = themed((colors) => ({
     minHeight: TOUCH,
     padding: 0,
     fontFamily: fonts.regular,
-    fontSize: 16,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
@@ -166,12 +187,11 @@ const useStyles = themed((colors) => ({
   // Unlike Text, an input's alignment is not mirrored by the phone.
   rtl: { textAlign: 'right' },
   ltr: { textAlign: 'left' },
-  large: { minHeight: 56, fontFamily: fonts.bold, fontSize: 24 },
+  large: { minHeight: 56, fontFamily: fonts.bold },
   compact: { fontFamily: fonts.semibold, textAlign: 'center' },
   code: {
     minHeight: 62,
     fontFamily: fonts.bold,
-    fontSize: 26,
     textAlign: 'center',
     letterSpacing: 8,
   },

@@ -1,28 +1,52 @@
+import { mapValues, memoize } from 'es-toolkit';
 import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../i18n';
 import { ARABIC_DECIMALS } from '../i18n/format';
-import { LARGEST_TEXT, fonts, inkOf, styleBy, useColors } from '../theme';
+import { ownDirectionOf } from '../i18n/reading-order';
+import { LARGEST_TEXT, fonts, inkOf, styleBy, useChosenScale, useColors } from '../theme';
 
 const inked = styleBy('color');
 
-/** The size of decimals and currency marks in each variant. */
-export const SMALLER = {
-  display: 18,
-  title: 14,
-  heading: 12,
-  body: 12,
-  strong: 12,
-  label: 11,
-  caption: 10,
-  small: 9.5,
+const type = (size, line, smaller, weight) => ({ size, line, smaller, weight });
+
+// `smaller` is for decimals and currency marks. Nothing is under 12 points.
+const TYPES = {
+  display: type(34, 50, 18, 'bold'),
+  title: type(20, 30, 14, 'bold'),
+  heading: type(16, 24, 12, 'semibold'),
+  body: type(15, 23, 12, 'regular'),
+  strong: type(15, 23, 12, 'semibold'),
+  label: type(14, 21, 12, 'semibold'),
+  caption: type(13, 20, 12, 'regular'),
+  small: type(12, 18, 12, 'regular'),
 };
+
+export const SMALLER = mapValues(TYPES, ({ smaller }) => smaller);
+
+const typesAt = memoize((scale) =>
+  mapValues(TYPES, ({ size, line, smaller, weight }) =>
+    StyleSheet.create({
+      text: {
+        fontSize: size * scale,
+        lineHeight: Math.round(line * scale),
+        fontFamily: fonts[weight],
+      },
+      smaller: { fontSize: smaller * scale },
+    }),
+  ),
+);
 
 // Text that is already large grows less, as the systems' own titles do.
 const LARGEST = { display: 1.2, title: 1.4 };
 
-function withSmallDecimals(content, variant) {
+/** A variant's `text` and `smaller` styles at the chosen size, and the `room` left for the system's. */
+export function useType(variant, largest = LARGEST[variant] ?? LARGEST_TEXT) {
+  const scale = Math.min(useChosenScale(), largest);
+  return { ...typesAt(scale)[variant], room: largest / scale };
+}
+
+function withSmallDecimals(content, small) {
   if (typeof content !== 'string' || !content.includes('٫')) return content;
-  const small = { fontSize: SMALLER[variant] };
   return content.split(ARABIC_DECIMALS).map((part, index) =>
     index % 2 ? (
       <NativeText key={index} style={small}>
@@ -34,6 +58,12 @@ function withSmallDecimals(content, variant) {
   );
 }
 
+// A browser aligns text by its own direction, and a phone by the screen's.
+const AGAINST_THE_PAGE = Platform.select({
+  web: { start: 'end', end: 'start', center: 'center' },
+  default: { start: 'start', end: 'end', center: 'center' },
+});
+
 export function Text({
   children,
   variant = 'body',
@@ -43,30 +73,34 @@ export function Text({
   lines,
   struck,
   grow,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
   const { direction } = useFormat();
   const color = inkOf(useColors(), tone);
+  const { text, smaller, room } = useType(variant, maxFontSizeMultiplier);
+  // A line is cut where it ends, which for a name in the other script would be its beginning.
+  const reads = (lines === 1 && ownDirectionOf(children)) || direction;
   return (
     <NativeText
-      dir={direction}
+      dir={reads}
       numberOfLines={lines}
-      maxFontSizeMultiplier={LARGEST[variant] ?? LARGEST_TEXT}
+      maxFontSizeMultiplier={room}
       {...props}
       style={[
         styles.base,
-        styles[variant],
+        text,
         styles[weight],
-        styles[align],
-        styles[direction],
+        styles[reads === direction ? align : AGAINST_THE_PAGE[align]],
+        styles[reads],
         struck && styles.struck,
         grow && styles.grow,
         inked(color),
         style,
       ]}
     >
-      {withSmallDecimals(children, variant)}
+      {withSmallDecimals(children, smaller)}
     </NativeText>
   );
 }
@@ -77,22 +111,8 @@ export const Heading = (props) => (
   <Text variant="heading" role="heading" aria-level={2} {...props} />
 );
 
-const type = (fontSize, lineHeight, weight) => ({
-  fontSize,
-  lineHeight,
-  fontFamily: fonts[weight],
-});
-
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
-  display: type(34, 50, 'bold'),
-  title: type(20, 30, 'bold'),
-  heading: type(16, 24, 'semibold'),
-  body: type(15, 23, 'regular'),
-  strong: type(15, 23, 'semibold'),
-  label: type(14, 21, 'semibold'),
-  caption: type(13, 20, 'regular'),
-  small: type(12, 18, 'regular'),
   regular: { fontFamily: fonts.regular },
   semibold: { fontFamily: fonts.semibold },
   bold: { fontFamily: fonts.bold },

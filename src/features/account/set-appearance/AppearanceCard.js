@@ -1,11 +1,13 @@
 import { useFormat } from '../../../shared/i18n';
 import { setPreference, usePreferences } from '../../../shared/session/preferences';
+import { TEXT_SIZES } from '../../../shared/theme';
 import { Card, Choices } from '../../../shared/ui';
 
 const OPTIONS = {
   language: ['ar', 'en'],
   digits: ['device', 'arabic', 'latin'],
   theme: ['system', 'light', 'dark'],
+  textSize: Object.keys(TEXT_SIZES),
 };
 
 export function AppearanceCard() {
