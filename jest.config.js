@@ -8,6 +8,7 @@ module.exports = {
   globalSetup: './test/phone/support/start-server.mjs',
   globalTeardown: './test/phone/support/stop-server.mjs',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/phone/support/device.js'],
+  setupFilesAfterEnv: ['./test/phone/support/switch-off.js'],
   transformIgnorePatterns: [
     transformIgnorePatterns[0].replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`),
     ...transformIgnorePatterns.slice(1),

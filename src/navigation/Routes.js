@@ -13,10 +13,12 @@ import { useColors } from '../shared/theme';
 import { PromptHost } from '../shared/ui/PromptHost';
 import { TapShield } from '../shared/ui/TapShield';
 import { ToastHost } from '../shared/ui/ToastHost';
+import { UnderSheets } from '../shared/ui/under-sheets';
 import { OpenDestination } from './OpenDestination';
 import { KeepBuildingCurrent, KeepBuildingsCurrent, KeepUserCurrent } from './keep-current';
 import { linkingFrom } from './linking';
 import { Listener } from './Listener';
+import { ResumeForm } from './ResumeForm';
 import { presentation, sceneLayout } from './scene';
 import { screensFor } from './screens';
 
@@ -47,17 +49,19 @@ export function Routes({ push }) {
       <BuildingContext value={building}>
         <ScreensContext value={screens}>
           <Portal.Host>
-            <Stack.Navigator
-              screenLayout={sceneLayout}
-              screenOptions={{ headerShown: false, presentation }}
-            >
-              {/* Another building, or another role in it, starts from its own dashboard. */}
-              <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
-                {Object.entries(screens).map(([name, component]) => (
-                  <Stack.Screen key={name} name={name} component={component} />
-                ))}
-              </Stack.Group>
-            </Stack.Navigator>
+            <UnderSheets>
+              <Stack.Navigator
+                screenLayout={sceneLayout}
+                screenOptions={{ headerShown: false, presentation }}
+              >
+                {/* Another building, or another role in it, starts from its own dashboard. */}
+                <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
+                  {Object.entries(screens).map(([name, component]) => (
+                    <Stack.Screen key={name} name={name} component={component} />
+                  ))}
+                </Stack.Group>
+              </Stack.Navigator>
+            </UnderSheets>
             <PromptHost />
           </Portal.Host>
         </ScreensContext>
@@ -69,6 +73,7 @@ export function Routes({ push }) {
       {Boolean(user?.displayName) && <OpenDestination building={building} screens={screens} />}
       {Boolean(user?.displayName) && <Listener push={push} />}
       {building && <KeepBuildingCurrent key={building.id} building={saved} />}
+      {building && <ResumeForm screens={screens} />}
     </NavigationContainer>
   );
 }

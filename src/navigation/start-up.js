@@ -15,11 +15,12 @@ import { setOnline, useConnection } from '../shared/api/connection';
 import { forgetAllReads, refreshAll, restoreReads } from '../shared/api/query-client';
 import { flushOutbox, openOutbox } from '../shared/outbox';
 import { sweepPhotos } from '../shared/outbox/sweep-photos';
+import { forgetInterruptedForm } from '../shared/photos/interruption';
 import { tray } from '../shared/push/tray';
 import { restoreSession, useSession } from '../shared/session';
 import { goWhenReady } from '../shared/session/destination';
 import { usePreferences } from '../shared/session/preferences';
-import { forgetSharedFiles } from '../shared/share/file';
+import { forgetCachedFiles } from '../shared/storage/cached-files';
 import { FONT_FILES } from '../shared/theme/font-files';
 import { closePrompt } from '../shared/ui/prompt';
 import { clearToasts } from '../shared/ui/toast';
@@ -68,7 +69,8 @@ const forgetFigures = () =>
   Promise.allSettled(
     [
       forgetAllReads,
-      forgetSharedFiles,
+      forgetCachedFiles,
+      forgetInterruptedForm,
       Image.clearMemoryCache,
       Image.clearDiskCache,
       tray.clear,
@@ -102,7 +104,6 @@ const startUp = once(async () => {
     loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }),
     restoreSaved(),
   ]);
-  followLink(getLinkingURL());
   followSession();
   followDevice();
   Promise.allSettled([followBrowser(), sweepPhotos(), fetchAppUpdate(), endLeftSessions()]);
@@ -113,6 +114,8 @@ export function useStartUp() {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     startUp()
+      // Android can give a running app a new Activity, whose link arrives with no event.
+      .then(() => followLink(getLinkingURL()))
       .then(() => setReady(true))
       .then(hideAsync);
   }, []);

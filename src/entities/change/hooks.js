@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { discardEntry } from '../../shared/outbox';
 import { conflictsOf, editOf, theirValues } from '../../shared/outbox/edits';
+import { useKeptState } from '../../shared/session/kept-state';
 import { useFinish, useLedgerForm } from '../../shared/ui';
 
 /**
@@ -13,7 +14,11 @@ export function useEditForm(schema, shown, entry) {
   const finish = useFinish();
   const [opened] = useState(shown);
   const [conflicts, setConflicts] = useState(entry && conflictsOf(entry));
-  const [saw, setSaw] = useState({ ...opened, ...entry?.body.seen, ...theirValues(conflicts) });
+  const [saw, setSaw] = useKeptState('seen', {
+    ...opened,
+    ...entry?.body.seen,
+    ...theirValues(conflicts),
+  });
   const form = useLedgerForm(schema, {
     ...opened,
     ...pick(entry?.body ?? {}, Object.keys(opened)),

@@ -1,6 +1,7 @@
 import { RuleError, billableUnits, previewOf, splitAmong, sumOf } from '@sullam/ledger';
 import { mapValues, pick, xor } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useKeptState } from '../../shared/session/kept-state';
 
 /** Amounts as they are being typed, with any that cannot be read yet as nothing. */
 export const readable = (amounts) => mapValues(amounts, (amount) => amount || 0);
@@ -25,7 +26,7 @@ export function useChosenUnits(allUnits, start) {
     const named = new Set(ids);
     return units.map(({ id }) => id).filter((id) => !named.has(id));
   };
-  const [state, setState] = useState(() => ({
+  const [state, setState] = useKeptState('chosenUnits', () => ({
     leftOut: start.unitIds ? allBut(start.unitIds) : [],
     groupId: start.groupId,
   }));
@@ -47,7 +48,7 @@ export function useChosenUnits(allUnits, start) {
 /** The live preview of splitting `amount`. Its `request` is what the server is sent. */
 export function useSplit(allUnits, amount, start) {
   const chosen = useChosenUnits(allUnits, start);
-  const [state, setState] = useState({
+  const [state, setState] = useKeptState('split', {
     mode: start.splitMode ?? 'equal',
     customAmounts: start.customAmounts ?? {},
     ownersPay: start.ownersPay,

@@ -1,25 +1,47 @@
-import { useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useFormat } from '../i18n';
+import { forgetRestoredState, keepAs, restoredValue } from '../session/kept-state';
 import { Button, Columns, IconButton, Labelled, Row, Stack } from '../ui';
 import { aheadOfSaving } from '../ui/form';
+import { toastFailure } from '../ui/toast';
 import { DeniedNotice } from './DeniedNotice';
+import { keepingForm } from './interruption';
 import { Photo, UploadProgress } from './Photo';
-import { keepPhoto, takePhoto } from './take-photo';
+import { keepPhoto, takePendingPhoto, takePhoto } from './take-photo';
+
+/** In a form that was reopened after Android ended the app, hands over the photo taken meanwhile. */
+function usePendingPhoto(onPicked) {
+  const deliver = useEffectEvent(onPicked);
+  useEffect(() => {
+    if (restoredValue('awaitsPhoto')) {
+      // The whole form has been drawn by now.
+      forgetRestoredState();
+      aheadOfSaving(takePendingPhoto().then((picked) => deliver(picked))).catch(toastFailure);
+    }
+    return keepAs('awaitsPhoto', () => true);
+  }, []);
+}
 
 /** Its value is the ids of at `most` so many photos. */
 export function PhotosField({ label, error, most, value, onChange }) {
   const { t } = useFormat();
   const [denied, setDenied] = useState(null);
   const [isKeeping, setKeeping] = useState(false);
-  const from = (source) => async () => {
-    const photo = await takePhoto(source);
-    setDenied(photo.denied && source);
-    if (!photo.picked) return;
+  const navigation = use(NavigationContainerRefContext);
+  async function add(picked) {
+    if (!picked) return;
     // One at a time, or the slower would put back a list that lacks the other.
     setKeeping(true);
-    await aheadOfSaving(keepPhoto(photo.picked).then((id) => onChange([...value, id]))).finally(
-      () => setKeeping(false),
+    await aheadOfSaving(keepPhoto(picked).then((id) => onChange([...value, id]))).finally(() =>
+      setKeeping(false),
     );
+  }
+  usePendingPhoto(add);
+  const from = (source) => async () => {
+    const photo = await keepingForm(navigation.getCurrentRoute(), () => takePhoto(source));
+    setDenied(photo.denied && source);
+    await add(photo.picked);
   };
   const thumbnail = (id) => (
     <Stack key={id} gap="none" align="center">

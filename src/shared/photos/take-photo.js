@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -51,6 +52,9 @@ export async function takePhoto(source) {
     throw new Failure({ code: 'not_a_photo' });
   }
 }
+
+/** The photo, if any, that Android delivered after it had ended the app. */
+export const takePendingPhoto = async () => (await getPendingResultAsync())?.assets?.[0];
 
 /** Keeps a picked photo scaled down, and gives its id. */
 export async function keepPhoto(picked) {

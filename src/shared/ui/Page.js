@@ -7,6 +7,7 @@ import { useFormat } from '../i18n';
 import { flushOutbox } from '../outbox';
 import { space, useColors } from '../theme';
 import { Button } from './Button';
+import { useFocusInView } from './keep-focus-in-view';
 import { Stack } from './layout';
 import { ListCell } from './ListCell';
 
@@ -36,6 +37,7 @@ function usePullToRefresh(still) {
 export function Page({ still, top, children }) {
   return (
     <ScrollView
+      {...useFocusInView()}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(still)}

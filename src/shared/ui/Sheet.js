@@ -10,10 +10,12 @@ import { BuildingContext } from '../session/building-context';
 import { radius, space, themed } from '../theme';
 import { IconButton } from './Button';
 import { useDismissKey } from './dismiss-key';
+import { useFocusInView } from './keep-focus-in-view';
 import { Row } from './layout';
 import { raiseShield } from './TapShield';
 import { Heading } from './Text';
 import { toastFailure } from './toast';
+import { useSheetIsCovered } from './under-sheets';
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;
@@ -23,6 +25,8 @@ function Panel({ title, aside, footer, list, onClose, children }) {
   const { t } = useFormat();
   const { top, bottom } = useSafeAreaInsets();
   const dialog = useDismissKey(onClose);
+  const isCovered = useSheetIsCovered();
+  const focusInView = useFocusInView();
   const offset = useSharedValue(RISE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
@@ -52,6 +56,8 @@ function Panel({ title, aside, footer, list, onClose, children }) {
           ref={dialog}
           role="dialog"
           aria-modal
+          aria-hidden={isCovered}
+          onAccessibilityEscape={onClose}
           aria-label={title}
           style={[styles.dialog, { paddingBottom: bottom }]}
         >
@@ -70,7 +76,11 @@ function Panel({ title, aside, footer, list, onClose, children }) {
           {list ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              {...focusInView}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
           )}

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { omit } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormat } from '../i18n';
+import { keepAs, restoredValue } from '../session/kept-state';
 import { toastFailure } from './toast';
 
 const SHORT_FORM = 4;
@@ -21,7 +22,10 @@ export function aheadOfSaving(work) {
 export function useLedgerForm(schema, start) {
   const f = useFormat();
   const [defaultValues] = useState(start);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const keptAs = `form of ${Object.keys(defaultValues)}`;
+  const [restored] = useState(() => restoredValue(keptAs));
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: restored ?? defaultValues });
+  useEffect(() => keepAs(keptAs, form.getValues), [keptAs, form.getValues]);
 
   function showRefusal(failure) {
     const own = Object.entries(failure.fields ?? {}).filter(([name]) => name in defaultValues);
@@ -46,7 +50,7 @@ export function useLedgerForm(schema, start) {
     }, onInvalid)();
   };
 
-  return { ...form, submit, dirty: form.formState.isDirty };
+  return { ...form, submit, dirty: form.formState.isDirty || Boolean(restored) };
 }
 
 /** Draws the field `as`, tied to one value of the form and showing that value's error. */

@@ -38,11 +38,17 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Africa/Cairo' }],
   getLocales: () => [{ regionCode: 'EG' }],
 }));
-jest.mock('expo-linking', () => ({
-  ...mockCalls({ clearInitialURL: undefined, openSettings: undefined }),
-  getLinkingURL: () => null,
-  addEventListener: mockListener(),
-}));
+// The native module holds the last link until it is cleared.
+jest.mock('expo-linking', () => {
+  const intent = { url: null };
+  return {
+    intent,
+    ...mockCalls({ openSettings: undefined }),
+    getLinkingURL: () => intent.url,
+    clearInitialURL: jest.fn(() => void (intent.url = null)),
+    addEventListener: mockListener(),
+  };
+});
 jest.mock('expo-network', () => ({ addNetworkStateListener: mockListener() }));
 jest.mock('expo-print', () =>
   mockCalls({ printAsync: undefined, printToFileAsync: { uri: 'file:///cache/Print/5f1c.pdf' } }),
@@ -58,6 +64,7 @@ jest.mock('expo-image-picker', () => {
   const picked = { assets: [{ uri: 'file:///cache/IMG_1.HEIC', width: 3024, height: 4032 }] };
   return mockCalls({
     requestCameraPermissionsAsync: { granted: true },
+    getPendingResultAsync: null,
     launchCameraAsync: picked,
     launchImageLibraryAsync: picked,
   });

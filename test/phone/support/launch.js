@@ -35,6 +35,14 @@ http.defaults.adapter = async (config) => {
 
 export const push = { register: async () => 'test-phone', onMessage: jest.fn(() => () => {}) };
 
+const draw = () => render(<App billing={noStoreBilling} push={push} />);
+
+/** Every screen and all that it held is gone, and the app is drawn anew from what it has stored. */
+export function relaunch() {
+  screen.unmount();
+  draw();
+}
+
 /** Opens the shipped app as the demo's treasurer. */
 export async function launch(language = 'en') {
   const stored = (state) => JSON.stringify({ version: 1, state });
@@ -42,7 +50,7 @@ export async function launch(language = 'en') {
     ['preferences', stored({ language })],
     ['session', stored({ user: demo.user, building: demo.building })],
   ]);
-  render(<App billing={noStoreBilling} push={push} />);
+  draw();
   await screen.findByText(language === 'en' ? 'Latest expenses' : 'آخر المصروفات');
 }
 

@@ -1,7 +1,8 @@
 import { periodOf, sumOf } from '@sullam/ledger';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { CashAccountField } from '../../../entities/cash/CashAccountField';
 import { useFormat } from '../../../shared/i18n';
+import { restoredValue, useKeptState } from '../../../shared/session/kept-state';
 import { useToday } from '../../../shared/session/today';
 import {
   Bar,
@@ -17,13 +18,13 @@ import {
 } from '../../../shared/ui';
 import { BillLine } from './BillLine';
 import { useBillPaying, useUsualBills } from './hooks';
-import { BillSheet } from './sheets';
+import { BillSheet, PaySheet } from './sheets';
 
 export function Checklist() {
   const { t } = useFormat();
   const thisMonth = periodOf(useToday());
-  const [period, setPeriod] = useState(thisMonth);
-  const [accountId, setAccountId] = useState(null);
+  const [period, setPeriod] = useKeptState('billsMonth', thisMonth);
+  const [accountId, setAccountId] = useKeptState('billsAccount', null);
   const [sheet, show] = useSheet();
   const query = useUsualBills(period);
   const paying = useBillPaying(period, accountId);
@@ -31,6 +32,12 @@ export function Checklist() {
     (bill) => bill.expense || period >= (bill.firstPeriod ?? thisMonth),
   );
   const paid = bills.flatMap(({ expense }) => expense ?? []);
+
+  const interrupted = bills.find(
+    ({ id, expense }) => !expense && id === restoredValue('billToPay'),
+  );
+  const resume = useEffectEvent(() => show(PaySheet, { bill: interrupted, paying }));
+  useEffect(() => void (interrupted?.id && resume()), [interrupted?.id]);
 
   const header = (
     <>

@@ -13,6 +13,7 @@ import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { editOf } from '../../../shared/outbox/edits';
 import { PhotoField } from '../../../shared/photos/PhotoField';
+import { useKeptState } from '../../../shared/session/kept-state';
 import { useToday } from '../../../shared/session/today';
 import {
   AmountField,
@@ -86,6 +87,7 @@ export function BillSheet({ bill, onClose }) {
 /** Pays a bill whose amount differs this month. */
 export function PaySheet({ bill, paying: { advanceOn, pay }, onClose }) {
   const f = useFormat();
+  useKeptState('billToPay', bill.id);
   const form = useLedgerForm(amountSchema, () => ({
     amount: bill.amount ?? null,
     receiptFileId: null,

@@ -1,6 +1,5 @@
 import { expenseChangeSchema, previewOf } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useOverdraftCheck } from '../../../entities/cash/hooks';
@@ -10,6 +9,7 @@ import { changeExpense } from '../../../entities/expense/api';
 import { useSplit } from '../../../entities/split/hooks';
 import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
 import { useFormat } from '../../../shared/i18n';
+import { useKeptState } from '../../../shared/session/kept-state';
 import { Card, SwitchLine } from '../../../shared/ui';
 import { ExpenseFields, expenseValues } from './ExpenseFields';
 import { ArchivedWarning, KeptShares, resharedOf } from './KeptShares';
@@ -36,7 +36,10 @@ export function EditExpenseForm({ expense, units, entry }) {
     ...entry?.body,
     splitMode: splitMode ?? 'equal',
   });
-  const [isReplanned, setReplanned] = useState(!wasSplit || Boolean(entry?.body.unitIds));
+  const [isReplanned, setReplanned] = useKeptState(
+    'isReplanned',
+    !wasSplit || Boolean(entry?.body.unitIds),
+  );
   const [replans, keepsWeights] = [isReplanned, !isReplanned].map((is) => is && Boolean(splitMode));
   const replan = () => setReplanned(true);
 

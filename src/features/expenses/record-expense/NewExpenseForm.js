@@ -1,6 +1,5 @@
 import { expenseSchema } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useOverdraftCheck, useUsualAccounts } from '../../../entities/cash/hooks';
@@ -10,6 +9,7 @@ import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/
 import { DueDayField } from '../../../entities/unit/day-fields';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
+import { useKeptState } from '../../../shared/session/kept-state';
 import { useToday } from '../../../shared/session/today';
 import {
   Bound,
@@ -44,7 +44,7 @@ export function NewExpenseForm({ units, start }) {
     splitMode: 'equal',
     ...start,
   });
-  const [isSplit, setSplit] = useState(Boolean(start.splitMode));
+  const [isSplit, setSplit] = useKeptState('isSplit', Boolean(start.splitMode));
 
   const record = form.submit(async ({ dueDate, ...expense }) => {
     const { cashAccountId, amount } = expense;

@@ -1,10 +1,10 @@
 import { billableUnits } from '@sullam/ledger';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { accountOptions, useOfferedAccounts } from '../../../entities/cash/CashAccountField';
 import { UnitField } from '../../../entities/unit/parts';
 import { useFormat } from '../../../shared/i18n';
+import { useKeptState } from '../../../shared/session/kept-state';
 import { useUser } from '../../../shared/session';
 import { Bound, Button, Choices, TextField } from '../../../shared/ui';
 
@@ -30,7 +30,7 @@ export function PayerFields({ form, units }) {
     name: Object.keys(NOBODY),
   });
   const accounts = useOfferedAccounts(cashAccountId);
-  const [chosen, setChosen] = useState(null);
+  const [chosen, setChosen] = useKeptState('expensePayer', null);
   const payer = cashAccountId ?? chosen ?? (paidByUnitId ? 'unit' : 'person');
 
   function choose(next) {

@@ -54,7 +54,7 @@ export function PaymentForm({ units, start, replaces }) {
             name="unitId"
             as={UnitField}
             units={choices}
-            startOpen={!unitId}
+            startOpen={!form.getValues('unitId')}
             onChange={payment.onUnit}
           />
           {!can('takeMoney') && photo}

@@ -13,7 +13,6 @@ import {
   usualPayerOf,
 } from '@sullam/ledger';
 import { uniqBy } from 'es-toolkit';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { confirmDespiteRefund } from '../../../entities/payment/hooks';
@@ -21,6 +20,7 @@ import { useUnit, useUnitsById } from '../../../entities/unit/hooks';
 import { newId } from '../../../shared/api/new-id';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
+import { useKeptState } from '../../../shared/session/kept-state';
 import { useToday } from '../../../shared/session/today';
 import { useLedgerForm } from '../../../shared/ui';
 import { recordPayment, reissuePayment } from './api';
@@ -65,10 +65,10 @@ export function usePaymentForm(start, { through, replaces } = {}) {
 
   const firstPayer = start.householdId ?? (firstUnit && usualPayerOf(firstUnit));
   // What the payment is for, with the `amount` that was asked for it.
-  const [purpose, setPurpose] = useState(() =>
+  const [purpose, setPurpose] = useKeptState('purpose', () =>
     start.amount ? start : askOf(firstUnit, firstPayer),
   );
-  const [typed, setTyped] = useState(start.isAsked ? null : start.amount);
+  const [typed, setTyped] = useKeptState('typedAmount', start.isAsked ? null : start.amount);
   const schema = replaces ? replacementSchema : takesMoney ? paymentSchema : sentInSchema;
   const form = useLedgerForm(schema, () => ({
     id: newId(),
