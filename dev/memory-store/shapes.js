@@ -53,6 +53,7 @@ export const SHAPES = {
   meterBills: shape('id', 'voidReason'),
   movements: shape(''),
   notifications: shape('id'),
+  openedMessages: shape('buildingId+ref'),
   payments: shape('id', 'receiptNo verifyToken receipt twinId forRepairs', () => ({ used: 0 })),
   purchases: shape('id'),
   rateLimits: shape('key'),

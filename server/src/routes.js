@@ -22,6 +22,7 @@ import { householdRoutes } from './features/households/routes.js';
 import { importRoutes } from './features/imports/routes.js';
 import { incomeRoutes } from './features/incomes/routes.js';
 import { inviteRoutes } from './features/invites/routes.js';
+import { linkRoutes } from './features/links/routes.js';
 import { memberRoutes } from './features/members/routes.js';
 import { meterRoutes } from './features/meters/routes.js';
 import { notebookRoutes } from './features/notebook/routes.js';
@@ -31,6 +32,7 @@ import { receiptRoutes } from './features/receipts/routes.js';
 import { recurringRoutes } from './features/recurring/routes.js';
 import { reminderRoutes } from './features/reminders/routes.js';
 import { reportRoutes } from './features/reports/routes.js';
+import { sendingRoutes } from './features/sending/routes.js';
 import { subscriptionRoutes } from './features/subscription/routes.js';
 import { unitLedgerRoutes } from './features/unit-ledger/routes.js';
 import { unitRoutes } from './features/units/routes.js';
@@ -54,6 +56,7 @@ export const ROUTE_GROUPS = {
   'The year': [...budgetRoutes, ...closingRoutes, ...handoverRoutes],
   'Owners and tenants': [...householdRoutes, ...clearanceRoutes],
   'Members and invites': [...memberRoutes, ...inviteRoutes],
+  'Links and sending': [...linkRoutes, ...sendingRoutes],
   Notifications: [...notificationRoutes, ...reminderRoutes],
   'Signing in and the account': [...authRoutes, ...accountRoutes],
   'The app itself': [...updateRoutes, ...webRoutes],

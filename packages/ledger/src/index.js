@@ -53,4 +53,5 @@ export * from './schemas/membership.js';
 export * from './schemas/notification.js';
 export * from './schemas/recurring.js';
 export * from './schemas/reading.js';
+export * from './schemas/sending.js';
 export * from './schemas/year.js';

@@ -57,6 +57,7 @@ export const REFUSALS = {
   invite_used: [409, 'This code has already been used.'],
   invite_other_role: [409, 'You are already in this building with another role.'],
   invite_seen_as_admin: [409, 'A former admin needs a code made after they stepped down.'],
+  links_off: [409, 'The building has turned links off.'],
   household_fixed: [409, 'This owner or tenant has entries, members or a successor.'],
   unit_not_clear: [409, 'Something that is due is still open.'],
   not_sole_member: [409, 'A building with other members cannot be closed.'],

@@ -34,6 +34,7 @@ export const TABLES = {
   movements: 'movements',
   notifications: 'notifications',
   openCharges: 'open_charges',
+  openedMessages: 'opened_messages',
   payments: 'payments',
   purchases: 'purchases',
   rateLimits: 'rate_limits',

@@ -4,7 +4,7 @@ export const dashboardRoutes = [
   {
     on: 'GET B/dashboard',
     summary:
-      'Gives `{ fundBalance, totalArrears, totalCredit, month, statusCounts, latestExpenses, myUnits, twins }`. A unit that was never billed counts as `unbilled`. `twins` are pairs of payments that may be the same cash.',
+      'Gives `{ fundBalance, fundTrend, totalArrears, totalCredit, month, statusCounts, latestExpenses, myUnits, twins }`. A unit that was never billed counts as `unbilled`. `twins` are pairs of payments that may be the same cash.',
     access: 'member',
     run: showDashboard,
   },

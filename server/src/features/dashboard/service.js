@@ -5,6 +5,7 @@ import { handoverNews } from '../handovers/reading.js';
 import { unsettledTwins } from '../payments/twins.js';
 import { allUnits } from '../units/lookup.js';
 import { ownUnits } from '../units/reading.js';
+import { fundTrend } from './trend.js';
 
 const WITHHELD = {
   totalArrears: null,
@@ -14,7 +15,7 @@ const WITHHELD = {
   statusCounts: null,
 };
 
-async function figuresOf(ctx) {
+export async function figuresOf(ctx) {
   const { viewer } = ctx;
   if (!viewer.can('seeReports')) return WITHHELD;
   const units = await allUnits(ctx, ['id', 'archived', 'standing']);
@@ -37,6 +38,7 @@ export async function showDashboard(ctx) {
   );
   return {
     fundBalance: ctx.viewer.can('seeFund') ? ctx.building.fundBalance : null,
+    fundTrend: await fundTrend(ctx),
     ...figures,
     month: { period: periodOf(ctx.today), expected, collected },
     latestExpenses: latest,

@@ -15,6 +15,7 @@ export const reminderRoutes = [
     summary: 'Notes that a reminder for these units was opened in WhatsApp today.',
     access: 'keepBooks',
     body: openedSchema,
+    whenExpired: true,
     run: noteOpened,
   },
 ];

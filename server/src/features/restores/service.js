@@ -1,6 +1,7 @@
 import { dayIn } from '@sullam/ledger';
 import { LATEST_FIRST } from '../../shared/paging.js';
 import { inTransaction, withBuilding } from '../../shared/write.js';
+import { endLinks } from '../links/service.js';
 
 const MINUTE_MS = 60_000;
 // More receipts than a building can have issued since its backup.
@@ -24,6 +25,7 @@ async function recoverBuilding(ctx, minutesLost) {
   building.revision = Math.max(building.revision, now.getTime());
   // A code may have been used or revoked since. An admin can renew it.
   await store.invites.update({ ...where, expiresAt: { gt: now } }, { expiresAt: now });
+  endLinks(ctx);
   ctx.log('books.restored', details);
   ctx.notify('books_restored', { to: 'keepBooks', details });
 }

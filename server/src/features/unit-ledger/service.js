@@ -9,7 +9,7 @@ import { ledgerOf, lineFor } from './entries.js';
 
 const RECENT = { months: 2, entries: 12, units: 200 };
 
-async function wholeLedger(ctx) {
+export async function wholeLedger(ctx) {
   const { unitId } = ctx.params;
   const [own, rows] = await Promise.all([
     readUnitBook(ctx, unitId),

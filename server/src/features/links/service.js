@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { householdsOf, occupantOn } from '@sullam/ledger';
+import { groupBy, pick } from 'es-toolkit';
+import { wholeList } from '../../shared/paging.js';
+import { found, refuse } from '../../shared/refusals.js';
+import { isExpired } from '../../shared/write.js';
+import { allUnits, findUnit } from '../units/lookup.js';
+import { linkOf } from './secret.js';
+
+const OLDEST_FIRST = { order: ['seq'] };
+
+export async function listContacts(ctx) {
+  const { store, building } = ctx;
+  const [units, rows] = await Promise.all([
+    allUnits(ctx, ['id', 'ownerName', 'phone', 'linkKeys']),
+    store.households.find({ buildingId: building.id }, OLDEST_FIRST),
+  ]);
+  const rowsOf = groupBy(rows, ({ unitId }) => unitId);
+  const contacts = units.flatMap((unit) =>
+    householdsOf(unit, rowsOf[unit.id]).map((one, _, households) => ({
+      ...pick(one, ['id', 'unitId', 'role', 'state', 'name', 'phone']),
+      url: linkOf(ctx, { unit, households }, one),
+    })),
+  );
+  return { ...wholeList(contacts), linksOn: !building.linksOff };
+}
+
+async function findPlace(ctx) {
+  const unit = await findUnit(ctx, ctx.params.unitId);
+  const rows = await ctx.store.households.find({ unitId: unit.id }, OLDEST_FIRST);
+  return { unit, households: householdsOf(unit, rows) };
+}
+
+const named = ({ households }, id) => found(households.find((one) => one.id === id));
+
+export async function giveLink(ctx) {
+  const place = await findPlace(ctx);
+  if (ctx.building.linksOff) refuse('links_off');
+  const { householdId } = ctx.body;
+  const household = householdId
+    ? named(place, householdId)
+    : occupantOn(place.households, ctx.today);
+  return { householdId: household.id, url: found(linkOf(ctx, place, household)) };
+}
+
+export async function revokeLink(ctx) {
+  const place = await findPlace(ctx);
+  const { unit } = place;
+  const { householdId } = ctx.params;
+  const ending = householdId ? [named(place, householdId)] : place.households;
+  const renewed = Object.fromEntries(ending.map(({ id }) => [id, randomUUID()]));
+  await ctx.store.units.update({ id: unit.id }, { linkKeys: { ...unit.linkKeys, ...renewed } });
+  ctx.log('link.revoked', { unitId: unit.id, label: unit.label });
+  return {};
+}
+
+/** Ends every link of the locked building for good. */
+export const endLinks = (ctx) => ctx.change({ linkKey: randomUUID() });
+
+export function switchLinks(ctx) {
+  const { linksOn } = ctx.body;
+  if (linksOn === !ctx.building.linksOff) return { linksOn };
+  if (linksOn && isExpired(ctx)) refuse('building_read_only');
+  ctx.change({ linksOff: !linksOn });
+  endLinks(ctx);
+  ctx.log(linksOn ? 'link.allowed' : 'link.stopped');
+  return { linksOn };
+}
