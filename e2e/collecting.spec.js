@@ -166,7 +166,7 @@ test('an instalment paid early is one row, and a statement keeps waived and comi
   await phone.giveReason('Hardship', 'Save');
   await phone.sees('Waiver of May dues');
   await phone.tap('Statement');
-  const { text } = await printed(phone, 'statement-not-due', 'Share PDF');
+  const { text } = await printed(phone, 'statement-not-due');
   expect(text).toMatch(/Billed, not due yet[^]*2,000[^]*Waived/);
 
   await tapAll(phone, 'Close', 'Lift, June', 'Void charge');

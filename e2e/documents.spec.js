@@ -1,5 +1,5 @@
 import { countedLabels, periodsBetween } from '@sullam/ledger';
-import { printed } from './support/pdf.js';
+import { printed, shared } from './support/pdf.js';
 import { expect, test } from './support/test.js';
 import { wordsIn } from './support/tour.js';
 
@@ -99,6 +99,8 @@ for (const language of ['ar', 'en']) {
         for (const [words, role] of steps) await phone.tap(words, role);
         const pdf = await printed(phone, `${language}-${count}-${name}`, t('documents.print'));
         await pdf.paper.close();
+        const file = await shared(phone, `${language}-${count}-${name}`, t('documents.share'));
+        expect(file.pages, `pages of the ${name} file`).toBe(pdf.pages);
         return pdf;
       }
       const exporting = [[t('reports.exportPdf')], [t('reports.copy.treasurer'), 'radio']];

@@ -1,4 +1,4 @@
-import { printed } from './support/pdf.js';
+import { printed, shared } from './support/pdf.js';
 import { holdUpQr, readQr } from './support/qr.js';
 import { expect, test } from './support/test.js';
 
@@ -45,7 +45,8 @@ test('check 8: confirming drops the arrears, and gives a receipt whose QR checks
     /wa\.me\/201000000002\?text=Received with thanks: EGP 500/,
   );
 
-  const { text, paper } = await printed(admin, 'check-8', 'Share PDF');
+  const { text, paper } = await printed(admin, 'check-8');
+  expect((await shared(admin, 'check-8')).text).toContain('B-2027-0001');
   const address = await readQr(await paper.locator('.ticket').screenshot());
   expect([text.includes('B-2027-0001'), (await (await fetch(address)).json()).result]).toEqual([
     true,
@@ -120,7 +121,8 @@ test('reminders reach members through the polling fake, and others by WhatsApp',
   await admin.sees('Members of every unit');
   await admin.tap('Remind');
   await admin.sees('1 unit was reminded.');
-  expect(await admin.whatsAppFrom('D Dina')).toContain(
+  await admin.tap('D Dina');
+  expect(await admin.whatsAppFrom('Choose in WhatsApp instead')).toContain(
     'EGP 500 is outstanding for Unit D (May dues)',
   );
   await resident.page.clock.fastForward(15_000);

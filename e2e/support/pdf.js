@@ -1,5 +1,20 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { extractText } from 'unpdf';
+
+/** Taps a button that saves a file, and gives its `name` and `bytes`. */
+export async function downloaded(phone, button, keptAs) {
+  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
+  if (process.env.SHOTS && keptAs) await file.saveAs(`e2e/.shots/pdf/${keptAs}.pdf`);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+/** Taps Share, and gives the name, text and page count of the PDF file that the app made. */
+export async function shared(phone, keptAs, button = 'Share PDF') {
+  const { name, bytes } = await downloaded(phone, button, `${keptAs}-file`);
+  const { text, totalPages } = await extractText(new Uint8Array(bytes), { mergePages: true });
+  return { name, text, pages: totalPages };
+}
 
 /** Taps Print, has Chromium print the app's HTML, and gives the PDF's text, size and page count. */
 export async function printed(phone, name, button = 'Print') {

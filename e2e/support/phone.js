@@ -60,9 +60,11 @@ export function phoneOn(page) {
     setOffline: (offline) => page.context().setOffline(offline),
     /** Taps a button that opens WhatsApp, and gives the address without going there. */
     async whatsAppFrom(name) {
-      await page.evaluate(
-        () => (window.open = (address) => (window.opened = address)) && delete window.opened,
-      );
+      await page.evaluate(() => {
+        delete window.opened;
+        // As strict as Safari, which blocks a window that is not opened in the tap itself.
+        window.open = (address) => (window.opened = window.event?.type === 'click' ? address : 'blocked');
+      });
       await phone.tap(name);
       const address = await (await page.waitForFunction(() => window.opened)).jsonValue();
       return withoutMarks(decodeURIComponent(address)).replaceAll('\u00a0', ' ');

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { cashTourOf } from './cash-tour.js';
+import { sendingTourOf } from './sending-tour.js';
 import { yearTourOf } from './year-tour.js';
 
 /** The app's own words for a key, so that one tour can be walked in either language. */
@@ -146,6 +147,7 @@ export async function tourOf(demo, newcomer) {
     ['resident-unit', resident, unit(3)],
     ['resident-pay', resident, 'record-payment'],
     ['inbox', resident, 'inbox'],
+    ...(await sendingTourOf(demo, taps)),
     ...(await cashTourOf(demo, taps)),
     ...yearTourOf(demo, taps),
   ];

@@ -47,6 +47,7 @@ function spareReads(building, today) {
   );
   return [
     ...(can('seeReports') ? [readOf(at.reports(yearOf(building, today)))] : []),
+    ...(can('manageMembers') ? [readOf(at.contacts)] : []),
     ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
     ...(can('readBooks') || can('collectCash') ? [pagesOf(at.payments()), cashBook] : []),
     ...(can('keepBooks')

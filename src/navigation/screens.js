@@ -26,6 +26,7 @@ import { EditUnitScreen } from '../screens/EditUnitScreen';
 import { ExpenseScreen } from '../screens/ExpenseScreen';
 import { FeePlanScreen } from '../screens/FeePlanScreen';
 import { HandoverScreen } from '../screens/HandoverScreen';
+import { GroupPostScreen } from '../screens/GroupPostScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { InviteScreen } from '../screens/InviteScreen';
 import { JoinScreen } from '../screens/JoinScreen';
@@ -41,6 +42,7 @@ import { OutboxScreen } from '../screens/OutboxScreen';
 import { PaymentBookScreen } from '../screens/PaymentBookScreen';
 import { PaymentReviewScreen } from '../screens/PaymentReviewScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { ReceiptQueueScreen } from '../screens/ReceiptQueueScreen';
 import { ReceiptScreen } from '../screens/ReceiptScreen';
 import { RecordExpenseScreen } from '../screens/RecordExpenseScreen';
 import { RecordIncomeScreen } from '../screens/RecordIncomeScreen';
@@ -111,9 +113,11 @@ const BY_CAPABILITY = {
     EditIncome: EditIncomeScreen,
     EditRule: EditRuleScreen,
     EditUnit: EditUnitScreen,
+    GroupPost: GroupPostScreen,
     MeterReadings: MeterReadingsScreen,
     NewCollection: NewCollectionScreen,
     PaymentReview: PaymentReviewScreen,
+    ReceiptQueue: ReceiptQueueScreen,
     RecordExpense: RecordExpenseScreen,
     RecordIncome: RecordIncomeScreen,
     UnitDirectory: UnitDirectoryScreen,

@@ -1,5 +1,6 @@
 import { useDashboard, useViewer } from '../entities/building/hooks';
 import { HowToPay } from '../entities/building/HowToPay';
+import { ChoreList } from '../entities/chore/ChoreList';
 import { useInbox } from '../entities/notice';
 import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
 import { SetupCard } from '../features/buildings/finish-setup/SetupCard';
@@ -13,20 +14,41 @@ import {
 } from '../features/buildings/show-dashboard/cards';
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
-import { UnbilledNotices } from '../features/dues/review-dues/UnbilledNotices';
-import { BillsLeft } from '../features/expenses/pay-usual-bills/BillsLeft';
+import { useCashChore } from '../features/cash/keep-cash-book/chores';
+import { useDuesChores, useNextDues } from '../features/dues/review-dues/chores';
+import { useBillsChore } from '../features/expenses/pay-usual-bills/chores';
+import { useReceiptsChore } from '../features/payments/pass-on-receipts/hooks';
+import { useReviewChore } from '../features/payments/review-payment/chores';
 import { TwinCards } from '../features/payments/settle-twins/TwinCards';
 import { OpenRepairs } from '../features/repairs/follow-repair/OpenRepairs';
+import { useSummaryChore } from '../features/reports/share-month/hooks';
 import { LatestEntries } from '../features/units/show-ledger/UnitLedger';
-import { YearEnded } from '../features/year/close-books/YearEnded';
-import { HandoverNews } from '../features/year/hand-over/HandoverNews';
+import { useClosingChore } from '../features/year/close-books/chores';
+import { useHandoverChore } from '../features/year/hand-over/chores';
 import { useFormat } from '../shared/i18n';
 import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from '../shared/ui';
+
+/** A feature adds a row with a hook that gives its chores, or nothing. */
+function Chores({ dashboard }) {
+  const chores = [
+    useHandoverChore(dashboard),
+    useDuesChores(),
+    useReviewChore(),
+    useReceiptsChore(),
+    useBillsChore(),
+    useCashChore(),
+    useSummaryChore(dashboard),
+    useClosingChore(),
+  ];
+  return <ChoreList title={useFormat().t('home.chores')} chores={chores} />;
+}
 
 export function DashboardScreen({ navigation: { navigate } }) {
   const f = useFormat();
   const query = useDashboard();
   const { can } = useViewer();
+  const handover = useHandoverChore(query.data ?? {});
+  const nextDues = useNextDues();
   const count = useInbox().data?.unread ?? 0;
   const bell = (
     <IconButton
@@ -67,21 +89,19 @@ export function DashboardScreen({ navigation: { navigate } }) {
         <Loaded query={query}>
           {(dashboard) => (
             <>
-              {dashboard.handover && <HandoverNews handover={dashboard.handover} />}
+              {!can('keepBooks') && <ChoreList chores={[handover]} />}
               {can('keepBooks') && <TwinCards twins={dashboard.twins} />}
               {can('sendMoney') && dashboard.myUnits.map(account)}
               {can('sendMoney') && <FundCard dashboard={dashboard} />}
               {can('sendMoney') && <HowToPay />}
               {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
-              {can('keepBooks') && <UnbilledNotices />}
               {can('keepBooks') && <AdminTiles />}
+              {can('keepBooks') && <Chores dashboard={dashboard} />}
               {can('keepBooks') && <SetupCard />}
-              {can('keepBooks') && <BillsLeft />}
-              {can('keepBooks') && <YearEnded />}
               <OpenRepairs />
               {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
               {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
-              <Shortcuts />
+              <Shortcuts first={!nextDues.hasBegun && { ...nextDues.line, opens: 'Dues' }} />
             </>
           )}
         </Loaded>

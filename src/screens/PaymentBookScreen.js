@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
+import { useViewer } from '../entities/building/hooks';
 import { BookFilters } from '../features/payments/find-payment/BookFilters';
 import { PaymentBook } from '../features/payments/find-payment/PaymentBook';
 import { useFormat } from '../shared/i18n';
@@ -20,10 +21,15 @@ export function PaymentBookScreen({ navigation, route }) {
     label: t('receipts.check'),
     onPress: () => navigation.navigate('CheckReceipt'),
   };
+  const passOn = useViewer().can('keepBooks') && {
+    icon: 'whatsapp',
+    label: t('sending.receipts'),
+    onPress: () => navigation.navigate('ReceiptQueue'),
+  };
   return (
     <Screen
       title={t('payments.book')}
-      actions={[scan]}
+      actions={[passOn, scan]}
       below={
         <>
           <SearchBox

@@ -22,10 +22,26 @@ export function ReportsScreen({ navigation, route }) {
   const through = closedThrough(building);
 
   const actions = [
-    { icon: 'file-pdf-box', label: t('reports.exportPdf'), onPress: () => show(ReportSheet, { period }) },
-    readsBooks && { icon: 'table-large', label: t('reports.exportSheets'), onPress: () => exportLedger(f, building) },
+    {
+      icon: 'file-pdf-box',
+      label: t('reports.exportPdf'),
+      onPress: () => show(ReportSheet, { period }),
+    },
+    readsBooks && {
+      icon: 'table-large',
+      label: t('reports.exportSheets'),
+      onPress: () => exportLedger(f, building),
+    },
   ];
   const links = [
+    {
+      opens: 'GroupPost',
+      icon: 'bullhorn-outline',
+      tone: 'green',
+      title: t('sending.group.title'),
+      caption: t('sending.group.hint'),
+      onPress: () => navigation.navigate('GroupPost', { period: spans.month }),
+    },
     {
       icon: 'account-group-outline',
       title: t('meeting.title'),
@@ -44,7 +60,9 @@ export function ReportsScreen({ navigation, route }) {
       icon: 'lock-outline',
       tone: 'purple',
       title: t('closing.close'),
-      caption: through ? t('closing.closedThrough', { day: f.day(through) }) : t('closing.linkHint'),
+      caption: through
+        ? t('closing.closedThrough', { day: f.day(through) })
+        : t('closing.linkHint'),
     },
   ];
   const segments = (

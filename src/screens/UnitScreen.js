@@ -6,6 +6,7 @@ import { ChargeSheet } from '../features/units/add-charge/ChargeSheet';
 import { UnitPeople } from '../features/units/change-hands/UnitPeople';
 import { EntrySheet, RefundSheet } from '../features/units/correct-entry/sheets';
 import { StatementSheet } from '../features/units/print-statement/StatementSheet';
+import { LinkSheet } from '../features/units/share-link/LinkSheet';
 import { StandingCard } from '../features/units/show-ledger/StandingCard';
 import { UnitLedger } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
@@ -80,6 +81,13 @@ function UnitAccountScreen({ navigation, route }) {
                     icon="key-outline"
                     title={t('units.households.title')}
                     onPress={openPeople}
+                  />
+                )}
+                {can('manageMembers') && (
+                  <Pill
+                    icon="link-variant"
+                    title={t('sending.link.title')}
+                    onPress={() => show(LinkSheet, { unit })}
                   />
                 )}
               </PillRow>

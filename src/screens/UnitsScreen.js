@@ -1,12 +1,12 @@
 import { useViewer } from '../entities/building/hooks';
-import { DocumentSheet } from '../entities/document/DocumentSheet';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { RemindAllButton } from '../features/members/send-reminders/RemindSheets';
+import { RoundReceipts } from '../features/payments/pass-on-receipts/RoundReceipts';
 import { CollectManySheet, CollectSheet } from '../features/payments/record-payment/CollectSheets';
 import { UnitList } from '../features/units/browse-units/UnitList';
-import { notebookDocument } from '../features/units/keep-notebook/document';
 import { useNotebook } from '../features/units/keep-notebook/hooks';
 import { NotebookGrid } from '../features/units/keep-notebook/NotebookGrid';
+import { NotebookSheet } from '../features/units/keep-notebook/NotebookSheet';
 import { useFormat } from '../shared/i18n';
 import { setPreference, usePreferences } from '../shared/session/preferences';
 import { Loaded, Screen, Segments, useSearch, useSheet } from '../shared/ui';
@@ -42,10 +42,7 @@ export function UnitsScreen({ navigation, route }) {
         icon: 'printer-outline',
         label: t('notebook.print'),
         onPress: () =>
-          show(DocumentSheet, {
-            title: t('notebook.print'),
-            document: notebookDocument(notebook.year),
-          }),
+          show(NotebookSheet, { year: notebook.year }),
       }
     : {
         icon: 'plus',
@@ -79,6 +76,7 @@ export function UnitsScreen({ navigation, route }) {
                   onClear={onClear}
                   OneSheet={CollectSheet}
                   ManySheet={CollectManySheet}
+ betweenRounds={<RoundReceipts units={units} />}
                 />
               )}
             </Loaded>

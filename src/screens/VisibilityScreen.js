@@ -1,4 +1,5 @@
 import { VisibilityCard } from '../features/members/set-visibility/VisibilityCard';
+import { LinksSwitch } from '../features/units/share-link/LinksSwitch';
 import { useFormat } from '../shared/i18n';
 import { Notice, Page, Screen } from '../shared/ui';
 
@@ -10,6 +11,7 @@ export function VisibilityScreen() {
         <Notice>{t('members.alwaysSeen')}</Notice>
         <VisibilityCard role="owner" />
         <VisibilityCard role="resident" />
+        <LinksSwitch />
       </Page>
     </Screen>
   );

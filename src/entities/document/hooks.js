@@ -27,6 +27,7 @@ async function compose(f, building, document) {
   return {
     html: renderDocument({ f, fonts, building, stamp }, content, fileName),
     fileName,
+    fonts,
     landscape: content.landscape,
   };
 }

@@ -1,6 +1,6 @@
 import { withoutMarks } from '@sullam/ledger';
 import { changeLines } from '../../features/buildings/read-activity/changes';
-import { chequeWords } from '../../features/payments/show-receipt/wording';
+import { chequeWords } from '../../entities/payment/wording';
 import { createFormat } from './format';
 import { i18n } from './i18next';
 

@@ -142,8 +142,9 @@ function watch(id, onSent) {
  *
  * It is stored first. Then it waits a moment for the server: a refusal in that time is thrown for
  * the form to show, a later one is kept under "Not saved". It gives the answer, if one came.
+ * A `quiet` write does not say that it was saved.
  */
-async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
+async function save(write, { patience = PATIENCE_MS, onSent, quiet } = {}) {
   const { building } = useSession.getState();
   const { id, name, currency, decimals } = building;
   const entry = {
@@ -164,9 +165,10 @@ async function save(write, { patience = PATIENCE_MS, onSent } = {}) {
 
   const { answer, failure, told } = await outcome;
   if (failure && !wasKept) await queue.remove([entry]);
-  if (failure?.code === 'past_year_moves') return save(await agreedTo(entry, failure), { patience, onSent });
+  if (failure?.code === 'past_year_moves')
+    return save(await agreedTo(entry, failure), { patience, onSent });
   if (failure) throw failure;
-  if (told) return undefined;
+  if (told || quiet) return answer;
   if (!answer) toast((f) => f.t('outbox.queued'), { tone: 'blue' });
   else if (!onSent) toast((f) => f.t('common.saved'));
   return answer;

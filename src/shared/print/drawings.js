@@ -11,7 +11,7 @@ export const MARK = markup`<svg viewBox="-5 -5 34 34"><rect x="-5" y="-5" width=
 
 /** One tick or two, drawn, since the font has none. */
 export const tick = (count) =>
-  markup`<svg class="tick" viewBox="0 0 24 16"><path d="${count === 1 ? 'm6 8 4 4 8-9' : 'm2 8 4 4 8-9m-2 8 1 1 8-9'}"/></svg>`;
+  markup`<svg class="tick" viewBox="0 0 24 16"><path fill="none" stroke="currentColor" stroke-width="2" d="${count === 1 ? 'm6 8 4 4 8-9' : 'm2 8 4 4 8-9m-2 8 1 1 8-9'}"/></svg>`;
 
 export const bar = (value, of, tone) =>
   markup`<div class="bar"><i style="width:${percent(value, of)}%;background:${solid(tone)}"></i></div>`;

@@ -4,6 +4,7 @@ import { withoutMarks } from '@sullam/ledger';
 // All lengths here are in millimetres.
 export const TEXT = { size: 3.3, line: 5, padding: 1.3, gutter: 2 };
 export const LETTER_TEXT = { size: 3.9, line: 7 };
+export const SLIP_FIGURE = { size: 5.6, line: 9 };
 export const DENSE_TEXT = { size: 2.7, line: 4.2, padding: 0.9, gutter: 0.7 };
 
 function emsOf(letter) {

@@ -1,3 +1,5 @@
+import { shareBytes } from '../share/file';
+
 export async function base64Of(asset) {
   const reader = new FileReader();
   reader.readAsDataURL(await (await fetch(asset.uri)).blob());
@@ -29,5 +31,15 @@ export async function printPage({ html }) {
   document.title = title;
 }
 
-// A browser makes its PDF in the print dialog.
-export const sharePage = printPage;
+async function loadRenderer() {
+  const renderer = await import('./pdf-file');
+  await renderer.prepare();
+  return renderer;
+}
+
+/** Gives a PDF file. With no signal to fetch the renderer, the print dialog can still make one. */
+export async function sharePage(page) {
+  const renderer = await loadRenderer().catch(() => null);
+  if (!renderer) return printPage(page);
+  return shareBytes(page.fileName, { mimeType: 'application/pdf' }, await renderer.pdfOf(page));
+}

@@ -1,5 +1,5 @@
 import { light } from '../theme/tokens';
-import { DENSE_TEXT, LETTER_TEXT, TEXT } from './measure';
+import { DENSE_TEXT, LETTER_TEXT, SLIP_FIGURE, TEXT } from './measure';
 
 const { text, muted, border, outline, primary, tint, well, track, tones } = light;
 
@@ -13,7 +13,7 @@ export const styleOf = ({ fonts, landscape, page }) => `
 ${Object.entries(fonts).map(face).join('\n')}
 @page { size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: 0 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { font: ${TEXT.size}mm/${TEXT.line}mm Plex; color: ${text}; overflow-wrap: anywhere }
+body { font-family: Plex; font-size: ${TEXT.size}mm; line-height: ${TEXT.line}mm; color: ${text}; overflow-wrap: anywhere }
 .page { display: flex; flex-direction: column; min-height: ${page.height}mm; padding: ${page.margin}mm ${page.margin}mm 0 }
 .page + .page { break-before: page; page-break-before: always }
 header { display: flex; align-items: center; gap: 4mm; padding-bottom: 3mm; border-bottom: 0.5mm solid ${primary} }
@@ -26,11 +26,11 @@ main { flex: 1 }
 section { padding-top: ${page.gap}mm }
 footer { display: flex; justify-content: space-between; gap: 6mm; padding-top: 2mm; font-size: 2.8mm; color: ${muted} }
 h2 { font-size: 4mm; line-height: 7mm }
-h2 small { margin-inline-start: 5mm; font-size: 3mm; font-weight: 400 }
+h2 small { display: inline-block; margin-inline-start: 5mm; font-size: 3mm; font-weight: 400 }
 h2 i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-inline-end: 1.4mm; border-radius: 0.6mm }
 table { width: 100%; table-layout: fixed; border-collapse: collapse }
 tr { break-inside: avoid }
-td { ${cellRule(TEXT)}; border-bottom: 0.25mm solid ${border} }
+td { ${cellRule(TEXT)}; vertical-align: middle; border-bottom: 0.25mm solid ${border} }
 .dense td { ${cellRule(DENSE_TEXT)}; border: 0.25mm solid ${outline} }
 thead td { background: ${well}; font-weight: 700 }
 .total td { background: ${tint}; font-weight: 700 }
@@ -46,7 +46,7 @@ ${Object.entries(tones).map(toneRule).join('\n')}
 .figures div { flex: 1; padding: 3mm 3.5mm; border-radius: 3mm }
 .figures b { display: block; font-size: 4.6mm; line-height: 7mm }
 .bar, .bar i { display: block; height: 2.4mm; border-radius: 2mm; background: ${track} }
-.tick { display: block; height: 3.4mm; margin: auto; fill: none; stroke: currentColor; stroke-width: 2 }
+.tick { display: block; width: 5.1mm; height: 3.4mm; margin: auto }
 .chart { display: flex; padding-top: 2mm; font-size: 2.7mm; text-align: center; color: ${muted} }
 .chart div { flex: 1 }
 .chart p { display: flex; align-items: flex-end; justify-content: center; gap: 0.8mm; height: 28mm; border-bottom: 0.25mm solid ${outline} }
@@ -55,6 +55,12 @@ ${Object.entries(tones).map(toneRule).join('\n')}
 .letter div { flex: 1 }
 .letter h2 { padding: 4mm 0 2mm; font-size: 4.8mm; color: ${primary} }
 .letter p { padding-bottom: 2mm; font-size: ${LETTER_TEXT.size}mm; line-height: ${LETTER_TEXT.line}mm }
+.slip { width: calc(50% - 1.5mm); padding: 4mm; border: 0.3mm dashed ${muted}; border-radius: 3mm }
+.slip .head { display: flex; align-items: flex-start; gap: 3mm; padding-bottom: 2mm }
+.slip .head div { flex: 1 }
+.slip svg { flex: none; width: 20mm; height: 20mm }
+.slip strong { display: block; font-size: ${SLIP_FIGURE.size}mm; line-height: ${SLIP_FIGURE.line}mm; color: ${primary} }
+.slip p { font-size: ${DENSE_TEXT.size}mm; line-height: ${DENSE_TEXT.line}mm; white-space: pre-line }
 .ticket { display: flex; align-items: center; gap: 5mm; padding: 5mm; border: 0.3mm dashed ${muted}; border-radius: 3mm }
 .pair .ticket { width: calc(50% - 1.5mm) }
 .ticket > div { flex: 1 }

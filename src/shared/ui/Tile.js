@@ -16,9 +16,11 @@ export function Tile({ icon, tone, title, caption, ...props }) {
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
-        <Text variant="small" tone={tone}>
-          {caption}
-        </Text>
+        {caption && (
+          <Text variant="small" tone={tone}>
+            {caption}
+          </Text>
+        )}
       </Stack>
     </Tap>
   );
@@ -30,7 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 72,
+    minHeight: 60,
     padding: space.md,
     paddingEnd: space.xs,
     borderRadius: radius.md,

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBilling, useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Tile, Tiles } from '../../../shared/ui';
 
 export function AdminTiles() {
-  const { t, cycleName } = useFormat();
+  const { t } = useFormat();
   const { navigate } = useNavigation();
-  const { next } = useBilling();
   return (
     <Tiles>
       <Tile
@@ -14,30 +12,13 @@ export function AdminTiles() {
         tone="green"
         icon="cash-plus"
         title={t('payments.record')}
-        caption={t('home.cashOrTransfer')}
         onPress={() => navigate('RecordPayment')}
-      />
-      <Tile
-        tone="orange"
-        icon="clock-check-outline"
-        title={t('payments.review')}
-        caption={t('payments.toReview', { count: useBuilding().pendingCount })}
-        onPress={() => navigate('PaymentReview')}
-      />
-      <Tile
-        writes
-        tone="blue"
-        icon="calendar-plus"
-        title={t('dues.ofMonth', { month: cycleName(next) })}
-        caption={t('home.readyToGenerate')}
-        onPress={() => navigate('Dues')}
       />
       <Tile
         writes
         tone="purple"
         icon="receipt-text-plus-outline"
         title={t('expenses.new')}
-        caption={t('home.withPhoto')}
         onPress={() => navigate('RecordExpense')}
       />
     </Tiles>

@@ -5,6 +5,7 @@ import { useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { radius, space, themed } from '../../../shared/theme';
 import { Banner, Columns, Heading, Icon, Money, Row, Tap, Text } from '../../../shared/ui';
+import { FundTrend } from './FundTrend';
 
 export function HomeBanner({ bell, children }) {
   const styles = useStyles();
@@ -57,7 +58,8 @@ export function FundFigures({ dashboard }) {
   );
   return (
     <>
-      <Tap onPress={() => navigate('CashBook')}>
+<Row spread wrap>
+<Tap onPress={() => navigate('CashBook')}>
         <Row gap="xxs">
           <Text variant="caption" tone="onBannerMuted">
             {t('home.fund')}
@@ -66,6 +68,8 @@ export function FundFigures({ dashboard }) {
         </Row>
         <Money value={dashboard.fundBalance} variant="display" tone="onBanner" />
       </Tap>
+{dashboard.fundTrend?.length > 1 && <FundTrend months={dashboard.fundTrend} />}
+</Row>
       <Columns least={120} gap="sm">
         {total(t('home.arrears'), dashboard.totalArrears, 'owing')}
         {total(t('home.credit'), dashboard.totalCredit, 'ahead')}

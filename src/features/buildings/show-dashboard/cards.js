@@ -103,9 +103,10 @@ export function OwnUnits({ units }) {
   );
 }
 
-export function Shortcuts() {
+export function Shortcuts({ first }) {
   const { t } = useFormat();
   const links = [
+    first,
     { opens: 'PaymentBook', icon: 'cash-multiple', tone: 'green', title: t('payments.book') },
     {
       opens: 'FeePlan',

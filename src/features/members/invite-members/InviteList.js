@@ -17,6 +17,7 @@ import {
 } from '../../../shared/ui';
 import { hasSlip, slipsDocument } from './document';
 import { expiryWords, useInviteMessage } from './hooks';
+import { InviteQueue, isQueued } from './InviteQueue';
 import { InviteAllSheet, InviteSheet } from './sheets';
 
 export function InviteList() {
@@ -48,6 +49,15 @@ export function InviteList() {
           onPress={() =>
             show(DocumentSheet, { title: t('invites.slips'), document: slipsDocument })
           }
+        />
+      )}
+      {invites.some(isQueued) && (
+        <Tile
+          tone="green"
+          icon="whatsapp"
+          title={t('sending.invites')}
+          caption={t('sending.invitesHint')}
+          onPress={() => show(InviteQueue)}
         />
       )}
     </Tiles>

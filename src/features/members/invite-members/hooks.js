@@ -2,6 +2,7 @@ import { dayIn, hourIn } from '@sullam/ledger';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useRoleWords } from '../../../entities/member/hooks';
 import { codeWords } from '../../../entities/member/wording';
+import { useMarking } from '../../../entities/sending/hooks';
 import { useUnits } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { openWhatsApp } from '../../../shared/share/text';
@@ -20,23 +21,36 @@ function phoneFor({ role, householdId }, unit) {
   return role === 'owner' ? unit?.phone : null;
 }
 
-/** Gives a function that opens WhatsApp with an invite's message ready. */
-export function useInviteMessage() {
+/** Gives a function that makes an invite's message, as `{ text(), phone, onOpened() }`. */
+export function useInviteText() {
   const f = useFormat();
   const building = useBuilding();
   const roleWords = useRoleWords();
   const units = useUnits().data;
+  const mark = useMarking('invite');
   return (invite) => {
-    const values = {
+    const values = () => ({
       building: f.text(building.name),
       role: roleWords(invite),
       code: codeWords(f, invite),
       expiry: expiryWords(f, building, invite),
+    });
+    return {
+      text: () => `${f.t('invites.message', values())}\n${invite.link}`,
+      phone: phoneFor(
+        invite,
+        units?.find(({ id }) => id === invite.unitIds[0]),
+      ),
+      onOpened: () => mark([invite.id]),
     };
-    const phone = phoneFor(
-      invite,
-      units?.find(({ id }) => id === invite.unitIds[0]),
-    );
-    return openWhatsApp(`${f.t('invites.message', values)}\n${invite.link}`, phone);
+  };
+}
+
+/** Gives a function that opens WhatsApp with an invite's message ready. */
+export function useInviteMessage() {
+  const messageOf = useInviteText();
+  return (invite) => {
+    const { text, phone, onOpened } = messageOf(invite);
+    return openWhatsApp(text(), phone).then(onOpened);
   };
 }

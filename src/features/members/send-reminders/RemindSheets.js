@@ -1,27 +1,22 @@
+import { addDays } from '@sullam/ledger';
+import { QueueSheet } from '../../../entities/sending/Queue';
 import { useUnit, useUnits } from '../../../entities/unit/hooks';
-import { UnitLine } from '../../../entities/unit/parts';
 import { payerWords } from '../../../entities/unit/PayerField';
 import { remindedWords } from '../../../entities/unit/reminded';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import {
-  Button,
-  Icon,
-  List,
-  MenuSheet,
-  Notice,
-  Sheet,
-  Text,
-  confirm,
-  toast,
-  useSheet,
-} from '../../../shared/ui';
-import { debtorsOf, useReminders } from './hooks';
+import { openWhatsApp } from '../../../shared/share/text';
+import { Button, IconButton, MenuSheet, Notice, Row, Stack, Text, confirm, toast, useSheet } from '../../../shared/ui';
+import { debtorsOf, useRemind, useReminderMessages } from './hooks';
+
+// A round of reminders may take an evening or two. After that, each unit is up for another.
+const ROUND_DAYS = 2;
 
 export function RemindSheet({ unitId, onClose }) {
   const f = useFormat();
   const { t } = f;
-  const { remind, writeTo } = useReminders();
+  const remind = useRemind();
+  const { messageTo, coming } = useReminderMessages();
   const unit = useUnit(unitId).data;
   const debtors = debtorsOf(unit, useToday());
 
@@ -32,6 +27,11 @@ export function RemindSheet({ unitId, onClose }) {
     return toast(t(unreached.length > 0 ? 'reminders.nobodyThere' : 'reminders.covered'), {
       tone: 'blue',
     });
+  }
+
+  function writeTo(debtor) {
+    const { text, onOpened } = messageTo(unit, debtor);
+    return openWhatsApp(text(), debtor.phone).then(onOpened);
   }
 
   const actions = [
@@ -48,7 +48,8 @@ export function RemindSheet({ unitId, onClose }) {
       tone: 'green',
       title: f.facts(t('common.whatsApp'), unit.tenants && payerWords(f, debtor)),
       caption: t('reminders.whatsAppHint', { amount: f.money(debtor.amount) }),
-      onPress: () => writeTo(unit, debtor),
+      disabled: coming,
+      onPress: () => writeTo(debtor),
     })),
   ];
   return (
@@ -63,14 +64,28 @@ export function RemindSheet({ unitId, onClose }) {
   );
 }
 
+/** The WhatsApp reminders of every unit that owes, or of those of `unitIds`. */
+function ReminderQueue({ unitIds, ...sheet }) {
+  const f = useFormat();
+  const today = useToday();
+  const { messageTo, coming } = useReminderMessages();
+  const units = (useUnits().data ?? []).filter(({ id }) => !unitIds || unitIds.includes(id));
+  const messages = units.flatMap((unit) => {
+    const [debtor] = debtorsOf(unit, today);
+    if (!debtor) return [];
+    return {
+      ...messageTo(unit, debtor),
+      id: unit.id,
+      caption: f.facts(f.balance(-debtor.amount), remindedWords(f, unit)),
+      openedOn: unit.reminderOpenedOn >= addDays(today, -ROUND_DAYS) && unit.reminderOpenedOn,
+    };
+  });
+  const covered = messages.length === 0 && <Notice>{f.t('reminders.covered')}</Notice>;
+  return <QueueSheet title={f.t('sending.reminders')} messages={messages} disabled={coming} header={covered} {...sheet} />;
+}
+
 function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
   const f = useFormat();
-  const { writeTo } = useReminders();
-  const today = useToday();
-  const units = useUnits()
-    .data.filter(({ id }) => unreached.includes(id))
-    .map((unit) => ({ id: unit.id, unit, debtor: debtorsOf(unit, today)[0] }))
-    .filter(({ debtor }) => debtor);
   const header = (
     <>
       <Notice tone={reminded.length > 0 ? 'green' : 'blue'}>
@@ -81,32 +96,16 @@ function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
           {f.t('reminders.alreadyCount', { number: alreadyReminded.length })}
         </Text>
       )}
-      {units.length > 0 && <Text tone="muted">{f.t('reminders.unreached')}</Text>}
+      {unreached.length > 0 && <Text tone="muted">{f.t('reminders.unreached')}</Text>}
     </>
   );
-  return (
-    <Sheet list title={f.t('reminders.remind')} onClose={onClose}>
-      <List
-        still
-        header={header}
-        items={units}
-        renderItem={({ unit, debtor }) => (
-          <UnitLine
-            unit={{ ...unit, ownerName: debtor.name }}
-            caption={f.facts(f.balance(-debtor.amount), remindedWords(f, unit))}
-            end={<Icon name="whatsapp" tone="green" />}
-            onPress={() => writeTo(unit, debtor)}
-          />
-        )}
-      />
-    </Sheet>
-  );
+  return <ReminderQueue title={f.t('reminders.remind')} unitIds={unreached} header={header} onClose={onClose} />;
 }
 
 /** Reminds every unit that owes, or those of `unitIds`. */
 export function RemindAllButton({ unitIds, ...button }) {
   const { t } = useFormat();
-  const { remind } = useReminders();
+  const remind = useRemind();
   const [sheet, show] = useSheet();
   async function remindAll() {
     if (
@@ -119,7 +118,7 @@ export function RemindAllButton({ unitIds, ...button }) {
       show(OutcomeSheet, await remind(unitIds));
   }
   return (
-    <>
+    <Row gap="xs"><Stack grow>
       <Button
         writes
         look="tinted"
@@ -127,8 +126,9 @@ export function RemindAllButton({ unitIds, ...button }) {
         title={t('reminders.remindAll')}
         onPress={remindAll}
         {...button}
-      />
+      /></Stack>
+      {!unitIds && <IconButton icon="whatsapp" tone="green" label={t('sending.reminders')} onPress={() => show(ReminderQueue)} />}
       {sheet}
-    </>
+    </Row>
   );
 }

@@ -1,12 +1,14 @@
-import { accountsOf, amountToRemindOf, coverage, lessCovered, leftOf } from '@sullam/ledger';
+import { accountOf, accountsOf, amountToRemindOf, coverage, lessCovered, leftOf } from '@sullam/ledger';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { sendNow } from '../../../entities/building/send-now';
 import { coverageWords } from '../../../entities/charge/wording';
+import { markReminder } from '../../../entities/sending/api';
+import { isComing, useContacts } from '../../../entities/sending/hooks';
+import { linkWords, paragraphs } from '../../../entities/sending/wording';
 import { useUnitsById } from '../../../entities/unit/hooks';
-import { loadNow, readOf } from '../../../shared/api/reads';
+import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { openWhatsApp } from '../../../shared/share/text';
 
 /** The unit's households that owe more than the money that is coming, each with that `amount`. */
 export const debtorsOf = (unit, today) =>
@@ -14,44 +16,59 @@ export const debtorsOf = (unit, today) =>
     .map((account) => ({ ...account, amount: amountToRemindOf(account, account.onItsWay) }))
     .filter(({ amount }) => amount > 0);
 
-export function useReminders() {
+/** Gives a function that reminds these units, or all that owe, in the app and by email. */
+export function useRemind() {
+  const paths = usePaths();
+  const building = useBuilding();
+  const units = useUnitsById();
+  return (unitIds) => {
+    const waiting = Object.values(units).filter(({ waitingAmount }) => waitingAmount > 0);
+    const onItsWay = Object.fromEntries(waiting.map((unit) => [unit.id, unit.waitingAmount]));
+    return sendNow(building, 'post', paths.reminders, { unitIds, onItsWay });
+  };
+}
+
+/** Gives `messageTo(unit, debtor)`, and whether what the messages say is still `coming`. */
+export function useReminderMessages() {
   const f = useFormat();
   const paths = usePaths();
   const building = useBuilding();
   const today = useToday();
-  const units = useUnitsById();
-
-  function remind(unitIds) {
-    const waiting = Object.values(units).filter(({ waitingAmount }) => waitingAmount > 0);
-    const onItsWay = Object.fromEntries(waiting.map((unit) => [unit.id, unit.waitingAmount]));
-    return sendNow(building, 'post', paths.reminders, { unitIds, onItsWay });
-  }
+  const debts = useItems(paths.sending('debts'));
+  const { contactOf, coming } = useContacts();
 
   /** The months are named when they can be had, and still explain the balance. */
-  async function monthsOwedBy(unit, { householdId, amount }) {
-    const { data } = await loadNow(readOf(paths.units(unit.id))).catch(() => ({}));
-    if (data?.balance !== unit.balance) return null;
-    const { open, pending } = accountsOf({ ...unit, open: data.open }, today).find(
-      (account) => account.householdId === householdId,
-    );
+  function monthsOwedBy(unit, { householdId, amount }) {
+    const known = unit.open ? unit : debts.data?.find(({ unitId }) => unitId === unit.id);
+    if (known?.balance !== unit.balance) return null;
+    const { open, pending } = accountOf({ ...unit, open: known.open }, householdId, today);
     return coverageWords(f, coverage(lessCovered(open, pending).filter(leftOf), amount));
   }
 
-  async function writeTo(unit, debtor) {
-    const what = await monthsOwedBy(unit, debtor);
-    const message = f.t('reminders.message', {
-      unit: what ? `${f.unit(unit.label)} (${what})` : f.unit(unit.label),
-      building: f.text(building.name),
-      amount: f.money(debtor.amount),
-    });
-    const howToPay = building.howToPay && `${f.t('building.howToPay')}:\n${building.howToPay}`;
-    await openWhatsApp(
-      [message, howToPay, f.t('reminders.thanks')].filter(Boolean).join('\n\n'),
-      debtor.phone,
+  function textFor(unit, debtor, contact) {
+    const what = monthsOwedBy(unit, debtor);
+    return paragraphs(
+      f.t('reminders.message', {
+        unit: what ? `${f.unit(unit.label)} (${what})` : f.unit(unit.label),
+        building: f.text(building.name),
+        amount: f.money(debtor.amount),
+      }),
+      building.howToPay && `${f.t('building.howToPay')}:\n${building.howToPay}`,
+      linkWords(f, contact),
+      f.t('reminders.thanks'),
     );
-    // Only a note of the day, which is not worth an error or a place in the outbox.
-    sendNow(building, 'post', `${paths.reminders}/opened`, { unitIds: [unit.id] }).catch(() => {});
   }
 
-  return { remind, writeTo };
+  function messageTo(unit, debtor) {
+    const contact = contactOf(unit.id, debtor.householdId);
+    return {
+      contact,
+      phone: debtor.phone,
+      label: unit.label,
+      name: debtor.name,
+      text: () => textFor(unit, debtor, contact),
+      onOpened: () => markReminder(paths, unit, today),
+    };
+  }
+  return { messageTo, coming: coming || isComing(debts) };
 }

@@ -101,7 +101,7 @@ export const recordPayments = (paths, id, payments, labelOf) =>
       patience: 0,
       onSent: ({ items }) =>
         toast((f) => f.t(items[0].receiptNo ? 'payments.recordedMany' : 'payments.submitted'), {
-          opens: ['PaymentBook'],
+          opens: [items[0].receiptNo ? 'ReceiptQueue' : 'PaymentBook'],
         }),
     },
   );

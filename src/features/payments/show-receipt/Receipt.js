@@ -1,13 +1,12 @@
 import { useBuilding } from '../../../entities/building/hooks';
 import { DocumentButtons } from '../../../entities/document/DocumentSheet';
 import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
+import { chequeWords, factsOf } from '../../../entities/payment/wording';
 import { useUnitsById } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Photo, UploadProgress } from '../../../shared/photos/Photo';
 import { Qr } from '../../../shared/scan/Qr';
-import { openWhatsApp } from '../../../shared/share/text';
 import {
-  Button,
   Caption,
   Card,
   Fact,
@@ -19,7 +18,7 @@ import {
   Stack,
 } from '../../../shared/ui';
 import { receiptDocument } from './document';
-import { chequeWords, factsOf, receiptMessage } from './wording';
+import { MessageButton } from './MessageButton';
 
 /** A payment in any state, which is a receipt once it is confirmed. The children act on it. */
 export function Receipt({ payment, children }) {
@@ -27,9 +26,6 @@ export function Receipt({ payment, children }) {
   const { t } = f;
   const unit = useUnitsById()[payment.unitId];
   const facts = factsOf(f, payment, { label: unit?.label, buildingName: useBuilding().name });
-  const payer = payment.byTenant
-    ? unit?.tenants?.find(({ householdId }) => householdId === payment.householdId)
-    : unit;
   const { amount, receiptNo, proofFileId, rejectReason, voidReason } = payment;
   return (
     <>
@@ -62,12 +58,7 @@ export function Receipt({ payment, children }) {
         </RowsCard>
         {proofFileId && <Photo id={proofFileId} width="100%" height={180} />}
         {receiptNo && payment.status === 'confirmed' && (
-          <Button
-            look="confirm"
-            icon="whatsapp"
-            title={t('receipts.asMessage')}
-            onPress={() => openWhatsApp(receiptMessage(f, payment), payer?.phone)}
-          />
+<MessageButton payment={payment} />
         )}
         {!payment.waiting && !payment.replacedBy && children}
       </Page>

@@ -1,8 +1,8 @@
+import { chequeWords, factsOf } from '../../../entities/payment/wording';
 import { readOf } from '../../../shared/api/reads';
 import { figures, paragraph, table, whole } from '../../../shared/print/blocks';
 import { qrCode } from '../../../shared/print/drawings';
 import { markup } from '../../../shared/print/html';
-import { chequeWords, factsOf } from './wording';
 
 const TICKET_HEIGHT = 48;
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { useVoid } from '../../../entities/correction/hooks';
 import { useFormat } from '../../../shared/i18n';
@@ -10,11 +11,13 @@ export function useRepairActions(repair) {
   const { t, text } = useFormat();
   const { can } = useViewer();
   const paths = usePaths();
+  const { navigate } = useNavigation();
   const voidIt = useVoid();
   const [sheet, show] = useSheet();
   if (!repair || repair.voidReason || repair.locked) return { sheet };
 
-  const print = () => show(AccountSheet, { repair });
+  const onPost = () => navigate('GroupPost', { collectionId: repair.id });
+  const print = () => show(AccountSheet, { repair, onPost });
   const finish = () => show(FinishSheet, { repair, onFinished: print });
   async function reopen() {
     const reason = await askReason({

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { DocumentSheet } from '../../../entities/document/DocumentSheet';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Choices, Fact, Money, Notice, Sheet, Stack, SwitchLine } from '../../../shared/ui';
+import { Button, Choices, Fact, Line, Money, Notice, Sheet, Stack, SwitchLine } from '../../../shared/ui';
 import { finishRepair } from './api';
 import { repairDocument } from './document';
 
-export function AccountSheet({ repair, onClose }) {
+export function AccountSheet({ repair, onPost, onClose }) {
   const { t } = useFormat();
+  const { can } = useViewer();
   const [namesUnits, setNamesUnits] = useState(false);
   return (
     <DocumentSheet
@@ -16,7 +17,10 @@ export function AccountSheet({ repair, onClose }) {
       document={repairDocument(repair.id, namesUnits)}
       onClose={onClose}
     >
-      {useViewer().can('readBooks') && (
+      {can('keepBooks') && (
+        <Line icon="bullhorn-outline" tone="purple" title={t('sending.group.title')} caption={t('sending.group.hint')} onPress={() => { onClose(); onPost(); }} />
+      )}
+      {can('readBooks') && (
         <SwitchLine
           title={t('repairs.nameUnits')}
           caption={t('repairs.nameUnitsHint')}

@@ -46,7 +46,7 @@ function useRoundAmounts(units, book) {
 }
 
 /** `OneSheet` and `ManySheet` are the sheets that collect from one unit and from several. */
-export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet, ManySheet }) {
+export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet, ManySheet, betweenRounds }) {
   const { t, money } = useFormat();
   const { navigate } = useNavigation();
   const { id: buildingId } = useBuilding();
@@ -95,6 +95,7 @@ export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet,
           />
         </Footer>
       )}
+      {chosen.length === 0 && betweenRounds}
       {sheet}
     </>
   );

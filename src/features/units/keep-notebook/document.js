@@ -56,14 +56,39 @@ function gridOf(f, lines, { months, rows }, shown) {
   });
 }
 
+/** For the lobby or the group: each month's totals, and no unit. */
+function totalsOf(f, { months, rows }) {
+  const figure = (title) => ({ title, width: 30, align: 'end' });
+  const earlier = earlierTotal(rows);
+  const billed = months.filter(({ expected }) => expected > 0);
+  return table({
+    columns: [
+      { title: f.t('common.month'), width: 40 },
+      figure(f.t('dues.collected')),
+      figure(f.t('notebook.state.owed')),
+    ],
+    rows: [
+      ...(earlier > 0 ? [[f.t('notebook.earlier'), '', f.money(earlier)]] : []),
+      ...billed.map(({ period, collected, expected }) => [
+        f.month(period),
+        f.money(collected),
+        f.money(expected - collected),
+      ]),
+    ],
+    empty: f.t('ledger.noneInRange'),
+  });
+}
+
 /** The year's grid on landscape pages: in two halves, if its figures are too long for twelve. */
 export const notebookDocument =
-  (year) =>
+  (year, namesUnits) =>
   async ({ f, paths, load }) => {
     const [{ items }, notebook] = await Promise.all([
       load(readOf(paths.units())),
       load(readOf(paths.notebook(year))),
     ]);
+    const head = { title: f.t('notebook.title'), period: f.digits(year) };
+    if (!namesUnits) return { ...head, blocks: [totalsOf(f, notebook)] };
     const largest = [
       earlierTotal(notebook.rows),
       ...notebook.months.map(({ expected }) => expected),
@@ -73,8 +98,7 @@ export const notebookDocument =
       gridOf(f, linesOf(items, notebook.rows), notebook, shown),
     );
     return {
-      title: f.t('notebook.title'),
-      period: f.digits(year),
+      ...head,
       landscape: true,
       blocks: [...grids, paragraph(f.t('notebook.printedKey'))],
     };

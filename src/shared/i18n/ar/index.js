@@ -34,6 +34,7 @@ import recurring from './recurring.json';
 import reminders from './reminders.json';
 import repairs from './repairs.json';
 import reports from './reports.json';
+import sending from './sending.json';
 import signIn from './signIn.json';
 import split from './split.json';
 import unitList from './unitList.json';
@@ -77,6 +78,7 @@ export const ar = {
   reminders,
   repairs,
   reports,
+  sending,
   signIn,
   split,
   unitList,

@@ -1,6 +1,7 @@
 import { amountInWords } from '@sullam/ledger';
 import { upperFirst } from 'es-toolkit';
-import { coverageWords } from '../../../entities/charge/wording';
+import { coverageWords } from '../charge/wording';
+import { linkWords, paragraphs } from '../sending/wording';
 
 export function chequeWords(f, amount) {
   const name = f.t(`names.currency.${f.currency.currency}`);
@@ -36,12 +37,13 @@ export function factsOf(f, payment, { label, buildingName }) {
   ].filter(([, value]) => value);
 }
 
-export function receiptMessage(f, payment) {
+export function receiptMessage(f, payment, contact) {
   const facts = factsOf(f, payment, {}).map((fact) => fact.join(': '));
-  return [
+  const lines = [
     f.t('receipts.message', { amount: f.money(payment.amount) }),
     ...facts,
     f.t('receipts.checkAt'),
     payment.verifyUrl,
-  ].join('\n');
+  ];
+  return paragraphs(lines.join('\n'), linkWords(f, contact));
 }
