@@ -8,7 +8,7 @@ async function withTenant(server) {
   const b = await server.building();
   const tenant = await b.admit('resident', ['A'], { name: 'Tarek', movedInOn: '2027-03-15' });
   await b.bill('2027-02', 50000, { through: '2027-05' });
-  return { b, tenant, people: `/app/unit?view=people&unitId=${b.ids.A}` };
+  return { b, tenant, people: `/app/households?unitId=${b.ids.A}` };
 }
 
 test("a change of tenant says what is owed, ends the old one's access, and invites the new one", async ({

@@ -36,6 +36,7 @@ export async function tourOf(demo, newcomer) {
   const { treasurer: b, resident, owner, expired, kuwait, nile } = demo;
   const first = async (path) => (await b.get(path)).items[0].id;
   const unit = (label) => `unit?unitId=${b.ids[label]}`;
+  const people = (label) => `households?unitId=${b.ids[label]}`;
   const payment = async (query) => `receipt?paymentId=${await first(`/payments?${query}`)}`;
   const [meterBill] = (await nile.get('/meter-bills')).items;
   const expenseId = await first('/expenses');
@@ -44,6 +45,12 @@ export async function tourOf(demo, newcomer) {
     ['picker-empty', { person: newcomer }, 'building-picker'],
     ['building-setup', { person: newcomer }, 'building-setup'],
     ['join', { person: newcomer }, 'join'],
+    [
+      'join-preview',
+      { person: newcomer },
+      `join?code=${(await b.get('/invites')).items[0].code}`,
+      (phone) => phone.sees(b.building.name),
+    ],
     ['picker', b, 'building-picker'],
     ['dashboard', b, 'dashboard'],
     ['units', b, 'units'],
@@ -56,6 +63,13 @@ export async function tourOf(demo, newcomer) {
     ['calendar', b, unit(3), taps('ledger.statement', 'common.from')],
     ['remind', b, unit(2), taps('reminders.remind')],
     ['refund', b, unit(4), taps('corrections.refund')],
+    ['unit-let', b, unit(18)],
+    ['people', b, people(18)],
+    ['people-sale', b, people(8)],
+    ['people-menu', b, people(18), (phone) => phone.tap('مها عبد الرحمن')],
+    ['change-tenant', b, people(3), taps('units.households.changeTenant')],
+    ['change-owner', b, people(7), taps('units.households.changeOwner')],
+    ['clearance', b, people(8), (phone) => phone.tap('C-2027-0001')],
     ['edit-unit', b, `edit-${unit(11)}`],
     ['unit-directory', b, 'unit-directory'],
     ['add-units', b, 'add-units'],
@@ -129,6 +143,12 @@ export async function tourOf(demo, newcomer) {
       },
     ],
     ['invite', b, 'invite', taps('members.role.resident radio')],
+    [
+      'invite-replacing',
+      b,
+      `invite?role=resident&unitId=${b.ids[3]}`,
+      taps('invites.replaces radio'),
+    ],
     ['visibility', b, 'visibility'],
     ['activity', b, 'activity'],
     ['settings', b, 'preferences'],
@@ -138,6 +158,7 @@ export async function tourOf(demo, newcomer) {
     ['notice-settings', b, 'notice-preferences'],
     ['sync', b, 'outbox'],
     ['subscription', kuwait, 'subscription'],
+    ['close-building', kuwait, 'preferences', taps('building.close')],
     ['dashboard-trial', kuwait, 'dashboard'],
     ['read-only', expired, 'dashboard'],
     ['expenses-empty', expired, 'expenses'],

@@ -27,6 +27,7 @@ import { ExpenseScreen } from '../screens/ExpenseScreen';
 import { FeePlanScreen } from '../screens/FeePlanScreen';
 import { HandoverScreen } from '../screens/HandoverScreen';
 import { GroupPostScreen } from '../screens/GroupPostScreen';
+import { HouseholdsScreen } from '../screens/HouseholdsScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { InviteScreen } from '../screens/InviteScreen';
 import { JoinScreen } from '../screens/JoinScreen';
@@ -95,6 +96,7 @@ const BY_CAPABILITY = {
     DuesHistory: DuesHistoryScreen,
     DuesMonth: DuesMonthScreen,
     FeePlan: FeePlanScreen,
+    Households: HouseholdsScreen,
     MeterBill: MeterBillScreen,
     MeterBills: MeterBillsScreen,
     Recurring: RecurringScreen,

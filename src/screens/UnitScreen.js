@@ -11,9 +11,8 @@ import { StandingCard } from '../features/units/show-ledger/StandingCard';
 import { UnitLedger } from '../features/units/show-ledger/UnitLedger';
 import { useFormat } from '../shared/i18n';
 import { Button, Footer, Loaded, Pill, PillRow, Screen, useSheet } from '../shared/ui';
-import { HouseholdsScreen } from './HouseholdsScreen';
 
-function UnitAccountScreen({ navigation, route }) {
+export function UnitScreen({ navigation, route }) {
   const { t, unit: nameOf } = useFormat();
   const { unitId } = route.params;
   const { can } = useViewer();
@@ -26,7 +25,7 @@ function UnitAccountScreen({ navigation, route }) {
     writes: true,
     onPress: () => navigation.navigate('EditUnit', { unitId }),
   };
-  const openPeople = () => navigation.push('Unit', { unitId, view: 'people' });
+  const openPeople = () => navigation.navigate('Households', { unitId });
   // One household's credit does not pay another's debt.
   const balances = [unit, ...(unit?.tenants ?? [])].map((one) => one?.balance);
   return (
@@ -109,10 +108,3 @@ function UnitAccountScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-export const UnitScreen = (props) =>
-  props.route.params.view === 'people' ? (
-    <HouseholdsScreen {...props} />
-  ) : (
-    <UnitAccountScreen {...props} />
-  );

@@ -289,3 +289,11 @@ test("a tenant is still paid up in a month whose only charge is the owner's", as
   });
   assert.deepEqual((await ownOf(tenant)).caption, { kind: 'paidThrough', period: '2027-05' });
 });
+
+test('with expenses hidden, other income is inside income, and still a number for released apps', async () => {
+  const { b, tenant } = await withTenant();
+  await b.post('/incomes', { amount: 70, date: b.today(), source: 'Roof' });
+  await b.patch('/visibility/resident', { showAllExpenses: false });
+  const { income, otherIncome, hidesOtherIncome } = await tenant.get('/reports/2027-05');
+  assert.deepEqual([income, otherIncome, hidesOtherIncome], [70, 0, true]);
+});

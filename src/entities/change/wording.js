@@ -16,11 +16,14 @@ const MONEY = [
   'openingFund',
   'openingBalance',
 ];
-const DAYS = ['date', 'dueDate', 'openedOn', 'endDate', 'closedThrough'];
+const DAYS = ['date', 'dueDate', 'openedOn', 'endDate', 'lastDay', 'closedThrough'];
 
 const spendingWords = (f, spending) =>
-  f.facts(...Object.entries(spending).map(([key, amount]) => `${valueWords(f, 'category', key)} ${f.amount(amount)}`)) ||
-  f.t('activity.nothing');
+  f.facts(
+    ...Object.entries(spending).map(
+      ([key, amount]) => `${valueWords(f, 'category', key)} ${f.amount(amount)}`,
+    ),
+  ) || f.t('activity.nothing');
 
 /** One field's value in words. Lists and photos are only said to be there. */
 export function valueWords(f, name, value) {
@@ -32,7 +35,8 @@ export function valueWords(f, name, value) {
   if (name === 'category') return categoryOf(f, useSession.getState().building, value).title;
   if (name === 'spending') return spendingWords(f, value);
   if (name === 'yearStart') return f.monthName(addMonths('2000-01', value - 1));
-  if (name === 'monthNames') return f.text(arabicMonthsOf({ monthNames: value }).slice(6, 8).join('، '));
+  if (name === 'monthNames')
+    return f.text(arabicMonthsOf({ monthNames: value }).slice(6, 8).join('، '));
   if (name === 'moreFileIds') return f.number(value.length);
   if (name === 'previewed') return f.t('units.count', { count: Object.keys(value).length });
   const term = {

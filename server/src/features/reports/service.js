@@ -23,7 +23,9 @@ const TERMS = { income: 'payment', otherIncome: 'income', expenses: 'expense', r
 function balancesFor(viewer, units, asOf, sign) {
   const wasTheirs = (id) => viewer.owesFor(id) && asOf >= viewer.seesFrom(id);
   return units
-    .filter(({ id, balance }) => sign * balance > 0 && (viewer.can('seeOtherUnits') || wasTheirs(id)))
+    .filter(
+      ({ id, balance }) => sign * balance > 0 && (viewer.can('seeOtherUnits') || wasTheirs(id)),
+    )
     .map(({ id, label, ownerName, balance }) => ({
       unitId: id,
       label,
@@ -88,7 +90,12 @@ export async function showReport(ctx) {
     // Other income is hidden along with the expenses, and the report must still add up.
     return viewer.can('seeExpenses')
       ? terms
-      : { ...terms, income: terms.income + terms.otherIncome, otherIncome: null };
+      : {
+          ...terms,
+          income: terms.income + terms.otherIncome,
+          otherIncome: 0,
+          hidesOtherIncome: true,
+        };
   }
 
   return {

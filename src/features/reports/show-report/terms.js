@@ -1,5 +1,5 @@
 export const SERIES = [
-  { name: 'moneyIn', tone: 'green', of: (terms) => terms.income + (terms.otherIncome ?? 0) },
+  { name: 'moneyIn', tone: 'green', of: (terms) => terms.income + terms.otherIncome },
   { name: 'moneyOut', tone: 'orange', of: (terms) => terms.expenses + terms.refunds },
 ];
 
@@ -10,23 +10,27 @@ const SIGNS = { income: '+', otherIncome: '+', expenses: '−', refunds: '−' }
 
 /**
  * The terms that this reader is shown, each `{ term, sign, title, amount, parts }`. Hidden other
- * income is null, and is inside `income`, which then is not only the units'.
+ * income is inside `income`, which then is not only the units'.
  */
 export function termsOf(f, report) {
-  const { income, otherIncome, repairIncome = null, bySource = [] } = report;
+  const { income, hidesOtherIncome, repairIncome = null, bySource = [] } = report;
   const named = (term, amount) => ({ term, amount, title: f.t(`reports.term.${term}`) });
   const parts = {
     income:
       repairIncome === null
         ? []
         : [named('dues', income - repairIncome), named('repairs', repairIncome)],
-    otherIncome: bySource.map((one) => ({ ...one, term: 'otherIncome', title: f.text(one.source) })),
+    otherIncome: bySource.map((one) => ({
+      ...one,
+      term: 'otherIncome',
+      title: f.text(one.source),
+    })),
   };
   return Object.entries(SIGNS)
-    .filter(([term]) => report[term] !== null)
+    .filter(([term]) => !(hidesOtherIncome && term === 'otherIncome'))
     .map(([term, sign]) => ({
       ...named(term, report[term]),
-      ...(term === 'income' && otherIncome === null && { title: f.t('reports.moneyIn') }),
+      ...(term === 'income' && hidesOtherIncome && { title: f.t('reports.moneyIn') }),
       sign,
       parts: (parts[term] ?? []).filter(({ amount }) => amount > 0),
     }));
