@@ -70,6 +70,8 @@ module.exports = ({ projectRoot }) => {
     },
     web: { favicon: './src/assets/favicon.png', lang: 'ar', themeColor: BLUE },
     plugins: [
+      // Built with Xcode 27, an app without the scene life cycle stops at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         { image: './src/assets/mark.png', imageWidth: 220, backgroundColor: BLUE },
