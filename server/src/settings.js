@@ -22,6 +22,7 @@ const SETTINGS = z.object({
   WEB_DIR: z.string().default(fileURLToPath(new URL('../../dist', import.meta.url))),
   SMS_GATEWAY_URL: address('https|http').optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
+  PRIVACY_CONTACT: z.email('must be an email address').optional(),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_FINGERPRINTS: z.string().optional(),
   TRUST_PROXY: whole(10).default('loopback'),

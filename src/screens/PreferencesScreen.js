@@ -1,6 +1,7 @@
 import { roleCan } from '@sullam/ledger';
 import Constants from 'expo-constants';
 import { useBuilding } from '../entities/building/hooks';
+import { PrivacyLink } from '../entities/user/PrivacyLink';
 import { AppearanceCard } from '../features/account/set-appearance/AppearanceCard';
 import { useSignOut } from '../features/account/sign-out/hooks';
 import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
@@ -74,6 +75,7 @@ export function PreferencesScreen() {
         <AppearanceCard />
         {building && <BuildingCard building={building} />}
         <Button look="outline" icon="logout" title={t('preferences.signOut')} onPress={signOut} />
+        <PrivacyLink />
         <Caption align="center">
           {t('preferences.version', { version: f.code(Constants.expoConfig.version) })}
         </Caption>

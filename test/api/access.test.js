@@ -10,7 +10,7 @@ const server = testServer();
 
 // Written out here, apart from the routes, so that loosening a route's own rule fails this test.
 const PUBLIC =
-  /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|clearances|updates|app|join|u\/|\.well-known)/;
+  /^\w+ \/($|health|auth\/(methods|request|verify)|receipts|clearances|updates|app|join|privacy|u\/|\.well-known)/;
 const FOR_MEMBERS =
   /^GET B($|\/(dashboard|units|ledgers|charges|payments|expenses|incomes|handovers|collections.*)$)/;
 const ABOUT_UNIT_A =

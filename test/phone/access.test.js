@@ -1,8 +1,8 @@
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView, StyleSheet, TextInput } from 'react-native';
+import { Linking, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { confirm } from '../../src/shared/ui';
 import { useFocusInView } from '../../src/shared/ui/keep-focus-in-view';
-import { launch, tap } from './support/launch';
+import { demo, launch, tap } from './support/launch';
 
 test('a screen reader reaches only the top sheet, and its escape gesture closes it', async () => {
   await launch();
@@ -73,4 +73,11 @@ test("the text size in Settings enlarges text, and with the system's never past 
     expect(StyleSheet.flatten(label().props.style).fontSize).toBeCloseTo(14 * 1.2),
   );
   expect(label().props.maxFontSizeMultiplier * 1.2).toBeCloseTo(2);
+});
+
+test('Settings leads to the privacy page, in the language in use', async () => {
+  await launch();
+  await tap('Settings');
+  await tap('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith(`${demo.url}/privacy?locale=en`);
 });

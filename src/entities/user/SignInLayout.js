@@ -16,6 +16,7 @@ import {
   Tap,
   Text,
 } from '../../shared/ui';
+import { PrivacyLink } from './PrivacyLink';
 
 /** The way in: the name and mark above one card, and the other language a tap away. */
 export function SignInLayout({ title, message, children }) {
@@ -53,6 +54,7 @@ export function SignInLayout({ title, message, children }) {
           </Stack>
           {children}
         </Card>
+        <PrivacyLink />
       </Page>
     </Frame>
   );

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { languageSchema } from '@sullam/ledger';
 import { found } from '../../shared/refusals.js';
+import { privacyPage } from './privacy.js';
 
 const APP_ID = 'app.sullam.accounts';
 
@@ -19,6 +21,14 @@ export const webRoutes = [
     ...webApp,
     on: 'GET /join/:code',
     summary: "An invite's link: the web app, with the code filled in.",
+  },
+  {
+    on: 'GET /privacy',
+    summary: 'The privacy policy, with how to delete an account, as a page.',
+    access: 'public',
+    query: languageSchema,
+    run: privacyPage,
+    send: (res, page) => res.send(page),
   },
   {
     on: 'GET /.well-known/apple-app-site-association',
