@@ -16,6 +16,7 @@ test('a report is shared as an A4 PDF with a readable name and its font inside',
   await tap('Share PDF');
   const [uri, options] = await shared();
   expect(uri).toBe('file:///cache/shared/Yearly report - 2027 - عمارة الياسمين.pdf');
+  expect(printToFileAsync.mock.calls[0][0].html).toMatch(/body {[^}]*Plex, sans-serif/);
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   expect(printToFileAsync.mock.calls).toMatchObject([
     [{ width: 595, height: 842, html: expect.stringContaining('base64,Zm9udA==') }],
@@ -34,7 +35,7 @@ test('check 8: a confirmed payment reaches the share sheet as a PDF with its QR'
 });
 
 test('closing the print dialog is no error, and a real failure is', async () => {
-  const page = { html: '', landscape: true };
+  const page = { html: '', landscape: true, fileName: 'Notebook.pdf' };
   printAsync
     .mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' })
     .mockRejectedValueOnce(new Error('No printer'));
@@ -42,6 +43,7 @@ test('closing the print dialog is no error, and a real failure is', async () => 
   await expect(printPage(page)).rejects.toThrow('No printer');
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: '',
+    base64: true,
     textZoom: 100,
     width: 842,
     height: 595,

@@ -13,7 +13,7 @@ export const styleOf = ({ fonts, landscape, page }) => `
 ${Object.entries(fonts).map(face).join('\n')}
 @page { size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: 0 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { font-family: Plex; font-size: ${TEXT.size}mm; line-height: ${TEXT.line}mm; color: ${text}; overflow-wrap: anywhere }
+body { font-family: Plex, sans-serif; font-size: ${TEXT.size}mm; line-height: ${TEXT.line}mm; color: ${text}; overflow-wrap: anywhere }
 .page { display: flex; flex-direction: column; min-height: ${page.height}mm; padding: ${page.margin}mm ${page.margin}mm 0 }
 .page + .page { break-before: page; page-break-before: always }
 header { display: flex; align-items: center; gap: 4mm; padding-bottom: 3mm; border-bottom: 0.5mm solid ${primary} }

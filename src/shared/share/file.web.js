@@ -27,6 +27,3 @@ export async function shareBytes(name, { mimeType }, bytes) {
   }
   return refusal && download(file);
 }
-
-/** Downloads are the user's own files, so there is nothing of ours to clear. */
-export function forgetSharedFiles() {}
