@@ -15,6 +15,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 import { mapValues, memoize, pick } from 'es-toolkit';
 import { hijriOf } from './hijri';
+import { keepLeftToRight } from './reading-order';
 
 const ISOLATED_OR_DIGITS = /[\u2066\u2068][^\u2069]*\u2069|(\d+)/g;
 
@@ -64,9 +65,9 @@ function numberFormats({ digits, arabicDigits, t, language }, { currency, decima
 
 const arabicWith = (months) => ({ ...ar, localize: { ...ar.localize, month: (i) => months[i] } });
 
-function dateFormats({ digits, t, list, language, year }, calendar) {
+function dateFormats({ digits, inOrder, t, list, language, year }, calendar) {
   const locale = language === 'ar' ? arabicWith(arabicMonthsOf(calendar)) : enGB;
-  const show = (date, pattern) => digits(formatDate(date, pattern, { locale }));
+  const show = (date, pattern) => inOrder(digits(formatDate(date, pattern, { locale })));
   const date = (day, pattern) => show(parseISO(day), pattern);
   // The year is left out only when it is this one.
   const dated = (day, pattern) => date(day, day.startsWith(year) ? pattern : `${pattern} y`);
@@ -122,11 +123,14 @@ function dateFormats({ digits, t, list, language, year }, calendar) {
 export function createFormat(options) {
   const { translate, language, arabicDigits, building, year } = options;
   const digits = (value) => (arabicDigits ? toArabicDigits(String(value)) : String(value));
+  const inOrder = arabicDigits && language !== 'ar' ? keepLeftToRight : String;
   // A newer server may name a role, a category or a kind that has no words here yet.
   const defaultValue = translate('common.unknown');
   const t = (key, values) =>
-    translate(key, { defaultValue, ...values }).replace(ISOLATED_OR_DIGITS, (whole, run) =>
-      run ? digits(run) : whole,
+    inOrder(
+      translate(key, { defaultValue, ...values }).replace(ISOLATED_OR_DIGITS, (whole, run) =>
+        run ? digits(run) : whole,
+      ),
     );
   const list = (items) =>
     items.length < 2
@@ -135,7 +139,7 @@ export function createFormat(options) {
           first: items.slice(0, -1).join(language === 'ar' ? ' و' : ', '),
           last: items.at(-1),
         });
-  const base = { language, arabicDigits, year, digits, t, list };
+  const base = { language, arabicDigits, year, digits, inOrder, t, list };
   const numbers = numberFormats(base, building ?? {});
   const dates = dateFormats(base, options.calendar ?? {});
 
@@ -168,7 +172,7 @@ export function createFormat(options) {
     error,
     /** Short facts on one line. Arabic takes a comma: a middle dot reads as its zero. */
     facts: (...items) =>
-      items.filter(Boolean).join(language === 'ar' ? '، ' : arabicDigits ? ', ' : ' · '),
+      inOrder(items.filter(Boolean).join(language === 'ar' ? '، ' : arabicDigits ? ', ' : ' · ')),
     with: (changes) => createFormat({ ...options, ...changes }),
   };
 }

@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
+import { useFormat } from '../i18n';
 import { fonts, radius, space, themed, useChosenScale, useColors } from '../theme';
 import { Labelled } from './Field';
 import { Icon } from './Icon';
@@ -7,6 +8,7 @@ import { Icon } from './Icon';
 /** The platform's own picker, for a short list of `{ value, title }`. */
 export function Dropdown({ label, hint, options, value, onChange }) {
   const styles = useStyles();
+  const { direction } = useFormat();
   const size = { fontSize: 15 * useChosenScale() };
   return (
     <Labelled label={label} hint={hint}>
@@ -16,7 +18,7 @@ export function Dropdown({ label, hint, options, value, onChange }) {
           selectedValue={value}
           onValueChange={(chosen) => onChange(chosen)}
           dropdownIconColor={useColors().muted}
-          style={[styles.picker, size]}
+          style={[styles.picker, size, Platform.OS === 'web' && styles[direction]]}
           itemStyle={[styles.wheel, size]}
         >
           {options.map((option) => (
@@ -38,8 +40,6 @@ const useStyles = themed((colors) => {
   const box = {
     appearance: 'none',
     height: 48,
-    paddingStart: space.md,
-    paddingEnd: 36,
     textOverflow: 'ellipsis',
     borderWidth: 1,
     borderRadius: radius.md,
@@ -47,6 +47,9 @@ const useStyles = themed((colors) => {
   };
   return {
     picker: { ...text, backgroundColor: colors.card, ...Platform.select({ web: box }) },
+    // A browser's picker is not told the direction, so its start is always the left.
+    ltr: { paddingStart: space.md, paddingEnd: 36 },
+    rtl: { paddingStart: 36, paddingEnd: space.md },
     wheel: { ...text, height: 110 },
     arrow: { position: 'absolute', top: 14, end: space.md, pointerEvents: 'none' },
   };

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, useTextScale } from '../theme';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './layout';
+import { widthToKeepWhole } from './Money';
 import { Tap } from './Tap';
 import { Caption, Text } from './Text';
 
@@ -55,14 +56,19 @@ export function Line({
 
 /** A named value, as on a receipt. Nothing is drawn without a value. */
 export function Fact({ name, children }) {
+  const scale = useTextScale();
   if (!children) return null;
   return (
-    <Row spread gap="lg" style={styles.fact}>
+    <Row spread wrap gap="none" style={styles.fact}>
       <Text tone="muted" style={styles.name}>
         {name}
       </Text>
       {typeof children === 'string' ? (
-        <Text variant="strong" align="end">
+        <Text
+          variant="strong"
+          align="end"
+          style={{ flexGrow: 1, flexBasis: widthToKeepWhole(children) * scale }}
+        >
           {children}
         </Text>
       ) : (
@@ -83,6 +89,6 @@ const styles = StyleSheet.create({
   dense: { minHeight: 44, paddingVertical: 4 },
   fit: { maxWidth: '100%' },
   end: { maxWidth: '48%' },
-  fact: { paddingVertical: 10 },
+  fact: { columnGap: space.lg, paddingVertical: 10 },
   name: { flexShrink: 0, maxWidth: '50%' },
 });

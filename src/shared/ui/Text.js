@@ -21,8 +21,6 @@ const TYPES = {
   small: type(12, 18, 12, 'regular'),
 };
 
-export const SMALLER = mapValues(TYPES, ({ smaller }) => smaller);
-
 const typesAt = memoize((scale) =>
   mapValues(TYPES, ({ size, line, smaller, weight }) =>
     StyleSheet.create({
@@ -37,7 +35,7 @@ const typesAt = memoize((scale) =>
 );
 
 // Text that is already large grows less, as the systems' own titles do.
-const LARGEST = { display: 1.2, title: 1.4 };
+export const LARGEST = { display: 1.2, title: 1.4 };
 
 /** A variant's `text` and `smaller` styles at the chosen size, and the `room` left for the system's. */
 export function useType(variant, largest = LARGEST[variant] ?? LARGEST_TEXT) {

@@ -5,6 +5,7 @@ import { useBuilding } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { radius, space, themed } from '../../../shared/theme';
 import { Banner, Columns, Heading, Icon, Money, Row, Tap, Text } from '../../../shared/ui';
+import { widthToKeepWhole } from '../../../shared/ui/Money';
 import { FundTrend } from './FundTrend';
 
 export function HomeBanner({ bell, children }) {
@@ -46,8 +47,11 @@ export function HomeBanner({ bell, children }) {
 /** The treasurer's three figures. Each opens what is behind it. */
 export function FundFigures({ dashboard }) {
   const styles = useStyles();
-  const { t } = useFormat();
+  const { t, amount } = useFormat();
   const { navigate } = useNavigation();
+  const widest = widthToKeepWhole(
+    `${amount(dashboard.totalArrears)} ${amount(dashboard.totalCredit)}`,
+  );
   const total = (title, value, filter) => (
     <Tap onPress={() => navigate('Units', { filter })} style={[styles.glass, styles.total]}>
       <Text variant="small" tone="onBanner">
@@ -58,19 +62,19 @@ export function FundFigures({ dashboard }) {
   );
   return (
     <>
-<Row spread wrap>
-<Tap onPress={() => navigate('CashBook')}>
-        <Row gap="xxs">
-          <Text variant="caption" tone="onBannerMuted">
-            {t('home.fund')}
-          </Text>
-          <Icon name="chevron-right" size={16} tone="onBannerMuted" />
-        </Row>
-        <Money value={dashboard.fundBalance} variant="display" tone="onBanner" />
-      </Tap>
-{dashboard.fundTrend?.length > 1 && <FundTrend months={dashboard.fundTrend} />}
-</Row>
-      <Columns least={120} gap="sm">
+      <Row spread wrap>
+        <Tap onPress={() => navigate('CashBook')}>
+          <Row gap="xxs">
+            <Text variant="caption" tone="onBannerMuted">
+              {t('home.fund')}
+            </Text>
+            <Icon name="chevron-right" size={16} tone="onBannerMuted" />
+          </Row>
+          <Money value={dashboard.fundBalance} variant="display" tone="onBanner" />
+        </Tap>
+        {dashboard.fundTrend?.length > 1 && <FundTrend months={dashboard.fundTrend} />}
+      </Row>
+      <Columns least={Math.max(120, widest + 2 * space.md)} gap="sm">
         {total(t('home.arrears'), dashboard.totalArrears, 'owing')}
         {total(t('home.credit'), dashboard.totalCredit, 'ahead')}
       </Columns>
