@@ -41,6 +41,7 @@ test('an auditor joins by code, reads and exports, and sees no button that write
   await phone.tap('Join with');
   await phone.page.getByRole('textbox').fill((await b.invite('auditor')).code);
   await phone.tap('Join');
+  await phone.tap('Open the building');
   await phone.tab('Reports');
   const saving = phone.page.waitForEvent('download');
   await phone.tap('All to Excel');

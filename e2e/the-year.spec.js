@@ -191,6 +191,8 @@ test('a treasurer hands over, and the successor accepts in the app', async ({ op
   await second.tap('Accept');
   await second.sees('a fund of EGP 75,260.50');
   await second.tap('Accept');
+  await second.sees('You are now a treasurer');
+  await second.page.goto('/app/handover');
   await second.sees('Accepted on 10 May');
   expect([(await b.get('')).role, (await heir.get('')).role]).toEqual(['auditor', 'admin']);
 });
