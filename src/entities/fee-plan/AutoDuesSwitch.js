@@ -1,7 +1,7 @@
 import { useFormat } from '../../shared/i18n';
 import { entryKind } from '../../shared/outbox';
 import { setFields } from '../../shared/outbox/changes';
-import { RowsCard, SwitchLine, WaitingChip } from '../../shared/ui';
+import { Chip, Line, RowsCard, SwitchLine, WaitingChip } from '../../shared/ui';
 import { useBuilding, usePaths, useViewer } from '../building/hooks';
 import { useFeePlan } from './hooks';
 
@@ -23,18 +23,29 @@ export function AutoDuesSwitch() {
   const { autoDuesFrom, waitingAutoDues } = useBuilding();
   const isOn = waitingAutoDues ?? Boolean(autoDuesFrom);
   const next = useFeePlan().data?.nextAutomatic;
+  const line = {
+    icon: 'calendar-sync-outline',
+    title: f.t('recurring.autoDues'),
+    caption: outlookWords(f, isOn && next),
+  };
   return (
     <RowsCard>
-      <SwitchLine
-        writes
-        disabled={!useViewer().can('keepBooks')}
-        icon="calendar-sync-outline"
-        title={f.t('recurring.autoDues')}
-        caption={outlookWords(f, isOn && next)}
-        below={waitingAutoDues !== undefined && <WaitingChip />}
-        value={isOn}
-        onChange={(enabled) => saveAutoDues({ method: 'put', path, body: { enabled } })}
-      />
+      {useViewer().can('keepBooks') ? (
+        <SwitchLine
+          {...line}
+          writes
+          below={waitingAutoDues !== undefined && <WaitingChip />}
+          value={isOn}
+          onChange={(enabled) => saveAutoDues({ method: 'put', path, body: { enabled } })}
+        />
+      ) : (
+        <Line
+          {...line}
+          end={
+            <Chip tone={isOn ? 'green' : 'grey'} title={f.t(isOn ? 'common.yes' : 'common.no')} />
+          }
+        />
+      )}
     </RowsCard>
   );
 }
