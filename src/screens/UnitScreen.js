@@ -93,14 +93,16 @@ export function UnitScreen({ navigation, route }) {
               {can('readBooks') && unit.tenants && <UnitPeople unit={unit} onOpen={openPeople} />}
               {can('manageMembers') && <UnitMembers unitId={unitId} />}
             </UnitLedger>
-            <Footer>
-              <Button
-                writes
-                icon="cash-plus"
-                title={t(can('takeMoney') ? 'payments.record' : 'payments.iHavePaid')}
-                onPress={() => navigation.navigate('RecordPayment', { unitId })}
-              />
-            </Footer>
+            {(can('takeMoney') || can('sendMoney')) && (
+              <Footer>
+                <Button
+                  writes
+                  icon="cash-plus"
+                  title={t(can('takeMoney') ? 'payments.record' : 'payments.iHavePaid')}
+                  onPress={() => navigation.navigate('RecordPayment', { unitId })}
+                />
+              </Footer>
+            )}
           </>
         )}
       </Loaded>
