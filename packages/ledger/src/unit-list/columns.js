@@ -2,6 +2,7 @@ import { isPaidMark, isUnpaidMark, readPhone, sideIn } from './cells.js';
 import { toLatinDigits } from '../digits.js';
 import { cycleIn } from './headings.js';
 import { partLabel } from './label-cells.js';
+import { gridCycle } from './months.js';
 import { anyOf, isMost, namesUnit, wordsOf } from './words.js';
 
 /** What the admin can say that a column holds. */
@@ -97,8 +98,10 @@ export function guessColumns({ headings, kinds, months, body }, building) {
   )
     give('ownerName', headed('name'));
   for (const role of ['areaM2', 'shares']) give(role, headed(role));
+  const cycle = gridCycle(months.filter((_, i) => columns[i] === 'month'));
   give(
     'fee',
+    (i) => kinds[i] === 'fee' && cycleIn(headings[i]) === cycle,
     (i) => kinds[i] === 'fee' && cycleIn(headings[i]) === 1,
     (i) => kinds[i] === 'fee' && !isGrid,
   );

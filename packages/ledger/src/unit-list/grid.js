@@ -18,6 +18,11 @@ function readMonthCell(cell, building) {
   return read.value < 0 || read.side < 0 ? { error: 'sign_unclear' } : read;
 }
 
+export function showsPayment(cell, building) {
+  const { value } = readMonthCell(cell ?? '', building);
+  return value === 'paid' || value > 0;
+}
+
 /** Gives a reader for a grid's cells. A few marks repeat thousands of times, so each is read once. */
 export function monthReader({ rows, grid }, building) {
   const indexes = grid.flatMap((month) => month.indexes);

@@ -99,3 +99,26 @@ test('a sheet a year is one grid, each with its own fee, and nothing is carried 
   assert.equal(read(book).units[0].fee, 60);
   assert.deepEqual(owed(book, { sheet: 1, alone: true }), ['-110 2027-01:60', '-25']);
 });
+
+test('months that stand three or six apart are cycles, and the last counts to its end', () => {
+  const terms = (...lines) => {
+    const { cycleMonths, through, units } = read(sheet('2027', ...lines));
+    return [cycleMonths, through, units[0].fee, units[0].openingBalance];
+  };
+  assert.deepEqual(terms('Flat|Fee|Jan|Apr|Jul|Oct', '1|900|✓'), [3, '2027-06', 900, -900]);
+  assert.deepEqual(terms('الوحدة|الرسوم النصف سنوية|يناير|يوليو', '1|1500'), [
+    6,
+    '2027-06',
+    1500,
+    -1500,
+  ]);
+  assert.deepEqual(terms('Flat|Fee|Jan|Feb|Mar', '1|300|✓'), [1, '2027-03', 300, -600]);
+});
+
+test("a sheet with no year is last year's if it is paid to its end, or counts to a month of it", () => {
+  const months = 'Flat|Fee|1|2|3|4|5|6|7|8|9|10|11|12';
+  const paidFor = (count) => sheet('Dues', months, `1|300${'|✓'.repeat(count)}`);
+  assert.deepEqual(owed(paidFor(11)), ['-300 2026-12:300']);
+  assert.deepEqual(owed(paidFor(4)), ['-300 2027-05:300']);
+  assert.deepEqual(owed(paidFor(4), { through: '2026-05' }), ['-300 2026-05:300']);
+});

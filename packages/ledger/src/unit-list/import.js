@@ -1,3 +1,4 @@
+import { lastMonthOf } from '../fee-plan.js';
 import { LIMITS } from '../limits.js';
 import { WEIGHT_SCALE } from '../typed-number.js';
 import { addedUpIn, leftOutOf } from './balance.js';
@@ -35,6 +36,16 @@ function unitOf({ fields, balance = 0, months }, answers) {
   return { ...fields, ...(fee !== undefined && { fee }), ...openingOf(balance, figures) };
 }
 
+/** How many months a fee is for, and the last month that a grid's balances hold. */
+function termsOf(tables, { headings, columns, cycleMonths }, { through }) {
+  const feeHeading = headings[columns.indexOf('fee')];
+  if (!through) return { cycleMonths: columns.includes('fee') ? cycleIn(feeHeading) : undefined };
+  const ends = tables
+    .flatMap(({ grid }) => grid.filter(({ period }) => period <= through))
+    .map(({ period }) => lastMonthOf({ period, months: cycleMonths }));
+  return { cycleMonths, through: [through, ...ends].sort().pop() };
+}
+
 /**
  * Reads `sheets` of `{ name, rows }` as units. docs/importing.md has the rules and the result.
  *
@@ -69,8 +80,7 @@ export function readUnitList(sheets, options) {
     questions: asked.filter(({ about }) => options[about] === undefined),
     problems: fault ? [{ code: fault }] : read.flatMap(({ problems }) => problems),
     asked,
-    through: answers.through,
-    cycleMonths: columns.includes('fee') ? cycleIn(headings[columns.indexOf('fee')]) : undefined,
+    ...termsOf(tables, chosen, answers),
     totals: unitListTotals(units),
     withoutBalance: entries
       .filter((entry) => entry.balance === undefined && entry.months.length === 0)

@@ -1,4 +1,5 @@
 import { addDays, addMonths } from '../days.js';
+import { CYCLE_MONTHS } from '../fee-plan.js';
 import { anyOf, wordsOf } from './words.js';
 
 // English, French, Egyptian and Gulf, Maghreb, then Levantine.
@@ -75,6 +76,13 @@ function numberedMonths(headings) {
 export function monthsOf(headings) {
   const numbered = numberedMonths(headings);
   return headings.map((heading, i) => namedMonth(heading) ?? numbered[i]);
+}
+
+/** How many months each of a grid's columns stands for: January, April and July are quarters. */
+export function gridCycle(months) {
+  const numbers = [...new Set(months.map(({ month }) => month))];
+  const fits = (cycle) => numbers.every((month) => (month - numbers[0]) % cycle === 0);
+  return numbers.length > 1 ? CYCLE_MONTHS.findLast(fits) : 1;
 }
 
 /** The months as periods. One with no year follows its neighbour, so July to June spans two. */

@@ -2,12 +2,18 @@ import { LIMITS } from '../limits.js';
 import { chooseBalance } from './balance.js';
 import { isBlank } from './cells.js';
 import { guessColumns, withChoices } from './columns.js';
+import { showsPayment } from './grid.js';
 import { splitAtHeader } from './header.js';
 import { kindOf } from './headings.js';
 import { labelKey } from './label.js';
 import { partLabel, tellApart } from './label-cells.js';
-import { monthsOf, periodsOf, yearIn } from './months.js';
+import { gridCycle, monthsOf, periodsOf, yearIn } from './months.js';
 import { rowKey, sortRows } from './rows.js';
+import { isMost } from './words.js';
+
+const SAMPLE_ROWS = 10;
+// Few buildings have mostly paid for more months ahead than this.
+const MOST_MONTHS_AHEAD = 3;
 
 function mend(row, mended) {
   if (!mended?.[rowKey(row)]) return row;
@@ -41,17 +47,25 @@ function withLabels(rows, columns) {
 }
 
 /** A grid's months in order, as `{ period, indexes }`. */
-function gridOf({ columns, months, year }, options) {
+function gridOf({ columns, months, year, rows }, options) {
   const indexes = columns.flatMap((role, i) => (role === 'month' ? [i] : []));
   const from = (first) =>
     periodsOf(
       indexes.map((i) => months[i]),
       first,
     );
-  const thisYear = Number(options.latest.slice(0, 4));
-  const hasBegun = from(thisYear).some((period) => period <= options.latest);
-  const periods = from(year ?? options.year ?? (hasBegun ? thisYear : thisYear - 1));
+  const { latest, through = latest } = options;
+  const thisYear = Number(through.slice(0, 4));
+  const toCome = indexes.filter((_, i) => from(thisYear)[i] > latest);
+  const hasPaidThem = ({ cells }) => isMost(toCome, (i) => showsPayment(cells[i], options));
+  const isLastYears =
+    from(thisYear).every((period) => period > through) ||
+    (!options.through &&
+      toCome.length > MOST_MONTHS_AHEAD &&
+      isMost(rows.slice(0, SAMPLE_ROWS), hasPaidThem));
+  const periods = from(year ?? options.year ?? (isLastYears ? thisYear - 1 : thisYear));
   return {
+    cycleMonths: gridCycle(indexes.map((i) => months[i])),
     isDated: Boolean(year) || from(thisYear).join() === from(thisYear - 1).join(),
     grid: [...new Set(periods)].sort().map((period) => ({
       period,
@@ -88,7 +102,7 @@ export function layOut({ name, rows: all }, sheet, options) {
   const columns = withChoices(Object.assign([...guessed], balance), chosen);
   return {
     ...table,
-    ...gridOf({ ...table, columns }, options),
+    ...gridOf({ ...table, columns, rows }, options),
     sheet,
     isCut: given.length < all.length,
     columns,

@@ -32,7 +32,7 @@ function Meaning({ question: { about, label, period, amount = 0 }, ...props }) {
   );
 }
 
-function Fee({ value, onChange }) {
+function Fee({ value, onChange, cycleMonths }) {
   const { t } = useFormat();
   const [typed, setTyped] = useState(value ?? null);
   function type(fee) {
@@ -41,7 +41,11 @@ function Fee({ value, onChange }) {
   }
   return (
     <AmountField
-      label={t('unitList.ask.fee')}
+      label={
+        cycleMonths > 1
+          ? t('unitList.setUp.feeFor', { cycle: t(`unitList.cycle.${cycleMonths}`) })
+          : t('unitList.ask.fee')
+      }
       hint={t('unitList.ask.feeHint')}
       value={typed}
       onChange={type}
@@ -100,6 +104,7 @@ export function Questions(reading) {
           <Field
             key={about}
             question={question}
+            cycleMonths={result.cycleMonths}
             value={answerTo(question, choices)}
             onChange={answer}
           />

@@ -1,4 +1,11 @@
-import { CYCLE_MONTHS, dayOfMonth, firstDayOf, firstDuesPeriod, periodOf } from '@sullam/ledger';
+import {
+  CYCLE_MONTHS,
+  addMonths,
+  dayOfMonth,
+  firstDayOf,
+  firstDuesPeriod,
+  periodOf,
+} from '@sullam/ledger';
 import { useState } from 'react';
 import { BuildingFields } from '../../../entities/building/BuildingFields';
 import { OpeningFundField } from '../../../entities/building/SidedAmountField';
@@ -43,7 +50,7 @@ function FeeCard({ form, terms: { fee, cycleMonths }, setCycleMonths }) {
 /** Says where the old books end and the new begin, once a list's months have a say in it. */
 function StartNotice({ building: { openedOn }, terms, listedThrough, openAfter, onDetails }) {
   const { t, day, month, money } = useFormat();
-  const first = month(firstDuesPeriod(openedOn));
+  const first = month(addMonths(terms.through, 1));
   if (listedThrough && listedThrough !== terms.through) {
     const action = { title: t('unitList.mend'), onPress: () => openAfter(listedThrough) };
     return (

@@ -55,14 +55,16 @@ export function useBuildingSetup() {
   const [cycleMonths, setCycleMonths] = useState(1);
   const [listedThrough, setListedThrough] = useState(null);
   const openedOn = chosenDay ?? firstDayOf(periodOf(today));
+  // A list of quarters or halves holds the whole of the one that is running.
+  const through = listedThrough > lastCountedOn(today) ? listedThrough : lastCountedOn(openedOn);
 
   const onCurrency = (to) => keepTypedAmounts(form, { from: currency, to }, amountsIn);
 
   /** The books open where the list's months end, so that no month is billed twice or never. */
-  function openAfter(through) {
-    const next = firstDayOf(addMonths(through, 1));
-    setListedThrough(through);
-    if (through !== lastCountedOn(openedOn)) setOpenedOn(next < today ? next : today);
+  function openAfter(last) {
+    const next = firstDayOf(addMonths(last, 1));
+    setListedThrough(last);
+    if (last !== lastCountedOn(openedOn)) setOpenedOn(next < today ? next : today);
   }
 
   function onTerms(said) {
@@ -74,7 +76,7 @@ export function useBuildingSetup() {
   }
 
   function create(values) {
-    const plan = { from: firstDuesPeriod(openedOn), cycleMonths, amountPerUnit: fee };
+    const plan = { from: addMonths(through, 1), cycleMonths, amountPerUnit: fee };
     const units = withFeePlan(f, form.getValues('units'), plan);
     return createBuilding(buildingSchema.parse({ ...values, openedOn, ...units }));
   }
@@ -87,7 +89,7 @@ export function useBuildingSetup() {
       isNew: true,
       fee,
       cycleMonths,
-      through: lastCountedOn(openedOn),
+      through,
       latest: lastCountedOn(today),
     },
     listedThrough,

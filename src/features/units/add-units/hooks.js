@@ -28,8 +28,14 @@ export function useUnitBatch(listed, entry) {
   const [id] = useState(entry?.id ?? newId);
   const [drafts, setDrafts] = useState(() => (entry ? draftsIn(entry.body, saved) : []));
   const [cycleMonths, setCycleMonths] = useState(entry?.body.feePlan?.cycleMonths ?? 1);
-  const plan = { from: firstDuesPeriod(openedOn), cycleMonths, amountPerUnit: usualFee(drafts) };
-  const through = addMonths(plan.from, -1);
+  const through = addMonths(firstDuesPeriod(openedOn), -1);
+  const [from, setFrom] = useState(entry?.body.feePlan?.from ?? firstDuesPeriod(openedOn));
+  const plan = { from, cycleMonths, amountPerUnit: usualFee(drafts) };
+
+  function onTerms(said) {
+    if (said.cycleMonths) setCycleMonths(said.cycleMonths);
+    if (said.through > through) setFrom(addMonths(said.through, 1));
+  }
 
   async function save() {
     const batch = batchOf(withFeePlan(f, drafts, plan, current?.types), saved);
@@ -56,6 +62,6 @@ export function useUnitBatch(listed, entry) {
       cycleMonths: hasFeePlan ? current?.cycleMonths : cycleMonths,
     },
     onChange: setDrafts,
-    onTerms: (said) => said.cycleMonths && setCycleMonths(said.cycleMonths),
+    onTerms,
   };
 }
