@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { CFB } from '@e965/xlsx';
 import { formWith, slipPhoto } from '../../dev/harness/photo.js';
 import { gridWorkbook, workbookOf } from '../../dev/harness/workbook.js';
+import { readWorkbook } from '../../server/src/features/imports/workbook.js';
 import { testServer } from './support.js';
 
 const server = testServer();
@@ -178,6 +179,8 @@ test('a small file that unpacks or repeats without end is refused, while the ser
       .replaceAll('<table:table-row', '$& table:number-rows-repeated="1000000"')
       .replaceAll('<table:table-cell ', '$&table:number-columns-repeated="16000" '),
   );
+  // Read here, with no deadline to end it: the count of cells alone refuses it.
+  await assert.rejects(readWorkbook(repeating), { code: 'import_too_large' });
   const answer = refusal(person, repeating);
   assert.equal(await Promise.race([answer, person.get('/me').then(() => 'served')]), 'served');
   assert.equal(await answer, '413 import_too_large');

@@ -1,3 +1,4 @@
+import { text } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { read } from '@e965/xlsx';
 import { LIMITS, RuleError, sheetsOf } from '@sullam/ledger';
@@ -16,14 +17,30 @@ const READING = {
   sheetRows: LIMITS.importRows + 1000,
 };
 
+const ROW_OR_CELL = /<(?:\w+:)?table-(row|cell)(\s[^<>]*)?\/?>/g;
+const timesIn = (attributes) => Number(/-repeated=["'](\d+)/.exec(attributes)?.[1] ?? 1);
+
+/** An ods says how often each row and cell repeats. Empty ones pad every sheet, and cost nothing. */
+function checkStatedCells(xml) {
+  let [cells, rows] = [0, 1];
+  for (const [tag, name, attributes = ''] of xml.matchAll(ROW_OR_CELL)) {
+    if (name === 'row') rows = timesIn(attributes);
+    else if (attributes.includes('value-type') || !tag.endsWith('/>'))
+      cells += Math.min(rows, READING.sheetRows) * timesIn(attributes);
+    if (cells > LIMITS.importCells) refuse('import_too_large');
+  }
+}
+
 /** A few kilobytes can inflate to gigabytes. yauzl fails an entry that outgrows its stated size. */
-async function checkInflatedSize(bytes) {
+async function checkStatedSize(bytes) {
   const zip = await yauzl.fromBufferPromise(bytes);
   let size = 0;
   for await (const entry of zip.eachEntry()) {
     size += entry.uncompressedSize;
     if (size > LIMITS.importInflatedBytes) refuse('import_too_large');
-    await finished((await zip.openReadStreamPromise(entry)).resume());
+    const stream = await zip.openReadStreamPromise(entry);
+    if (entry.fileName === 'content.xml') checkStatedCells(await text(stream));
+    else await finished(stream.resume());
   }
 }
 
@@ -43,7 +60,7 @@ function textOf(cell) {
 export async function readWorkbook(bytes) {
   let book;
   try {
-    if (bytes.toString('latin1', 0, 2) === 'PK') await checkInflatedSize(bytes);
+    if (bytes.toString('latin1', 0, 2) === 'PK') await checkStatedSize(bytes);
     // The library writes into its options.
     book = read(bytes, { ...READING });
   } catch (error) {
