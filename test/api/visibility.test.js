@@ -35,6 +35,9 @@ test('other units show as label, status and balance only', async () => {
     status: 'paid',
   });
   assert.equal((await owner.get('/dashboard')).totalArrears, null);
+  await b.bill('2027-05', 500, { unitIds: [b.ids.B, b.ids.C, b.ids.D] });
+  await b.pay('C', 500);
+  assert.deepEqual((await owner.get('/units')).captions, { [b.ids.A]: { kind: 'nothingBilled' } });
 });
 
 test('for someone who joins a household, earlier rows fold into one line, and the balance is unchanged', async () => {

@@ -4,7 +4,10 @@ import { readOf, revisionOf, useItems, useRead } from '../../shared/api/reads';
 import { usePaths, useViewer } from '../building/hooks';
 import { keptLedger } from './kept-ledgers';
 
-export const useUnits = () => useItems(usePaths().units());
+const withCaptions = ({ items, captions }) =>
+  captions ? items.map((unit) => ({ caption: captions[unit.id], ...unit })) : items;
+
+export const useUnits = () => useItems(usePaths().units(), {}, { select: withCaptions });
 
 export function useUnitsById() {
   const { data } = useUnits();

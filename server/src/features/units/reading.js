@@ -4,12 +4,14 @@ import {
   leftOf,
   oldBalanceOf,
   openDebts,
+  shownStatusOf,
   standingFor,
   sumOf,
 } from '@sullam/ledger';
 import { partition, pick } from 'es-toolkit';
 import { readUnitBook } from '../../books/unit-books.js';
 import { wholeList } from '../../shared/paging.js';
+import { allUnits } from './lookup.js';
 
 const LISTED = [
   'id',
@@ -102,10 +104,25 @@ export function ownUnits(ctx) {
 export const visibleUnits = (ctx) =>
   ctx.viewer.can('seeOtherUnits') ? presentUnits(ctx) : ownUnits(ctx);
 
+/** A neighbour's row has no caption, so those that say why a unit is not really paid come apart. */
+async function neighbourCaptions(ctx) {
+  const { viewer } = ctx;
+  if (!viewer.can('seeOtherUnits') || viewer.can('readBooks')) return undefined;
+  const units = await allUnits(ctx, ['id', 'archived', 'standing']);
+  return Object.fromEntries(
+    units
+      .filter(({ archived, standing }) => !archived && shownStatusOf(standing) !== standing.status)
+      .map(({ id, standing }) => [id, pick(standing.caption, ['kind'])]),
+  );
+}
+
 /** To its neighbours, an archived unit is gone once it is settled. */
 export async function listUnits(ctx) {
   const units = await visibleUnits(ctx);
-  return wholeList(units.filter((unit) => isListed(unit) || ctx.viewer.opens(unit.id)));
+  return {
+    ...wholeList(units.filter((unit) => isListed(unit) || ctx.viewer.opens(unit.id))),
+    captions: await neighbourCaptions(ctx),
+  };
 }
 
 export function openChargesOf({ viewer }, { unit, book }) {
