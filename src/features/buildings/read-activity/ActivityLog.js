@@ -29,12 +29,15 @@ const SCREENS = {
   expenseId: 'Expense',
   ruleId: 'Rule',
   collectionId: 'Collection',
+  billId: 'MeterBill',
   unitId: 'Unit',
 };
+const OF_FEE_PLAN = /^(feePlan|autoDues|unitType)\./;
 
 function routeOf({ action, details }) {
   const id = Object.keys(SCREENS).find((name) => details[name]);
   if (id) return [SCREENS[id], { [id]: details[id] }];
+  if (OF_FEE_PLAN.test(action)) return ['FeePlan'];
   return action.startsWith('dues.') ? ['DuesMonth', { period: details.period }] : undefined;
 }
 
