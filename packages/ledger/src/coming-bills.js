@@ -1,5 +1,5 @@
 import { addMonths, monthsBetween, periodOf } from './days.js';
-import { lastMonthOf } from './fee-plan.js';
+import { inProportion, lastMonthOf } from './fee-plan.js';
 import { sumOf } from './money.js';
 import { hasBegun, isInstalment, leftOf } from './unit-book.js';
 
@@ -9,19 +9,30 @@ import { hasBegun, isInstalment, leftOf } from './unit-book.js';
 const MONTHS_SHOWN = 12;
 const MOST_MONTHS = 120;
 
-const fallsIn = ({ from, until, every }, period) =>
-  period >= from && (!until || period <= until) && monthsBetween(from, period) % every === 0;
+/** What a bill asks in a month. Dues are for the months of their cycle that are still to bill. */
+function amountIn({ kind, amount, from, until, every }, period, isBilled) {
+  const isOpen = (month) => month >= from && (!until || month <= until) && !isBilled(month);
+  if (!isOpen(period)) return 0;
+  const into = monthsBetween(from, period) % every;
+  if (kind !== 'dues') return into === 0 ? amount : 0;
+  if (into > 0 && isOpen(addMonths(period, -1))) return 0;
+  let months = 1;
+  while (into + months < every && isOpen(addMonths(period, months))) months += 1;
+  return inProportion(amount, every, months);
+}
 
 function unbilledIn({ bills, debts }, period) {
-  const isBilled = ({ kind, sourceId }) =>
+  const holds = ({ kind, sourceId }, month) =>
     debts.some(
       (debt) =>
         debt.kind === kind &&
-        debt.period <= period &&
-        period <= lastMonthOf(debt) &&
+        debt.period <= month &&
+        month <= lastMonthOf(debt) &&
         (!sourceId || debt.sourceId === sourceId),
     );
-  return bills.filter((bill) => fallsIn(bill, period) && !isBilled(bill));
+  return bills
+    .map((bill) => ({ ...bill, amount: amountIn(bill, period, (month) => holds(bill, month)) }))
+    .filter(({ amount }) => amount > 0);
 }
 
 /**

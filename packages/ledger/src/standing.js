@@ -78,12 +78,26 @@ function debtCaption(arrears, status) {
     : { kind: 'since', period: periods[0], count: periods.length };
 }
 
+/** The months that spare money covers. The rest of a running cycle is paid for without it. */
+function monthsCovered({ from, amounts, covered }, begun) {
+  const running = new Set(begun.flatMap(monthsOf).filter((period) => period >= from)).size;
+  return (
+    covered -
+    Math.max(
+      0,
+      amounts.findIndex((amount, i) => amount > 0 || i === running),
+    )
+  );
+}
+
 function captionOf({ status, balance, ahead, coming }, { arrears, asked, begun }) {
   if (balance < 0) return debtCaption(arrears, status);
   if (asked.length > 0)
     return { kind: 'dueOn', amount: sumOf(asked, leftOf), day: asked[0].dueDate };
   if (status === 'credit')
-    return coming.covered > 0 ? { kind: 'covers', count: coming.covered } : { kind: 'advance' };
+    return coming.covered > 0
+      ? { kind: 'covers', count: monthsCovered(coming, begun) }
+      : { kind: 'advance' };
   if (begun.length === 0) return { kind: 'nothingBilled' };
   const period = begun.map(lastMonthOf).sort().at(-1);
   const isWaived = begun.every(
@@ -115,6 +129,8 @@ export function standingOf(book, today) {
     (charge) => (isInstalment(charge) ? charge.left : netOf(charge)),
   );
   const arrears = arrearsOf(book, balance, today);
+  const coming = comingBills(book, today);
+  const isNextFee = ({ kind, until }) => kind === 'dues' && (!until || until >= coming.from);
   const figures = {
     balance,
     status: statusOf(balance, latest, ahead),
@@ -122,14 +138,18 @@ export function standingOf(book, today) {
     toPay: sumOf(asked, leftOf),
     spare: sumOf(book.money, leftOf),
     pending: sumOf(book.pending),
-    usual: book.bills.find(({ kind, until }) => kind === 'dues' && !until)?.amount ?? latest,
-    coming: comingBills(book, today),
+    usual: book.bills.find(isNextFee)?.amount ?? latest,
+    coming,
     since: arrears[0]?.dueDate ?? null,
     ages: balance < 0 ? agesOf(arrears, today) : null,
     expected: sumOf(monthly, netOf),
     collected: sumOf(monthly, coveredOf),
   };
-  return { ...figures, caption: captionOf(figures, { arrears, asked, begun }) };
+  const oldMonths = book.debts.filter(({ kind, chargeId }) => kind === 'dues' && !chargeId);
+  return {
+    ...figures,
+    caption: captionOf(figures, { arrears, asked, begun: [...oldMonths, ...begun] }),
+  };
 }
 
 const NOT_REALLY_PAID = { nothingBilled: 'unbilled', waived: 'waived' };

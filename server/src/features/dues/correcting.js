@@ -4,11 +4,11 @@ import { changesTo, checkSeen } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { rebill } from '../charges/rebill.js';
 import { voidCharges } from '../corrections/charges.js';
-import { billingOf, removePlans } from '../fee-plan/plans.js';
+import { billingOf } from '../fee-plan/plans.js';
 import { setFeePlan } from '../fee-plan/service.js';
 import { checkUnitIds } from '../units/lookup.js';
 import { readMonth } from './month.js';
-import { keepOwnFees } from './remember.js';
+import { forgetVoidedRuns, keepOwnFees } from './remember.js';
 import { billedRunsOf } from './runs.js';
 
 /** A month as it was billed, which a later change of cycle does not alter. */
@@ -36,7 +36,7 @@ export async function voidDues(ctx) {
   const { period, months } = month.cycle;
   await ctx.store.duesRuns.update({ id: runIds }, { voidReason: reason, voidedOn: ctx.today });
   await voidCharges(ctx, month.charges, reason);
-  await removePlans(ctx, { runId: runIds });
+  await forgetVoidedRuns(ctx);
   ctx.change({ billedRuns: await billedRunsOf(ctx) });
   ctx.log('dues.voided', { period, months, amount: sumOf(month.charges), reason });
   return { voided: month.charges.length };

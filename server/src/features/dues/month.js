@@ -1,4 +1,4 @@
-import { addMonths, duesDrafts, feesUnder, lastMonthOf } from '@sullam/ledger';
+import { SHARE_REASONS, addMonths, duesDrafts, feesUnder, lastMonthOf } from '@sullam/ledger';
 import { partition } from 'es-toolkit';
 import { digest } from '../../shared/hash.js';
 
@@ -46,7 +46,11 @@ export async function readMonth({ store, building }, cycle) {
 
   const [voided, charges] = partition(all, ({ voidReason }) => voidReason);
   const live = runs.filter(({ voidReason }) => !voidReason);
-  const voidedAlone = voided.filter(({ sourceId }) => live.some(({ id }) => id === sourceId));
+  // Dues that went when their unit was archived are owed again if it comes back.
+  const voidedAlone = voided.filter(
+    ({ sourceId, voidReason }) =>
+      voidReason !== SHARE_REASONS.unitArchived && live.some(({ id }) => id === sourceId),
+  );
   return {
     cycle,
     runs,

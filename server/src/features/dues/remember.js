@@ -1,13 +1,14 @@
 import {
   billableUnits,
+  cycleOf,
   hasAmounts,
   periodsIn,
   previewOf,
   shareBeforeNewcomers,
   withOwnFees,
 } from '@sullam/ledger';
-import { isEqual } from 'es-toolkit';
-import { addPlan, termsOf } from '../fee-plan/plans.js';
+import { isEqual, partition } from 'es-toolkit';
+import { addPlan, plansOf, removePlans, termsOf } from '../fee-plan/plans.js';
 
 async function saveIfNew(ctx, before, after, runId) {
   if (!before || !isEqual(termsOf(before), termsOf(after))) await addPlan(ctx, after, { runId });
@@ -41,9 +42,25 @@ function planFrom(request, units, { period, plan }) {
   return withOwnFees(units, { from: period, ...terms }, Object.fromEntries(overrides));
 }
 
-function amountsBecomePlan({ building }, { plans }, month, request) {
-  if (!hasAmounts(request)) return false;
-  if (plans.length === 0) return true;
+/** A plan that a run made goes with it, once no dues that were billed under it stand. */
+export async function forgetVoidedRuns(ctx) {
+  const [plans, runs] = await Promise.all([
+    plansOf(ctx),
+    ctx.store.duesRuns.find(
+      { buildingId: ctx.building.id },
+      { fields: ['id', 'period', 'voidReason'] },
+    ),
+  ]);
+  const [voided, live] = partition(runs, ({ voidReason }) => voidReason);
+  const inUse = live.map(({ period }) => cycleOf(plans, period).plan?.runId);
+  await removePlans(ctx, { runId: voided.map(({ id }) => id).filter((id) => !inUse.includes(id)) });
+}
+
+/** Whether there is no plan, or only one that is left over from a first run that was voided. */
+const startsAfresh = ({ building }, { plans }, { once }) =>
+  plans.every(({ runId }) => runId && !once && building.billedRuns.length === 0);
+
+function replacesPlan({ building }, month, request) {
   if (request.unitIds || request.once || month.charges.length > 0) return false;
   return (
     request.fromNowOn ||
@@ -54,7 +71,11 @@ function amountsBecomePlan({ building }, { plans }, month, request) {
 /** Carries into the plan whatever of a run is meant to last. Call it before the run is saved. */
 export async function rememberRun(ctx, billing, month, request, { id, drafts }) {
   const { cycle } = month;
-  if (amountsBecomePlan(ctx, billing, month, request))
+  if (hasAmounts(request) && startsAfresh(ctx, billing, request)) {
+    await addPlan(ctx, planFrom(request, billing.units, cycle), { runId: id });
+    return forgetVoidedRuns(ctx);
+  }
+  if (hasAmounts(request) && replacesPlan(ctx, month, request))
     return saveIfNew(ctx, cycle.plan, planFrom(request, billing.units, cycle), id);
   if (!request.fromNowOn) return undefined;
   const typed = drafts.filter(

@@ -31,6 +31,7 @@ export async function plansOf({ store, building }) {
     .map((row) => ({
       id: row.id,
       from: row.firstPeriod,
+      runId: row.runId,
       madeByRun: Boolean(row.runId),
       ...pick(row, Object.keys(NO_TERMS)),
     }));

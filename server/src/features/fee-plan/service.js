@@ -19,7 +19,8 @@ export async function setFeePlan(ctx, request) {
   const { plans, units } = await billingOf(ctx);
   checkSeen({ version: plans.at(-1)?.id ?? null }, request);
   checkUnitIds(units, request);
-  const before = termsOf(cycleOf(plans, from).plan ?? {});
+  const { plan } = cycleOf(plans, from);
+  const before = termsOf(plan ?? {});
   const { cycleMonths, fixedFees } = overMonths(before, request.cycleMonths ?? before.cycleMonths);
   const terms = termsOf({ cycleMonths, fixedFees, ...request });
   checkBillable(units, terms);
@@ -27,7 +28,7 @@ export async function setFeePlan(ctx, request) {
   ctx.log('feePlan.changed', {
     period: from,
     amount: terms.amountPerUnit ?? terms.total,
-    ...changesTo(before, terms),
+    ...(plan && changesTo(before, terms)),
   });
   if (automatic !== undefined) await setAutoDues(ctx, automatic);
 }

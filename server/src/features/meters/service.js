@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { labelKey, meterCharges, sumOf } from '@sullam/ledger';
-import { attempt, groupBy, keyBy, uniqBy } from 'es-toolkit';
+import { attempt, groupBy, keyBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import { pageOf, wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { findRow, findRowToVoid } from '../../shared/rows.js';
@@ -33,14 +33,12 @@ async function billsByMeter({ store, building }) {
   return Object.values(groupBy(bills, ({ name }) => `meter ${labelKey(name)}`));
 }
 
-/** Each unit's newest reading in these bills, with its `period`. */
-async function lastReadings({ store }, bills) {
-  const recent = await store.meterBills.find(
-    { id: bills.slice(0, BILLS_LOOKED_BACK).map(({ id }) => id) },
-    LATEST,
-  );
+/** Each unit's reading in the first of these bills that has one, with its `period`. */
+async function firstReadings({ store }, bills) {
+  const ids = bills.slice(0, BILLS_LOOKED_BACK).map(({ id }) => id);
+  const near = sortBy(await store.meterBills.find({ id: ids }), [({ id }) => ids.indexOf(id)]);
   return uniqBy(
-    recent.flatMap(({ period, readings }) => readings.map((reading) => ({ ...reading, period }))),
+    near.flatMap(({ period, readings }) => readings.map((reading) => ({ ...reading, period }))),
     ({ unitId }) => unitId,
   );
 }
@@ -48,7 +46,7 @@ async function lastReadings({ store }, bills) {
 export async function listMeters(ctx) {
   const meters = (await billsByMeter(ctx)).map(async (bills) => ({
     ...bills[0],
-    readings: await lastReadings(ctx, bills),
+    readings: await firstReadings(ctx, bills),
   }));
   return wholeList(await Promise.all(meters));
 }
@@ -66,17 +64,15 @@ async function completedReadings(ctx, unitOf) {
   const { name, period, readings } = ctx.body;
   const bills =
     (await billsByMeter(ctx)).find(([bill]) => labelKey(bill.name) === labelKey(name)) ?? [];
-  const lastOf = keyBy(
-    await lastReadings(
-      ctx,
-      bills.filter((bill) => bill.period <= period),
-    ),
-    ({ unitId }) => unitId,
-  );
+  const [earlier, later] = partition(bills, (bill) => bill.period <= period);
+  const nearestIn = async (some) => keyBy(await firstReadings(ctx, some), ({ unitId }) => unitId);
+  const [lastOf, nextOf] = [await nearestIn(earlier), await nearestIn(later.reverse())];
   return readings.map((reading) => {
     const { label } = found(unitOf[reading.unitId]);
-    const last = lastOf[reading.unitId];
-    if (last?.period === period) refuse('meter_already_read', { label });
+    const [last, next] = [lastOf[reading.unitId], nextOf[reading.unitId]];
+    // A month that is read again may not reach into what a later one has billed.
+    if (last?.period === period || reading.current > next?.previous)
+      refuse('meter_already_read', { label });
     return {
       ...reading,
       previous: reading.previous ?? last?.current ?? refuse('no_last_reading', { label }),
