@@ -53,6 +53,23 @@ test('a workbook of months sets up a building: its debts, fee plan and first due
   expect((await b.get('/fee-plan')).types).toMatchObject([{ name: 'Shop', factor: 2 }]);
 });
 
+test('a grid of half-years makes a half-yearly plan, from after the half that it holds', async ({
+  open,
+  server,
+}) => {
+  const person = await server.signIn('Hala');
+  const phone = await open({ person }, { at: '/app/building-setup' });
+  await phone.type('Building name', 'Olaya Court');
+  await tapAll(phone, 'Next', 'Paste or import a list');
+  await phone.type('Paste the rows here', 'Flat,Fee,Jul 2026,Jan 2027\n1,1500,paid,\n2,1500,,');
+  await phone.tap('Add 2 units');
+  await phone.sees('Opening debts EGP 4,500', 'from July.');
+  await phone.tap('Create building');
+  await phone.sees('Left to set up');
+  const b = person.in((await person.get('/buildings')).items[0]);
+  expect(await b.get('/fee-plan')).toMatchObject({ from: '2027-07', cycleMonths: 6 });
+});
+
 test('a typed fee and its cycle become the plan, and keep their sum in another currency', async ({
   open,
   server,
@@ -161,7 +178,9 @@ test('Home lists what is left to set up, until it is done or dismissed', async (
   const b = await server.building();
   const [first, second] = [await open(b), await open(b)];
   await first.sees('Set the fee', 'Say how to pay', 'Bring in the neighbours');
-  await first.tap('Dismiss');
+  await first.tap('Set the fee');
+  await first.sees('Save, from May');
+  await tapAll(first, 'Back', 'Dismiss');
   await first.seesNo('Left to set up');
 
   await second.sees('Left to set up');

@@ -101,3 +101,20 @@ test('the log holds a change of fee against the plan before it, and a first plan
   const [raised, first] = (await b.get('/activity')).items.map(({ details }) => details.before);
   assert.deepEqual([raised, first], [{ amountPerUnit: 3000 }, undefined]);
 });
+
+test('automatic dues bill the rest of a new cycle that starts in a billed month', async () => {
+  const b = await subscribed();
+  await b.bill('2027-05', 500);
+  const plan = { from: '2027-05', cycleMonths: 3, amountPerUnit: 1800, automatic: true };
+  const { period, months, total } = (await b.put('/fee-plan', plan)).nextAutomatic;
+  assert.deepEqual([period, months, total], ['2027-06', 2, 4800]);
+  assert.deepEqual(await billedBy('2027-09-01', b), ['05: 500', '06: 1200', '08: 1800']);
+});
+
+test("a custom amount takes the place of a unit's fixed fee", async () => {
+  const b = await server.building();
+  const { A, B } = b.ids;
+  await b.bill('2027-05', 300, { overrides: { [A]: 600 } });
+  const plan = { from: '2027-06', splitMode: 'custom', customAmounts: { [A]: 700, [B]: 200 } };
+  assert.equal((await b.put('/fee-plan', { ...plan, total: 900 })).next.total, 900);
+});

@@ -3,7 +3,6 @@ import {
   billableUnits,
   cycleOf,
   feesUnder,
-  firstDayOf,
   openDayFrom,
   periodOf,
   periodsBetween,
@@ -13,19 +12,16 @@ import { refuse } from '../../shared/refusals.js';
 import { refusalIn } from '../../shared/write.js';
 import { presentBuilding } from '../buildings/present.js';
 import { billingOf } from '../fee-plan/plans.js';
-import { readMonth, stillToBill } from './month.js';
+import { dueToBill, readMonth } from './month.js';
 import { dueDateOf, saveRun } from './runs.js';
 
 const NAMED_AT_MOST = 5;
 
-async function billIfCycleStarts(ctx, period) {
+async function billWhatBegins(ctx, period) {
   const billing = await billingOf(ctx);
   const cycle = cycleOf(billing.plans, period);
-  if (cycle.period !== period) return;
   const month = await readMonth(ctx, cycle);
-  // A month that an admin has voided since it began is theirs to bill again.
-  if (month.runs.some(({ voidedOn }) => voidedOn >= firstDayOf(period))) return;
-  const drafts = stillToBill(billing, month);
+  const drafts = dueToBill(billing, month, period);
   if (drafts.length === 0) return;
   const dueDate = openDayFrom(ctx.building, dueDateOf(ctx, month));
   await saveRun(ctx, billing.units, month, { drafts, dueDate });
@@ -37,7 +33,7 @@ async function billIfCycleStarts(ctx, period) {
   ctx.notify('auto_dues_billed', {
     to: 'keepBooks',
     details: {
-      period,
+      period: cycle.period,
       months: cycle.months,
       amount: sumOf(drafts),
       leftOut: leftOut.slice(0, NAMED_AT_MOST),
@@ -53,7 +49,7 @@ export async function billAutoDues(ctx) {
   if (!autoDuesFrom || autoDuesFrom > thisMonth) return;
   let cause = null;
   for (const period of periodsBetween(autoDuesFrom, thisMonth))
-    cause ??= await refusalIn(ctx, () => billIfCycleStarts(ctx, period));
+    cause ??= await refusalIn(ctx, () => billWhatBegins(ctx, period));
   ctx.change({ autoDuesFrom: cause ? null : addMonths(thisMonth, 1) });
   if (!cause) return;
   ctx.log('autoDues.off');

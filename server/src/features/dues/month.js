@@ -1,4 +1,11 @@
-import { SHARE_REASONS, addMonths, duesDrafts, feesUnder, lastMonthOf } from '@sullam/ledger';
+import {
+  SHARE_REASONS,
+  addMonths,
+  duesDrafts,
+  feesUnder,
+  firstDayOf,
+  lastMonthOf,
+} from '@sullam/ledger';
 import { partition } from 'es-toolkit';
 import { digest } from '../../shared/hash.js';
 
@@ -72,4 +79,13 @@ export function stillToBill({ units }, { cycle, charges, excused }) {
     ({ unitId, amount }) => amount > 0 && !excused.has(unitId),
   );
   return duesDrafts(fees, cycle, charges);
+}
+
+/** What automatic dues bill as `period` begins: a new cycle, or what is left of one from there on. */
+export function dueToBill(billing, month, period) {
+  // A month that an admin has voided since it began is theirs to bill again.
+  if (month.runs.some(({ voidedOn }) => voidedOn >= firstDayOf(period))) return [];
+  return stillToBill(billing, month).filter((draft) =>
+    [month.cycle.period, draft.period].includes(period),
+  );
 }

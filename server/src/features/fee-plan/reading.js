@@ -3,6 +3,7 @@ import {
   cycleOf,
   dueDateIn,
   firstDuesPeriod,
+  monthsBetween,
   nextDuesPeriod,
   periodOf,
   periodsBetween,
@@ -10,15 +11,15 @@ import {
   sumOf,
 } from '@sullam/ledger';
 import { attempt, uniqBy } from 'es-toolkit';
-import { readMonth, stillToBill } from '../dues/month.js';
+import { dueToBill, readMonth, stillToBill } from '../dues/month.js';
 import { billingOf, termsOf } from './plans.js';
 
 const MONTHS_LOOKED_BACK = 12;
 
 /** What billing this cycle by the plan would do now. `cause` is the refusal, if it cannot be done. */
-async function outlookFor(ctx, billing, period) {
+async function outlookFor(ctx, billing, period, draftsOf = stillToBill) {
   const month = await readMonth(ctx, cycleOf(billing.plans, period));
-  const [refusal, drafts] = attempt(() => stillToBill(billing, month));
+  const [refusal, drafts] = attempt(() => draftsOf(billing, month, period));
   const { cycle } = month;
   return {
     period: cycle.period,
@@ -52,14 +53,18 @@ async function gapsOf({ store, building, today }, plans) {
   }));
 }
 
-/** The first cycle from `from` on in which automatic dues will have anything to do. */
+/** The first cycle, or rest of one, from `from` on in which automatic dues will have anything to do. */
 async function nextAutomaticOutlook(ctx, billing, from) {
-  const outlook = await outlookFor(ctx, billing, from);
+  const outlook = await outlookFor(ctx, billing, from, dueToBill);
   const { period, months, count, cause } = outlook;
-  const isDone = count === 0 && !cause && periodsIn(ctx.building.billedRuns).includes(period);
-  return period < from || isDone
-    ? nextAutomaticOutlook(ctx, billing, addMonths(period, months))
-    : outlook;
+  const isIdle = period < from || (!cause && periodsIn(ctx.building.billedRuns).includes(period));
+  if (count === 0 && isIdle) return nextAutomaticOutlook(ctx, billing, addMonths(from, 1));
+  const rest = {
+    period: from,
+    months: months - monthsBetween(period, from),
+    dueDate: dueDateIn(from, ctx.building.dueDay),
+  };
+  return { ...outlook, ...(period < from && rest) };
 }
 
 /** The plan from this month, or else the newest, with all that its screen shows. */

@@ -1,4 +1,5 @@
 import { billableUnits, cycleOf, feesUnder, overMonths, sumOf } from '@sullam/ledger';
+import { omit } from 'es-toolkit';
 import { changesTo, checkSeen } from '../../shared/changes.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { setAutoDues } from '../dues/automatic.js';
@@ -22,7 +23,8 @@ export async function setFeePlan(ctx, request) {
   const { plan } = cycleOf(plans, from);
   const before = termsOf(plan ?? {});
   const { cycleMonths, fixedFees } = overMonths(before, request.cycleMonths ?? before.cycleMonths);
-  const terms = termsOf({ cycleMonths, fixedFees, ...request });
+  const kept = omit(fixedFees, Object.keys(request.customAmounts ?? {}));
+  const terms = termsOf({ cycleMonths, fixedFees: kept, ...request });
   checkBillable(units, terms);
   await addPlan(ctx, { from, ...terms }, { id });
   ctx.log('feePlan.changed', {

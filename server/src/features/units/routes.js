@@ -7,7 +7,8 @@ import { listUnits, showUnit } from './reading.js';
 export const unitRoutes = [
   {
     on: 'GET B/units',
-    summary: "Lists the units that the caller may see, whole and in the building's order.",
+    summary:
+      "Lists the units that the caller may see, whole and in the building's order. For a neighbour, `captions` marks those that are not billed or are waived.",
     access: 'member',
     run: listUnits,
   },
