@@ -39,7 +39,7 @@ async function checkStatedSize(bytes) {
     size += entry.uncompressedSize;
     if (size > LIMITS.importInflatedBytes) refuse('import_too_large');
     const stream = await zip.openReadStreamPromise(entry);
-    if (entry.fileName === 'content.xml') checkStatedCells(await text(stream));
+    if (/^content\.xml$/i.test(entry.fileName)) checkStatedCells(await text(stream));
     else await finished(stream.resume());
   }
 }
