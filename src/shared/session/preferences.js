@@ -13,6 +13,7 @@ export const usePreferences = create(
       unitsView: 'list',
       setUpBuildingIds: [],
       cashAccounts: {},
+      yearsLeftOpen: {},
     }),
     savedAs('preferences'),
   ),
