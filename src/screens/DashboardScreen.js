@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useDashboard, useViewer } from '../entities/building/hooks';
 import { HowToPay } from '../entities/building/HowToPay';
 import { ChoreList } from '../entities/chore/ChoreList';
@@ -43,12 +45,49 @@ function Chores({ dashboard }) {
   return <ChoreList title={useFormat().t('home.chores')} chores={chores} />;
 }
 
+const Cards = memo(function Cards({ dashboard }) {
+  const f = useFormat();
+  const { navigate } = useNavigation();
+  const { can } = useViewer();
+  const handover = useHandoverChore(dashboard);
+  const nextDues = useNextDues();
+  const account = ({ id: unitId, label }, _, all) => (
+    <LatestEntries
+      key={unitId}
+      unitId={unitId}
+      title={all.length > 1 ? f.unit(label) : f.t('home.myAccount')}
+      aside={
+        <Button
+          look="plain"
+          title={f.t('ledger.statement')}
+          onPress={() => navigate('Unit', { unitId })}
+        />
+      }
+    />
+  );
+  return (
+    <>
+      {!can('keepBooks') && <ChoreList chores={[handover]} />}
+      {can('keepBooks') && <TwinCards twins={dashboard.twins} />}
+      {can('sendMoney') && dashboard.myUnits.map(account)}
+      {can('sendMoney') && <FundCard dashboard={dashboard} />}
+      {can('sendMoney') && <HowToPay />}
+      {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
+      {can('keepBooks') && <AdminTiles />}
+      {can('keepBooks') && <Chores dashboard={dashboard} />}
+      {can('keepBooks') && <SetupCard />}
+      <OpenRepairs />
+      {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
+      {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
+      <Shortcuts first={!nextDues.hasBegun && { ...nextDues.line, opens: 'Dues' }} />
+    </>
+  );
+});
+
 export function DashboardScreen({ navigation: { navigate } }) {
   const f = useFormat();
   const query = useDashboard();
   const { can } = useViewer();
-  const handover = useHandoverChore(query.data ?? {});
-  const nextDues = useNextDues();
   const count = useInbox().data?.unread ?? 0;
   const bell = (
     <IconButton
@@ -67,44 +106,12 @@ export function DashboardScreen({ navigation: { navigate } }) {
       <BalanceBanner units={query.data.myUnits} />
     ));
 
-  const account = ({ id: unitId, label }, _, all) => (
-    <LatestEntries
-      key={unitId}
-      unitId={unitId}
-      title={all.length > 1 ? f.unit(label) : f.t('home.myAccount')}
-      aside={
-        <Button
-          look="plain"
-          title={f.t('ledger.statement')}
-          onPress={() => navigate('Unit', { unitId })}
-        />
-      }
-    />
-  );
   return (
     <Frame tab>
       <BannerCap />
       <Page top={<HomeBanner bell={bell}>{figures}</HomeBanner>}>
         <UpdateOffer />
-        <Loaded query={query}>
-          {(dashboard) => (
-            <>
-              {!can('keepBooks') && <ChoreList chores={[handover]} />}
-              {can('keepBooks') && <TwinCards twins={dashboard.twins} />}
-              {can('sendMoney') && dashboard.myUnits.map(account)}
-              {can('sendMoney') && <FundCard dashboard={dashboard} />}
-              {can('sendMoney') && <HowToPay />}
-              {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
-              {can('keepBooks') && <AdminTiles />}
-              {can('keepBooks') && <Chores dashboard={dashboard} />}
-              {can('keepBooks') && <SetupCard />}
-              <OpenRepairs />
-              {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
-              {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
-              <Shortcuts first={!nextDues.hasBegun && { ...nextDues.line, opens: 'Dues' }} />
-            </>
-          )}
-        </Loaded>
+        <Loaded query={query}>{(dashboard) => <Cards dashboard={dashboard} />}</Loaded>
       </Page>
       <StatusStrips />
     </Frame>

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useViewer } from '../entities/building/hooks';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { RemindAllButton } from '../features/members/send-reminders/RemindSheets';
@@ -9,12 +10,12 @@ import { NotebookGrid } from '../features/units/keep-notebook/NotebookGrid';
 import { NotebookSheet } from '../features/units/keep-notebook/NotebookSheet';
 import { useFormat } from '../shared/i18n';
 import { setPreference, usePreferences } from '../shared/session/preferences';
-import { Loaded, Screen, Segments, useSearch, useSheet } from '../shared/ui';
+import { Loaded, Panes, Screen, Segments, useSearch, useSheet } from '../shared/ui';
 
 export function UnitsScreen({ navigation, route }) {
   const { t } = useFormat();
   const { can } = useViewer();
-  const search = useSearch(t('units.search'));
+  const { clear: endSearch, ...search } = useSearch(t('units.search'));
   const [sheet, show] = useSheet();
   const filter = route.params?.filter ?? 'all';
   // A figure on the dashboard opens its units as a list, whichever view was last used.
@@ -22,13 +23,13 @@ export function UnitsScreen({ navigation, route }) {
     usePreferences((state) => state.unitsView) === 'notebook' &&
     filter === 'all' &&
     can('readBooks');
-  const notebook = useNotebook(inNotebook);
+  const { query, year, ...notebook } = useNotebook(inNotebook);
 
-  const onFilter = (next) => navigation.setParams({ filter: next });
-  const onClear = () => {
-    search.clear();
+  const onFilter = useCallback((next) => navigation.setParams({ filter: next }), [navigation]);
+  const onClear = useCallback(() => {
+    endSearch();
     onFilter('all');
-  };
+  }, [endSearch, onFilter]);
   const onView = (view) => {
     setPreference('unitsView', view);
     if (filter !== 'all') onFilter('all');
@@ -41,8 +42,7 @@ export function UnitsScreen({ navigation, route }) {
     ? {
         icon: 'printer-outline',
         label: t('notebook.print'),
-        onPress: () =>
-          show(NotebookSheet, { year: notebook.year }),
+        onPress: () => show(NotebookSheet, { year }),
       }
     : {
         icon: 'plus',
@@ -56,6 +56,24 @@ export function UnitsScreen({ navigation, route }) {
       <Segments options={views} value={inNotebook ? 'notebook' : 'list'} onChange={onView} />
     ));
 
+  const panesOf = (both) => ({
+    list: <UnitList {...both} filter={filter} onFilter={onFilter} Chase={RemindAllButton} />,
+    notebook: can('readBooks') && (inNotebook || query.data) && (
+      <Loaded query={query}>
+        {(book) => (
+          <NotebookGrid
+            {...both}
+            {...notebook}
+            book={book}
+            OneSheet={CollectSheet}
+            ManySheet={CollectManySheet}
+            BetweenRounds={RoundReceipts}
+          />
+        )}
+      </Loaded>
+    ),
+  });
+
   return (
     <Screen
       tab
@@ -64,33 +82,12 @@ export function UnitsScreen({ navigation, route }) {
       below={below}
     >
       <WithUnits>
-        {(units) =>
-          inNotebook ? (
-            <Loaded query={notebook.query}>
-              {(book) => (
-                <NotebookGrid
-                  notebook={notebook}
-                  book={book}
-                  units={units}
-                  search={search.text}
-                  onClear={onClear}
-                  OneSheet={CollectSheet}
-                  ManySheet={CollectManySheet}
- betweenRounds={<RoundReceipts units={units} />}
-                />
-              )}
-            </Loaded>
-          ) : (
-            <UnitList
-              units={units}
-              filter={filter}
-              search={search.text}
-              onFilter={onFilter}
-              onClear={onClear}
-              chase={<RemindAllButton />}
-            />
-          )
-        }
+        {(units) => (
+          <Panes
+            shown={inNotebook ? 'notebook' : 'list'}
+            panes={panesOf({ units, search: search.text, onClear })}
+          />
+        )}
       </WithUnits>
       {sheet}
     </Screen>

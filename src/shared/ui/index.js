@@ -18,6 +18,7 @@ export { Money, useColumn } from './Money';
 export { MonthRail } from './MonthRail';
 export { AmountField, NumberField } from './NumberField';
 export { List, Page } from './Page';
+export { Panes } from './Panes';
 export { Choices, Filters, Pill, PillRow, Segments } from './Pills';
 export { askReason, confirm, confirmDiscard } from './prompt';
 export { Footer, Frame, Screen } from './Screen';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useFormat } from '../i18n';
 import { SearchBox } from './Field';
 
@@ -7,7 +7,7 @@ export function useSearch(label) {
   const { t } = useFormat();
   const [text, setText] = useState(null);
   const isOpen = text !== null;
-  const clear = () => setText(null);
+  const clear = useCallback(() => setText(null), []);
   return {
     text: text ?? '',
     clear,

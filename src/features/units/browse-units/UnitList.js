@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { Caption, Filters, List, NoMatches } from '../../../shared/ui';
@@ -12,8 +12,15 @@ const ORDERS = {
   age: (a, b) => (a.since > b.since) - (a.since < b.since) || byAmount(a, b),
 };
 
-/** `chase` is drawn with the arrears, as the next thing to do about them. */
-export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
+/** `Chase` is drawn with the arrears, as the next thing to do about them. */
+export const UnitList = memo(function UnitList({
+  units,
+  filter,
+  search,
+  onFilter,
+  onClear,
+  Chase,
+}) {
   const { t, number } = useFormat();
   const viewer = useViewer();
   const { shown, counts } = useUnitFilter(units, filter, search);
@@ -42,7 +49,7 @@ export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
       {inArrears && (
         <ArrearsByAge units={shown} age={age} onAge={setAge} order={order} onOrder={setOrder} />
       )}
-      {inArrears && chase}
+      {inArrears && <Chase />}
     </>
   );
   return (
@@ -54,4 +61,4 @@ export function UnitList({ units, filter, search, onFilter, onClear, chase }) {
       renderItem={(unit) => <UnitCard unit={unit} opens={viewer.opens(unit.id)} />}
     />
   );
-}
+});

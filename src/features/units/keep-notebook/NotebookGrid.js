@@ -9,7 +9,7 @@ import {
   usualPayerOf,
 } from '@sullam/ledger';
 import { xor } from 'es-toolkit';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useBuilding, useViewer } from '../../../entities/building/hooks';
 import { get } from '../../../shared/api/client';
 import { pathsIn } from '../../../shared/api/paths';
@@ -46,7 +46,18 @@ function useRoundAmounts(units, book) {
 }
 
 /** `OneSheet` and `ManySheet` are the sheets that collect from one unit and from several. */
-export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet, ManySheet, betweenRounds }) {
+export const NotebookGrid = memo(function NotebookGrid({
+  book,
+  latest = book,
+  last,
+  turnTo,
+  units,
+  search,
+  onClear,
+  OneSheet,
+  ManySheet,
+  BetweenRounds,
+}) {
   const { t, money } = useFormat();
   const { navigate } = useNavigation();
   const { id: buildingId } = useBuilding();
@@ -54,7 +65,7 @@ export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet,
   const [selected, setSelected] = useState([]);
   const [sheet, show] = useSheet();
   const lines = useLines(units, book, search);
-  const amounts = useRoundAmounts(units, notebook.latest ?? book);
+  const amounts = useRoundAmounts(units, latest);
 
   const onSelect = useCallback((unitId) => setSelected((ids) => xor(ids, [unitId])), []);
   const onCell = useCallback(
@@ -78,13 +89,7 @@ export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet,
   return (
     <>
       <Collecting value={{ selected, open: sheet?.props, onCell, ...choosing }}>
-        <NotebookPage
-          book={book}
-          lines={lines}
-          last={notebook.last}
-          turnTo={notebook.turnTo}
-          onClear={onClear}
-        />
+        <NotebookPage book={book} lines={lines} last={last} turnTo={turnTo} onClear={onClear} />
       </Collecting>
       {chosen.length > 0 && (
         <Footer>
@@ -95,8 +100,8 @@ export function NotebookGrid({ notebook, book, units, search, onClear, OneSheet,
           />
         </Footer>
       )}
-      {chosen.length === 0 && betweenRounds}
+      {chosen.length === 0 && <BetweenRounds units={units} />}
       {sheet}
     </>
   );
-}
+});

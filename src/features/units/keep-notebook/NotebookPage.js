@@ -1,5 +1,5 @@
 import { addMonths } from '@sullam/ledger';
-import { createContext, memo, use } from 'react';
+import { createContext, memo, use, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBilling } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
@@ -12,14 +12,16 @@ import { NotebookLine } from './NotebookLine';
 /** What changes with each tap. It goes straight to the lines, so the list is not laid out again. */
 export const Collecting = createContext(null);
 
-function LiveLine({ line, columns }) {
+function LiveLine({ id, unit, row, columns }) {
+  // One unit's payment leaves the other lines as they are.
+  const line = useMemo(() => ({ id, unit, row }), [id, unit, row]);
   const { selected, open, onSelect, onCell } = use(Collecting);
   return (
     <NotebookLine
       line={line}
       columns={columns}
-      selected={selected.includes(line.id)}
-      openIndex={open?.unit?.id === line.id ? open.index : undefined}
+      selected={selected.includes(id)}
+      openIndex={open?.unit?.id === id ? open.index : undefined}
       onSelect={onSelect}
       onCell={onCell}
     />
@@ -72,7 +74,7 @@ export const NotebookPage = memo(function NotebookPage({ book, lines, last, turn
         drawDistance={60}
         empty={<NoMatches onClear={onClear} />}
         footer={footer}
-        renderItem={(line) => <LiveLine line={line} columns={columns} />}
+        renderItem={(line) => <LiveLine {...line} columns={columns} />}
       />
     </Card>
   );
