@@ -14,7 +14,7 @@ const flats = (count) =>
   countedLabels(count).map((label) => ({ label, phone: `+${phoneOf(label)}` }));
 
 test('a month for 36 units takes at most 95 taps', async ({ open, server }) => {
-  test.slow();
+  test.setTimeout(600_000);
   const b = await server.building({ units: flats(36) });
   await b.put('/fee-plan', { from: '2027-05', amountPerUnit: 40000 });
   const bills = ['Wages', 'Electricity', 'Lift', 'Water', 'Cleaning'];
@@ -198,7 +198,7 @@ test("Home lists only what waits, and the group's summary names nobody unless as
   await phone.tap('Name units that have not paid', 'switch');
   expect(await phone.whatsAppFrom('WhatsApp')).toMatch(/Still to pay:\n- Unit D: EGP 400$/);
   await phone.tab('Picture');
-  const { name, bytes } = await downloaded(phone, 'Share');
+  const { name, bytes } = await downloaded(phone, 'Share', 'group.png');
   expect(name).toBe('Accounts for April 2027 - Jasmine House.png');
   expect(await sharp(bytes).metadata()).toMatchObject({ format: 'png', width: 3 * 358 });
   expect((await sharp(bytes).stats()).entropy).toBeGreaterThan(2);

@@ -5,13 +5,13 @@ import { extractText } from 'unpdf';
 /** Taps a button that saves a file, and gives its `name` and `bytes`. */
 export async function downloaded(phone, button, keptAs) {
   const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
-  if (process.env.SHOTS && keptAs) await file.saveAs(`e2e/.shots/pdf/${keptAs}.pdf`);
+  if (process.env.SHOTS && keptAs) await file.saveAs(`e2e/.shots/${keptAs}`);
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 /** Taps Share, and gives the name, text and page count of the PDF file that the app made. */
 export async function shared(phone, keptAs, button = 'Share PDF') {
-  const { name, bytes } = await downloaded(phone, button, `${keptAs}-file`);
+  const { name, bytes } = await downloaded(phone, button, `pdf/${keptAs}-file.pdf`);
   const { text, totalPages } = await extractText(new Uint8Array(bytes), { mergePages: true });
   return { name, text, pages: totalPages };
 }
