@@ -124,18 +124,19 @@ test('a photo that cannot be stored is set aside, and the rest go on', async ({ 
   expect((await b.get('/expenses')).total).toBe(35000);
 });
 
-test('ledgers, the payment book and another building open offline without a visit', async ({
+test('ledgers, the payment book and six other buildings open offline without a visit', async ({
   open,
   server,
 }) => {
   const b = await server.building();
+  for (const letter of 'ABCDE') await server.building({ admin: b.person, name: `Block ${letter}` });
   const other = await server.building({ admin: b.person, name: 'Lotus House' });
   await b.bill('2027-05', 50000);
   await b.pay('C', 20000);
   await other.pay('A', 70000);
   const phone = await open(b);
   const keptLedgers = () => Object.keys(localStorage).filter((key) => key.includes('/ledgers'));
-  await expect.poll(() => phone.page.evaluate(keptLedgers)).toHaveLength(2);
+  await expect.poll(() => phone.page.evaluate(keptLedgers)).toHaveLength(7);
   await goOffline(phone);
   await phone.page.goto(`/app/unit?unitId=${b.ids.C}`);
   await phone.sees('May dues', 'B-2027-0001');

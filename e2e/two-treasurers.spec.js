@@ -2,6 +2,14 @@ import { goOffline, openRefused } from './support/offline.js';
 import { tapAll } from './support/routines.js';
 import { expect, test } from './support/test.js';
 
+const LIFT = {
+  name: 'Lift',
+  total: 40000,
+  splitMode: 'equal',
+  frequency: 'monthly',
+  startDate: '2027-09-01',
+};
+
 async function edit(phone, button, field, value) {
   await phone.tap(button);
   await phone.type(field, value);
@@ -35,14 +43,7 @@ test("a rule's amount, then its name, and the other treasurer's end date all sta
   server,
 }) => {
   const b = await server.building();
-  const rule = {
-    name: 'Lift',
-    total: 40000,
-    splitMode: 'equal',
-    frequency: 'monthly',
-    startDate: '2027-09-01',
-  };
-  const { id } = await b.post('/recurring-charges', rule);
+  const { id } = await b.post('/recurring-charges', LIFT);
   const phone = await open(b, { at: `/app/rule?ruleId=${id}` });
   await goOffline(phone);
   await edit(phone, 'Edit', 'Total', '600');
@@ -65,11 +66,58 @@ test('a clash in an open form shows both, and keeping theirs still saves the res
   await phone.type('Vendor', 'Hassan');
   await b.patch(`/expenses/${id}`, { amount: 45000, note: 'His note', version: 1 });
   await phone.tap('Save expense');
-  await phone.sees('Amount: yours EGP 470, theirs EGP 450');
+  await phone.sees('Hala edited', 'Amount: yours EGP 470, theirs EGP 450');
   await tapAll(phone, 'Keep theirs', 'Save expense');
   await expect
     .poll(() => b.get(`/expenses/${id}`))
     .toMatchObject({ amount: 45000, vendor: 'Hassan', note: 'His note' });
+});
+
+test("keeping theirs in a rule's form takes their total and their units", async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  const { id } = await b.post('/recurring-charges', LIFT);
+  const path = `/recurring-charges/${id}`;
+  const phone = await open(b, { at: `/app/edit-rule?ruleId=${id}` });
+  await phone.type('Name', 'Lift service');
+  await phone.type('Total', '600');
+  await phone.page.getByRole('checkbox', { name: /Unit .?A/ }).click();
+  const unitIds = [b.ids.A, b.ids.B];
+  await b.patch(path, { total: 50000, unitIds });
+  await phone.tap('Save');
+  await phone.sees('Total: yours EGP 600, theirs EGP 500');
+  await tapAll(phone, 'Keep theirs', 'Save');
+  await expect
+    .poll(() => b.get(path))
+    .toMatchObject({ name: 'Lift service', total: 50000, unitIds });
+});
+
+test('keeping their split of an expense leaves their shares standing', async ({ open, server }) => {
+  const b = await server.building();
+  const { id } = await b.spend(60000, { splitMode: 'equal' });
+  const phone = await open(b, { at: `/app/edit-expense?expenseId=${id}` });
+  await phone.type('Vendor', 'Hassan');
+  await phone.tap('REPLAN');
+  await phone.page.getByRole('checkbox', { name: /Unit .?A/ }).click();
+  await b.patch(`/expenses/${id}`, { unitIds: [b.ids.A, b.ids.B], version: 1 });
+  await tapAll(phone, 'Save expense', 'Keep theirs', 'Save expense');
+  await expect.poll(() => b.get(`/expenses/${id}`)).toMatchObject({ vendor: 'Hassan' });
+  expect(await b.balances()).toEqual({ A: -30000, B: -30000, C: 0, D: 0 });
+});
+
+test('a clash in a sheet shows both too, and hers can be saved', async ({ open, server }) => {
+  const b = await server.building();
+  const { id } = await b.post('/categories', { name: 'Garden', icon: 'tag' });
+  const phone = await open(b, { at: '/app/categories' });
+  await phone.tap('Garden');
+  await phone.type('Name', 'Plants');
+  await b.patch(`/categories/${id}`, { name: 'Roof garden' });
+  await phone.tap('Save');
+  await phone.sees('Name: yours Plants, theirs Roof garden');
+  await phone.tap('Save my version');
+  await expect.poll(async () => (await b.get('')).categories[id].name).toBe('Plants');
 });
 
 test('her void of the month that she saw leaves his new dues standing', async ({
@@ -85,7 +133,7 @@ test('her void of the month that she saw leaves his new dues standing', async ({
   await b.post('/dues/2027-05/void', { reason: 'Wrong' });
   await b.bill('2027-05', 50000);
   await openRefused(phone);
-  await phone.sees('changed this since you saw it');
+  await phone.sees('changed this since you saw it', 'Hala generated May dues: EGP 2,000.');
   expect((await b.balances()).A).toBe(-50000);
 });
 

@@ -10,10 +10,10 @@ import { pathsIn } from '../shared/api/paths';
 import { queryClient } from '../shared/api/query-client';
 import { pagesOf, readOf, revisionOf } from '../shared/api/reads';
 import { todayIn, useToday } from '../shared/session/today';
+import { readCache } from '../shared/storage/read-cache';
 
 // While someone is collecting, the larger reads wait for a pause.
 const PAUSE_MS = 5000;
-const OTHER_BUILDINGS = 5;
 
 /** What is fetched again with every change, so that it opens at once. */
 function everydayReads(building, today) {
@@ -68,16 +68,21 @@ async function catchUpWith(building, reads) {
   if (isBehind(ledgersOf(pathsIn(building)))) await keepLedgers(building);
 }
 
-/** Keeps the buildings that are not open ready to be opened with no signal, until `signal` aborts. */
+const isKept = (building) => revisionOf(ledgersOf(pathsIn(building))) >= 0;
+
+/**
+ * Keeps the buildings that are not open ready to be opened with no signal, until `signal` aborts.
+ * Once the phone's room is used up, only those that it already holds are followed.
+ */
 export async function keepOthers(buildings, signal) {
-  for (const building of buildings.slice(0, OTHER_BUILDINGS)) {
-    if (signal.aborted) return;
-    const today = todayIn(building.timeZone);
-    await catchUpWith(building, [
-      ...everydayReads(building, today),
-      ...spareReads(building, today),
-    ]);
-  }
+  // Every building can be opened before any has what is only spare.
+  for (const readsOf of [everydayReads, spareReads])
+    for (const building of buildings) {
+      const isFollowed =
+        (readsOf === everydayReads && isKept(building)) || (await readCache.hasRoom());
+      if (signal.aborted) return;
+      if (isFollowed) await catchUpWith(building, readsOf(building, todayIn(building.timeZone)));
+    }
 }
 
 function KeepRead({ read }) {
@@ -94,10 +99,9 @@ export function ReadAhead({ building }) {
 
   useEffect(() => {
     if (!online) return undefined;
-    const hasAny = revisionOf(ledgersOf(pathsIn(building))) >= 0;
     const timer = setTimeout(
       () => catchUpWith(building, spareReads(building, today)),
-      hasAny ? PAUSE_MS : PAUSE_MS / 10,
+      isKept(building) ? PAUSE_MS : PAUSE_MS / 10,
     );
     return () => clearTimeout(timer);
   }, [building, today, online]);

@@ -76,3 +76,50 @@ test("every unit's recent ledger is the start of its own", async () => {
   );
   assert.deepEqual(open, (await b.get(`/units/${unitId}`)).open);
 });
+
+test('a clash names who got there first, and what they did, to those who read the log', async () => {
+  const b = await server.building();
+  const [mona, omar] = [
+    await b.admit('admin', [], { name: 'Mona' }),
+    await b.admit('admin', [], { name: 'Omar' }),
+  ];
+  const resident = await b.admit('resident', ['B']);
+  async function whoAheadOf(member, ...request) {
+    const { by } = (await member.call(...request)).body.error.details;
+    return by && `${by.actorName} ${by.action} ${by.details.amount ?? by.details.after.areaM2}`;
+  }
+  const unit = `/units/${b.ids.A}`;
+  await mona.patch(unit, { areaM2: 120 });
+  await omar.patch(unit, { ownerName: 'Nour' });
+  await omar.patch(`/units/${b.ids.B}`, { areaM2: 130 });
+  assert.equal(
+    await whoAheadOf(b, 'PATCH', unit, { areaM2: 90, seen: { areaM2: 100 } }),
+    'Mona unit.changed 120',
+  );
+
+  await b.bill('2027-04', 50);
+  const { version } = await b.get('/dues/2027-04');
+  await omar.post('/dues/2027-04/void', { reason: 'Wrong' });
+  await mona.bill('2027-04', 500);
+  await omar.bill('2027-05', 600);
+  assert.equal(
+    await whoAheadOf(b, 'POST', '/dues/2027-04/void', { reason: 'Short', seen: { version } }),
+    'Mona dues.generated 2000',
+  );
+  assert.equal(
+    await whoAheadOf(b, 'POST', '/dues', {
+      period: '2027-05',
+      amountPerUnit: 9,
+      seen: { version: null },
+    }),
+    'Omar dues.generated 2400',
+  );
+
+  const { id } = await resident.transfer('B', 70);
+  await mona.post('/payments/confirm', { paymentIds: [id] });
+  assert.equal(
+    await whoAheadOf(b, 'POST', '/payments/confirm', { paymentIds: [id] }),
+    'Mona payment.confirmed 70',
+  );
+  assert.equal(await whoAheadOf(resident, 'POST', `/payments/${id}/withdraw`), undefined);
+});

@@ -1,12 +1,18 @@
 import { field } from '@sullam/ledger';
 import { checkYearsUnmoved } from '../books/past-years.js';
+import { explainClash } from '../features/activity/service.js';
 import { admit } from './access.js';
 import { digest } from './hash.js';
 import { refuse } from './refusals.js';
 import { inTransaction, isExpired, takeWritersTurn, withBuilding, withUser } from './write.js';
 
+/** What a write is about: the thing that its path names, or else that part of the building. */
+const subjectOf = ({ on }, { id, ...named }) =>
+  String(Object.values(named)[0] ?? on.split('/')[1] ?? 'building');
+
 /** Runs a route's write once for its key. The lock makes a simultaneous replay wait its turn. */
-export function idempotentWrite(route, req, outer) {
+export function idempotentWrite(route, req, admitted) {
+  const outer = { ...admitted, subject: subjectOf(route, admitted.params) };
   const key =
     field.id.safeParse(req.get('idempotency-key')).data ?? refuse('idempotency_key_required');
   const claim = { userId: outer.user.id, key };
@@ -38,5 +44,10 @@ export function idempotentWrite(route, req, outer) {
 
   const write = (ctx) =>
     buildingId ? withBuilding(ctx, buildingId, once) : withUser(ctx, claim.userId, once);
-  return takeWritersTurn(() => inTransaction(outer, write), buildingId ?? claim.userId);
+  return takeWritersTurn(() => inTransaction(outer, write), buildingId ?? claim.userId).catch(
+    async (error) => {
+      await explainClash(outer, error);
+      throw error;
+    },
+  );
 }

@@ -42,7 +42,7 @@ export const writeUser = (ctx, id, work) =>
  * queue and cannot deadlock. `work` is given these, and all that they gather is saved after it:
  *   change(patch)          changes the building's own row
  *   touch(ids), touchAll() marks units whose money, or whose coming bills, have changed
- *   log(action, details)   one line of the activity log
+ *   log(action, details)   one line of the activity log, about the request's `subject` or its own
  *   notify(kind, notice)   for those who should hear of it
  */
 export async function withBuilding(outer, buildingId, work) {
@@ -63,9 +63,10 @@ export async function withBuilding(outer, buildingId, work) {
     change: (patch) => Object.assign(building, patch),
     touch: (unitIds) => unitIds.forEach((id) => touched.add(id)),
     touchAll: () => touched.add(EVERY_UNIT),
-    log(action, { reason = null, ...details } = {}) {
+    log(action, { reason = null, subject = outer.subject ?? null, ...details } = {}) {
       building.revision = Math.max(building.revision, stored.revision + 1);
-      activity.push({ buildingId, actorId: user?.id ?? null, at: now, action, reason, details });
+      const actorId = user?.id ?? null;
+      activity.push({ buildingId, actorId, at: now, action, subject, reason, details });
     },
     notify: (kind, notice) => notices.push({ kind, ...notice }),
   };

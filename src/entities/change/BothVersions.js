@@ -1,9 +1,10 @@
 import { useFormat } from '../../shared/i18n';
 import { Notice } from '../../shared/ui';
+import { deedWords } from './details';
 import { fieldWords, valueWords } from './wording';
 
-/** Where a write and the one that got there first differ. */
-export function BothVersions({ conflicts, code = 'edit_conflict' }) {
+/** Where a write and the one that got there first differ. `by` is that one's line of the log. */
+export function BothVersions({ conflicts, by, code = 'edit_conflict' }) {
   const f = useFormat();
   const lines = Object.entries(conflicts).map(([name, { yours, theirs }]) =>
     f.t(code === 'edit_conflict' ? 'outbox.bothVersions' : 'outbox.thenAndNow', {
@@ -12,5 +13,6 @@ export function BothVersions({ conflicts, code = 'edit_conflict' }) {
       theirs: valueWords(f, name, theirs),
     }),
   );
-  return <Notice tone="red">{[f.error({ code }), ...lines].join('\n')}</Notice>;
+  const cause = by ? deedWords(f, by) : f.error({ code });
+  return <Notice tone="red">{[cause, ...lines].join('\n')}</Notice>;
 }

@@ -27,3 +27,13 @@ export const detailWords = (f, details = {}) =>
       .filter(([name]) => details[name] != null)
       .map(([name, word]) => [name, word(f, details[name], details)]),
   );
+
+/** A line of the log as a sentence: who did what. */
+export function deedWords(f, { action, actorId, actorName, memberName, details }) {
+  const person = (name) => f.text(name) || f.t('activity.formerMember');
+  return f.t(`activity.did.${action}`, {
+    ...detailWords(f, details),
+    actor: actorId ? person(actorName) : f.t('common.appName'),
+    member: person(memberName),
+  });
+}

@@ -1,7 +1,6 @@
 import { categoryChangeSchema, categorySchema } from '@sullam/ledger';
 import { newId } from '../../shared/api/new-id';
 import { useFormat } from '../../shared/i18n';
-import { editOf } from '../../shared/outbox/edits';
 import { radius, themed } from '../../shared/theme';
 import {
   Bound,
@@ -13,9 +12,10 @@ import {
   SwitchLine,
   Tap,
   TextField,
-  useLedgerForm,
 } from '../../shared/ui';
 import { useBuilding, usePaths } from '../building/hooks';
+import { EditSheet } from '../change/EditFooter';
+import { useEditForm } from '../change/hooks';
 import { addCategory, changeCategory } from './api';
 import { OWN_ICONS } from './categories';
 
@@ -50,16 +50,15 @@ export function CategorySheet({ category, onAdded, onClose }) {
   const { t } = useFormat();
   const paths = usePaths();
   const taken = Object.values(useBuilding().categories ?? {}).map(({ icon }) => icon);
-  const form = useLedgerForm(
+  const form = useEditForm(
     category ? categoryChangeSchema : categorySchema,
-    () => category ?? { id: newId(), name: '', icon: 'tag' },
+    category ?? { id: newId(), name: '', icon: 'tag' },
   );
 
-  async function save(values) {
-    if (!category) return addCategory(paths, values).then(() => onAdded?.(values.id));
-    const edit = editOf(category, values);
-    return edit && changeCategory(paths, category, edit);
-  }
+  const save = (values) =>
+    category
+      ? changeCategory(paths, category, values)
+      : addCategory(paths, values).then(() => onAdded?.(values.id));
   function suggestion(icon) {
     const name = t(`expenses.icon.${icon}`);
     return (
@@ -72,8 +71,9 @@ export function CategorySheet({ category, onAdded, onClose }) {
     );
   }
   const suggested = category ? [] : SUGGESTED.filter((icon) => !taken.includes(icon));
+  const Frame = category ? EditSheet : FormSheet;
   return (
-    <FormSheet
+    <Frame
       writes
       title={t(category ? 'expenses.editCategory' : 'expenses.newCategory')}
       form={form}
@@ -92,7 +92,7 @@ export function CategorySheet({ category, onAdded, onClose }) {
           caption={t('expenses.putAwayHint')}
         />
       )}
-    </FormSheet>
+    </Frame>
   );
 }
 

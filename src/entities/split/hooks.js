@@ -41,6 +41,7 @@ export function useChosenUnits(allUnits, start) {
     unitIds,
     toggle: (unitId) => leaveOut(xor(state.leftOut, [unitId])),
     toggleAll: () => leaveOut(unitIds ? [] : chosenIds),
+    take: ({ unitIds: ids = chosenIds, groupId }) => leaveOut(ids ? allBut(ids) : [], groupId),
     chooseGroup: (group) => leaveOut(allBut(group.unitIds), group.id),
   };
 }
@@ -81,5 +82,11 @@ export function useSplit(allUnits, amount, start) {
     // A custom split starts from the amounts on screen.
     setMode: (mode) => change({ mode, customAmounts: outcome.previewed ?? state.customAmounts }),
     setOwnersPay: (ownersPay) => change({ ownersPay }),
+    /** Takes over whichever of a saved split's fields are given. */
+    take(given) {
+      const { splitMode, customAmounts, ownersPay } = { ...state, splitMode: state.mode, ...given };
+      setState({ ...state, mode: splitMode, customAmounts: customAmounts ?? {}, ownersPay });
+      if ('unitIds' in given || 'groupId' in given) chosen.take(given);
+    },
   };
 }

@@ -14,6 +14,8 @@ let favoured = '';
 
 const isOfAnotherBuilding = (key) => key.includes('/buildings/') && !key.includes(favoured);
 
+const bytesUsed = () => sum([...sizes.values()]);
+
 const bytesOf = (key, text) => new TextEncoder().encode(key + text).length;
 
 /** Changes take turns. One that fails is dropped: the cache only ever saves a fetch. */
@@ -27,7 +29,7 @@ async function write(key, text) {
   const bytes = bytesOf(key, text);
   await remove(key);
   if (bytes > BUDGET_BYTES) return;
-  while (sum([...sizes.values()]) + bytes > BUDGET_BYTES) {
+  while (bytesUsed() + bytes > BUDGET_BYTES) {
     const keys = [...sizes.keys()];
     const spare = keys.find(isOfAnotherBuilding);
     if (!spare && isOfAnotherBuilding(key)) return;
@@ -42,6 +44,8 @@ async function write(key, text) {
 export const readCache = {
   /** The reads of other buildings make way for this one's, and never the other way round. */
   favour: (buildingId) => void (favoured = buildingId),
+  /** Whether more can be kept with nothing making way, give or take a large read. */
+  hasRoom: () => lastTurn.then(() => bytesUsed() < 0.9 * BUDGET_BYTES),
   setItem: (key, text) => inTurn(() => write(key, text)),
   removeItem: (key) => inTurn(() => remove(key)),
   /** Removes everything, or only the keys that hold `part`. */

@@ -14,9 +14,9 @@ export function FormSheet({ form, action, writes, onSave, onClose, ...props }) {
   }
   return (
     <Sheet
-      {...props}
       onClose={leave}
       footer={<Button writes={writes} title={action ?? t('common.save')} onPress={save} />}
+      {...props}
     />
   );
 }

@@ -1,23 +1,54 @@
 import { compact, keyBy, uniq } from 'es-toolkit';
-import { LATEST_FIRST, mapPage, pageOf } from '../../shared/paging.js';
+import { LATEST_FIRST, pageOf } from '../../shared/paging.js';
 
-export async function listActivity({ store, building, query }) {
-  const fields = ['seq', 'actorId', 'at', 'action', 'reason', 'details'];
-  const page = await pageOf(
-    (options) => store.activity.find({ buildingId: building.id }, { ...options, fields }),
-    LATEST_FIRST,
-    query,
-  );
-  // Names are looked up, never logged, so that deleting an account takes them out of the log too.
-  const userIds = uniq(compact(page.items.flatMap((row) => [row.actorId, row.details.userId])));
+const fields = ['seq', 'actorId', 'at', 'action', 'reason', 'details'];
+const LINES_BACK = 20;
+const CLASHES = [
+  'already_voided',
+  'changed_since',
+  'collection_finished',
+  'dues_conflict',
+  'edit_conflict',
+  'payment_moved_on',
+  'rule_stopped',
+];
+
+/** Names are looked up, never logged, so that deleting an account takes them out of the log too. */
+async function withNames(store, rows) {
+  const userIds = uniq(compact(rows.flatMap((row) => [row.actorId, row.details.userId])));
   const users = keyBy(
     await store.users.find({ id: userIds }, { fields: ['id', 'displayName'] }),
     ({ id }) => id,
   );
   const nameOf = (id) => users[id]?.displayName ?? null;
-  return mapPage(page, (row) => ({
+  return rows.map((row) => ({
     ...row,
     actorName: nameOf(row.actorId),
     memberName: nameOf(row.details.userId),
   }));
+}
+
+export async function listActivity({ store, building, query }) {
+  const page = await pageOf(
+    (options) => store.activity.find({ buildingId: building.id }, { ...options, fields }),
+    LATEST_FIRST,
+    query,
+  );
+  return { ...page, items: await withNames(store, page.items) };
+}
+
+/** Adds to a clash, as `by`, the line of the log that it ran into. */
+export async function explainClash({ store, building, viewer, subject }, { code, details }) {
+  if (!CLASHES.includes(code) || !viewer?.can('readBooks')) return;
+  const { conflicts, reason, period, paymentId } = details;
+  const lines = await store.activity.find(
+    { buildingId: building.id, subject: period ?? paymentId ?? subject },
+    { ...LATEST_FIRST, limit: LINES_BACK, fields },
+  );
+  const line = lines.find((one) =>
+    conflicts && !conflicts.version
+      ? Object.keys(conflicts).some((name) => name in (one.details.after ?? {}))
+      : !reason || reason === one.reason,
+  );
+  if (line) [details.by] = await withNames(store, [line]);
 }

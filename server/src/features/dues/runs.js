@@ -42,6 +42,12 @@ export async function saveRun(
     excused,
   });
   ctx.change({ billedRuns: await billedRunsOf(ctx) });
-  ctx.log('dues.generated', { period, months, count: charges.length, amount: sumOf(charges) });
+  ctx.log('dues.generated', {
+    subject: period,
+    period,
+    months,
+    count: charges.length,
+    amount: sumOf(charges),
+  });
   return charges;
 }

@@ -20,7 +20,7 @@ export function announce(
   };
   const hears = (viewer, userId) =>
     onlyTo ? userId === onlyTo : viewer.sightOf(payment, userId) === 'all';
-  ctx.log(action, { ...details, ...logged });
+  ctx.log(action, { ...details, ...logged, subject: paymentId });
   if (kind)
     ctx.notify(
       kind,

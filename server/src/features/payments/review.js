@@ -30,6 +30,7 @@ async function takeFrom(ctx, status, id) {
   const payment = await findPayment(ctx, id);
   if (payment.status !== status)
     refuse('payment_moved_on', {
+      paymentId: payment.id,
       status: payment.status,
       reason: payment.voidReason ?? payment.rejectReason,
     });

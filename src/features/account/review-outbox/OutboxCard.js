@@ -4,6 +4,7 @@ import { isUnsent } from '../../../shared/outbox/order';
 import { Photo, UploadProgress } from '../../../shared/photos/Photo';
 import { Caption, Card, Row, Stack, Text, WaitingChip } from '../../../shared/ui';
 import { Remedies } from './Remedies';
+import { TheirDeed } from './TheirDeed';
 import { contentsOf, titleOf } from './wording';
 
 /** One write that the server has not taken: waiting, `held` behind a refused one, or refused. */
@@ -26,6 +27,7 @@ export function OutboxCard({ entry, held }) {
         </Stack>
         {photoId && <Photo id={photoId} width={64} height={80} />}
       </Row>
+      {refusal?.details?.by && <TheirDeed entry={entry} />}
       {isUnsent(entry) ? <Remedies entry={entry} /> : <Caption>{f.t('outbox.maybeSent')}</Caption>}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { BothVersions } from '../../../entities/change/BothVersions';
+import { EditActions } from '../../../entities/change/EditFooter';
 import { SplitModes, SplitPreview, SplitProblem } from '../../../entities/split/SplitPreview';
 import { TotalBar } from '../../../entities/split/TotalBar';
 import { useSplit } from '../../../entities/split/hooks';
@@ -13,6 +13,7 @@ export function NamedSplitForm({ form, units, start, example, saveWith, children
     splitMode: 'equal',
     ...start,
   });
+  const save = { disabled: Boolean(split.problem), onPress: saveWith(split) };
   return (
     <>
       <SplitPreview split={split}>
@@ -30,15 +31,12 @@ export function NamedSplitForm({ form, units, start, example, saveWith, children
         <Card>{children}</Card>
       </SplitPreview>
       <Footer dirty={form.dirty || split.touched}>
-        {form.conflicts && <BothVersions conflicts={form.conflicts} />}
         <SplitProblem split={split} />
-        <TotalBar
-          split={split}
-          total={split.amount}
-          title={t(form.conflicts ? 'outbox.saveMine' : 'common.save')}
-          disabled={Boolean(split.problem)}
-          onPress={saveWith(split)}
-        />
+        {form.conflicts ? (
+          <EditActions form={form} onTheirs={split.take} {...save} />
+        ) : (
+          <TotalBar split={split} total={split.amount} title={t('common.save')} {...save} />
+        )}
       </Footer>
     </>
   );

@@ -8,6 +8,8 @@ import {
   useOfferedAccounts,
 } from '../../../entities/cash/CashAccountField';
 import { useCashAccounts, useOverdraftCheck, useUsualAccounts } from '../../../entities/cash/hooks';
+import { EditSheet } from '../../../entities/change/EditFooter';
+import { useEditForm } from '../../../entities/change/hooks';
 import { CategoryField } from '../../../entities/expense/CategoryField';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
@@ -35,21 +37,18 @@ export function BillSheet({ bill, onClose }) {
   const { t } = f;
   const paths = usePaths();
   const people = useOfferedAccounts(bill?.advanceAccountId).filter(isPerson);
-  const form = useLedgerForm(usualBillSchema, () => ({
+  const form = useEditForm(usualBillSchema, {
     id: newId(),
     name: '',
     category: null,
     amount: null,
     advanceAccountId: null,
     ...bill,
-  }));
-  function save(values) {
-    if (!bill) return addBill(paths, values);
-    const edit = editOf(bill, values);
-    return edit && changeBill(paths, bill, edit);
-  }
+  });
+  const save = (values) => (bill ? changeBill(paths, bill, values) : addBill(paths, values));
+  const Frame = bill ? EditSheet : FormSheet;
   return (
-    <FormSheet
+    <Frame
       writes
       title={t(bill ? 'bills.one' : 'bills.add')}
       form={form}
@@ -80,7 +79,7 @@ export function BillSheet({ bill, onClose }) {
           options={[{ value: null, title: t('bills.nobody') }, ...accountOptions(f, people)]}
         />
       )}
-    </FormSheet>
+    </Frame>
   );
 }
 

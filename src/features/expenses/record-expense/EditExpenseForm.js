@@ -91,6 +91,7 @@ export function EditExpenseForm({ expense, units, entry }) {
         title={t('expenses.save')}
         above={kept ? <ArchivedWarning {...kept} /> : replans && <SplitProblem split={split} />}
         disabled={replans && Boolean(split.problem)}
+        onTheirs={(theirs) => (theirs.previewed || theirs.splitMode) && setReplanned(false)}
         onPress={form.saveEdit(send, plan)}
       />
     </>

@@ -2,10 +2,11 @@ import { LIMITS, addDays, householdChangeSchema, householdSchema } from '@sullam
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
+import { EditSheet } from '../../../entities/change/EditFooter';
+import { useEditForm } from '../../../entities/change/hooks';
 import { HandoverNotes } from '../../../entities/household/HandoverNotes';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
-import { editOf } from '../../../shared/outbox/edits';
 import { useToday } from '../../../shared/session/today';
 import {
   Bound,
@@ -68,21 +69,19 @@ export function HandoverSheet({ title, role, unit, households, onClose }) {
   );
 }
 
-function EditSheet({ household, ...props }) {
+function HouseholdSheet({ household, ...props }) {
   const { t } = useFormat();
   const building = useBuilding();
-  async function save(values) {
-    const edit = editOf(household, values);
-    if (edit) await changeHousehold(building, household, edit).then(() => toast(t('common.saved')));
-  }
-  return <FormSheet writes onSave={save} {...props} />;
+  const save = (edit) =>
+    changeHousehold(building, household, edit).then(() => toast(t('common.saved')));
+  return <EditSheet onSave={save} {...props} />;
 }
 
 export function RenameSheet({ household, onClose }) {
   const { t } = useFormat();
-  const form = useLedgerForm(householdChangeSchema, pick(household, ['name', 'phone']));
+  const form = useEditForm(householdChangeSchema, pick(household, ['name', 'phone']));
   return (
-    <EditSheet
+    <HouseholdSheet
       title={t('units.households.rename')}
       household={household}
       form={form}
@@ -96,17 +95,19 @@ export function RenameSheet({ household, onClose }) {
         hint={t('units.households.renameHint')}
       />
       <Bound form={form} name="phone" as={PhoneField} />
-    </EditSheet>
+    </HouseholdSheet>
   );
 }
 
 export function LeavingSheet({ household, unit, households, onClose }) {
   const { t } = useFormat();
   const today = useToday();
-  const form = useLedgerForm(householdChangeSchema, { lastDay: household.lastDay ?? today });
+  const form = useEditForm(householdChangeSchema, pick(household, ['lastDay']), null, {
+    lastDay: household.lastDay ?? today,
+  });
   const lastDay = useWatch({ control: form.control, name: 'lastDay' });
   return (
-    <EditSheet
+    <HouseholdSheet
       title={t('units.households.leaves')}
       household={household}
       form={form}
@@ -130,6 +131,6 @@ export function LeavingSheet({ household, unit, households, onClose }) {
           day={addDays(lastDay, 1)}
         />
       )}
-    </EditSheet>
+    </HouseholdSheet>
   );
 }
