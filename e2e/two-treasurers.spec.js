@@ -99,7 +99,7 @@ test('keeping their split of an expense leaves their shares standing', async ({ 
   const { id } = await b.spend(60000, { splitMode: 'equal' });
   const phone = await open(b, { at: `/app/edit-expense?expenseId=${id}` });
   await phone.type('Vendor', 'Hassan');
-  await phone.tap('REPLAN');
+  await phone.tap('Change the split');
   await phone.page.getByRole('checkbox', { name: /Unit .?A/ }).click();
   await b.patch(`/expenses/${id}`, { unitIds: [b.ids.A, b.ids.B], version: 1 });
   await tapAll(phone, 'Save expense', 'Keep theirs', 'Save expense');

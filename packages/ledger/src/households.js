@@ -1,4 +1,5 @@
-import { periodOf } from './days.js';
+import { addMonths, periodOf } from './days.js';
+import { cycleOf } from './fee-plan.js';
 import { roleCan } from './roles.js';
 
 export const HOUSEHOLD_ROLES = ['owner', 'tenant'];
@@ -24,15 +25,26 @@ export const householdOn = (households, role, day) =>
 export const occupantOn = (households, day) =>
   householdOn(households, 'tenant', day) ?? householdOn(households, 'owner', day);
 
-/** The id of the tenant whose charge this is, or null for the owner's. A month's dues go to its first. */
+// These are for a month, whenever they fall due, and go to its first tenant.
+const BY_MONTH = ['dues', 'meter'];
+
+/** The id of the tenant whose charge this is, or null for the owner's. */
 export function tenantOf({ kind, period, dueDate, ownersPay }, tenancies) {
   const isWithin = ({ firstDay, lastDay, inherits }) => {
     if (kind === 'opening') return inherits;
-    if (kind !== 'dues')
+    if (!BY_MONTH.includes(kind))
       return (inherits || firstDay <= dueDate) && (!lastDay || dueDate <= lastDay);
     return (inherits || periodOf(firstDay) <= period) && (!lastDay || period <= periodOf(lastDay));
   };
   return (!ownersPay && tenancies.find(isWithin)?.id) || null;
+}
+
+/** The month in which a new tenant's dues start: that of the first cycle that is not begun, nor the tenant's `before`. */
+export function firstDuesOf(firstDay, before, cycles = []) {
+  const sharesMonth = before && !firstDay.endsWith('-01') && !(before.lastDay < periodOf(firstDay));
+  const month = addMonths(periodOf(firstDay), sharesMonth ? 1 : 0);
+  const { period, months } = cycleOf(cycles, month);
+  return period === month ? month : addMonths(period, months);
 }
 
 /** Whether people of this role are the ones that a new owner, or a new tenant, takes the place of. */

@@ -1,7 +1,8 @@
-import { addMonths, isTenancy, losesCode, losesUnit, periodOf, sumOf } from '@sullam/ledger';
+import { firstDuesOf, isTenancy, losesCode, losesUnit, sumOf } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
 import { useToday } from '../../shared/session/today';
 import { Notice } from '../../shared/ui';
+import { useBuilding } from '../building/hooks';
 import { useInvites, useMembers } from '../member/hooks';
 import { endingCodesWords } from '../member/wording';
 import { nameOf } from './wording';
@@ -50,22 +51,17 @@ function EndingAccess({ household, day }) {
   );
 }
 
-/** A month's dues are those of the tenant who was there first. */
-function firstMonthAfter(before, day) {
-  const sharesMonth = before && !day.endsWith('-01') && !(before.lastDay < periodOf(day));
-  return addMonths(day, sharesMonth ? 1 : 0);
-}
-
 /** What happens to money and access if the unit's owner or tenant changes on `day`, or nobody follows. */
 export function HandoverNotes({ unit, households, role, day, nobodyFollows }) {
   const f = useFormat();
+  const { cycles } = useBuilding();
   const before = households.findLast((one) => one.role === role);
   const isLet = isTenancy({ role });
   return (
     <>
       {isLet && !nobodyFollows && (
         <Notice>
-          {f.t('units.households.duesFrom', { month: f.month(firstMonthAfter(before, day)) })}
+          {f.t('units.households.duesFrom', { month: f.month(firstDuesOf(day, before, cycles)) })}
         </Notice>
       )}
       {isLet ? before && <TenantsMoney tenancy={before} /> : <UnitsMoney unit={unit} />}

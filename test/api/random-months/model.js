@@ -74,7 +74,9 @@ export class Model {
   tenantOf(debt) {
     if (debt.kind === 'refund') return debt.tenancy;
     if (debt.kind === 'opening' || debt.ownersPay) return undefined;
-    const [at, cut] = debt.kind === 'dues' ? [debt.period, monthOf] : [debt.day, String];
+    const [at, cut] = ['dues', 'meter'].includes(debt.kind)
+      ? [debt.period, monthOf]
+      : [debt.day, String];
     return this.tenancies.find(
       ({ unit, first, last }) =>
         unit === debt.unit && cut(first) <= at && at <= cut(last ?? ALWAYS),

@@ -52,6 +52,8 @@ const split = {
 export const expenseSchema = details.extend({
   id: field.id.optional(),
   ...split,
+  // Which of the paying unit's households it was. Its payment keeps this.
+  householdId: field.id.nullish(),
   usualBillId: field.id.nullish(),
   usualPeriod: field.period.optional(),
 });

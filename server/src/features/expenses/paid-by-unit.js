@@ -11,7 +11,7 @@ export const paymentOf = ({ store }, { id }) =>
   store.payments.findOne({ expenseId: id, status: 'confirmed' });
 
 /** Issues, reissues or voids the unit's payment, so that it agrees with the expense as it now is. */
-export async function matchPayment(ctx, expense) {
+export async function matchPayment(ctx, expense, householdId = null) {
   const { id: expenseId, paidByUnitId: unitId, amount, date, voidReason } = expense;
   const payment = await paymentOf(ctx, expense);
   const wanted = unitId && !voidReason && { unitId, amount, date };
@@ -21,6 +21,6 @@ export async function matchPayment(ctx, expense) {
   if (payment) return changesTo(payment, wanted) && reissue(ctx, payment, { ...wanted, reason });
   return recordConfirmed(
     ctx,
-    await draftsOf(ctx, [{ ...wanted, method: 'other', note, expenseId }]),
+    await draftsOf(ctx, [{ ...wanted, method: 'other', note, expenseId, householdId }]),
   );
 }

@@ -25,7 +25,10 @@ const fieldsIn = async (ctx, request) => ({
   ...(await payerFields(ctx, request)),
 });
 
-export async function spend(ctx, { id = randomUUID(), usualBillId, usualPeriod, ...request }) {
+export async function spend(
+  ctx,
+  { id = randomUUID(), usualBillId, usualPeriod, householdId, ...request },
+) {
   if (!request.splitMode && (request.unitIds?.length || request.customAmounts))
     refuse('invalid_input', { fields: { splitMode: 'required' } });
   const usual = usualBillId && { usualBillId, usualPeriod: usualPeriod ?? periodOf(request.date) };
@@ -33,7 +36,7 @@ export async function spend(ctx, { id = randomUUID(), usualBillId, usualPeriod, 
   await checkFields(ctx, fields);
   if (usual) await checkUnpaid(ctx, usual);
   const split = request.splitMode ? await splitExpense(ctx, { ...request, id }) : null;
-  if (fields.paidByUnitId) await matchPayment(ctx, fields);
+  if (fields.paidByUnitId) await matchPayment(ctx, fields, householdId);
   const expense = await addEntry(ctx, 'expenses', {
     ...fields,
     createdBy: ctx.user.id,

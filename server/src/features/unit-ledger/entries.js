@@ -7,6 +7,8 @@ import {
   standingFor,
   tenantOf,
 } from '@sullam/ledger';
+import { orderBy } from 'es-toolkit';
+import { settledByOthers } from '../households/own-money.js';
 
 export const lineFor = (balance) => ({ amount: Math.abs(balance), effect: balance, balance });
 
@@ -54,6 +56,7 @@ const outlineOf = (entry) => ({ ...entry, receiptNo: null, reason: null, isOutli
 
 function sightOf({ viewer, user }, row, tenancies) {
   const { unitId, ownersPay } = row;
+  if (row.type === 'others') return row.date >= viewer.seesFrom(unitId) && 'all';
   const charge = row.charge && {
     ...row.charge,
     unitId,
@@ -69,12 +72,16 @@ function sightOf({ viewer, user }, row, tenancies) {
 
 /**
  * The unit's `rows` that the caller sees, newest first, each with the `balance` after it. The rows
- * may stop short of the oldest, unless they are `whole`.
+ * stop short of the oldest if they are only those `from` a day.
  */
-export function ledgerOf(ctx, { unit, book }, rows, { whole }) {
+export async function ledgerOf(ctx, { unit, book }, rows, from) {
   const tenancies = book.households.filter(isTenancy);
-  let { balance } = standingFor(unit.standing, ctx.viewer.tenancyIn(unit.id));
-  const entries = rows.flatMap((row) => {
+  const tenancyId = ctx.viewer.tenancyIn(unit.id);
+  const others = ctx.viewer.seesOnlyTenancy(unit.id)
+    ? (await settledByOthers(ctx, book, tenancyId)).filter(({ date }) => !from || date >= from)
+    : [];
+  let { balance } = standingFor(unit.standing, tenancyId);
+  const entries = orderBy([...rows, ...others], ['date', 'seq'], ['desc']).flatMap((row) => {
     const sight = sightOf(ctx, row, tenancies);
     if (!sight || (sight === 'outline' && row.voidReason)) return [];
     const { buildingId, unitId, recordedBy, ...entry } = sight === 'all' ? row : outlineOf(row);
@@ -84,5 +91,5 @@ export function ledgerOf(ctx, { unit, book }, rows, { whole }) {
     balance -= entry.effect;
     return { ...entry, balance: balance + entry.effect };
   });
-  return whole ? [...entries, ...firstLine(ctx, { unit, book }, balance, entries)] : entries;
+  return from ? entries : [...entries, ...firstLine(ctx, { unit, book }, balance, entries)];
 }

@@ -15,7 +15,7 @@ export async function wholeLedger(ctx) {
     readUnitBook(ctx, unitId),
     ctx.store.unitEntries.find({ unitId }, NEWEST_FIRST),
   ]);
-  return ledgerOf(ctx, own, rows, { whole: true });
+  return ledgerOf(ctx, own, rows);
 }
 
 export function listEntries(ctx) {
@@ -42,8 +42,8 @@ export async function listRecentLedgers(ctx) {
   const rowsOf = groupBy(rows, (row) => row.unitId);
   const whole = !(firstDay < from);
 
-  const items = books.map((own) => {
-    const entries = ledgerOf(ctx, own, rowsOf[own.unit.id] ?? [], { whole });
+  const items = books.map(async (own) => {
+    const entries = await ledgerOf(ctx, own, rowsOf[own.unit.id] ?? [], whole ? null : from);
     const shown = entries.slice(
       0,
       RECENT.entries + entries.filter(({ date }) => date > today).length,
@@ -54,7 +54,7 @@ export async function listRecentLedgers(ctx) {
         : cursorOf(shown.at(-1) ?? { date: from, seq: 0 }, NEWEST_FIRST);
     return { unitId: own.unit.id, open: openChargesOf(ctx, own), ledger: { items: shown, next } };
   });
-  return { items, next: end < all.length ? String(end) : null };
+  return { items: await Promise.all(items), next: end < all.length ? String(end) : null };
 }
 
 export async function showStatement(ctx) {

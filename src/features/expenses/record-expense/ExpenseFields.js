@@ -81,7 +81,7 @@ export function ExpenseFields({ form, units, isNew }) {
         <Bound form={form} name="date" as={CashDayField} />
         <Bound form={form} name="vendor" as={TextField} label={t('activity.field.vendor')} />
       </Columns>
-      <PayerFields form={form} units={units} />
+      <PayerFields form={form} units={units} isNew={isNew} />
       <Bound form={form} name="note" as={TextField} label={t('common.note')} />
       <Photos form={form} />
     </Card>

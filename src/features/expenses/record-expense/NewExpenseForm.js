@@ -37,6 +37,7 @@ export function NewExpenseForm({ units, start }) {
   const form = useLedgerForm(schema, () => ({
     ...expenseValues({ date: today, ...start }, usualFor('expense')),
     ...pick(start, OF_USUAL_BILL),
+    householdId: start.householdId ?? null,
     id: start.id ?? newId(),
     dueDate: start.dueDate ?? today,
   }));

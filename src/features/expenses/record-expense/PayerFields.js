@@ -1,11 +1,13 @@
-import { billableUnits } from '@sullam/ledger';
+import { accountsOf, billableUnits, usualPayerOf } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { accountOptions, useOfferedAccounts } from '../../../entities/cash/CashAccountField';
 import { UnitField } from '../../../entities/unit/parts';
+import { PayerField } from '../../../entities/unit/PayerField';
 import { useFormat } from '../../../shared/i18n';
 import { useKeptState } from '../../../shared/session/kept-state';
 import { useUser } from '../../../shared/session';
+import { useToday } from '../../../shared/session/today';
 import { Bound, Button, Choices, TextField } from '../../../shared/ui';
 
 const NOBODY = { cashAccountId: null, paidByUnitId: null, owedTo: null };
@@ -19,12 +21,16 @@ export const withPayer = (schema) =>
       ctx.addIssue({ code: 'custom', path: [name], message: 'required' });
   });
 
-/** Who paid: a cash account, a person, a unit, or nobody yet. With one cash box it is only a link. */
-export function PayerFields({ form, units }) {
+/**
+ * Who paid: a cash account, a person, a unit, or nobody yet. With one cash box it is only a link.
+ * A saved expense's household is changed on its receipt.
+ */
+export function PayerFields({ form, units, isNew }) {
   const f = useFormat();
   const { t } = f;
   const user = useUser();
   const building = useBuilding();
+  const today = useToday();
   const [cashAccountId, paidByUnitId] = useWatch({
     control: form.control,
     name: Object.keys(NOBODY),
@@ -65,6 +71,8 @@ export function PayerFields({ form, units }) {
     ...billableUnits(units),
     ...units.filter(({ id, archived }) => archived && id === paidByUnitId),
   ];
+  const unitOf = (unitId) => units.find(({ id }) => id === unitId) ?? {};
+  const unit = unitOf(paidByUnitId);
   return (
     <>
       <Choices label={t('cash.paidFrom')} options={options} value={payer} onChange={choose} />
@@ -75,10 +83,20 @@ export function PayerFields({ form, units }) {
           name="paidByUnitId"
           as={UnitField}
           units={offered}
+          onChange={(id) => isNew && form.setValue('householdId', usualPayerOf(unitOf(id)) ?? null)}
           {...words}
         />
       ) : (
         words && <Bound form={form} name="owedTo" as={TextField} {...words} />
+      )}
+      {isNew && unit.tenants && (
+        <Bound
+          form={form}
+          name="householdId"
+          as={PayerField}
+          label={t('payments.whosePayment')}
+          accounts={accountsOf(unit, today)}
+        />
       )}
     </>
   );

@@ -11,6 +11,7 @@ const LOOK = {
   waiver: { icon: 'hand-heart-outline', tone: 'purple' },
   refund: { icon: 'cash-refund', tone: 'orange' },
   opening: { icon: 'book-open-outline', tone: 'grey' },
+  others: { icon: 'account-check-outline', tone: 'green' },
   earlier: { icon: 'history', tone: 'grey' },
 };
 

@@ -30,8 +30,9 @@ export async function tenantsSight({ b, model, unit }) {
         myUnits[0].ownBalance,
         ledger.items.find(({ balance }) => balance !== null)?.balance ?? 0,
         idsOf(payments.items),
+        ledger.items.filter(({ seq, effect }) => seq === 0 && effect),
       ],
-      [own, own, idsOf(model.payments.filter((one) => one.tenancy === tenancy))],
+      [own, own, idsOf(model.payments.filter((one) => one.tenancy === tenancy)), []],
     );
   }
 }
