@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countedLabels, sumOf } from '@sullam/ledger';
+import { countedLabels, sumOf, termsForFee } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { testServer } from './support.js';
 
@@ -110,16 +110,31 @@ test('a budget of 150,000, monthly, with factors that add up to 38, gives a fee 
   assert.equal(fee, 32_900);
 });
 
+test('where dues are split by area, a budget gives their total, and larger flats still pay more', async () => {
+  const b = await server.building();
+  await b.put('/fee-plan', { from: '2027-05', total: 300_000, splitMode: 'area' });
+  const { fee, basis } = await b.patch('/budgets/2027', { spending: { water: 7_200_000 } });
+  await b.put('/fee-plan', { from: '2027-05', ...termsForFee(fee, basis) });
+  await b.post('/dues', { period: '2027-05' });
+  assert.deepEqual(await b.balances(), { A: -200_000, B: -200_000, C: -100_000, D: -100_000 });
+});
+
 test("a budget starts from last year's spending, and reports hold the year so far against it", async () => {
   const b = await busyBuilding();
   same(await b.get('/budgets/2027'), {
     spending: {},
     fee: null,
-    lastYear: { from: '2026-11-01', to: '2026-12-31', spending: { water: 200 }, otherIncome: 0 },
+    lastYear: {
+      from: '2026-11-01',
+      to: '2026-12-31',
+      spending: { water: 200 },
+      billedApart: {},
+      otherIncome: 0,
+    },
   });
-  assert.deepEqual((await b.get('/budgets/2028')).lastYear.spending, {
-    elevator: 2500,
-    water: 500,
+  same((await b.get('/budgets/2028')).lastYear, {
+    spending: { elevator: 2500, water: 500 },
+    billedApart: { elevator: 2500 },
   });
   const seen = { spending: {} };
   await b.patch('/budgets/2027', { spending: { water: 900, cleaning: 0 }, seen });

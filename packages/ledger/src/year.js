@@ -1,6 +1,6 @@
 import { addDays, addMonths, firstDayOf, lastDayOf, spanOf } from './days.js';
 import { minor, sumOf } from './money.js';
-import { billableUnits, timesFactor } from './split.js';
+import { billableUnits, previewOf, splitByWeights, timesFactor } from './split.js';
 
 // A building's year starts in its month `yearStart`, from 1 to 12, and is named for its start.
 
@@ -33,22 +33,44 @@ export const plannedSpending = ({ spending }) => sumOf(Object.values(spending), 
 /** What a budget asks of the units in its year. */
 export const budgetNeed = (budget) => plannedSpending(budget) + budget.reserve - budget.otherIncome;
 
-/** Who pays a budget under this plan: the `fixed` fees of a cycle, and the others' factors in `hundredths`. */
-export function feeBasisOf(units, { cycleMonths = 1, fixedFees = {} } = {}) {
+/**
+ * Who pays a budget under this plan: the `fixed` fees of a cycle, and the others' factors in
+ * `hundredths`. Where they do not pay alike, also the plan's `splitMode`, and a custom one's `weights`.
+ */
+export function feeBasisOf(units, plan = {}) {
+  const { cycleMonths = 1, fixedFees = {}, splitMode, customAmounts } = plan;
   const billed = billableUnits(units);
+  const sharing = billed.filter(({ id }) => !(id in fixedFees));
+  const weights =
+    splitMode === 'custom' &&
+    previewOf(sharing.map(({ id }) => ({ unitId: id, amount: customAmounts[id] })));
+  const isUneven = weights ? Object.keys(weights).length > 0 : splitMode && splitMode !== 'equal';
   return {
     cycleMonths,
     fixed: sumOf(billed, ({ id }) => fixedFees[id] ?? 0),
-    hundredths: sumOf(billed, (unit) => (unit.id in fixedFees ? 0 : timesFactor(100, unit))),
+    hundredths: sumOf(sharing, (unit) => timesFactor(100, unit)),
+    ...(isUneven && { splitMode, weights: weights || null }),
   };
 }
 
-/** The plain fee that pays for a budget, rounded up to a whole currency unit. Null if none is needed, or can be. */
-export function budgetFee(budget, { cycleMonths, fixed, hundredths }, decimals) {
+/**
+ * What pays for a budget, rounded up to a whole currency unit: the plain fee or, with a `splitMode`,
+ * a cycle's total. Null if none is needed, or can be.
+ */
+export function budgetFee(budget, { cycleMonths, fixed, hundredths, splitMode }, decimals) {
   const cycles = 12 / cycleMonths;
   const need = minor(budgetNeed(budget) - fixed * cycles);
   if (need <= 0 || hundredths === 0) return null;
   const whole = 10n ** BigInt(decimals);
-  const divisor = BigInt(cycles * hundredths) * whole;
+  const divisor = BigInt(cycles * (splitMode ? 100 : hundredths)) * whole;
   return Number(((BigInt(need) * 100n + divisor - 1n) / divisor) * whole);
+}
+
+/** The terms of the plan that bills a budget's `fee`. They change how much is paid, never by whom. */
+export function termsForFee(fee, { cycleMonths, splitMode, weights }) {
+  if (!splitMode) return { cycleMonths, amountPerUnit: fee };
+  if (!weights) return { cycleMonths, total: fee, splitMode };
+  const amounts = splitByWeights(fee, Object.values(weights));
+  const customAmounts = Object.fromEntries(Object.keys(weights).map((id, i) => [id, amounts[i]]));
+  return { cycleMonths, total: fee, splitMode, customAmounts };
 }

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { arabicMonthsOf } from './month-names.js';
-import { NO_BUDGET, budgetFee, feeBasisOf, openDayFrom, spanIn, yearOf } from './year.js';
+import {
+  NO_BUDGET,
+  budgetFee,
+  feeBasisOf,
+  openDayFrom,
+  spanIn,
+  termsForFee,
+  yearOf,
+} from './year.js';
 
 const unitsOf = (factors) => factors.map((factor, i) => ({ id: String(i), factor }));
 const FACTORS_OF_38 = [...Array(28).fill(1), ...Array(4).fill(2), ...Array(4).fill(0.5), 0];
@@ -33,6 +41,25 @@ test('a fee is rounded up only when it must be, and fixed fees come off first', 
   assert.equal(feeOf({ spending: { water: 3600 } }, { fixedFees: { 0: 100 } }, [5, 1, 1], 0), 100);
   assert.equal(feeOf({ spending: { water: 5 }, otherIncome: 5 }), null);
   assert.equal(feeOf({ spending: { water: 5 } }, {}, [0]), null);
+});
+
+test('a budget keeps the way that the plan shares the dues', () => {
+  function termsUnder(plan) {
+    const basis = feeBasisOf(unitsOf([1, 1, 1]), plan);
+    return termsForFee(budgetFee({ ...NO_BUDGET, spending: { water: 7200 } }, basis, 0), basis);
+  }
+  assert.deepEqual(termsUnder({ splitMode: 'equal' }), { cycleMonths: 1, amountPerUnit: 200 });
+  assert.deepEqual(termsUnder({ splitMode: 'area', cycleMonths: 6, fixedFees: { 0: 100 } }), {
+    cycleMonths: 6,
+    total: 3500,
+    splitMode: 'area',
+  });
+  assert.deepEqual(termsUnder({ splitMode: 'custom', customAmounts: { 0: 30, 1: 10, 7: 99 } }), {
+    cycleMonths: 1,
+    total: 600,
+    splitMode: 'custom',
+    customAmounts: { 0: 450, 1: 150 },
+  });
 });
 
 test('a closed day gives way to the first open one', () => {

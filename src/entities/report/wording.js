@@ -13,4 +13,5 @@ export function yearMonths(f, building, period) {
 export const signedAmount = (f, value) =>
   value < 0 ? f.t('common.deficit', { amount: f.amount(value) }) : f.amount(value);
 
-export const feeTitle = (f, { cycleMonths }) => f.t(`budget.feeEvery.${cycleMonths}`);
+export const feeTitle = (f, { cycleMonths, splitMode }) =>
+  f.t(splitMode ? `budget.totalEvery.${cycleMonths}` : `budget.feeEvery.${cycleMonths}`);

@@ -5,7 +5,7 @@ export const budgetRoutes = [
   {
     on: 'GET B/budgets/:year',
     summary:
-      "Gives the year's budget: `spending` by category, `reserve` and `otherIncome`, the `fee` that pays for it with that fee's `basis`, and the figures of `lastYear` to start from.",
+      "Gives the year's budget: `spending` by category, `reserve` and `otherIncome`, the `fee` that pays for it with that fee's `basis`, and the figures of `lastYear` to start from, with the part that was `billedApart` from dues. Where the basis has a `splitMode`, the fee is a cycle's total.",
     access: 'readBooks',
     params: yearSchema,
     run: showBudget,

@@ -37,14 +37,34 @@ export async function againstBudget(ctx, year, spent) {
   return { year, ...budget, planned, spent: sumOf(sums), lines };
 }
 
+/** The spending that dues did not pay for: a repair's, and what was split among the units. */
+const billedApartIn = ({ store, building }, date) =>
+  store.expenses.sums(
+    {
+      buildingId: building.id,
+      date,
+      voidReason: null,
+      anyOf: [{ collectionId: { isSet: true } }, { splitMode: { isSet: true } }],
+    },
+    { by: ['category'] },
+  );
+
 /** What a budget starts from: the year before, or the last twelve months if that has not ended or had no books. */
 async function startingPoint(ctx, firstDay) {
   const beganOn = await firstDayOfBooks(ctx);
   const to = beganOn < firstDay && firstDay <= ctx.today ? addDays(firstDay, -1) : ctx.today;
   const from = [monthsAfter(addDays(to, 1), -12), beganOn].sort()[1];
   const days = { gte: from, lte: to };
-  const [spending, incomes] = await Promise.all([spendingIn(ctx, days), otherIncomeIn(ctx, days)]);
-  return { from, to, spending: asAmounts(spending), otherIncome: sumOf(incomes) };
+  const [spending, apart, incomes] = await Promise.all(
+    [spendingIn, billedApartIn, otherIncomeIn].map((sums) => sums(ctx, days)),
+  );
+  return {
+    from,
+    to,
+    spending: asAmounts(spending),
+    billedApart: asAmounts(apart),
+    otherIncome: sumOf(incomes),
+  };
 }
 
 export async function showBudget(ctx) {

@@ -5,7 +5,7 @@ import {
   budgetFee,
   plannedSpending,
 } from '@sullam/ledger';
-import { omit, pick, uniq } from 'es-toolkit';
+import { mapValues, omit, pick, pickBy, uniq } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,19 @@ import { useEditForm } from '../../../entities/change/hooks';
 import { categoryOf } from '../../../entities/expense/categories';
 import { feeTitle } from '../../../entities/report/wording';
 import { useFormat } from '../../../shared/i18n';
-import { AmountField, Bound, Caption, Card, Line, Money, Page, Row, RowsCard, Text } from '../../../shared/ui';
+import {
+  AmountField,
+  Bound,
+  Caption,
+  Card,
+  Line,
+  Money,
+  Notice,
+  Page,
+  Row,
+  RowsCard,
+  Text,
+} from '../../../shared/ui';
 import { changeBudget } from './api';
 
 const FIELDS = Object.keys(NO_BUDGET);
@@ -36,7 +48,9 @@ function SpendingFields({ value, onChange, spent }) {
           blank={0}
           label={look.title}
           value={value[key] ?? 0}
-          onChange={(amount) => onChange(amount === 0 ? omit(value, [key]) : { ...value, [key]: amount })}
+          onChange={(amount) =>
+            onChange(amount === 0 ? omit(value, [key]) : { ...value, [key]: amount })
+          }
         />
       </View>
     );
@@ -61,6 +75,30 @@ function LiveFee({ form, basis }) {
   );
 }
 
+/** Offers, once, to take off what the units paid for apart, which would otherwise raise the fee. */
+function BilledApart({ form, amounts = {} }) {
+  const { t, money } = useFormat();
+  const [isLeftOut, setLeftOut] = useState(false);
+  const total = plannedSpending({ spending: amounts });
+  function leaveOut() {
+    const rest = mapValues(
+      form.getValues('spending'),
+      (amount, key) => amount - (amounts[key] ?? 0),
+    );
+    form.setValue(
+      'spending',
+      pickBy(rest, (amount) => amount > 0),
+    );
+    setLeftOut(true);
+  }
+  if (total === 0 || isLeftOut) return null;
+  return (
+    <Notice action={{ title: t('budget.leaveOut'), onPress: leaveOut }}>
+      {t('budget.billedApart', { amount: money(total) })}
+    </Notice>
+  );
+}
+
 export function BudgetForm({ budget, entry }) {
   const { t, day } = useFormat();
   const paths = usePaths();
@@ -75,8 +113,11 @@ export function BudgetForm({ budget, entry }) {
     <>
       <Page still>
         {plannedSpending(lastYear) > 0 && (
-          <Caption>{t('budget.startsFrom', { from: day(lastYear.from), to: day(lastYear.to) })}</Caption>
+          <Caption>
+            {t('budget.startsFrom', { from: day(lastYear.from), to: day(lastYear.to) })}
+          </Caption>
         )}
+        {start.spending && <BilledApart form={form} amounts={lastYear.billedApart} />}
         <Bound form={form} name="spending" as={SpendingFields} spent={lastYear.spending} />
         <Card>
           {['reserve', 'otherIncome'].map((name) => (

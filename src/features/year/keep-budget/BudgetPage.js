@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { budgetFee, budgetNeed, cycleOf, periodOf, plannedSpending, spanIn } from '@sullam/ledger';
+import {
+  budgetFee,
+  budgetNeed,
+  cycleOf,
+  periodOf,
+  plannedSpending,
+  spanIn,
+  termsForFee,
+} from '@sullam/ledger';
 import { useBilling, useBuilding } from '../../../entities/building/hooks';
 import { CategoryBars } from '../../../entities/expense/parts';
 import { useFeePlan } from '../../../entities/fee-plan/hooks';
@@ -24,6 +32,8 @@ import {
   confirm,
 } from '../../../shared/ui';
 
+const feeIn = (plan, { splitMode }) => (splitMode ? plan?.total : plan?.amountPerUnit);
+
 /** The `plan` that this fee would replace, and its `successor`, from the year's first month that is not billed. */
 function usePlanFor({ year, basis }, fee) {
   const plans = useFeePlan().data?.history;
@@ -32,18 +42,24 @@ function usePlanFor({ year, basis }, fee) {
   const from = [first, next.period, thisCycle.period].sort().at(-1);
   if (!plans || from > last) return {};
   const { plan } = cycleOf(plans, from);
-  const terms = { from, amountPerUnit: fee, cycleMonths: basis.cycleMonths };
-  const isNew = fee && plan?.amountPerUnit !== fee;
-  return { plan, successor: isNew && { ...terms, seen: { id: plans.at(-1)?.id ?? null } } };
+  const seen = { version: plans.at(-1)?.id ?? null };
+  const isNew = fee && feeIn(plan, basis) !== fee;
+  return { plan, successor: isNew && { from, ...termsForFee(fee, basis), seen } };
 }
 
 function FeeCard({ budget, fee, plan }) {
   const f = useFormat();
   const { basis } = budget;
-  const isPlan = plan?.amountPerUnit === fee;
+  const planned = feeIn(plan, basis);
+  const isPlan = planned === fee;
   const words = [
-    f.t(basis.fixed > 0 ? 'budget.sharedLessFixed' : 'budget.shared', { shares: f.number(basis.hundredths / 100) }),
-    plan?.amountPerUnit && !isPlan && f.t('budget.planSays', { amount: f.amount(plan.amountPerUnit) }),
+    basis.splitMode
+      ? f.t('budget.splitAsPlanned', { mode: f.t(`split.mode.${basis.splitMode}`) })
+      : f.t(basis.fixed > 0 ? 'budget.sharedLessFixed' : 'budget.shared', {
+          shares: f.number(basis.hundredths / 100),
+        }),
+    basis.splitMode && basis.fixed > 0 && f.t('budget.besideFixed'),
+    planned && !isPlan && f.t('budget.planSays', { amount: f.amount(planned) }),
   ];
   return (
     <Card gap="none">
@@ -73,7 +89,11 @@ export function BudgetPage({ budget, onAdopt }) {
   if (plannedSpending(budget) === 0)
     return (
       <Page>
-        <Blank icon="calculator-variant-outline" title={t('budget.none', { year })} message={t('budget.noneHint')}>
+        <Blank
+          icon="calculator-variant-outline"
+          title={t('budget.none', { year })}
+          message={t('budget.noneHint')}
+        >
           {onAdopt && <Button {...edit} title={t('budget.draft')} />}
         </Blank>
       </Page>
@@ -82,7 +102,10 @@ export function BudgetPage({ budget, onAdopt }) {
   async function adopt() {
     const question = {
       title: t('budget.adopt'),
-      message: t('budget.adoptMessage', { amount: money(fee), month: f.month(successor.from) }),
+      message: t(basis.splitMode ? 'budget.adoptTotal' : 'budget.adoptMessage', {
+        amount: money(fee),
+        month: f.month(successor.from),
+      }),
       action: t('feePlan.change'),
     };
     if (await confirm(question)) await onAdopt({ id: newId(), ...successor });
@@ -93,7 +116,11 @@ export function BudgetPage({ budget, onAdopt }) {
   return (
     <>
       <Page>
-        {fee ? <FeeCard budget={budget} fee={fee} plan={plan} /> : <Notice>{t('budget.noFee')}</Notice>}
+        {fee ? (
+          <FeeCard budget={budget} fee={fee} plan={plan} />
+        ) : (
+          <Notice>{t('budget.noFee')}</Notice>
+        )}
         <RowsCard>
           <Fact name={t('budget.spending')}>{money(plannedSpending(budget))}</Fact>
           {reserve > 0 && <Fact name={t('budget.plusReserve')}>{money(reserve)}</Fact>}
