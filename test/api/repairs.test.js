@@ -72,3 +72,19 @@ test('a member sees the totals and their own share, as the switches allow', asyn
     [null],
   );
 });
+
+test('the meeting accounts for all that was agreed, in each year that the repair moves money', async () => {
+  const { b, path } = await liftRepair();
+  await b.subscribe();
+  async function toldIn(year) {
+    const { repairs } = await b.get(`/meetings/${year}`);
+    return repairs.map((one) => [one.collected, one.credited, one.toCollect, one.finishedOn]);
+  }
+  server.clock.moveTo('2028-01-20');
+  assert.deepEqual(await toldIn(2028), []);
+  await b.pay('D', 200);
+  assert.deepEqual(await toldIn(2028), [[2100, 0, 1500, null]]);
+  await b.post(`${path}/finish`, { surplus: 'credit' });
+  assert.deepEqual(await toldIn(2028), [[1300, 2100, 200, '2028-01-20']]);
+  assert.deepEqual(await toldIn(2027), [[1900, 0, 1700, null]]);
+});

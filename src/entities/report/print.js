@@ -15,21 +15,36 @@ export function owedFigures(f, { totalArrears, totalCredit, owedToPeople }, day)
   return figures(items.map(([name, amount, tone]) => ({ name, value: f.money(amount), tone })));
 }
 
+const REPAIR_COLUMNS = [
+  'repairs.agreed',
+  'dues.collected',
+  'repairs.spent',
+  'repairs.inHand',
+  'repairs.toCollect',
+];
+
+function repairRow(f, { name, total, finishedOn, collected, spent, credited, toCollect }) {
+  const amounts = [total, collected, spent, collected - spent, toCollect];
+  return [
+    f.facts(
+      f.text(name),
+      finishedOn && f.t('repairs.finishedOn', { day: f.day(finishedOn) }),
+      credited > 0 && `${f.t('repairs.credited')}: ${f.amount(credited)}`,
+    ),
+    ...amounts.map((amount) => signedAmount(f, amount)),
+  ];
+}
+
 export const repairsTable = (f, title, repairs) =>
   table({
     title,
     empty: f.t('reports.noRepairs'),
     columns: [
-      { title: f.t('reports.details'), width: 32 },
+      { title: f.t('reports.details'), width: 25 },
       ...amountColumns(
-        ['repairs.agreed', 'dues.collected', 'repairs.spent', 'repairs.inHand'].map((key) =>
-          f.t(key),
-        ),
-        68,
+        REPAIR_COLUMNS.map((key) => f.t(key)),
+        75,
       ),
     ],
-    rows: repairs.map(({ name, total, collected, spent }) => [
-      f.text(name),
-      ...[total, collected, spent, collected - spent].map((amount) => signedAmount(f, amount)),
-    ]),
+    rows: repairs.map((repair) => repairRow(f, repair)),
   });

@@ -24,7 +24,7 @@ export const reportRoutes = [
   {
     on: 'GET B/meetings/:year',
     summary:
-      "Gives the year's `units`, each with `opening, billed, paid, balance`, and its `repairs`, each with `total, collected, spent` at its end. Billed is net of waivers, and paid of refunds.",
+      "Gives the year's `units`, each with `opening, billed, paid, balance`, and its `repairs`, each with `total, collected, spent, credited, toCollect` at its end. Billed is net of waivers, and paid of refunds.",
     access: 'readBooks',
     params: yearSchema,
     run: showMeeting,
