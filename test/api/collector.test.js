@@ -55,3 +55,24 @@ test('an admin who becomes a collector no longer sees what they recorded before'
   assert.equal(await second.person.refusal('GET', `/files/${proofFileId}`), '404 not_found');
   assert.deepEqual([await second.cash(), (await second.get('')).unitIds], [[0], []]);
 });
+
+test('a door says what is open, so that money for a repair is not taken for old dues', async () => {
+  const b = await server.building();
+  const sayed = await b.admit('collector');
+  await b.bill('2027-05', 500);
+  await b.post(`/charges/${(await b.chargeOf('A', '2027-05')).id}/waivers`, {
+    amount: 100,
+    reason: 'Ill',
+  });
+  await b.post('/collections', {
+    name: 'Lift',
+    total: 4000,
+    splitMode: 'equal',
+    dueDate: '2027-07-01',
+  });
+  const openAtA = async () => (await sayed.units())[0].open;
+  const [dues, lift] = await openAtA();
+  assert.deepEqual([dues.left, dues.waived, lift.name, lift.left], [400, undefined, 'Lift', 1000]);
+  await sayed.pay('A', 1000, { collectionId: lift.sourceId });
+  assert.deepEqual(await openAtA(), [dues]);
+});

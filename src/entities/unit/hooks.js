@@ -30,7 +30,7 @@ export function useUnit(unitId) {
   // Open charges from another moment are shown only while they still explain the balance.
   const open = detailed?.balance === listed?.balance ? detailed?.open : keptOpen;
   const data = useMemo(
-    () => (isBehindList ? { ...listed, open } : detailed),
+    () => (isBehindList ? { open, ...listed } : detailed),
     [isBehindList, detailed, listed, open],
   );
   return { data, error: query.error, refetch: query.refetch };

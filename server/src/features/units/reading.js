@@ -8,8 +8,8 @@ import {
   standingFor,
   sumOf,
 } from '@sullam/ledger';
-import { partition, pick } from 'es-toolkit';
-import { readUnitBook } from '../../books/unit-books.js';
+import { keyBy, omit, partition, pick } from 'es-toolkit';
+import { readUnitBook, readUnitBooks } from '../../books/unit-books.js';
 import { wholeList } from '../../shared/paging.js';
 import { allUnits } from './lookup.js';
 
@@ -50,7 +50,7 @@ function booksOf(viewer, { standing, openingBalance, remindedOn, reminderOpenedO
   return { openingBalance, remindedOn, reminderOpenedOn, ...standing, tenants };
 }
 
-const OWED = ['balance', 'status', 'toPay', 'usual', 'caption'];
+const OWED = ['balance', 'status', 'toPay', 'usual', 'caption', 'spare', 'coming'];
 
 /** For a collector: whose door it is, and what to ask for. */
 const doorOf = ({ id, label, ownerName, archived, standing }) => ({
@@ -116,11 +116,29 @@ async function neighbourCaptions(ctx) {
   );
 }
 
+// More would not fit in what a phone keeps for when there is no signal.
+const DOORS_IN_DETAIL = 200;
+
+/** A collector opens no unit, so each door carries what is open, for him to say what a payment is for. */
+async function withOpenCharges(ctx, doors) {
+  if (doors.length > DOORS_IN_DETAIL) return doors;
+  const books = await readUnitBooks(
+    ctx,
+    doors.map(({ id }) => id),
+  );
+  const bookOf = keyBy(books, ({ unit }) => unit.id);
+  return doors.map((door) => ({
+    ...door,
+    open: openChargesOf(ctx, bookOf[door.id]).map((debt) => omit(debt, ['amount', 'waived'])),
+  }));
+}
+
 /** To its neighbours, an archived unit is gone once it is settled. */
 export async function listUnits(ctx) {
-  const units = await visibleUnits(ctx);
+  const { viewer } = ctx;
+  const units = (await visibleUnits(ctx)).filter((unit) => isListed(unit) || viewer.opens(unit.id));
   return {
-    ...wholeList(units.filter((unit) => isListed(unit) || ctx.viewer.opens(unit.id))),
+    ...wholeList(viewer.can('collectCash') ? await withOpenCharges(ctx, units) : units),
     captions: await neighbourCaptions(ctx),
   };
 }

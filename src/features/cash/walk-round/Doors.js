@@ -1,9 +1,17 @@
-import { amountToSettle, isListed, sumOf, unitSearchFor } from '@sullam/ledger';
+import {
+  accountOf,
+  amountToSettle,
+  isListed,
+  sumOf,
+  unitSearchFor,
+  usualPayerOf,
+} from '@sullam/ledger';
 import { useState } from 'react';
 import { StatusChip, UnitLine } from '../../../entities/unit/parts';
 import { captionOf } from '../../../entities/unit/status';
 import { useUnits } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
+import { useToday } from '../../../shared/session/today';
 import {
   Blank,
   Caption,
@@ -19,22 +27,28 @@ import {
 
 const SEARCH_FROM = 12;
 
-const toAsk = (unit) => amountToSettle(unit, unit.waitingAmount);
+const askedOf = (account) => amountToSettle(account, account.onItsWay);
 
-function Door({ unit, onPress }) {
+/** Whoever lives there is asked only for what is theirs. */
+function Door({ unit, owes, onPress }) {
   const f = useFormat();
-  const tenant = unit.tenants?.find(({ state }) => state === 'present');
+  const occupant = accountOf(unit, usualPayerOf(unit), useToday());
+  const asked = askedOf(occupant);
+  const others = owes - asked;
   const isWaiting = unit.waitingAmount > 0;
-  const owed = toAsk(unit) > 0 && (
-    <Money bare variant="heading" value={toAsk(unit)} tone={unit.balance < 0 ? 'red' : 'text'} />
+  const owed = asked > 0 && (
+    <Money bare variant="heading" value={asked} tone={occupant.balance < 0 ? 'red' : 'text'} />
   );
   return (
     <UnitLine
       writes
-      unit={{ ...unit, ownerName: tenant?.name ?? unit.ownerName }}
-      caption={!isWaiting && captionOf(f, unit)}
+      unit={{ ...unit, ownerName: occupant.name }}
+      caption={f.facts(
+        !isWaiting && captionOf(f, occupant),
+        others > 0 && f.t('cash.round.othersOwe', { amount: f.amount(others) }),
+      )}
       below={isWaiting && <WaitingChip amount={unit.waitingAmount} />}
-      end={owed || (!isWaiting && <StatusChip unit={unit} />)}
+      end={owed || (!isWaiting && <StatusChip unit={occupant} />)}
       onPress={onPress}
     />
   );
@@ -46,6 +60,8 @@ export function Doors({ onCollect }) {
   const query = useUnits();
   const [view, setView] = useState('owing');
   const [search, setSearch] = useState('');
+  const today = useToday();
+  const toAsk = (unit) => askedOf(accountOf(unit, unit.ownerId, today));
   const all = (query.data ?? []).filter(isListed);
   const owing = all.filter((unit) => toAsk(unit) > 0);
   const shown =
@@ -87,7 +103,7 @@ export function Doors({ onCollect }) {
       empty={<Loaded query={query}>{none}</Loaded>}
       renderItem={(unit, place) => (
         <CardSlice {...place}>
-          <Door unit={unit} onPress={() => onCollect(unit)} />
+          <Door unit={unit} owes={toAsk(unit)} onPress={() => onCollect(unit)} />
         </CardSlice>
       )}
     />
