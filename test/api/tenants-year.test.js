@@ -72,6 +72,37 @@ test("a tenant who keeps the books reads her unit's whole ledger, with the unit'
     ['2027-04-01', 'charge', -1000],
     ['2027-03-01', 'charge', -500],
   ]);
+  const { open } = await nour.get(`/units/${b.ids.A}`);
+  assert.deepEqual(
+    open.map(({ period }) => period),
+    ['2027-03', '2027-04'],
+  );
+});
+
+test("a sale rewrites nobody's past: not the seller's ledger, the buyer's, nor a report", async () => {
+  const b = await server.building();
+  const unit = `/units/${b.ids.A}`;
+  const seller = await b.admit('owner', ['A']);
+  await b.bill('2027-04', 500);
+  const sale = { role: 'owner', firstDay: '2027-06-01', name: 'Badr' };
+  const { id: householdId } = await b.post(`${unit}/households`, sale);
+  const buyer = await b.admit('owner', ['A'], { householdId });
+  await b.pay('A', 100, { householdId });
+  assert.deepEqual(linesOf(await seller.get(`${unit}/ledger`)), [
+    ['2027-05-10', 'others', -400],
+    ['2027-04-01', 'charge', -500],
+  ]);
+
+  server.clock.moveTo('2027-06-05');
+  const { receiptNo } = await b.pay('A', 300, { householdId: b.ids.A });
+  const ledger = await buyer.get(`${unit}/ledger`);
+  assert.deepEqual(linesOf(ledger), [
+    ['2027-06-05', 'others', -100],
+    ['2027-06-01', 'earlier', -400],
+  ]);
+  assert.ok(!JSON.stringify(ledger).includes(receiptNo));
+  const debtorIn = async (period) => (await b.get(`/reports/${period}`)).arrears[0].ownerName;
+  assert.deepEqual([await debtorIn('2027-04'), await debtorIn('2027-06')], ['Amal', 'Badr']);
 });
 
 test("an expense that a let flat's owner paid is his credit, and not the tenant's", async () => {

@@ -38,7 +38,8 @@ export function viewerOf({ role, unitIds, moveIns, households, cashAccountId }, 
     householdIn,
     tenancyIn,
     sightOf,
-    seesOnlyTenancy: (unitId) => !can('readBooks') && Boolean(tenancyIn(unitId)),
+    /** The tenancy that their view of the unit is cut to. A tenant who reads the books sees it whole. */
+    viewCutTo: (unitId) => (can('readBooks') ? null : tenancyIn(unitId)),
     /** Whether the unit's whole balance is theirs, and not only a tenancy's part of it. */
     owesFor: (unitId) =>
       holds(unitId) && (!tenancyIn(unitId) || Boolean(households[unitId].inherits)),

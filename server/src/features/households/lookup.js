@@ -1,5 +1,5 @@
-import { isTenancy, tenantOf } from '@sullam/ledger';
-import { groupBy } from 'es-toolkit';
+import { householdOn, isTenancy, tenantOf } from '@sullam/ledger';
+import { groupBy, mapValues } from 'es-toolkit';
 
 /** These charges, each with the `tenantId` that owes it, or null. */
 export async function withTenants({ store }, charges) {
@@ -12,4 +12,16 @@ export async function withTenants({ store }, charges) {
     tenantId: tenantOf(charge, tenanciesOf[charge.unitId] ?? []),
     ...charge,
   }));
+}
+
+/** By unit id, who owned each unit on `day` that has been sold since. */
+export async function sellersOn({ store, building }, day) {
+  const sellers = await store.households.find(
+    { buildingId: building.id, role: 'owner', state: 'former', lastDay: { gte: day } },
+    { order: ['seq'] },
+  );
+  return mapValues(
+    groupBy(sellers, ({ unitId }) => unitId),
+    (own) => householdOn(own, 'owner', day),
+  );
 }

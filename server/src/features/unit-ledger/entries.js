@@ -39,7 +39,7 @@ function firstLine({ viewer, building }, { unit, book }, balance, entries) {
     ];
   }
   if (balance === 0) return [];
-  if (viewer.tenancyIn(unit.id))
+  if (viewer.viewCutTo(unit.id))
     return [{ ...line, type: 'others', date: entries.at(-1)?.date ?? building.openedOn }];
   return [
     {
@@ -54,6 +54,18 @@ function firstLine({ viewer, building }, { unit, book }, balance, entries) {
 /** Of another household's entry, what its own people wrote or were told stays with them. */
 const outlineOf = (entry) => ({ ...entry, receiptNo: null, reason: null, isOutline: true });
 
+/** A hidden row of the reader's own time still moved their balance, and did so on its day. */
+const unnamed = ({ id, seq, date, amount, effect }) => ({
+  id,
+  seq,
+  date,
+  amount,
+  effect,
+  type: 'others',
+});
+
+const CUTS = { all: (row) => row, outline: outlineOf, effect: unnamed };
+
 function sightOf({ viewer, user }, row, tenancies) {
   const { unitId, ownersPay } = row;
   if (row.type === 'others') return row.date >= viewer.seesFrom(unitId) && 'all';
@@ -65,8 +77,9 @@ function sightOf({ viewer, user }, row, tenancies) {
   if (row.type === 'charge') return viewer.seesCharge({ ...charge, dueDate: row.date }) && 'all';
   const byTenant = tenancies.some(({ id }) => id === row.householdId);
   return (
-    viewer.sightOf({ ...row, byTenant }, user.id) ??
-    (charge && viewer.seesCharge(charge) && 'outline')
+    viewer.sightOf({ ...row, byTenant }, user.id) ||
+    (charge && viewer.seesCharge(charge) && 'outline') ||
+    (row.effect && !viewer.viewCutTo(unitId) && row.date > viewer.seesFrom(unitId) && 'effect')
   );
 }
 
@@ -76,15 +89,15 @@ function sightOf({ viewer, user }, row, tenancies) {
  */
 export async function ledgerOf(ctx, { unit, book }, rows, from) {
   const tenancies = book.households.filter(isTenancy);
-  const tenancyId = ctx.viewer.tenancyIn(unit.id);
-  const others = ctx.viewer.seesOnlyTenancy(unit.id)
+  const tenancyId = ctx.viewer.viewCutTo(unit.id);
+  const others = tenancyId
     ? (await settledByOthers(ctx, book, tenancyId)).filter(({ date }) => !from || date >= from)
     : [];
   let { balance } = standingFor(unit.standing, tenancyId);
   const entries = orderBy([...rows, ...others], ['date', 'seq'], ['desc']).flatMap((row) => {
     const sight = sightOf(ctx, row, tenancies);
     if (!sight || (sight === 'outline' && row.voidReason)) return [];
-    const { buildingId, unitId, recordedBy, ...entry } = sight === 'all' ? row : outlineOf(row);
+    const { buildingId, unitId, recordedBy, ...entry } = CUTS[sight](row);
     if (row.status === 'rejected' && !ctx.viewer.seesProof(row, ctx.user.id)) entry.reason = null;
     // A charge that is not due yet is in no balance.
     if (entry.date > ctx.today) return { ...entry, balance: null };

@@ -146,7 +146,7 @@ export async function listUnits(ctx) {
 export function openChargesOf({ viewer }, { unit, book }) {
   // What is unpaid from before a resident moved in is, to them, one old balance.
   const [own, old] = partition(
-    openDebts(book).filter(({ tenantId }) => [null, tenantId].includes(viewer.tenancyIn(unit.id))),
+    openDebts(book).filter(({ tenantId }) => [null, tenantId].includes(viewer.viewCutTo(unit.id))),
     ({ dueDate }) => dueDate >= viewer.seesFrom(unit.id),
   );
   const open = [...(old.length > 0 ? [oldBalanceOf(sumOf(old, leftOf))] : []), ...own];

@@ -59,7 +59,7 @@ export const statementDocument =
       value: f.balance(statement[name], f.money),
       tone: statement[name] < 0 ? 'red' : 'blue',
     });
-    const whose = viewerOf(building, building).seesOnlyTenancy(unit.id)
+    const whose = viewerOf(building, building).viewCutTo(unit.id)
       ? f.facts(f.unit(unit.label), t('ledger.tenantsOwn'))
       : titleOf(f, unit);
     const toCome = sumOf(notDue, ({ effect }) => -effect);

@@ -10,9 +10,7 @@ export function StandingCard({ unit }) {
   const f = useFormat();
   const { tone } = lookOf(unit);
   const balance = ownBalanceOf(unit);
-  const whose = useViewer().seesOnlyTenancy(unit.id)
-    ? f.t('ledger.tenantsOwn')
-    : f.text(unit.ownerName);
+  const whose = useViewer().viewCutTo(unit.id) ? f.t('ledger.tenantsOwn') : f.text(unit.ownerName);
   // A let unit's people have a card of their own.
   const details = unit.tenants
     ? f.facts(...weightsOf(f, unit))
