@@ -9,6 +9,7 @@ export async function furnishedBuilding(server) {
   ];
   const b = await server.building({ units });
   const neighbour = await b.admit('owner', ['A'], { name: 'Hidden Member' });
+  await b.patch(`/units/${b.ids.C}`, { phone: '+201000000077' });
   await b.bill('2027-05', 500, { overrides: { [b.ids.A]: 7_711_000 } });
   await Promise.all([b.pay('C', 130), b.pay('D', 9000), b.pay('A', 77_220_000)]);
   await b.post('/refunds', { unitId: b.ids.D, amount: 11, date: b.today(), reason: 'Asked' });
