@@ -63,7 +63,8 @@ export function phoneOn(page) {
       await page.evaluate(() => {
         delete window.opened;
         // As strict as Safari, which blocks a window that is not opened in the tap itself.
-        window.open = (address) => (window.opened = window.event?.type === 'click' ? address : 'blocked');
+        window.open = (address) =>
+          (window.opened = window.event?.type === 'click' ? address : 'blocked');
       });
       await phone.tap(name);
       const address = await (await page.waitForFunction(() => window.opened)).jsonValue();

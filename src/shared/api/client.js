@@ -18,7 +18,11 @@ export function setServerAddress(address) {
 export async function exchange({ key, token, ...options }) {
   try {
     token ??= useSession.getState().token ?? (await currentToken());
-    const headers = { ...options.headers, Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
+    const headers = {
+      ...options.headers,
+      Authorization: token && `Bearer ${token}`,
+      'Idempotency-Key': key,
+    };
     const response = await http.request({ ...options, headers });
     // A hotspot's sign-in page answers 200 too, and must never pass for "saved".
     if (typeof response.data !== 'object' || /html/.test(response.headers['content-type']))

@@ -23,7 +23,14 @@ export function senderFor(token) {
     },
     async deliver({ method, path, body, key, unmovedThrough }) {
       const headers = { 'Unmoved-Through': unmovedThrough };
-      const { data, stamp } = await exchange({ method, url: path, data: body, key, token, headers });
+      const { data, stamp } = await exchange({
+        method,
+        url: path,
+        data: body,
+        key,
+        token,
+        headers,
+      });
       return { answer: data, revision: stamp?.revision };
     },
   };

@@ -9,7 +9,8 @@ export const signatures = (signers) => (width) => {
   const linesUnder = (texts) =>
     texts.reduce((sum, text) => sum + linesOf(text, width / signers.length - 10, TEXT.size), 0);
   const boxes = signers.map(
-    ([role, ...rest]) => markup`<div><b>${role}</b>${rest.map((text) => markup`<p>${text}</p>`)}</div>`,
+    ([role, ...rest]) =>
+      markup`<div><b>${role}</b>${rest.map((text) => markup`<p>${text}</p>`)}</div>`,
   );
   return whole(
     ROOM_TO_SIGN + TEXT.line * Math.max(...signers.map(linesUnder)),

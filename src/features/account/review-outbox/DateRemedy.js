@@ -8,10 +8,15 @@ function redated({ body, parts, refusal: { fields, details } }, today) {
   const isClosed = (row, name) => (row[name] ? row[name] <= details.day : name in fields);
   const moved = (row) => ({
     ...row,
-    ...Object.fromEntries(['date', 'dueDate'].filter((name) => isClosed(row, name)).map((name) => [name, today])),
+    ...Object.fromEntries(
+      ['date', 'dueDate'].filter((name) => isClosed(row, name)).map((name) => [name, today]),
+    ),
   });
   return body.payments
-    ? { body: { payments: body.payments.map(moved) }, parts: parts?.map((part) => ({ ...part, body: moved(part.body) })) }
+    ? {
+        body: { payments: body.payments.map(moved) },
+        parts: parts?.map((part) => ({ ...part, body: moved(part.body) })),
+      }
     : { body: moved(body) };
 }
 
@@ -22,7 +27,13 @@ export function DateRemedy({ entry }) {
   const { code, details } = entry.refusal ?? {};
   const way =
     code === 'past_year_moves'
-      ? { title: t('closing.changeIt'), onPress: () => retryEntry(entry, { unmovedThrough: undefined }) }
-      : details?.canRedate && { title: t('closing.dateToday'), onPress: () => retryEntry(entry, redated(entry, today)) };
+      ? {
+          title: t('closing.changeIt'),
+          onPress: () => retryEntry(entry, { unmovedThrough: undefined }),
+        }
+      : details?.canRedate && {
+          title: t('closing.dateToday'),
+          onPress: () => retryEntry(entry, redated(entry, today)),
+        };
   return way ? <Button {...way} /> : null;
 }

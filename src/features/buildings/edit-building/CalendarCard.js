@@ -14,7 +14,10 @@ function MonthNamesField({ value, onChange, country }) {
   return (
     <Choices
       label={f.t('activity.field.monthNames')}
-      options={MONTH_NAME_SETS.map((set) => ({ value: set, title: valueWords(f, 'monthNames', set) }))}
+      options={MONTH_NAME_SETS.map((set) => ({
+        value: set,
+        title: valueWords(f, 'monthNames', set),
+      }))}
       value={monthNameSetOf({ monthNames: value, country })}
       onChange={(set) => onChange(set === monthNameSetOf({ country }) ? null : set)}
     />

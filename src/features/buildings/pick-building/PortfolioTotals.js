@@ -14,9 +14,15 @@ export function Collected({ totals: { totalArrears, expected, collected } }) {
       {expected > 0 && <Bar value={collected} of={expected} />}
       <Row spread wrap gap="none">
         <Caption tone={totalArrears > 0 ? 'red' : 'muted'}>
-          {totalArrears > 0 ? t('portfolio.arrears', { amount: money(totalArrears) }) : t('portfolio.noArrears')}
+          {totalArrears > 0
+            ? t('portfolio.arrears', { amount: money(totalArrears) })
+            : t('portfolio.noArrears')}
         </Caption>
-        {expected > 0 && <Caption>{t('portfolio.collected', { percent: Math.floor((100 * collected) / expected) })}</Caption>}
+        {expected > 0 && (
+          <Caption>
+            {t('portfolio.collected', { percent: Math.floor((100 * collected) / expected) })}
+          </Caption>
+        )}
       </Row>
     </Stack>
   );
@@ -25,7 +31,9 @@ export function Collected({ totals: { totalArrears, expected, collected } }) {
 function CurrencyTotal({ buildings }) {
   const { t } = useFormat();
   const total = (name) => sumOf(buildings, ({ totals }) => totals[name]);
-  const totals = Object.fromEntries(['totalArrears', 'expected', 'collected'].map((name) => [name, total(name)]));
+  const totals = Object.fromEntries(
+    ['totalArrears', 'expected', 'collected'].map((name) => [name, total(name)]),
+  );
   return (
     <Stack gap="xxs" style={styles.total}>
       <Row spread wrap gap="none">

@@ -11,7 +11,8 @@ const hasJobWaiting = (building) =>
   (building.pendingCount > 0 || isUnbilled(building, periodOf(todayIn(building.timeZone))));
 
 /** Arrears in months of dues, which compares buildings of any size and currency. */
-const monthsBehind = ({ totals }) => (totals ? totals.totalArrears / (totals.expected || totals.totalArrears || 1) : 0);
+const monthsBehind = ({ totals }) =>
+  totals ? totals.totalArrears / (totals.expected || totals.totalArrears || 1) : 0;
 
 /** The buildings with the `totals` of those that the user keeps. Those that need attention come first. */
 export function usePortfolio(buildings = []) {

@@ -10,8 +10,11 @@ import { useToday } from '../../../shared/session/today';
 export function useCashChore() {
   const f = useFormat();
   const bills = useItems(usePaths().usualBills(), { period: periodOf(useToday()) }).data ?? [];
-  const isAdvance = ({ id, isCollectors }) => !isCollectors && bills.some((bill) => bill.advanceAccountId === id);
-  const held = useCashAccounts().filter((one) => isPerson(one) && expectedIn(one) > 0 && !isAdvance(one));
+  const isAdvance = ({ id, isCollectors }) =>
+    !isCollectors && bills.some((bill) => bill.advanceAccountId === id);
+  const held = useCashAccounts().filter(
+    (one) => isPerson(one) && expectedIn(one) > 0 && !isAdvance(one),
+  );
   return (
     held.length > 0 && {
       writes: true,

@@ -23,7 +23,9 @@ export function useUnbilledChores() {
   const { billed, waiting } = useBilling();
   const { gaps = [], thisCycle = {} } = useFeePlan().data ?? {};
   const { period, count } = thisCycle;
-  const voided = gaps.filter((gap) => gap.voided && gap.period < period && !waiting.includes(gap.period));
+  const voided = gaps.filter(
+    (gap) => gap.voided && gap.period < period && !waiting.includes(gap.period),
+  );
   const missed = { writes: true, icon: 'calendar-alert', tone: 'orange' };
   return [
     voided.length > 0 && {

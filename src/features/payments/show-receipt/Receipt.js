@@ -57,9 +57,7 @@ export function Receipt({ payment, children }) {
           ))}
         </RowsCard>
         {proofFileId && <Photo id={proofFileId} width="100%" height={180} />}
-        {receiptNo && payment.status === 'confirmed' && (
-<MessageButton payment={payment} />
-        )}
+        {receiptNo && payment.status === 'confirmed' && <MessageButton payment={payment} />}
         {!payment.waiting && !payment.replacedBy && children}
       </Page>
       {receiptNo && (

@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { DocumentSheet } from '../../../entities/document/DocumentSheet';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Choices, Fact, Line, Money, Notice, Sheet, Stack, SwitchLine } from '../../../shared/ui';
+import {
+  Button,
+  Choices,
+  Fact,
+  Line,
+  Money,
+  Notice,
+  Sheet,
+  Stack,
+  SwitchLine,
+} from '../../../shared/ui';
 import { finishRepair } from './api';
 import { repairDocument } from './document';
 
@@ -18,7 +28,16 @@ export function AccountSheet({ repair, onPost, onClose }) {
       onClose={onClose}
     >
       {can('keepBooks') && (
-        <Line icon="bullhorn-outline" tone="purple" title={t('sending.group.title')} caption={t('sending.group.hint')} onPress={() => { onClose(); onPost(); }} />
+        <Line
+          icon="bullhorn-outline"
+          tone="purple"
+          title={t('sending.group.title')}
+          caption={t('sending.group.hint')}
+          onPress={() => {
+            onClose();
+            onPost();
+          }}
+        />
       )}
       {can('readBooks') && (
         <SwitchLine
