@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { setUpBuilding } from '../../dev/harness/building.js';
 import { apiClient } from '../../dev/harness/client.js';
@@ -62,12 +62,15 @@ test('a dead mail server and an unusable files folder give clear errors, and the
   await rm(site.env.FILES_DIR, { recursive: true });
   await writeFile(site.env.FILES_DIR, '');
   await assert.rejects(uploadPhoto(b.person), /503.*storage_unavailable/);
+  assert.equal(await b.refusal('GET', '/export'), '503 server_busy');
   assert.deepEqual(
     [await site.sql('SELECT 1 FROM files'), (await b.pay('A', 5)).status],
     [[], 'confirmed'],
   );
   await rm(site.env.FILES_DIR);
   await mkdir(site.env.FILES_DIR);
+  await b.get('/export');
+  assert.deepEqual(await readdir(site.env.FILES_DIR), []);
   assert.ok(await uploadPhoto(b.person));
 });
 

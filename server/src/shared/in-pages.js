@@ -1,6 +1,6 @@
-const limit = 5000;
+const limit = 1000;
 
-/** All of a table's dated rows that match, oldest first, a few thousand at a time. */
+/** All of a table's dated rows that match, oldest first, a thousand at a time. */
 export async function* inPages(table, where, order = ['date', 'seq']) {
   for (let after, rows; (rows = await table.find(where, { order, limit, after })).length > 0;) {
     yield rows;

@@ -24,12 +24,13 @@ export async function describer({ store, building }) {
       if (!bySource[source]) continue;
       const id = bySource[source].map(({ sourceId }) => sourceId);
       const rows = await store[table].find({ id }, { fields: ['id', ...Object.values(names)] });
-      rowsOf[source] = keyBy(rows, (row) => row.id);
+      rowsOf[source] = new Map(rows.map((row) => [row.id, row]));
     }
     return movements.map(({ buildingId, ...line }) => {
       for (const [name, field] of Object.entries(WORDS[line.source]?.[1] ?? {}))
-        line[name] = rowsOf[line.source][line.sourceId][field];
-      return { ...line, label: unitOf[line.unitId]?.label ?? null };
+        line[name] = rowsOf[line.source].get(line.sourceId)[field];
+      line.label = unitOf[line.unitId]?.label ?? null;
+      return line;
     });
   };
 }

@@ -1,4 +1,6 @@
+import { pipeline } from 'node:stream';
 import { languageSchema } from '@sullam/ledger';
+import { noop } from 'es-toolkit';
 import { noteHangUp } from '../../shared/hang-up.js';
 import { exportBooks } from './service.js';
 
@@ -12,6 +14,7 @@ export const exportRoutes = [
     seconds: 120,
     waitsFirst: true,
     run: exportBooks,
-    send: (res, bytes, { today }) => res.attachment(`sullam-${today}.xlsx`).send(bytes),
+    send: (res, file, { today }) =>
+      void pipeline(file, res.attachment(`sullam-${today}.xlsx`), noop),
   },
 ];

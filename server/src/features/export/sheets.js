@@ -1,36 +1,44 @@
 import { FLOWS, cashAccountOf, netFlow } from '@sullam/ledger';
-import { compact } from 'es-toolkit';
+import { chunk, compact, groupBy } from 'es-toolkit';
 import { inPages } from '../../shared/in-pages.js';
 import { describer } from '../cash/lines.js';
 
 const COUNTED = ['amount', 'voidedAmount', 'voidReason'];
 const DERIVED = ['label', 'voidedAmount', 'timing'];
+const UNITS_AT_ONCE = 8;
+
+// Rows are changed in place here, since a large building has half a million of them.
 
 /** An amount that counts nowhere moves to its own column, so that summing "Amount" is right. */
 function counted({ building, today }, row) {
   const counts = !row.voidReason && (!row.status || row.status === 'confirmed');
-  if (!counts) return { ...row, amount: null, voidedAmount: row.amount, cashAccountId: null };
-  return {
-    ...row,
-    cashAccountId: row.paidByUnitId ? null : cashAccountOf({ buildingId: building.id, ...row }),
-    timing: row.dueDate > today ? 'notDue' : 'due',
-  };
+  if (!counts)
+    return Object.assign(row, { amount: null, voidedAmount: row.amount, cashAccountId: null });
+  row.buildingId = building.id;
+  row.cashAccountId = row.paidByUnitId ? null : cashAccountOf(row);
+  row.timing = row.dueDate > today ? 'notDue' : 'due';
+  return row;
 }
 
 /** A sheet of one table's rows: unit by unit if it has a `label`, and otherwise by date. */
 function entries(table, columns) {
-  const fields = columns.filter((column) => !DERIVED.includes(column));
+  const fields = ['unitId', ...columns.filter((column) => !DERIVED.includes(column))];
   const order = [columns.includes('date') ? 'date' : 'dueDate', 'seq'];
-  async function* batches(ctx, { units }) {
-    const groups = columns.includes('label')
-      ? units.map(({ id, label }) => ({ where: { unitId: id }, label }))
-      : [{ where: { buildingId: ctx.building.id } }];
-    for (const { where, label } of groups)
-      yield (await ctx.store[table].find(where, { fields, order })).map((row) =>
-        counted(ctx, { ...row, label }),
-      );
+  async function* byDate(ctx) {
+    for await (const rows of inPages(ctx.store[table], { buildingId: ctx.building.id }))
+      yield rows.map((row) => counted(ctx, row));
   }
-  return { columns, batches };
+  async function* byUnit(ctx, { units }) {
+    for (const some of chunk(units, UNITS_AT_ONCE)) {
+      const where = { unitId: some.map(({ id }) => id) };
+      const rows = await ctx.store[table].find(where, { fields, order });
+      const rowsOf = groupBy(rows, ({ unitId }) => unitId);
+      yield some.flatMap(({ id, label }) =>
+        (rowsOf[id] ?? []).map((row) => Object.assign(counted(ctx, row), { label })),
+      );
+    }
+  }
+  return { columns, batches: columns.includes('label') ? byUnit : byDate };
 }
 
 /** The journal from the opening fund on. A transfer is a row for each of its two accounts. */
@@ -41,12 +49,15 @@ async function* cashBook(ctx) {
   function rowsOf(line) {
     fundBalance += netFlow([line]);
     return compact([line.fromId, line.toId]).map((id) => ({
-      ...line,
       date: line.day,
       kind: line.source,
+      label: line.label,
+      receiptNo: line.receiptNo,
+      category: line.category,
       details: line.name ?? line.note,
       cashAccountId: id,
-      [id === line.toId ? 'amountIn' : 'amountOut']: line.amount,
+      amountIn: id === line.toId ? line.amount : null,
+      amountOut: id === line.fromId ? line.amount : null,
       cashBalance: (balances[id] = (balances[id] ?? 0) + netFlow([line], id)),
       fundBalance,
     }));
