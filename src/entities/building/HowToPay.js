@@ -1,3 +1,4 @@
+import { withNumbersInOrder } from '@sullam/ledger';
 import { useFormat } from '../../shared/i18n';
 import { copyText } from '../../shared/share/text';
 import { Button, Card, Text } from '../../shared/ui';
@@ -20,7 +21,7 @@ export function HowToPay() {
         />
       }
     >
-      <Text selectable>{howToPay.split('\n').map(text).join('\n')}</Text>
+      <Text selectable>{withNumbersInOrder(howToPay).split('\n').map(text).join('\n')}</Text>
     </Card>
   );
 }

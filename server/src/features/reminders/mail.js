@@ -1,4 +1,11 @@
-import { TOPIC_OF, amountToRemindOf, dayIn, standingFor, viewerOf } from '@sullam/ledger';
+import {
+  TOPIC_OF,
+  amountToRemindOf,
+  dayIn,
+  standingFor,
+  viewerOf,
+  withNumbersInOrder,
+} from '@sullam/ledger';
 import { isExpired } from '../../shared/write.js';
 import { WORDING, moneyText } from '../../wording/index.js';
 import { isDaytime } from './schedule.js';
@@ -39,7 +46,7 @@ export async function reminderMail(
       building: building.name,
       label: unit.label,
       amount: moneyText(amount, building),
-      howToPay: building.howToPay,
+      howToPay: withNumbersInOrder(building.howToPay),
       link: settings.publicUrl,
     }),
   };
