@@ -7,6 +7,7 @@ import { editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
+import { endLinkOfOldPhone } from '../links/service.js';
 import { storedPhone } from '../units/checks.js';
 import { freeTenantsMoney } from './own-money.js';
 import { followHouseholds, stateOn } from './turnover.js';
@@ -111,6 +112,7 @@ export async function changeHousehold(ctx) {
     refuse('household_fixed');
   if (changes) {
     await store.households.update({ id: household.id }, changes.after);
+    await endLinkOfOldPhone(ctx, changes, unit.id, household.id);
     if (lastDay !== undefined) await followLastDay(ctx, { ...household, lastDay });
     if (!isTenancy(household) && household.state === 'present')
       await store.units.update({ id: unit.id }, { ownerName: name, phone });

@@ -22,6 +22,7 @@ li{padding:10px 0}
 li.row+li{border-top:1px solid var(--line)}
 .row{display:flex;flex-wrap:wrap;align-items:center;justify-content:space-between;gap:0 12px}
 .typed{white-space:pre-line}
+.typed strong{display:inline-block}
 .totals{margin-top:8px;padding-top:10px;border-top:1px solid var(--line)}
 a{display:inline-flex;align-items:center;min-width:44px;min-height:44px;color:var(--link);font-weight:600;text-decoration:none}
 a:active{opacity:.65}

@@ -1,4 +1,4 @@
-import { hasBegun, leftOf, periodOf, sumOf } from '@sullam/ledger';
+import { hasBegun, leftOf, periodOf, sumOf, withNumbersInOrder } from '@sullam/ledger';
 import { escape, partition } from 'es-toolkit';
 import { WORDING } from '../../wording/index.js';
 import { formatsFor } from './formats.js';
@@ -14,7 +14,7 @@ const PREVIEWER =
   /^WhatsApp\/|facebookexternalhit|UriPreview|(Telegram|Twitter|Slack|Discord|LinkedIn|Google|bing)bot/i;
 const TICK =
   '<svg class="tick" viewBox="0 0 24 24" aria-hidden="true"><path d="m4 13 5 5L20 7"/></svg>';
-const SPACED_NUMBER = /\+?[\d٠-٩][\d٠-٩ -]{5,}[\d٠-٩]/g;
+const LONG_NUMBER = /\u2066[^\u2069]{9,}\u2069/g;
 const LONGEST_SUM = 7;
 const MOST_CATEGORIES = 6;
 
@@ -26,9 +26,9 @@ function money(f, value) {
   return (f.language === 'ar' ? parts : parts.reverse()).join(' ');
 }
 
-function bannerOf(f, { unit, today }) {
+function bannerOf(f, { unit, early, today }) {
   const { words } = f;
-  const { ownBalance: balance, pending } = unit;
+  const { ownBalance: balance, spare, pending } = unit;
   const [due, coming] = partition(
     unit.open.filter((debt) => !debt.dueDate || hasBegun(debt, today)),
     ({ dueDate }) => !(dueDate > today),
@@ -37,6 +37,9 @@ function bannerOf(f, { unit, today }) {
   const side = balance < 0 ? 'owes' : balance > 0 ? 'ahead' : next[0] ? 'notLate' : 'settled';
   const lines = [
     balance < 0 && escape(f.charges(due)),
+    balance > spare &&
+      early.length > 0 &&
+      words.goesTo(money(f, balance - spare), escape(f.charges(early))),
     next[0] && words.dueOn(money(f, sumOf(next, leftOf)), f.day(next[0].dueDate)),
     pending > 0 && words.pending(money(f, pending)),
   ];
@@ -48,18 +51,22 @@ ${lines
   .join('')}`;
 }
 
-// In Arabic, the groups of a wallet's number would otherwise be read from the right.
 const howToPayCard = ({ words }, { howToPay }) =>
   howToPay &&
-  `<h2>${words.howToPay}</h2><p class="typed" dir="auto">${escape(howToPay.replace(SPACED_NUMBER, '\u2066$&\u2069'))}</p>`;
+  `<h2>${words.howToPay}</h2><p class="typed" dir="auto">${escape(withNumbersInOrder(howToPay)).replace(LONG_NUMBER, '<strong>$&</strong>')}</p>`;
 
 const receiptLink = ({ words }, { verifyUrl }) =>
   verifyUrl ? `<a href="${escape(verifyUrl)}">${words.receipt}</a>` : '';
 
 function paymentsCard(f, payments) {
   const { words } = f;
+  function titleOf({ covers, amount }) {
+    if (covers.length === 0) return words.advance;
+    const charges = escape(f.charges(covers));
+    return sumOf(covers) < amount ? words.andAdvance(charges) : charges;
+  }
   const line = (payment) =>
-    `<li class="row">${TICK}<p><strong>${escape(f.charges(payment.covers)) || words.advance}</strong><span class="soft">${money(f, payment.amount)}${words.comma}${f.day(payment.date)}</span></p>${receiptLink(f, payment)}</li>`;
+    `<li class="row">${TICK}<p><strong>${titleOf(payment)}</strong><span class="soft">${money(f, payment.amount)}${words.comma}${f.day(payment.date)}</span></p>${receiptLink(f, payment)}</li>`;
   return payments.length > 0 && `<h2>${words.payments}</h2><ul>${payments.map(line).join('')}</ul>`;
 }
 
@@ -82,13 +89,18 @@ function fundCard(f, { balance, spending, totalArrears, totalCredit }, today) {
     .join('');
 }
 
+function sideOf(words, { effect, balance, early }) {
+  if (early) return effect < 0 ? words.paidEarly : words.noLongerEarly;
+  if (effect > 0) return words.credited;
+  return balance === null ? words.notDue : words.charged;
+}
+
 function entriesCard(f, { entries, hasOlder }, page) {
   const { words } = f;
   function line(entry) {
-    const { type, date, effect, balance } = entry;
+    const { type, date, effect } = entry;
     const title = type === 'charge' ? escape(f.charges([entry])) : words.entry[type];
-    const side = effect > 0 ? words.credited : balance === null ? words.notDue : words.charged;
-    const facts = type === 'payment' ? [f.day(date)] : [f.day(date), side];
+    const facts = type === 'payment' ? [f.day(date)] : [f.day(date), sideOf(words, entry)];
     return `<li class="row"><p>${title}<span class="soft">${facts.join(words.comma)}</span></p>${receiptLink(f, entry)}<b${effect > 0 ? ' class="good"' : ''}>${figure(f, effect)}</b></li>`;
   }
   const turn = (to, title) => `<a href="${addressIn(f.language, to)}">${title}</a>`;

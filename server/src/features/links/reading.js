@@ -1,5 +1,6 @@
-import { dayIn, isTenancy, periodOf, viewerOf } from '@sullam/ledger';
+import { dayIn, isInstalment, isTenancy, netOf, periodOf, viewerOf } from '@sullam/ledger';
 import { keyBy, uniq } from 'es-toolkit';
+import { readUnitBook } from '../../books/unit-books.js';
 import { isNewDay, startDayNow } from '../buildings/new-day.js';
 import { figuresOf } from '../dashboard/service.js';
 import { presentPayment } from '../payments/reading.js';
@@ -32,10 +33,19 @@ function asMember(ctx, { building, unit, household }) {
   };
 }
 
+/** The charges that are paid, or partly, before they are due. Until then that money counts as credit. */
+async function paidEarly(ctx) {
+  const { unitId } = ctx.params;
+  return (await readUnitBook(ctx, unitId)).book.debts
+    .filter((debt) => debt.dueDate > ctx.today && !isInstalment(debt) && debt.left < netOf(debt))
+    .filter((debt) => ctx.viewer.seesCharge({ ...debt, unitId }));
+}
+
 async function readPage(ctx) {
   const { store, building, viewer, today, query } = ctx;
-  const [unit, ledger, figures, spending] = await Promise.all([
+  const [unit, early, ledger, figures, spending] = await Promise.all([
     showUnit(ctx),
+    paidEarly(ctx),
     wholeLedger(ctx),
     figuresOf(ctx),
     viewer.can('seeReports') && viewer.can('seeExpenses')
@@ -60,6 +70,7 @@ async function readPage(ctx) {
     building,
     today,
     unit,
+    early,
     latest: latest.map(withReceipt),
     entries: entries.map(withReceipt),
     hasOlder: counted.length > end,

@@ -15,7 +15,10 @@ function secretOf({ settings, building }, { unit, households }, { id }) {
     .map((one) => `${one.id} ${one.state}`)
     .sort();
   const terms = ['unit link', id, building.linkKey, unit.linkKeys?.[id], people];
-  const seal = keyedDigest(settings.authSecret, JSON.stringify(terms)).slice(0, HALF);
+  // A chat takes a closing dash for punctuation, and leaves it out of the link.
+  const seal = keyedDigest(settings.authSecret, JSON.stringify(terms))
+    .replace(/[-_]/g, '')
+    .slice(0, HALF);
   return Buffer.from(id.replaceAll('-', ''), 'hex').toString('base64url') + seal;
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { householdsOf, occupantOn } from '@sullam/ledger';
+import { householdOn, householdsOf, occupantOn } from '@sullam/ledger';
 import { groupBy, pick } from 'es-toolkit';
 import { wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
@@ -25,8 +25,8 @@ export async function listContacts(ctx) {
   return { ...wholeList(contacts), linksOn: !building.linksOff };
 }
 
-async function findPlace(ctx) {
-  const unit = await findUnit(ctx, ctx.params.unitId);
+async function findPlace(ctx, unitId = ctx.params.unitId) {
+  const unit = await findUnit(ctx, unitId);
   const rows = await ctx.store.households.find({ unitId: unit.id }, OLDEST_FIRST);
   return { unit, households: householdsOf(unit, rows) };
 }
@@ -43,13 +43,28 @@ export async function giveLink(ctx) {
   return { householdId: household.id, url: found(linkOf(ctx, place, household)) };
 }
 
+function endLinksOf({ store }, unit, households) {
+  const renewed = Object.fromEntries(households.map(({ id }) => [id, randomUUID()]));
+  return store.units.update({ id: unit.id }, { linkKeys: { ...unit.linkKeys, ...renewed } });
+}
+
+/**
+ * A household's link went to the phone that it had `before` an edit, which may be a stranger's or a
+ * seller's, so it ends with that number. With no household named, it is the owner's.
+ */
+export async function endLinkOfOldPhone(ctx, { before }, unitId, householdId) {
+  if (!before.phone) return;
+  const { unit, households } = await findPlace(ctx, unitId);
+  await endLinksOf(ctx, unit, [
+    { id: householdId ?? householdOn(households, 'owner', ctx.today).id },
+  ]);
+}
+
 export async function revokeLink(ctx) {
   const place = await findPlace(ctx);
   const { unit } = place;
   const { householdId } = ctx.params;
-  const ending = householdId ? [named(place, householdId)] : place.households;
-  const renewed = Object.fromEntries(ending.map(({ id }) => [id, randomUUID()]));
-  await ctx.store.units.update({ id: unit.id }, { linkKeys: { ...unit.linkKeys, ...renewed } });
+  await endLinksOf(ctx, unit, householdId ? [named(place, householdId)] : place.households);
   ctx.log('link.revoked', { unitId: unit.id, label: unit.label });
   return {};
 }

@@ -5,6 +5,7 @@ import { settleTouched } from '../../books/settling.js';
 import { editOf } from '../../shared/changes.js';
 import { found } from '../../shared/refusals.js';
 import { liveCharges, voidCharges } from '../corrections/charges.js';
+import { endLinkOfOldPhone } from '../links/service.js';
 import { checkSaved, storedPhone } from './checks.js';
 import { presentUnits } from './reading.js';
 
@@ -26,6 +27,7 @@ async function changeOne(ctx, unit, { id, reason, voidAhead, ...patch }) {
   const openingWith = (fields) => openingFigures([{ ...unit, ...fields }], ctx.building);
   checkOpen(ctx, openingWith(changes.before), openingWith(changes.after));
   await ctx.store.units.update({ id }, changes.after);
+  await endLinkOfOldPhone(ctx, changes, id);
   if (voidAhead && changes.after.archived) {
     const ahead = await liveCharges(ctx, {
       unitId: id,
