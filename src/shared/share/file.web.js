@@ -1,4 +1,3 @@
-import { i18n } from '../i18n/i18next';
 import { confirm } from '../ui/prompt';
 
 // Safari reads the address only after its user has agreed to the download.
@@ -22,8 +21,8 @@ export async function shareBytes(name, { mimeType }, bytes) {
   let refusal = await refusalToShare(file);
   // Making the file took longer than a tap counts for, so the browser wants another.
   if (refusal === 'NotAllowedError') {
-    const [title, action] = [i18n.t('sending.fileReady'), i18n.t('sending.share')];
-    refusal = (await confirm({ title, message: name, action })) && (await refusalToShare(file));
+    const words = ({ t }) => ({ title: t('sending.fileReady'), action: t('sending.share') });
+    refusal = (await confirm({ words, message: name })) && (await refusalToShare(file));
   }
   return refusal && download(file);
 }
