@@ -93,7 +93,7 @@ for (const language of ['ar', 'en']) {
         note: count > 4 ? LONG[language].repeat(29) : null,
       });
 
-      const phone = await open(b, { language, at: '/app/reports' });
+      const phone = await open(b, { language, notebookNamesUnits: true, at: '/app/reports' });
       async function print(name, address, ...steps) {
         await phone.page.goto(`/app/${address}`);
         for (const [words, role] of steps) await phone.tap(words, role);

@@ -11,6 +11,7 @@ export const usePreferences = create(
       theme: 'system',
       textSize: 'normal',
       unitsView: 'list',
+      notebookNamesUnits: false,
       setUpBuildingIds: [],
       cashAccounts: {},
       yearsLeftOpen: {},
