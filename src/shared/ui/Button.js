@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
+const MOST_COUNTED = 99;
 const INK = {
   solid: 'onPrimary',
   tinted: 'blue',
@@ -52,7 +53,7 @@ export function IconButton({ icon, tone = 'text', count, ...props }) {
           )}
           {count > 0 && (
             <Badge allowFontScaling={false} size={18} style={styles.badge}>
-              {digits(count)}
+              {digits(count > MOST_COUNTED ? `${MOST_COUNTED}+` : count)}
             </Badge>
           )}
         </>
@@ -80,5 +81,6 @@ const useStyles = themed((colors) => ({
   confirm: { backgroundColor: colors.tones.green.fill },
   onBanner: { backgroundColor: colors.paper },
   iconButton: { alignItems: 'center' },
-  badge: { position: 'absolute', top: 2, end: 2, fontFamily: fonts.semibold, fontSize: 12 },
+  // It grows away from the icon.
+  badge: { position: 'absolute', top: -1, start: 25, fontFamily: fonts.semibold, fontSize: 12 },
 }));
