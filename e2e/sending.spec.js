@@ -52,7 +52,7 @@ test('a month for 36 units takes at most 95 taps', async ({ open, server }) => {
   await phone.sees('3 of 3 opened in WhatsApp');
 
   expect(phone.taps).toBe(91);
-  expect(Object.keys((await b.get('/sending')).marks)).toHaveLength(33);
+  await expect.poll(async () => Object.keys((await b.get('/sending')).marks)).toHaveLength(33 + 3);
   await openApp();
   await phone.sees('13,200 of EGP 14,400');
   await phone.seesNo('Waiting for you');
@@ -111,6 +111,46 @@ test("a seller's receipt goes to the seller, with no link", async ({ open, serve
   const phone = await open(b, { at: `/app/receipt?paymentId=${id}` });
   const message = await phone.whatsAppFrom('Details by WhatsApp');
   expect([message.includes(phoneOf('1')), LINK.test(message)]).toEqual([true, false]);
+});
+
+test('a round of reminders reaches a tenant and the owner, and a voided receipt leaves the queue', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building({ units: flats(2), openedOn: '2027-04-01' });
+  const tenant = { role: 'tenant', name: 'Rana', firstDay: '2027-05-01', phone: '01000000077' };
+  await b.post(`/units/${b.ids[1]}/households`, tenant);
+  await b.bill('2027-05', 40000);
+  await b.post('/charges', {
+    unitId: b.ids[1],
+    name: 'Roof',
+    amount: 300000,
+    dueDate: b.today(),
+    ownersPay: true,
+  });
+  const { id } = await b.pay(2, 40000);
+  const phone = await open(b);
+  await tapAll(phone, 'Skip this summary', 'Arrears', 'WhatsApp reminders');
+  const tenants = await phone.whatsAppFrom('Open for Flat 1');
+  await phone.sees('1 of 2 opened');
+  const owners = await phone.whatsAppFrom('Open for Flat 1');
+  expect(tenants).toMatch(/201000000077[^]*EGP 400 is outstanding/);
+  expect(owners).toMatch(/201000000001[^]*EGP 3,400 is outstanding.*Roof/);
+  expect(LINK.exec(tenants)[0]).not.toBe(LINK.exec(owners)[0]);
+  await expect.poll(async () => Object.keys((await b.get('/sending')).marks)).toHaveLength(3);
+
+  await phone.page.goto('/app/receipt-queue');
+  await phone.sees('Open for Flat 2');
+  await phone.page.goto(`/app/receipt?paymentId=${id}`);
+  await goOffline(phone);
+  await phone.tap('Void payment');
+  await phone.giveReason('The wrong flat', 'Void');
+  await phone.sees('1 entry to sync');
+  await phone.page.goto('/app/receipt-queue');
+  await phone.sees('No receipts to pass on');
+  await phone.page.goto('/');
+  await phone.sees('Record payment');
+  await phone.seesNo('Waiting for you');
 });
 
 test('invites are opened one after another', async ({ open, server }) => {
@@ -229,8 +269,9 @@ test("a round's receipts and the month's slips come several to a page, as PDF fi
   open,
   server,
 }) => {
-  const b = await server.building({ units: flats(16) });
+  const b = await server.building({ units: flats(17) });
   await b.bill('2027-04', 40000, { through: '2027-06' });
+  await (await b.admit('owner', [17])).transfer(17, 500000);
   await b.pay(16, 100, { date: '2027-05-09' });
   await b.post('/payments/batch', {
     payments: countedLabels(6).map((label) => b.payment(label, 80000)),
@@ -258,12 +299,14 @@ test("a round's receipts and the month's slips come several to a page, as PDF fi
 
   await phone.page.goto('/app/units');
   await phone.tap('Print');
-  expect((await shared(phone, 'notebook-named')).text).toMatch(/\b16\b/);
-  await phone.tap('List each unit', 'switch');
   const { text } = await shared(phone, 'notebook-totals');
   expect(text).toContain('Month Collected Left to pay');
-  expect(text).toMatch(/April 2027\sEGP\s2,401\sEGP\s3,999/);
+  expect(text).toMatch(/April 2027\sEGP\s2,401\sEGP\s4,399/);
   expect(text).not.toMatch(/\b16\b/);
+  await phone.tap('List each unit', 'switch');
+  await phone.page.reload();
+  await phone.tap('Print');
+  expect((await shared(phone, 'notebook-named')).text).toMatch(/\b16\b/);
 });
 
 test('a browser that wants a fresh tap to share a file is given one', async ({ open, server }) => {

@@ -3,7 +3,8 @@ ALTER TABLE buildings ADD links_off boolean NOT NULL DEFAULT false, ADD link_key
 -- By household.
 ALTER TABLE units ADD link_keys json;
 
--- What a treasurer has opened in WhatsApp, or skipped. `ref` is a payment, an invite or a month.
+-- What a treasurer has opened in WhatsApp, or skipped. `ref` is a payment, an invite, a month,
+-- or whom a reminder was for: a tenant, or a unit for its owner.
 CREATE TABLE opened_messages (
   building_id uuid NOT NULL REFERENCES buildings ON DELETE CASCADE,
   ref text NOT NULL,

@@ -51,7 +51,9 @@ function spareReads(building, today) {
     ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
     ...(can('readBooks') || can('collectCash') ? [pagesOf(at.payments()), cashBook] : []),
     ...(can('keepBooks')
-      ? [at.rules(), at.collections(), at.unitGroups(), at.meters()].map((path) => readOf(path))
+      ? [at.rules(), at.collections(), at.unitGroups(), at.meters(), at.sending('receipts')].map(
+          (path) => readOf(path),
+        )
       : []),
   ];
 }

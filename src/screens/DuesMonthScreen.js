@@ -13,13 +13,17 @@ export function DuesMonthScreen({ route: { params } }) {
   const [sheet, show] = useSheet();
   const query = useDuesMonth(params.period);
   const title = t('sending.duesSlips');
-  const slips = useViewer().can('keepBooks') && query.data?.unpaid.length > 0 && {
-    icon: 'printer-outline',
-    label: title,
-    onPress: () => show(DocumentSheet, { title, document: duesSlipsDocument(query.data, today) }),
-  };
+  const slips = useViewer().can('keepBooks') &&
+    query.data?.unpaid.length > 0 && {
+      icon: 'printer-outline',
+      label: title,
+      onPress: () => show(DocumentSheet, { title, document: duesSlipsDocument(query.data, today) }),
+    };
   return (
-    <Screen title={t('dues.ofMonth', { month: cycle(query.data ?? { period: params.period }) })} actions={[slips]}>
+    <Screen
+      title={t('dues.ofMonth', { month: cycle(query.data ?? { period: params.period }) })}
+      actions={[slips]}
+    >
       <Loaded query={query}>{(month) => <DuesMonth month={month} />}</Loaded>
       {sheet}
     </Screen>

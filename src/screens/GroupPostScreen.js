@@ -10,7 +10,11 @@ export function GroupPostScreen({ navigation, route }) {
   const thisMonth = periodOf(useToday());
   const { collectionId, period = thisMonth } = route.params ?? {};
   const months = !collectionId && (
-    <MonthRail value={period} max={thisMonth} onChange={(next) => navigation.setParams({ period: next })} />
+    <MonthRail
+      value={period}
+      max={thisMonth}
+      onChange={(next) => navigation.setParams({ period: next })}
+    />
   );
   return (
     <Screen title={t('sending.group.title')} below={months}>

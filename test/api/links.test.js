@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { withoutMarks } from '@sullam/ledger';
+import { countedLabels, withoutMarks } from '@sullam/ledger';
 import { testServer } from './support.js';
 
 const server = testServer();
@@ -105,6 +105,41 @@ test('a link ends for good: revoked, switched off, or on the day that the unit c
   assert.deepEqual(await statusesOf(other, await linkOf(b, 'B')), [404, 200]);
 });
 
+test('a link ends with the phone that it went to, and outlives a first phone or a new spelling', async () => {
+  const b = await server.building();
+  const { id } = await handOver(b, 'tenant', '2027-05-01', { phone: '01000000001' });
+  const urls = [await linkOf(b, 'A'), await linkOf(b, 'A', { householdId: b.ids.A })];
+  await b.patch(`/units/${b.ids.A}`, { phone: '01000000002', ownerName: 'Amaal' });
+  assert.deepEqual(await statusesOf(...urls), [200, 200]);
+  await b.patch(`/units/${b.ids.A}`, { phone: '01000000003' });
+  assert.deepEqual(await statusesOf(...urls), [200, 404]);
+  await b.patch(`/households/${id}`, { phone: null });
+  assert.deepEqual(await statusesOf(...urls, await linkOf(b, 'A')), [404, 404, 200]);
+});
+
+test('no link ends in a sign that a chat would leave out of it', async () => {
+  const b = await server.building({ units: countedLabels(30).map((label) => ({ label })) });
+  for (const { url } of (await b.get('/contacts')).items) assert.match(url, /[a-z\d]{22}$/i);
+});
+
+test('a link says where money that was paid early has gone', async () => {
+  const b = await server.building();
+  await b.bill('2027-05', 40000, { dueDate: '2027-05-20' });
+  await b.post('/collections', {
+    name: 'Lift',
+    total: 40000,
+    splitMode: 'equal',
+    dueDate: '2027-06-05',
+  });
+  await b.pay('A', 120000);
+  await b.pay('B', 10000);
+  const [whole, part] = [await visit(await linkOf(b, 'A')), await visit(await linkOf(b, 'B'))];
+  assert.match(whole.text, /your credit EGP 1,100 EGP 400 of it goes to May dues Latest/);
+  assert.match(whole.text, /May dues, Lift .June., and the rest in advance EGP 1,200/);
+  assert.match(whole.text, /Lift .June. 10 May, paid early 100/);
+  assert.match(part.text, /EGP 100 of it goes to May dues EGP 300 falls due on 20 May/);
+});
+
 test('a long history with the longest names stays under 30 KB, and pages back to its start', async () => {
   const long = (length, start = '') => start.padEnd(length, 'صيانة المصعد والخزان ');
   const b = await server.building({ name: long(200) });
@@ -154,6 +189,19 @@ test('the queue holds new receipts until they are opened or skipped, for every t
   assert.deepEqual((await b.get('/sending')).rounds, ['2027-05-10']);
   server.clock.moveTo('2027-05-25');
   assert.deepEqual(await queued(), []);
+});
+
+test("a treasurer's tenant gets a receipt, and a reminder's mark apart from the owner's", async () => {
+  const b = await server.building();
+  const landlady = await b.admit('admin', ['A']);
+  const { id } = await handOver(b, 'tenant', '2027-05-01');
+  const tenants = await landlady.pay('A', 1);
+  await landlady.pay('A', 2, { householdId: b.ids.A });
+  await b.post('/reminders/opened', { unitIds: [b.ids.A], tenantId: id });
+  await b.post('/reminders/opened', { unitIds: [b.ids.B] });
+  const { receipts, marks } = await b.get('/sending');
+  assert.deepEqual(receipts, [{ id: tenants.id, date: b.today() }]);
+  assert.deepEqual(Object.keys(marks).sort(), [id, b.ids.B].sort());
 });
 
 test("the fund's trend is each month's closing balance, from when the books began", async () => {

@@ -1,9 +1,10 @@
 import { amountAhead } from './coming-bills.js';
 import { monthsBetween, periodOf } from './days.js';
 import { sumOf } from './money.js';
+import { amountToRemindOf, standingFor } from './own-standing.js';
 import { coverage, payingOrder } from './settle.js';
 import { amountToSettle } from './standing.js';
-import { hasBegun, isInstalment, leftOf } from './unit-book.js';
+import { hasBegun, isInstalment, leftOf, lessCovered } from './unit-book.js';
 
 // What to ask of whom. A `unit` here is its standing, with its `open` debts if they are at hand,
 // and the `waitingPayments` that the books do not have yet.
@@ -77,6 +78,36 @@ export const accountsOf = (unit, today) =>
       { householdId: unit.ownerId },
     ]),
   ].map(({ householdId }) => accountOf(unit, householdId, today));
+
+/** The unit's households that owe more than the money that is coming, each with that `amount`. */
+export const debtorsOf = (unit, today) =>
+  accountsOf(unit, today)
+    .map((account) => ({ ...account, amount: amountToRemindOf(account, account.onItsWay) }))
+    .filter(({ amount }) => amount > 0);
+
+/** Whom a round of reminders writes to. The owner is left alone while all of the debt is tenants'. */
+export function debtorsInRound(unit, today) {
+  const debtors = debtorsOf(unit, today);
+  const tenantsOwe = sumOf(debtors.filter(({ isTenant }) => isTenant));
+  return debtors.filter(({ isTenant, amount }) => isTenant || amount > tenantsOwe);
+}
+
+/**
+ * The accounts that have anything to pay through a month, each with what stays `open` once its spare
+ * and pending money has landed. A debt is in only one of them: its tenant's, or else the owner's.
+ */
+export function accountsThrough(unit, period, today) {
+  const tenantsSpare = sumOf(unit.tenants ?? [], ({ spare }) => spare);
+  function stillOpen({ isTenant, householdId, open, spare }) {
+    const asked = open.filter((debt) => !(debt.period > period) && (isTenant || !debt.tenantId));
+    const ownSpare = isTenant ? spare : Math.max(0, spare - tenantsSpare);
+    const { pending } = standingFor(unit, householdId);
+    return lessCovered(asked, ownSpare + pending).filter(({ left }) => left > 0);
+  }
+  return accountsOf(unit, today)
+    .map((account) => ({ ...account, open: stillOpen(account) }))
+    .filter(({ open }) => open.length > 0);
+}
 
 /**
  * The `amount` and purpose that pay everything through a month. `owed` is what the unit has open

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { notebookCell } from './notebook.js';
-import { accountOf, amountInRound, askThrough, usualPayerOf } from './payers.js';
+import {
+  accountOf,
+  accountsThrough,
+  amountInRound,
+  askThrough,
+  debtorsInRound,
+  usualPayerOf,
+} from './payers.js';
 import { nextInstalments } from './settle.js';
 import { amountToSettle } from './standing.js';
 
@@ -69,4 +76,45 @@ test('a cell shows money that waits to sync, then money that awaits confirmation
     { state: 'pending', left: 0 },
     { state: 'owed', left: 500 },
   ]);
+});
+
+test('a round of reminders writes to the owner too, once he owes more than his tenant does', () => {
+  const askedWhen = (balance) =>
+    debtorsInRound(
+      {
+        balance,
+        pending: 0,
+        ownerId: 'owner',
+        tenants: [{ householdId: 'rana', state: 'present', balance: -500, pending: 0 }],
+      },
+      TODAY,
+    ).map(({ householdId, amount }) => `${householdId} ${amount}`);
+  assert.deepEqual([-500, -3500].map(askedWhen), [['rana 500'], ['rana 500', 'owner 3500']]);
+});
+
+test("a month's slips ask for each debt once, less spare and pending money", () => {
+  const slipsOf = (figures) =>
+    accountsThrough({ spare: 0, pending: 0, ...figures }, '2027-06', TODAY).map(
+      ({ householdId = 'owner', open }) => `${householdId} ${open.map(({ left }) => left)}`,
+    );
+  const open = [debt('dues', '2027-06', 500), debt('dues', '2027-07', 500)];
+  assert.deepEqual(slipsOf({ open, spare: 200, pending: 100 }), ['owner 200']);
+  for (const money of [{ spare: 600 }, { pending: 2000 }, { waitingPayments: [{ amount: 500 }] }])
+    assert.deepEqual(slipsOf({ open: open.slice(0, 1), ...money }), []);
+
+  const tenant = (householdId, state, spare = 0) => ({ householdId, state, spare, pending: 0 });
+  assert.deepEqual(
+    slipsOf({
+      ownerId: 'owner',
+      spare: 50,
+      tenants: [tenant('gone', 'former'), tenant('rana', 'present'), tenant('next', 'coming', 50)],
+      open: [
+        debt('dues', '2027-03', 300, { tenantId: 'gone' }),
+        debt('dues', '2027-05', 400, { tenantId: 'rana' }),
+        debt('dues', '2027-06', 500, { tenantId: 'next' }),
+        ...lift,
+      ],
+    }),
+    ['rana 400', 'gone 300', 'next 450', 'owner 1000'],
+  );
 });

@@ -1,7 +1,7 @@
 import { reasonSchema } from '@sullam/ledger';
 import { entryKind } from '../../shared/outbox';
 import { inRows, lock } from '../../shared/outbox/changes';
-import { withoutTwinsOf } from '../payment/changes';
+import { noReceiptFor, withoutTwinsOf } from '../payment/changes';
 
 const saveVoid = entryKind('void', {
   title: ({ about }) => `corrections.void.${about.what}`,
@@ -9,6 +9,7 @@ const saveVoid = entryKind('void', {
     const [, list, id] = /^(.+)\/([^/]+)\/void$/.exec(path);
     const locked = { [id]: lock };
     return {
+      ...noReceiptFor(id, at),
       [`${list}/${id}`]: lock,
       [list]: inRows(locked),
       [at.units('*', 'ledger')]: inRows(locked),

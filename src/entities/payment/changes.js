@@ -1,6 +1,6 @@
 import { sumOf } from '@sullam/ledger';
 import { groupBy, mapKeys, mapValues } from 'es-toolkit';
-import { inRows } from '../../shared/outbox/changes.js';
+import { dropRow, inRows } from '../../shared/outbox/changes.js';
 
 /** Money on its way shows wherever its unit does, as `waitingPayments` and their `waitingAmount`. */
 export function moneyOnItsWay(payments, at) {
@@ -17,6 +17,12 @@ export function moneyOnItsWay(payments, at) {
     [at.dashboard]: inRows(byUnit, { list: 'myUnits' }),
   };
 }
+
+/** Takes a payment that is being voided off the receipts to pass on. */
+export const noReceiptFor = (paymentId, at) => ({
+  [at.sending()]: dropRow(paymentId, { list: 'receipts' }),
+  [at.sending('receipts')]: dropRow(paymentId),
+});
 
 /** Takes the pairs that a payment belongs to off the dashboard. */
 export const withoutTwinsOf = (paymentId) => (dashboard) => ({

@@ -6,22 +6,39 @@ const IN_PASSING = { patience: 0, quiet: true };
 
 const withFields = (fields) => (thing) => ({ ...thing, ...fields });
 
+const withMarks =
+  (refs, day, skipped = false) =>
+  (sending) => ({
+    ...sending,
+    receipts: sending.receipts.filter(({ id }) => !skipped || !refs.includes(id)),
+    marks: { ...sending.marks, ...Object.fromEntries(refs.map((ref) => [ref, { day, skipped }])) },
+  });
+
 const saveMarks = entryKind('messageMarks', {
   title: 'sending.markEntry',
   shows: ({ body: { refs, skipped }, day }, at) => ({
-    [at.sending()]: (answer) => ({
-      ...answer,
-      receipts: answer.receipts.filter(({ id }) => !skipped || !refs.includes(id)),
-      marks: { ...answer.marks, ...Object.fromEntries(refs.map((ref) => [ref, { day, skipped }])) },
-    }),
+    [at.sending()]: withMarks(refs, day, skipped),
   }),
 });
 
 const saveReminderMark = entryKind('reminderMark', {
   title: 'sending.markEntry',
-  shows({ body: { unitIds }, day }, at) {
+  shows(
+    {
+      body: {
+        unitIds: [unitId],
+        tenantId,
+      },
+      day,
+    },
+    at,
+  ) {
     const marked = withFields({ reminderOpenedOn: day });
-    return { [at.units(unitIds[0])]: marked, [at.units()]: inRows({ [unitIds[0]]: marked }) };
+    return {
+      [at.units(unitId)]: marked,
+      [at.units()]: inRows({ [unitId]: marked }),
+      [at.sending()]: withMarks([tenantId ?? unitId], day),
+    };
   },
 });
 
@@ -36,9 +53,9 @@ const savePhone = entryKind('phone', {
 export const markMessages = (paths, marks, day) =>
   saveMarks({ path: paths.sending('marks'), body: marks, day, about: {} }, IN_PASSING);
 
-export const markReminder = (paths, { id, label }, day) =>
+export const markReminder = (paths, { id, label }, tenantId, day) =>
   saveReminderMark(
-    { path: `${paths.reminders}/opened`, body: { unitIds: [id] }, day, about: { label } },
+    { path: `${paths.reminders}/opened`, body: { unitIds: [id], tenantId }, day, about: { label } },
     IN_PASSING,
   );
 

@@ -19,7 +19,10 @@ export function useMarking(kind) {
 export const isComing = ({ isFetching, isFetchedAfterMount }) => isFetching && !isFetchedAfterMount;
 
 function byUnit({ items, linksOn }) {
-  const contacts = items.map((one) => ({ ...one, isOwner: !isTenancy(one) && one.state === 'present' }));
+  const contacts = items.map((one) => ({
+    ...one,
+    isOwner: !isTenancy(one) && one.state === 'present',
+  }));
   return { linksOn, of: groupBy(contacts, ({ unitId }) => unitId) };
 }
 
@@ -38,6 +41,8 @@ export function useContacts() {
     coming: isComing(query),
     /** With no household named, the unit's owner. */
     contactOf: (unitId, householdId) =>
-      query.data?.of[unitId]?.find(({ id, isOwner }) => (householdId ? id === householdId : isOwner)),
+      query.data?.of[unitId]?.find(({ id, isOwner }) =>
+        householdId ? id === householdId : isOwner,
+      ),
   };
 }

@@ -7,7 +7,12 @@ import { Button, Sheet, Text, TextField, confirmDiscard, useSheet } from '../../
 import { useBuilding, usePaths } from '../building/hooks';
 import { addPhone } from './api';
 
-const openNow = ({ text, onOpened }, phone) => openWhatsApp(text(), phone).then(onOpened);
+// A message's own `phone` serves when contacts could not be read.
+const phoneOf = (message) => (message.contact || message).phone;
+
+/** Opens a message, `{ label, name, contact, text(), onOpened() }`, in WhatsApp. */
+export const openMessage = (message, phone = phoneOf(message)) =>
+  openWhatsApp(message.text(), phone).then(message.onOpened);
 
 function PhoneSheet({ message, onClose }) {
   const f = useFormat();
@@ -18,13 +23,15 @@ function PhoneSheet({ message, onClose }) {
 
   function open(phone) {
     onClose();
-    return openNow(message, phone);
+    return openMessage(message, phone);
   }
   // Not a checked form, whose answer would come too late for Safari to open a window.
   function saveAndOpen() {
     const phone = normalisePhone(typed, country);
     setIsWrong(!phone);
-    return phone && Promise.all([open(phone), addPhone(paths, message.contact, phone, message.label)]);
+    return (
+      phone && Promise.all([open(phone), addPhone(paths, message.contact, phone, message.label)])
+    );
   }
   const leave = async () => (!typed || (await confirmDiscard(f.t))) && onClose();
   const footer = (
@@ -34,7 +41,11 @@ function PhoneSheet({ message, onClose }) {
     </>
   );
   return (
-    <Sheet title={f.facts(f.unit(message.label), f.text(message.name))} footer={footer} onClose={leave}>
+    <Sheet
+      title={f.facts(f.unit(message.label), f.text(message.name))}
+      footer={footer}
+      onClose={leave}
+    >
       <Text tone="muted">{f.t('sending.noPhoneHint')}</Text>
       <TextField
         latin
@@ -50,17 +61,13 @@ function PhoneSheet({ message, onClose }) {
   );
 }
 
-/**
- * Gives `[sheet, open]`. `open` takes a message, `{ label, name, contact, text(), onOpened() }`, and
- * opens it in WhatsApp. If the contact has no phone, it asks for one first. A message's own `phone`
- * serves when contacts could not be read.
- */
+/** Gives `[sheet, open]`. `open` is `openMessage`, but first asks for a phone that the contact lacks. */
 export function useOpening() {
   const [sheet, show] = useSheet();
   const readOnly = useReadOnly();
-  function open(message) {
-    const { phone } = message.contact || message;
-    return message.contact && !phone && !readOnly ? show(PhoneSheet, { message }) : openNow(message, phone);
-  }
+  const open = (message) =>
+    message.contact && !phoneOf(message) && !readOnly
+      ? show(PhoneSheet, { message })
+      : openMessage(message);
   return [sheet, open];
 }

@@ -3,7 +3,17 @@ import { useFormat } from '../../shared/i18n';
 import { fileNameOf } from '../../shared/share/file-name';
 import { sharePicture } from '../../shared/share/picture';
 import { copyText, openWhatsApp } from '../../shared/share/text';
-import { Button, Card, Columns, Footer, Page, RowsCard, Segments, SwitchLine, Text } from '../../shared/ui';
+import {
+  Button,
+  Card,
+  Columns,
+  Footer,
+  Page,
+  RowsCard,
+  Segments,
+  SwitchLine,
+  Text,
+} from '../../shared/ui';
 import { useBuilding } from '../building/hooks';
 import { Poster } from './Poster';
 import { summaryText } from './wording';
@@ -21,7 +31,9 @@ export function GroupPost({ summary: whole, onShared }) {
   const summary = namesUnits ? whole : { ...whole, unpaid: [] };
   const text = summaryText(f, building, summary);
   const share = () =>
-    sharePicture(poster.current, fileNameOf([summary.subtitle, building.name], 'png')).then(onShared);
+    sharePicture(poster.current, fileNameOf([summary.subtitle, building.name], 'png')).then(
+      onShared,
+    );
   return (
     <>
       <Page>
@@ -39,15 +51,28 @@ export function GroupPost({ summary: whole, onShared }) {
         />
         {whole.unpaid.length > 0 && (
           <RowsCard>
-            <SwitchLine title={t('sending.group.nameUnits')} value={namesUnits} onChange={setNamesUnits} />
+            <SwitchLine
+              title={t('sending.group.nameUnits')}
+              value={namesUnits}
+              onChange={setNamesUnits}
+            />
           </RowsCard>
         )}
       </Page>
       <Footer>
         {form === 'text' ? (
           <Columns least={130} gap="sm">
-            <Button icon="whatsapp" title={t('common.whatsApp')} onPress={() => openWhatsApp(text).then(onShared)} />
-            <Button look="tinted" icon="content-copy" title={t('common.copy')} onPress={() => copyText(text).then(onShared)} />
+            <Button
+              icon="whatsapp"
+              title={t('common.whatsApp')}
+              onPress={() => openWhatsApp(text).then(onShared)}
+            />
+            <Button
+              look="tinted"
+              icon="content-copy"
+              title={t('common.copy')}
+              onPress={() => copyText(text).then(onShared)}
+            />
           </Columns>
         ) : (
           <Button icon="share-variant-outline" title={t('sending.share')} onPress={share} />

@@ -53,7 +53,10 @@ export function Poster({ ref, summary }) {
             </Stack>
           </LinearGradient>
           <View style={styles.part}>
-            <Columns least={Math.max(...totals.map(({ amount }) => f.amount(amount).length), 6) * 10 + 24} gap="sm">
+            <Columns
+              least={Math.max(...totals.map(({ amount }) => f.amount(amount).length), 6) * 10 + 24}
+              gap="sm"
+            >
               {totals.map(total)}
             </Columns>
             {bars.map(bar)}
@@ -86,5 +89,10 @@ const styles = StyleSheet.create({
   },
   poster: { backgroundColor: light.paper },
   part: { gap: space.md, padding: space.lg },
-  total: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.md },
+  total: {
+    flexGrow: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
 });

@@ -12,9 +12,13 @@ const heightOf = (text, width, { size, line }) =>
 async function draw({ title, figure, caption, facts, qr }) {
   const beside = qr ? WIDTH - QR - 3 : WIDTH;
   const head =
-    heightOf(title, beside, TEXT) + heightOf(figure, beside, SLIP_FIGURE) + heightOf(caption, beside, DENSE_TEXT);
+    heightOf(title, beside, TEXT) +
+    heightOf(figure, beside, SLIP_FIGURE) +
+    heightOf(caption, beside, DENSE_TEXT);
   const body = facts.reduce((sum, fact) => sum + heightOf(fact.join(': '), WIDTH, DENSE_TEXT), 0);
-  const lines = facts.map(([name, value]) => markup`<p><span class="muted">${name}:</span> ${value}</p>`);
+  const lines = facts.map(
+    ([name, value]) => markup`<p><span class="muted">${name}:</span> ${value}</p>`,
+  );
   return {
     height: 2 * PADDING + 3 + Math.max(head, QR) + body,
     html: markup`<div class="slip"><div class="head"><div><b>${title}</b><strong>${figure}</strong><p class="muted">${caption}</p></div>${qr && (await qrCode(qr))}</div>${lines}</div>`,

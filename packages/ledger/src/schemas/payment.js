@@ -52,7 +52,7 @@ export const reminderSchema = z.object({
   onItsWay: field.amountsByUnit.optional(),
 });
 
-export const openedSchema = z.object({ unitIds: field.unitIds });
+export const openedSchema = z.object({ unitIds: field.unitIds, tenantId: field.id.nullish() });
 
 export const paymentQuerySchema = z.object({
   receiptNo: z.string().max(40).optional(),

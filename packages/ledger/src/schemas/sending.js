@@ -18,6 +18,7 @@ export const messageMarkSchema = z
     skipped: z.boolean().optional(),
   })
   .refine(
-    ({ kind, refs }) => refs.every((ref) => field.period.safeParse(ref).success === (kind === 'summary')),
+    ({ kind, refs }) =>
+      refs.every((ref) => field.period.safeParse(ref).success === (kind === 'summary')),
     { path: ['refs'], message: 'invalid' },
   );

@@ -12,7 +12,8 @@ export const reminderRoutes = [
   },
   {
     on: 'POST B/reminders/opened',
-    summary: 'Notes that a reminder for these units was opened in WhatsApp today.',
+    summary:
+      "Notes that a reminder for these units was opened in WhatsApp today. Its mark is under the `tenantId`, or under the unit's id for its owner.",
     access: 'keepBooks',
     body: openedSchema,
     whenExpired: true,

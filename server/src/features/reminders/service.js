@@ -1,7 +1,9 @@
 import { addDays, amountToRemindOf, viewerOf } from '@sullam/ledger';
 import { groupBy, keyBy, partition } from 'es-toolkit';
 import { settleTouched } from '../../books/settling.js';
+import { findRow } from '../../shared/rows.js';
 import { queueMessages } from '../messages/service.js';
+import { saveMarks } from '../sending/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 import { amountAskedOf, wantsReminders } from './mail.js';
 import { REMINDER_OFFSETS } from './schedule.js';
@@ -74,8 +76,10 @@ export async function remindNow(ctx) {
 }
 
 export async function noteOpened(ctx) {
-  const { unitIds } = ctx.body;
+  const { unitIds, tenantId } = ctx.body;
   checkUnitIds(await allUnits(ctx, ['id']), ctx.body);
+  const refs = tenantId ? [(await findRow(ctx, 'households', tenantId)).id] : unitIds;
+  await saveMarks(ctx, 'reminder', refs);
   await ctx.store.units.update({ id: unitIds }, { reminderOpenedOn: ctx.today });
   ctx.log('reminder.opened', { count: unitIds.length });
   return {};

@@ -5,7 +5,7 @@ export const sendingRoutes = [
   {
     on: 'GET B/sending',
     summary:
-      "Gives the last 14 days' `receipts` that are still to pass on or were opened today, the days that had `rounds`, and the `marks` of those receipts, of open invites and of last month's summary.",
+      "Gives the last 14 days' `receipts` that are still to pass on or were opened today, the days that had `rounds`, and the `marks` of those receipts, of open invites, of those days' reminders and of last month's summary.",
     access: 'keepBooks',
     run: showSending,
   },

@@ -1,4 +1,4 @@
-import { addDays, addMonths } from '@sullam/ledger';
+import { addDays, addMonths, viewerOf } from '@sullam/ledger';
 import { keyBy, partition, uniq } from 'es-toolkit';
 import { readUnitBooks } from '../../books/unit-books.js';
 import { wholeList } from '../../shared/paging.js';
@@ -26,27 +26,31 @@ async function receiptQueue({ store, building, today }) {
   const [payments, marks, members] = await Promise.all([
     store.payments.find(recent, {
       ...OLDEST_FIRST,
-      fields: ['id', 'unitId', 'date', 'recordedBy'],
+      fields: ['id', 'unitId', 'householdId', 'date', 'recordedBy'],
     }),
     store.openedMessages.find({ ...own, kind: 'receipt', day: recent.date }),
-    store.memberships.find(own, { fields: ['userId', 'unitIds'] }),
+    store.memberships.find(own, { fields: ['userId', 'unitIds', 'households'] }),
   ]);
   const markOf = keyBy(marks, ({ ref }) => ref);
   const memberOf = keyBy(members, ({ userId }) => userId);
   const isWaiting = (mark) => !mark || (mark.day === today && !mark.skipped);
+  function isOwn({ unitId, householdId, recordedBy }) {
+    const viewer = memberOf[recordedBy] && viewerOf(memberOf[recordedBy], building);
+    return viewer?.holds(unitId) && viewer.householdIn(unitId) === householdId;
+  }
   return payments
-    .filter(({ unitId, recordedBy }) => !memberOf[recordedBy]?.unitIds.includes(unitId))
-    .filter(({ id }) => isWaiting(markOf[id]))
+    .filter((payment) => !isOwn(payment) && isWaiting(markOf[payment.id]))
     .map(({ id, date }) => ({ id, date, isOpened: id in markOf }));
 }
 
 export async function showSending(ctx) {
   const { store, building, today } = ctx;
   const own = { buildingId: building.id };
-  const [receipts, rounds, invites] = await Promise.all([
+  const [receipts, rounds, invites, reminders] = await Promise.all([
     receiptQueue(ctx),
     store.payments.sums(recentIn(ctx), { by: ['date'] }),
     store.invites.find({ ...own, usedBy: null }, { fields: ['id'] }),
+    store.openedMessages.find({ ...own, kind: 'reminder', day: recentIn(ctx).date }),
   ]);
   const refs = [...idsOf(receipts), ...idsOf(invites), addMonths(today, -1)];
   const marks = await store.openedMessages.find({ ...own, ref: refs });
@@ -56,7 +60,9 @@ export async function showSending(ctx) {
       .map(({ date }) => date)
       .sort()
       .reverse(),
-    marks: Object.fromEntries(marks.map(({ ref, day, skipped }) => [ref, { day, skipped }])),
+    marks: Object.fromEntries(
+      [...marks, ...reminders].map(({ ref, day, skipped }) => [ref, { day, skipped }]),
+    ),
   };
 }
 
@@ -77,20 +83,25 @@ export async function listDebts(ctx) {
   return wholeList(books.map(debtOf).filter(({ open }) => open.length > 0));
 }
 
+export async function saveMarks({ store, building, today }, kind, refs, skipped = false) {
+  const own = { buildingId: building.id };
+  await store.openedMessages.remove({ ...own, ref: refs });
+  await store.openedMessages.insertMany(
+    uniq(refs).map((ref) => ({ ...own, ref, kind, day: today, skipped })),
+  );
+}
+
 const TABLE_OF = { receipt: 'payments', invite: 'invites' };
 
 export async function markMessages(ctx) {
-  const { store, building, today } = ctx;
-  const { kind, refs, skipped = false } = ctx.body;
+  const { store, building } = ctx;
+  const { kind, refs, skipped } = ctx.body;
   const own = { buildingId: building.id };
   // An invite may have been revoked meanwhile, which is no reason to refuse.
   const known = TABLE_OF[kind]
     ? idsOf(await store[TABLE_OF[kind]].find({ ...own, id: refs }, { fields: ['id'] }))
-    : uniq(refs);
-  await store.openedMessages.remove({ ...own, ref: known });
-  await store.openedMessages.insertMany(
-    known.map((ref) => ({ ...own, ref, kind, day: today, skipped })),
-  );
+    : refs;
+  await saveMarks(ctx, kind, known, skipped);
   // A second treasurer's list follows, but the log would drown in these.
   ctx.change({ revision: building.revision + 1 });
   ctx.wake([building.id]);

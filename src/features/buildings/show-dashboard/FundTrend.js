@@ -23,7 +23,10 @@ export function FundTrend({ months }) {
   const [cx, cy] = points.at(-1);
   const month = f.monthName(months[0].period);
   return (
-    <Tap label={f.t('home.trendLabel', { month, amount: f.money(balances[0]) })} onPress={() => navigate('Reports')}>
+    <Tap
+      label={f.t('home.trendLabel', { month, amount: f.money(balances[0]) })}
+      onPress={() => navigate('Reports')}
+    >
       <Svg aria-hidden width={WIDTH} height={HEIGHT}>
         <Polyline
           points={points.join(' ')}

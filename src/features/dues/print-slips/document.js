@@ -1,39 +1,49 @@
-import { accountOf, coverage, leftOf, lessCovered, sumOf, usualPayerOf } from '@sullam/ledger';
+import { accountsThrough, coverage, leftOf, sumOf, withNumbersInOrder } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
 import { coverageWords } from '../../../entities/charge/wording';
-import { readOf } from '../../../shared/api/reads';
+import { payerWords } from '../../../entities/unit/PayerField';
+import { cachedItems, readOf } from '../../../shared/api/reads';
 import { paragraph } from '../../../shared/print/blocks';
 import { slips } from '../../../shared/print/slips';
 
-/** A slip for the door of each occupant who has anything left to pay through this billed `month`. */
+/** A slip for each owner and tenant who has anything left to pay through this billed `month`. */
 export const duesSlipsDocument =
   (month, today) =>
   async ({ f, building, paths, load }) => {
     const { t } = f;
-    const [units, debts] = await Promise.all(
-      [paths.units(), paths.sending('debts')].map((path) => load(readOf(path))),
+    const [debts] = await Promise.all(
+      [paths.sending('debts'), paths.units()].map((path) => load(readOf(path))),
     );
     const debtOf = keyBy(debts.items, ({ unitId }) => unitId);
+    // As the screens have them, so that nobody is asked for money that waits to sync.
+    const units = cachedItems(paths.units())
+      .filter(({ id, archived }) => debtOf[id] && !archived)
+      .map((unit) => ({ ...unit, open: debtOf[unit.id].open }));
 
-    function slipOf(unit) {
-      const account = accountOf({ ...unit, open: debtOf[unit.id]?.open ?? [] }, usualPayerOf(unit), today);
-      const open = lessCovered(account.open, account.pending).filter(
-        (debt) => leftOf(debt) && !(debt.period > month.period),
+    function slipOf(unit, account) {
+      const amount = sumOf(account.open, leftOf);
+      const dues = account.open.find(
+        ({ kind, period }) => kind === 'dues' && period === month.period,
       );
-      if (unit.archived || open.length === 0) return [];
-      const amount = sumOf(open, leftOf);
       return {
-        title: f.facts(f.unit(unit.label), f.text(account.name)),
+        title: f.facts(
+          f.unit(unit.label),
+          unit.tenants ? payerWords(f, account) : f.text(account.name),
+        ),
         figure: f.money(amount),
         caption: f.text(building.name),
         facts: [
-          [t('receipts.covers'), coverageWords(f, coverage(open, amount))],
-          [t('sending.slipDue', { month: f.cycleName(month) }), f.day(month.dueDate)],
-          [t('building.howToPay'), f.text(building.howToPay)],
+          [t('receipts.covers'), coverageWords(f, coverage(account.open, amount))],
+          [t('sending.slipDue', { month: f.cycleName(month) }), dues && f.day(dues.dueDate)],
+          [t('building.howToPay'), f.text(withNumbersInOrder(building.howToPay))],
         ].filter(([, value]) => value),
       };
     }
-    const blocks = await slips(units.items.flatMap(slipOf));
+    const blocks = await slips(
+      units.flatMap((unit) =>
+        accountsThrough(unit, month.period, today).map((account) => slipOf(unit, account)),
+      ),
+    );
     return {
       title: t('sending.duesSlips'),
       period: f.cycle(month),

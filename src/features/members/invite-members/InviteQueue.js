@@ -20,7 +20,8 @@ export function InviteQueue({ onClose }) {
   function messageOf(invite) {
     const { id, role, householdId, unitIds } = invite;
     // A code is addressed only to the household that it lets in.
-    const contact = (householdId || roleCan(role, 'seeHistory')) && contactOf(unitIds[0], householdId);
+    const contact =
+      (householdId || roleCan(role, 'seeHistory')) && contactOf(unitIds[0], householdId);
     return {
       ...textOf(invite),
       id,

@@ -1,16 +1,24 @@
-import { addDays } from '@sullam/ledger';
+import { debtorsInRound, debtorsOf } from '@sullam/ledger';
+import { openMessage } from '../../../entities/sending/opening';
 import { QueueSheet } from '../../../entities/sending/Queue';
 import { useUnit, useUnits } from '../../../entities/unit/hooks';
 import { payerWords } from '../../../entities/unit/PayerField';
 import { remindedWords } from '../../../entities/unit/reminded';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { openWhatsApp } from '../../../shared/share/text';
-import { Button, IconButton, MenuSheet, Notice, Row, Stack, Text, confirm, toast, useSheet } from '../../../shared/ui';
-import { debtorsOf, useRemind, useReminderMessages } from './hooks';
-
-// A round of reminders may take an evening or two. After that, each unit is up for another.
-const ROUND_DAYS = 2;
+import {
+  Button,
+  IconButton,
+  MenuSheet,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  confirm,
+  toast,
+  useSheet,
+} from '../../../shared/ui';
+import { useRemind, useReminderMessages } from './hooks';
 
 export function RemindSheet({ unitId, onClose }) {
   const f = useFormat();
@@ -29,11 +37,6 @@ export function RemindSheet({ unitId, onClose }) {
     });
   }
 
-  function writeTo(debtor) {
-    const { text, onOpened } = messageTo(unit, debtor);
-    return openWhatsApp(text(), debtor.phone).then(onOpened);
-  }
-
   const actions = [
     {
       icon: 'bell-ring-outline',
@@ -49,7 +52,7 @@ export function RemindSheet({ unitId, onClose }) {
       title: f.facts(t('common.whatsApp'), unit.tenants && payerWords(f, debtor)),
       caption: t('reminders.whatsAppHint', { amount: f.money(debtor.amount) }),
       disabled: coming,
-      onPress: () => writeTo(debtor),
+      onPress: () => openMessage(messageTo(unit, debtor)),
     })),
   ];
   return (
@@ -70,18 +73,25 @@ function ReminderQueue({ unitIds, ...sheet }) {
   const today = useToday();
   const { messageTo, coming } = useReminderMessages();
   const units = (useUnits().data ?? []).filter(({ id }) => !unitIds || unitIds.includes(id));
-  const messages = units.flatMap((unit) => {
-    const [debtor] = debtorsOf(unit, today);
-    if (!debtor) return [];
-    return {
+  const messages = units.flatMap((unit) =>
+    debtorsInRound(unit, today).map((debtor) => ({
       ...messageTo(unit, debtor),
-      id: unit.id,
-      caption: f.facts(f.balance(-debtor.amount), remindedWords(f, unit)),
-      openedOn: unit.reminderOpenedOn >= addDays(today, -ROUND_DAYS) && unit.reminderOpenedOn,
-    };
-  });
+      caption: f.facts(
+        f.balance(-debtor.amount),
+        unit.tenants ? payerWords(f, { ...debtor, name: null }) : remindedWords(f, unit),
+      ),
+    })),
+  );
   const covered = messages.length === 0 && <Notice>{f.t('reminders.covered')}</Notice>;
-  return <QueueSheet title={f.t('sending.reminders')} messages={messages} disabled={coming} header={covered} {...sheet} />;
+  return (
+    <QueueSheet
+      title={f.t('sending.reminders')}
+      messages={messages}
+      disabled={coming}
+      header={covered}
+      {...sheet}
+    />
+  );
 }
 
 function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
@@ -99,7 +109,14 @@ function OutcomeSheet({ reminded, alreadyReminded, unreached, onClose }) {
       {unreached.length > 0 && <Text tone="muted">{f.t('reminders.unreached')}</Text>}
     </>
   );
-  return <ReminderQueue title={f.t('reminders.remind')} unitIds={unreached} header={header} onClose={onClose} />;
+  return (
+    <ReminderQueue
+      title={f.t('reminders.remind')}
+      unitIds={unreached}
+      header={header}
+      onClose={onClose}
+    />
+  );
 }
 
 /** Reminds every unit that owes, or those of `unitIds`. */
@@ -118,16 +135,25 @@ export function RemindAllButton({ unitIds, ...button }) {
       show(OutcomeSheet, await remind(unitIds));
   }
   return (
-    <Row gap="xs"><Stack grow>
-      <Button
-        writes
-        look="tinted"
-        icon="bell-ring-outline"
-        title={t('reminders.remindAll')}
-        onPress={remindAll}
-        {...button}
-      /></Stack>
-      {!unitIds && <IconButton icon="whatsapp" tone="green" label={t('sending.reminders')} onPress={() => show(ReminderQueue)} />}
+    <Row gap="xs">
+      <Stack grow>
+        <Button
+          writes
+          look="tinted"
+          icon="bell-ring-outline"
+          title={t('reminders.remindAll')}
+          onPress={remindAll}
+          {...button}
+        />
+      </Stack>
+      {!unitIds && (
+        <IconButton
+          icon="whatsapp"
+          tone="green"
+          label={t('sending.reminders')}
+          onPress={() => show(ReminderQueue)}
+        />
+      )}
       {sheet}
     </Row>
   );

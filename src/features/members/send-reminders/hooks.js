@@ -1,20 +1,24 @@
-import { accountOf, accountsOf, amountToRemindOf, coverage, lessCovered, leftOf } from '@sullam/ledger';
+import {
+  accountOf,
+  addDays,
+  coverage,
+  lessCovered,
+  leftOf,
+  withNumbersInOrder,
+} from '@sullam/ledger';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { sendNow } from '../../../entities/building/send-now';
 import { coverageWords } from '../../../entities/charge/wording';
 import { markReminder } from '../../../entities/sending/api';
-import { isComing, useContacts } from '../../../entities/sending/hooks';
+import { isComing, useContacts, useSending } from '../../../entities/sending/hooks';
 import { linkWords, paragraphs } from '../../../entities/sending/wording';
 import { useUnitsById } from '../../../entities/unit/hooks';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 
-/** The unit's households that owe more than the money that is coming, each with that `amount`. */
-export const debtorsOf = (unit, today) =>
-  accountsOf(unit, today)
-    .map((account) => ({ ...account, amount: amountToRemindOf(account, account.onItsWay) }))
-    .filter(({ amount }) => amount > 0);
+// A round of reminders may take an evening or two. After that, each debtor is up for another.
+const ROUND_DAYS = 2;
 
 /** Gives a function that reminds these units, or all that owe, in the app and by email. */
 export function useRemind() {
@@ -35,6 +39,7 @@ export function useReminderMessages() {
   const building = useBuilding();
   const today = useToday();
   const debts = useItems(paths.sending('debts'));
+  const marks = useSending().data?.marks;
   const { contactOf, coming } = useContacts();
 
   /** The months are named when they can be had, and still explain the balance. */
@@ -53,7 +58,7 @@ export function useReminderMessages() {
         building: f.text(building.name),
         amount: f.money(debtor.amount),
       }),
-      building.howToPay && `${f.t('building.howToPay')}:\n${building.howToPay}`,
+      building.howToPay && `${f.t('building.howToPay')}:\n${withNumbersInOrder(building.howToPay)}`,
       linkWords(f, contact),
       f.t('reminders.thanks'),
     );
@@ -61,13 +66,18 @@ export function useReminderMessages() {
 
   function messageTo(unit, debtor) {
     const contact = contactOf(unit.id, debtor.householdId);
+    const tenantId = debtor.isTenant ? debtor.householdId : null;
+    const id = tenantId ?? unit.id;
+    const openedOn = marks?.[id]?.day;
     return {
+      id,
+      openedOn: openedOn >= addDays(today, -ROUND_DAYS) && openedOn,
       contact,
       phone: debtor.phone,
       label: unit.label,
       name: debtor.name,
       text: () => textFor(unit, debtor, contact),
-      onOpened: () => markReminder(paths, unit, today),
+      onOpened: () => markReminder(paths, unit, tenantId, today),
     };
   }
   return { messageTo, coming: coming || isComing(debts) };

@@ -18,8 +18,17 @@ export function ReceiptQueue() {
 
   const none = (
     <Page>
-      <Blank icon="whatsapp" tone="green" title={t('sending.noReceipts')} message={t('sending.noReceiptsHint')}>
-        <Button look="tinted" title={t('payments.book')} onPress={() => navigation.navigate('PaymentBook')} />
+      <Blank
+        icon="whatsapp"
+        tone="green"
+        title={t('sending.noReceipts')}
+        message={t('sending.noReceiptsHint')}
+      >
+        <Button
+          look="tinted"
+          title={t('payments.book')}
+          onPress={() => navigation.navigate('PaymentBook')}
+        />
       </Blank>
     </Page>
   );

@@ -5,6 +5,8 @@ import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 
+const unbroken = (code) => code.replaceAll('-', '-\u2060');
+
 /** Each `{ id, date }`, oldest first. */
 export function useUnopenedReceipts() {
   const { receipts = [], marks } = useSending().data ?? {};
@@ -26,7 +28,7 @@ export function useReceiptMessages() {
       contact,
       label: receipt.unitLabel,
       name: contact?.name,
-      caption: f.facts(f.money(amount), f.code(receiptNo)),
+      caption: f.facts(f.money(amount), f.code(unbroken(receiptNo))),
       openedOn: marks[id]?.day,
       text: () => receiptMessage(f, payment, contact),
       onOpened: () => mark([id]),
@@ -46,7 +48,9 @@ export function useReceiptsChore() {
       tone: 'green',
       title: f.t('sending.unopened', { count: rest.length + 1 }),
       caption:
-        first.date === today ? f.t('sending.fromToday') : f.t('sending.since', { day: f.day(first.date) }),
+        first.date === today
+          ? f.t('sending.fromToday')
+          : f.t('sending.since', { day: f.day(first.date) }),
       opens: ['ReceiptQueue'],
     }
   );

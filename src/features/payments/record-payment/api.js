@@ -1,7 +1,7 @@
 import { sumOf } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { cashOnItsWay } from '../../../entities/cash/changes';
-import { moneyOnItsWay } from '../../../entities/payment/changes';
+import { moneyOnItsWay, noReceiptFor } from '../../../entities/payment/changes';
 import { announceReceipt } from '../../../entities/payment/hooks';
 import { entryKind } from '../../../shared/outbox';
 import { addRows, inRows, lock, standIn } from '../../../shared/outbox/changes';
@@ -63,6 +63,7 @@ const saveReissue = entryKind('reissue', {
     const shown = showPayments([body], at, body.unitId === replaced.unitId ? [] : [body]);
     return {
       ...shown,
+      ...noReceiptFor(replaced.id, at),
       [at.payments(replaced.id)]: lock,
       [at.payments()]: [locked, ...shown[at.payments()]],
       [ledger]: [locked, shown[ledger]].filter(Boolean),

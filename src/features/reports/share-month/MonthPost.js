@@ -31,7 +31,9 @@ export function MonthPost({ period }) {
     return {
       subtitle: t('sending.group.accountsOf', { month: f.month(period) }),
       headline: {
-        name: hasEnded ? t('sending.group.fundAtEnd') : t('sending.group.fundOn', { day: f.day(report.asOf) }),
+        name: hasEnded
+          ? t('sending.group.fundAtEnd')
+          : t('sending.group.fundOn', { day: f.day(report.asOf) }),
         amount: report.closingBalance,
       },
       totals: [
@@ -54,7 +56,12 @@ export function MonthPost({ period }) {
     <Loaded query={reportQuery}>
       {(report) => (
         <Loaded query={isBilled ? duesQuery : UNBILLED}>
-          {(dues) => <GroupPost summary={summaryOf(report, dues)} onShared={() => hasEnded && mark([period])} />}
+          {(dues) => (
+            <GroupPost
+              summary={summaryOf(report, dues)}
+              onShared={() => hasEnded && mark([period])}
+            />
+          )}
         </Loaded>
       )}
     </Loaded>

@@ -1,5 +1,5 @@
 import { addMonths } from '@sullam/ledger';
-import { useSending } from '../../../entities/sending/hooks';
+import { useMarking, useSending } from '../../../entities/sending/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 
@@ -10,8 +10,10 @@ export function useSummaryChore({ fundTrend }) {
   const f = useFormat();
   const today = useToday();
   const marks = useSending().data?.marks;
+  const mark = useMarking('summary');
   const period = addMonths(today, -1);
-  const isNews = Number(today.slice(-2)) <= LAST_DAY && fundTrend?.some((month) => month.period === period);
+  const isNews =
+    Number(today.slice(-2)) <= LAST_DAY && fundTrend?.some((month) => month.period === period);
   return (
     isNews &&
     marks &&
@@ -21,6 +23,10 @@ export function useSummaryChore({ fundTrend }) {
       title: f.t('sending.group.ready', { month: f.monthName(period) }),
       caption: f.t('sending.group.title'),
       opens: ['GroupPost', { period }],
+      putOff: {
+        label: f.t('sending.group.skip'),
+        onPress: () => mark([period], { skipped: true }),
+      },
     }
   );
 }

@@ -12,7 +12,13 @@ export function LinksSwitch() {
   if (!data) return null;
   const stop = t('sending.link.stop');
   const flip = async (linksOn) =>
-    (linksOn || (await confirm({ title: stop, message: t('sending.link.stopHint'), action: stop, danger: true }))) &&
+    (linksOn ||
+      (await confirm({
+        title: stop,
+        message: t('sending.link.stopHint'),
+        action: stop,
+        danger: true,
+      }))) &&
     sendNow(building, 'put', paths.links, { linksOn });
   return (
     <RowsCard>
