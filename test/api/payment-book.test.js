@@ -15,7 +15,7 @@ test('search finds payer, owner, unit, amount, note and number, and the total fo
   });
   await b.pay('115', 650_000, { date: '2027-04-02' });
   await b.pay('115', 200, { payerName: 'Nour', note: 'For the key' });
-  await b.pay('2', 11_500);
+  await b.pay('2', 11_500, { note: 'From wallet 01001234567' });
   for (const [search, amounts] of Object.entries({
     '6,500': [650_000],
     احمد: [200, 650_000],
@@ -24,6 +24,7 @@ test('search finds payer, owner, unit, amount, note and number, and the total fo
     115: [11_500, 200, 650_000],
     3: [],
     '0003': [11_500],
+    '01001234567': [11_500],
     'B-2027-0001': [650_000],
     'B-2019-0001': [],
   })) {
@@ -56,6 +57,31 @@ test('a payment is moved in one step, and a paid month leads to its receipt', as
   const covering = async (label) =>
     (await b.get(`/payments?unitId=${b.ids[label]}&covers=2027-05`)).items.map(({ id }) => id);
   assert.deepEqual([await covering('A'), await covering('B')], [[], [moved.id]]);
+});
+
+test('a month that is paid ahead leads to its receipt, and the book says what was refunded', async () => {
+  const b = await server.building();
+  await b.bill('2027-05', 500);
+  await b.pay('A', 500);
+  await b.pay('A', 1200);
+  await b.post('/refunds', { unitId: b.ids.A, amount: 200, date: b.today(), ...because });
+  const covering = async (period) =>
+    (await b.get(`/payments?unitId=${b.ids.A}&covers=${period}`)).items.map(
+      ({ amount, refunded }) => [amount, refunded],
+    );
+  assert.deepEqual([await covering('2027-07'), await covering('2027-08')], [[[1200, 200]], []]);
+});
+
+test('a voided receipt leads to its replacement only for those who may open that', async () => {
+  const b = await server.building();
+  const owner = await b.admit('owner', ['A']);
+  const first = await b.pay('A', 500);
+  const second = await b.post(`/payments/${first.id}/reissue`, { amount: 400, ...because });
+  await b.post(`/payments/${second.id}/reissue`, { unitId: b.ids.B, ...because });
+  assert.deepEqual(
+    (await owner.get('/payments')).items.map(({ replacedBy }) => replacedBy),
+    [null, second.id],
+  );
 });
 
 test('a month of an opening debt leads to the payments that covered it', async () => {

@@ -26,6 +26,7 @@ export * from './recurrence.js';
 export * from './release.js';
 export * from './repair.js';
 export * from './roles.js';
+export * from './round.js';
 export * from './rule-error.js';
 export * from './search.js';
 export * from './settle.js';

@@ -1,6 +1,7 @@
 import { addMonths, monthsBetween, periodOf } from './days.js';
 import { lastMonthOf } from './fee-plan.js';
 import { netOf, sumOf } from './money.js';
+import { coverage, isChosenBy } from './settle.js';
 import { leftOf } from './unit-book.js';
 
 /** The months that the notebook opens with: a year back, and half a year on. */
@@ -10,7 +11,7 @@ export const latestMonths = (today) => ({
 });
 
 /** Spare money shows on the coming months that it will cover once they begin. */
-function isPaidAhead(coming, period) {
+export function isPaidAhead(coming, period) {
   const place = monthsBetween(coming.from, period);
   return place >= 0 && place < coming.covered;
 }
@@ -60,6 +61,17 @@ export const instalmentsIn = ({ instalments = [] }, period) =>
     leftOf,
   );
 
+/** The parts of a unit's waiting payments that are for the row's later instalments, by `period`. */
+export function waitingForLater({ instalments = [] }, { waitingPayments = [] }) {
+  const open = instalments.map((one) => ({ ...one }));
+  return waitingPayments.flatMap((payment) => {
+    const chosen = open.filter(isChosenBy(payment));
+    const { covers } = coverage(chosen, payment.amount);
+    covers.forEach(({ amount }, index) => (chosen[index].left -= amount));
+    return covers.map((part) => ({ ...part, householdId: payment.householdId }));
+  });
+}
+
 const UNPAID = ['owed', 'partial', 'notDue'];
 
 /**
@@ -74,7 +86,10 @@ export function notebookCell({ row, unit }, { index, period, isEarlier }) {
   if (!UNPAID.includes(state)) return { state, left };
   if (state === 'notDue' && isPaidAhead(coming, period) && instalmentsIn(row, period) === 0)
     return { state: 'ahead', left: 0 };
-  const rest = Math.max(0, owed - waitingAmount);
-  if (rest < left || rest === 0) return { state: 'waiting', left: rest };
+  const later = waitingForLater(row, unit);
+  const reaching = waitingAmount - sumOf(later.filter((part) => part.period > period));
+  const rest = Math.max(0, owed - reaching);
+  const own = Math.min(rest, left - sumOf(later.filter((part) => part.period === period)));
+  if (own < left || rest === 0) return { state: 'waiting', left: own };
   return { state: rest <= pending ? 'pending' : state, left };
 }

@@ -9,8 +9,12 @@ const numbersIn = (text) => foldText(text ?? '').match(/\d+/g) ?? [];
 
 /** Returns a test for a payment with its unit's `label` and `ownerName`. Every word must be found. */
 export function paymentSearchFor(query, currency) {
-  if (RECEIPT_NUMBER.test(foldText(query).trim()))
-    return ({ receiptNo }) => Boolean(receiptNo?.endsWith(receiptSuffix(query)));
+  const typed = foldText(query).trim();
+  // A zero also leads a label such as "05", and a wallet's number in a note.
+  if (RECEIPT_NUMBER.test(typed))
+    return ({ receiptNo, label, note }) =>
+      receiptNo?.endsWith(receiptSuffix(query)) ||
+      [label, note].some((text) => numbersIn(text).includes(typed));
   const { words, namesUnit } = labelWords(query);
   const tests = words.map((word) => {
     const amount = parseAmount(word, currency).value;

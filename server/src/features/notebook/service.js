@@ -19,6 +19,7 @@ const CHARGE = [
   'ownersPay',
   'unitId',
   'kind',
+  'sourceId',
   'name',
   'period',
   'months',
@@ -104,7 +105,7 @@ export async function showNotebook(ctx, periods) {
       instalments: instalments[unit.id]?.map((charge) => ({
         chargeId: charge.id,
         left: unpaidOf(charge),
-        ...pick(charge, ['period', 'tenantId']),
+        ...pick(charge, ['kind', 'sourceId', 'period', 'tenantId']),
       })),
     })),
   };

@@ -50,10 +50,30 @@ export async function findPayment(ctx, id = ctx.params.paymentId) {
   return found(payment && seenBy(ctx, payment) && payment);
 }
 
+/** The ids of these payments' replacements that went to someone whom the caller does not see. */
+async function unseenReplacements(ctx, payments) {
+  const id = payments.flatMap(({ replacedBy }) => replacedBy ?? []);
+  if (id.length === 0) return [];
+  const replacements = await ctx.store.payments.find({ id }, { fields: SEARCHED });
+  return replacements.filter((one) => !seenBy(ctx, one)).map((one) => one.id);
+}
+
+/** Gives a function that presents any of these payments, with what has become of it since. */
+async function presenterOf(ctx, payments) {
+  const [refunded, unseen] = await Promise.all([
+    ctx.viewer.can('keepBooks') && refundedOf(ctx, payments),
+    unseenReplacements(ctx, payments),
+  ]);
+  return (payment) => ({
+    ...presentPayment(ctx, payment),
+    ...(refunded && { refunded: refunded[payment.id] ?? 0 }),
+    ...(unseen.includes(payment.replacedBy) && { replacedBy: null }),
+  });
+}
+
 export async function showPayment(ctx) {
   const payment = await findPayment(ctx);
-  const refunded = ctx.viewer.can('keepBooks') ? await refundedOf(ctx, payment) : undefined;
-  return { ...presentPayment(ctx, payment), refunded };
+  return (await presenterOf(ctx, [payment]))(payment);
 }
 
 /** Narrows a filter to the payments that can be the caller's business. */
@@ -94,7 +114,7 @@ export async function listPayments(ctx) {
     pageOf((options) => store.payments.find(where, options), NEWEST_FIRST, query),
     store.payments.sums({ status: 'confirmed', ...where }),
   ]);
-  return { ...mapPage(page, (payment) => presentPayment(ctx, payment)), total: counted.amount };
+  return { ...mapPage(page, await presenterOf(ctx, page.items)), total: counted.amount };
 }
 
 export async function listNearbyPayments(ctx) {
