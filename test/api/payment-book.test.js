@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { amountAhead } from '@sullam/ledger';
 import { uploadPhoto } from '../../dev/harness/photo.js';
 import { testServer } from './support.js';
 
@@ -70,6 +71,21 @@ test('a month that is paid ahead leads to its receipt, and the book says what wa
       ({ amount, refunded }) => [amount, refunded],
     );
   assert.deepEqual([await covering('2027-07'), await covering('2027-08')], [[[1200, 200]], []]);
+});
+
+test("a former tenant's credit pays nothing ahead for the unit", async () => {
+  const b = await server.building();
+  const letTo = (name, firstDay) =>
+    b.post(`/units/${b.ids.A}/households`, { role: 'tenant', name, firstDay });
+  await letTo('Omar', '2027-03-01');
+  await b.pay('A', 2000);
+  await letTo('Rana', '2027-05-01');
+  await b.bill('2027-05', 500);
+  const { rows } = await b.get('/notebook?first=2027-05&last=2027-06');
+  assert.deepEqual(
+    [rows[0].states, amountAhead((await b.units())[0], 3)],
+    [['owed', 'none'], 2000],
+  );
 });
 
 test('a voided receipt leads to its replacement only for those who may open that', async () => {

@@ -1,5 +1,6 @@
 import { addMonths, monthsBetween, periodOf } from './days.js';
 import { inProportion, lastMonthOf } from './fee-plan.js';
+import { isTenancy } from './households.js';
 import { sumOf } from './money.js';
 import { hasBegun, isInstalment, leftOf } from './unit-book.js';
 
@@ -35,9 +36,18 @@ function unbilledIn({ bills, debts }, period) {
     .filter(({ amount }) => amount > 0);
 }
 
+/** The spare money of tenants who have left, which is theirs and pays no coming bill. */
+const heldForFormer = ({ households, money }) =>
+  sumOf(
+    households
+      .filter((one) => isTenancy(one) && one.state === 'former' && !one.leftSpare)
+      .flatMap(({ id }) => money.filter(({ householdId }) => householdId === id)),
+    leftOf,
+  );
+
 /**
  * What the unit will be asked for next, instalments aside: the `amounts` of twelve months `from` a
- * first, and how many months its spare money covers.
+ * first, and how many months its spare money covers, less what is `held` for former tenants.
  */
 export function comingBills(book, today) {
   const month = periodOf(today);
@@ -55,7 +65,8 @@ export function comingBills(book, today) {
   const amountAt = (index) =>
     askedIn(addMonths(from, index)) + (index === 0 && from > month ? askedIn(month) : 0);
 
-  let spare = sumOf(book.money, leftOf);
+  const held = heldForFormer(book);
+  let spare = sumOf(book.money, leftOf) - held;
   let covered = 0;
   for (let index = 0; index < MOST_MONTHS && (spare > 0 || covered > 0); index += 1) {
     const amount = amountAt(index);
@@ -71,9 +82,18 @@ export function comingBills(book, today) {
     from,
     amounts: Array.from({ length: MONTHS_SHOWN }, (_, index) => amountAt(index)),
     covered,
+    ...(held > 0 && { held }),
   };
 }
 
+export const spareForComing = ({ spare, coming }) => spare - (coming?.held ?? 0);
+
 /** What settles a unit and pays this many months ahead, beyond its spare money and what is on its way. */
 export const amountAhead = ({ toPay, spare, coming }, months, onItsWay = 0) =>
-  Math.max(0, toPay + sumOf(coming.amounts.slice(0, months), Number) - spare - onItsWay);
+  Math.max(
+    0,
+    toPay +
+      sumOf(coming.amounts.slice(0, months), Number) -
+      spareForComing({ spare, coming }) -
+      onItsWay,
+  );

@@ -1,3 +1,4 @@
+import { spareForComing } from './coming-bills.js';
 import { sumOf } from './money.js';
 import { instalmentsIn, waitingForLater } from './notebook.js';
 import { accountOf, amountInRound, usualPayerOf } from './payers.js';
@@ -17,7 +18,7 @@ export function askInRound({ unit, row }, next, today) {
   );
   const onItsWay = account.onItsWay - (account.open ? 0 : sumOf(forLater));
   const billedNext = (row.left[next.index] ?? 0) - instalmentsIn(row, next.period);
-  const open = amountInRound({ ...account, onItsWay }, billedNext);
+  const open = amountInRound({ ...account, onItsWay, spare: spareForComing(account) }, billedNext);
   return {
     amount: lessPending(open, account),
     owes: open > account.pending,
