@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
@@ -11,6 +11,7 @@ const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 /** The arguments to `spawn` or `execFile` that run Expo on the dev project. */
 export function expoCommand(args, { env, ...options }) {
   // Expo refuses a public folder that is a link, so the dev project gets a copy.
+  rmSync(`${DEV_DIR}public`, { recursive: true, force: true });
   cpSync(`${DEV_DIR}../public`, `${DEV_DIR}public`, { recursive: true });
   return [
     process.execPath,
@@ -23,9 +24,13 @@ export function expoCommand(args, { env, ...options }) {
   ];
 }
 
+export const finishWebApp = (...args) =>
+  execFileSync(process.execPath, [`${DEV_DIR}../scripts/finish-web.mjs`, ...args]);
+
 /** Exports the app with its stand-ins for a browser, as the tests and the benchmark load it. */
 export function buildWebApp() {
   execFileSync(
     ...expoCommand(['export', '--platform', 'web'], { stdio: ['ignore', 'ignore', 'inherit'] }),
   );
+  finishWebApp(WEB_DIR, '--uncompressed');
 }

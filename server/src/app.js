@@ -2,6 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { waitingRoom } from './features/notifications/waiting-room.js';
+import { webFiles } from './features/web/files.js';
 import { ROUTES } from './routes.js';
 import { answerError } from './shared/answer-error.js';
 import { mountRoute } from './shared/mount-route.js';
@@ -29,7 +30,7 @@ export function buildApp(parts, stopping = new AbortController().signal) {
   app.use(cors({ exposedHeaders: ['Date', 'Revision', 'Recent-Keys'], maxAge: 7200 }));
 
   for (const route of ROUTES) mountRoute(app, route, { ...parts, waitFor });
-  if (parts.settings.webDir) app.use(express.static(parts.settings.webDir));
+  if (parts.settings.webDir) app.use(webFiles(parts.settings.webDir));
 
   app.use(() => refuse('not_found'));
   app.use(answerError(parts.logger));
