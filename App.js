@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Routes } from './src/navigation/Routes';
 import { useStartUp } from './src/navigation/start-up';
@@ -7,11 +6,12 @@ import { queryClient } from './src/shared/api/query-client';
 import { BillingContext } from './src/shared/billing';
 import { LocaleProvider } from './src/shared/i18n/LocaleProvider';
 import { LookProvider } from './src/shared/theme/LookProvider';
+import { GestureRoot } from './src/shared/ui/GestureRoot';
 
 export function App({ billing, push }) {
   if (!useStartUp()) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <LocaleProvider>
@@ -23,6 +23,6 @@ export function App({ billing, push }) {
           </LocaleProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

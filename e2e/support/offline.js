@@ -3,8 +3,8 @@ import { expect } from './test.js';
 /** Waits until the app has fetched ahead and kept its own files, then cuts the network. */
 export async function goOffline(phone) {
   await phone.settled();
-  const isKept = async () =>
-    Boolean(await caches.match('/')) &&
+  const isKept = () =>
+    Boolean(navigator.serviceWorker.controller) &&
     ['notebook', 'reports', 'fee-plan', 'expenses', 'units', 'ledgers'].every((name) =>
       Object.keys(localStorage).join().includes(name),
     );

@@ -1,79 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
-import { pathsIn } from '../shared/api/paths';
-import { useOverlaid } from '../shared/api/reads';
-import { useFormat } from '../shared/i18n';
-import { useSession } from '../shared/session';
-import { BuildingContext } from '../shared/session/building-context';
-import { ScreensContext } from '../shared/session/screens-context';
-import { useColors } from '../shared/theme';
-import { PromptHost } from '../shared/ui/PromptHost';
-import { TapShield } from '../shared/ui/TapShield';
-import { ToastHost } from '../shared/ui/ToastHost';
-import { UnderSheets } from '../shared/ui/under-sheets';
-import { OpenDestination } from './OpenDestination';
-import { KeepBuildingCurrent, KeepBuildingsCurrent, KeepUserCurrent } from './keep-current';
+import { SignInScreen } from '../screens/SignInScreen';
+import { useUser } from '../shared/session';
 import { linkingFrom } from './linking';
-import { Listener } from './Listener';
-import { ResumeForm } from './ResumeForm';
-import { presentation, sceneLayout } from './scene';
-import { screensFor } from './screens';
+import { ScreenStack } from './ScreenStack';
+import { SignedIn } from './signed-in-code';
 
-const Stack = createNativeStackNavigator();
-
-function themeOf({ scheme, page, card, primary }) {
-  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  return { ...base, colors: { ...base.colors, background: page, card, primary } };
-}
+const WAY_IN = { screens: { SignIn: SignInScreen }, linking: linkingFrom('SignIn', ['SignIn']) };
 
 export function Routes({ push }) {
-  const { t, direction } = useFormat();
-  const { user, building: saved } = useSession();
-  const building = useOverlaid(saved && pathsIn(saved).building, saved);
-  const colors = useColors();
-  const theme = useMemo(() => themeOf(colors), [colors]);
-  const screens = screensFor({ user, building });
-  const [home] = Object.keys(screens);
-  const linking = useMemo(() => linkingFrom(home), [home]);
-  return (
-    <NavigationContainer
-      theme={theme}
-      direction={direction}
-      linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
-    >
-      <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
-      <BuildingContext value={building}>
-        <ScreensContext value={screens}>
-          <Portal.Host>
-            <UnderSheets>
-              <Stack.Navigator
-                screenLayout={sceneLayout}
-                screenOptions={{ headerShown: false, presentation }}
-              >
-                {/* Another building, or another role in it, starts from its own dashboard. */}
-                <Stack.Group navigationKey={`${building?.id} ${building?.role}`}>
-                  {Object.entries(screens).map(([name, component]) => (
-                    <Stack.Screen key={name} name={name} component={component} />
-                  ))}
-                </Stack.Group>
-              </Stack.Navigator>
-            </UnderSheets>
-            <PromptHost />
-          </Portal.Host>
-        </ScreensContext>
-      </BuildingContext>
-      <ToastHost />
-      <TapShield />
-      {user && <KeepUserCurrent />}
-      {user && <KeepBuildingsCurrent />}
-      {Boolean(user?.displayName) && <OpenDestination building={building} screens={screens} />}
-      {Boolean(user?.displayName) && <Listener push={push} />}
-      {building && <KeepBuildingCurrent key={building.id} building={saved} />}
-      {building && <ResumeForm screens={screens} />}
-    </NavigationContainer>
-  );
+  return useUser() ? <SignedIn push={push} /> : <ScreenStack {...WAY_IN} />;
 }

@@ -17,11 +17,26 @@ const Tab = createBottomTabNavigator();
 const PRELOAD_EVERY_MS = 250;
 
 export const TABS = {
-  Dashboard: { component: DashboardScreen, icon: 'home-variant' },
-  Units: { component: UnitsScreen, icon: 'office-building', needs: 'seeOtherUnits' },
-  Expenses: { component: ExpenseBookScreen, icon: 'wallet', needs: 'seeExpenses' },
-  Reports: { component: ReportsScreen, icon: 'chart-box', needs: 'seeReports' },
-  Preferences: { component: PreferencesScreen, icon: 'cog' },
+  Dashboard: { component: DashboardScreen, icon: 'home-variant', idleIcon: 'home-variant-outline' },
+  Units: {
+    component: UnitsScreen,
+    icon: 'office-building',
+    idleIcon: 'office-building-outline',
+    needs: 'seeOtherUnits',
+  },
+  Expenses: {
+    component: ExpenseBookScreen,
+    icon: 'wallet',
+    idleIcon: 'wallet-outline',
+    needs: 'seeExpenses',
+  },
+  Reports: {
+    component: ReportsScreen,
+    icon: 'chart-box',
+    idleIcon: 'chart-box-outline',
+    needs: 'seeReports',
+  },
+  Preferences: { component: PreferencesScreen, icon: 'cog', idleIcon: 'cog-outline' },
 };
 
 /** Draws the other tabs one by one soon after the first, so that each then opens at once. */
@@ -50,7 +65,7 @@ const TabButton = memo(function TabButton({ name, params, shown, navigation }) {
       style={styles.tab}
     >
       <View style={[styles.halo, shown && styles.shown]}>
-        <Icon name={TABS[name].icon + (shown ? '' : '-outline')} tone={tone} />
+        <Icon name={shown ? TABS[name].icon : TABS[name].idleIcon} tone={tone} />
       </View>
       <Text
         variant="small"

@@ -10,7 +10,7 @@ import { usesArabicDigits } from '../shared/i18n/device';
 import { createFormat } from '../shared/i18n/format';
 import { i18n } from '../shared/i18n/i18next';
 import { fetchNews } from '../shared/push/news';
-import { restoreSaved } from './start-up';
+import { restoreSaved } from './restore-saved';
 import { useSession } from '../shared/session';
 import { usePreferences } from '../shared/session/preferences';
 

@@ -1,4 +1,5 @@
 import { flushOutbox } from '../shared/outbox';
+import { useSession } from '../shared/session';
 
 export async function followBrowser() {
   addEventListener('storage', ({ key, oldValue, newValue }) => {
@@ -7,8 +8,11 @@ export async function followBrowser() {
     if (key === 'sullam.token' && oldValue !== newValue) location.reload();
   });
 
-  // The worker keeps the app's own files, so that a reload works with no connection.
-  await navigator.serviceWorker.register('/offline.js');
-  const loaded = performance.getEntriesByType('resource').map(({ name }) => name);
-  (await navigator.serviceWorker.ready).active.postMessage(loaded);
+  // Safari otherwise clears a monthly visitor's session and queue. Firefox asks its user first.
+  const askToLast = () => navigator.storage?.persist?.().catch(() => {});
+  if (useSession.getState().user) askToLast();
+  useSession.subscribe(({ user }, before) => user && !before.user && askToLast());
+
+  // Where version 1.0.0 kept its files.
+  await caches.delete('sullam-app');
 }

@@ -1,21 +1,16 @@
 import { kebabCase } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { LINKED_SCREENS } from './screens';
-import { TABS } from './Tabs';
 
 // Under /app, so that no screen's address is also one of the API's.
 const addresses = (names) =>
   Object.fromEntries(names.map((name) => [name, `app/${kebabCase(name)}`]));
 
 /** Gives each screen an address in a browser, for reloading and for its back button. */
-export const linkingFrom = (initialRouteName) => ({
+export const linkingFrom = (initialRouteName, names, tabs) => ({
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {
     initialRouteName,
-    screens: {
-      ...addresses([...LINKED_SCREENS, 'SignIn', 'Welcome', 'OwnPreferences']),
-      Tabs: { screens: addresses(Object.keys(TABS)) },
-    },
+    screens: { ...addresses(names), ...(tabs && { Tabs: { screens: addresses(tabs) } }) },
   },
 });

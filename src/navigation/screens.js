@@ -51,7 +51,6 @@ import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
 import { RecurringScreen } from '../screens/RecurringScreen';
 import { ReportEntriesScreen } from '../screens/ReportEntriesScreen';
 import { RuleScreen } from '../screens/RuleScreen';
-import { SignInScreen } from '../screens/SignInScreen';
 import { SubscriptionScreen } from '../screens/SubscriptionScreen';
 import { UnitDirectoryScreen } from '../screens/UnitDirectoryScreen';
 import { UnitGroupScreen } from '../screens/UnitGroupScreen';
@@ -155,7 +154,6 @@ export const LINKED_SCREENS = Object.keys(screensOf(() => true));
 
 /** The screens that exist for this person now. The first is where they start. */
 export function screensFor({ user, building }) {
-  if (!user) return { SignIn: SignInScreen };
   if (!user.displayName) return { Welcome: WelcomeScreen };
   if (!building) return { ...FOR_USERS, OwnPreferences: PreferencesScreen };
   return screensOf(viewerOf(building, building).can);

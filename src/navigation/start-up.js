@@ -1,8 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { readInviteCode } from '@sullam/ledger';
 import { focusManager } from '@tanstack/react-query';
 import { once, throttle } from 'es-toolkit';
-import { loadAsync } from 'expo-font';
 import { Image } from 'expo-image';
 import { addEventListener as addLinkListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { addNetworkStateListener } from 'expo-network';
@@ -10,21 +8,22 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { endLeftSessions } from '../features/account/sign-out/api';
-import { fetchAppUpdate } from '../features/account/update-app/UpdateOffer';
+import { fetchAppUpdate } from '../features/account/update-app/updates';
 import { setOnline, useConnection } from '../shared/api/connection';
-import { forgetAllReads, refreshAll, restoreReads } from '../shared/api/query-client';
+import { forgetAllReads, refreshAll } from '../shared/api/query-client';
 import { flushOutbox, openOutbox } from '../shared/outbox';
 import { sweepPhotos } from '../shared/outbox/sweep-photos';
 import { forgetInterruptedForm } from '../shared/photos/interruption';
 import { tray } from '../shared/push/tray';
-import { restoreSession, useSession } from '../shared/session';
+import { useSession } from '../shared/session';
 import { goWhenReady } from '../shared/session/destination';
-import { usePreferences } from '../shared/session/preferences';
 import { forgetCachedFiles } from '../shared/storage/cached-files';
-import { FONT_FILES } from '../shared/theme/font-files';
+import { loadFonts } from '../shared/theme/load-fonts';
 import { closePrompt } from '../shared/ui/prompt';
 import { clearToasts } from '../shared/ui/toast';
 import { followBrowser } from './browser';
+import { restoreSaved } from './restore-saved';
+import { withSignedInCode } from './signed-in-code';
 
 preventAutoHideAsync();
 
@@ -80,31 +79,24 @@ const forgetFigures = () =>
     ].map(async (forget) => forget()),
   );
 
+function reopenOutbox({ user }) {
+  const open = () => openOutbox(useSession.getState());
+  // The kinds of entry are declared beside their forms.
+  return user ? withSignedInCode(open) : open();
+}
+
 function followSession() {
-  openOutbox(useSession.getState());
   useSession.subscribe((session, before) => {
     const isAnother = session.user?.id !== before.user?.id;
-    if (isAnother || session.token !== before.token) openOutbox(session);
+    if (isAnother || session.token !== before.token) reopenOutbox(session);
     if (isAnother) forgetFigures();
   });
 }
 
-// One part that cannot be read must not keep the app from opening.
-export const restoreSaved = once(() =>
-  Promise.allSettled([
-    usePreferences.persist.rehydrate(),
-    useConnection.persist.rehydrate(),
-    restoreSession(),
-    restoreReads(),
-  ]),
-);
-
 const startUp = once(async () => {
-  await Promise.allSettled([
-    loadAsync({ ...FONT_FILES, ...MaterialCommunityIcons.font }),
-    restoreSaved(),
-  ]);
+  await Promise.allSettled([loadFonts(), restoreSaved()]);
   followSession();
+  await reopenOutbox(useSession.getState());
   followDevice();
   Promise.allSettled([followBrowser(), sweepPhotos(), fetchAppUpdate(), endLeftSessions()]);
 });

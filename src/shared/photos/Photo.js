@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { Fragment, Suspense, lazy, useEffect, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { http } from '../api/client';
 import { useOnline } from '../api/connection';
@@ -10,9 +9,12 @@ import { useFormat } from '../i18n';
 import { useSession } from '../session';
 import { radius, space, themed } from '../theme';
 import { Bar, Icon, IconButton, Tap, Text } from '../ui';
+import { GestureRoot } from '../ui/GestureRoot';
 import { unsentPhotos } from './unsent-photos';
 import { useUploads } from './upload';
-import { Zoom } from './Zoom';
+
+// A browser fetches the gestures' code when it is needed. Without it, the photo still shows.
+const Zoom = lazy(() => import('./Zoom').catch(() => ({ default: Fragment })));
 
 // A picture narrower than this is read by scrolling, at the screen's width.
 const LONG_SHAPE = 1 / 2.5;
@@ -53,18 +55,20 @@ function Viewer({ id, onClose, onError }) {
   const picture = <Picture id={id} fit="contain" onLoad={onLoad} onError={onError} />;
   return (
     <Modal aria-label={t('photos.photo')} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureRoot style={styles.viewer}>
         {aspectRatio < LONG_SHAPE ? (
           <ScrollView tabIndex={0}>
             <View style={{ aspectRatio }}>{picture}</View>
           </ScrollView>
         ) : (
-          <Zoom>{picture}</Zoom>
+          <Suspense fallback={picture}>
+            <Zoom>{picture}</Zoom>
+          </Suspense>
         )}
         <View style={[styles.close, { top: useSafeAreaInsets().top + space.sm }]}>
           <IconButton icon="close" tone="onBanner" label={t('common.close')} onPress={onClose} />
         </View>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

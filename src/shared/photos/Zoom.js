@@ -7,7 +7,7 @@ const MOST = 5;
 const ON_DOUBLE_TAP = 2.5;
 
 /** Pinch or double-tap to zoom, and drag to look around. */
-export function Zoom({ children }) {
+export default function Zoom({ children }) {
   const { width, height } = useWindowDimensions();
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
   const style = useAnimatedStyle(() => {

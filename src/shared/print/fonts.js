@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { fonts } from '../theme';
+import { fonts } from '../theme/tokens';
 import { FONT_FILES } from '../theme/font-files';
 import { base64Of } from './output';
 

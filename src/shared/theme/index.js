@@ -1,9 +1,14 @@
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { light } from './tokens';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { fonts as families, light } from './tokens';
 
-export { COLUMN_WIDTH, TOUCH, fonts, radius, space } from './tokens';
+export { COLUMN_WIDTH, TOUCH, radius, space } from './tokens';
+
+// Until the app's font has arrived, a browser would otherwise draw its serif.
+export const fonts = mapValues(families, (family) =>
+  Platform.select({ web: `${family}, system-ui`, default: family }),
+);
 
 export const ColorsContext = createContext(light);
 

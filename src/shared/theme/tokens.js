@@ -3,6 +3,7 @@ export const space = { none: 0, xxs: 2, xs: 6, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const TOUCH = 44;
 export const COLUMN_WIDTH = 768;
+export const rise = { from: 48, ms: 160 };
 
 export const fonts = {
   regular: 'IBMPlexSansArabic_400Regular',

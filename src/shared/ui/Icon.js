@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../i18n';
 import { inkOf, radius, useColors } from '../theme';
+import { IconSet } from '../theme/icon-set';
 
 // These are named for English, and point the other way in Arabic.
 const POINTING = /-(left|right)$|^(logout|send|undo)/;
@@ -9,8 +9,10 @@ const POINTING = /-(left|right)$|^(logout|send|undo)/;
 export function Icon({ name, size = 22, tone = 'text' }) {
   const color = inkOf(useColors(), tone);
   const mirrored = useFormat().direction === 'rtl' && POINTING.test(name);
+  if (!(name in IconSet.glyphMap))
+    console.error(`The font has no icon "${name}". Write its name whole, and start Metro again.`);
   return (
-    <MaterialCommunityIcons
+    <IconSet
       aria-hidden
       name={name}
       size={size}

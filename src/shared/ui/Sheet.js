@@ -1,9 +1,7 @@
-import { use, useEffect, useLayoutEffect } from 'react';
+import { use, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormatContext, useFormat } from '../i18n';
 import { BuildingContext } from '../session/building-context';
@@ -12,12 +10,12 @@ import { IconButton } from './Button';
 import { useDismissKey } from './dismiss-key';
 import { useFocusInView } from './keep-focus-in-view';
 import { Row } from './layout';
+import { Slide } from './Slide';
 import { raiseShield } from './TapShield';
 import { Heading } from './Text';
 import { toastFailure } from './toast';
 import { useSheetIsCovered } from './under-sheets';
 
-const RISE = 48;
 const DRAG_TO_CLOSE = 80;
 
 function Panel({ title, aside, footer, list, onClose, children }) {
@@ -27,18 +25,13 @@ function Panel({ title, aside, footer, list, onClose, children }) {
   const dialog = useDismissKey(onClose);
   const isCovered = useSheetIsCovered();
   const focusInView = useFocusInView();
-  const offset = useSharedValue(RISE);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
   // A second tap on its button must not fall through to what was beneath it.
   useLayoutEffect(() => raiseShield, []);
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      offset.set(withTiming(0));
-      if (translationY > DRAG_TO_CLOSE) onClose();
-    });
+  const grip = (
+    <View style={styles.grip}>
+      <View style={styles.grabber} />
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -51,7 +44,11 @@ function Panel({ title, aside, footer, list, onClose, children }) {
         onPress={onClose}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      <Animated.View style={[styles.sheet, list && styles.tall, slide]}>
+      <Slide
+        style={[styles.sheet, list && styles.tall]}
+        grip={grip}
+        onDrop={(distance) => distance > DRAG_TO_CLOSE && onClose()}
+      >
         <View
           ref={dialog}
           role="dialog"
@@ -61,11 +58,6 @@ function Panel({ title, aside, footer, list, onClose, children }) {
           aria-label={title}
           style={[styles.dialog, { paddingBottom: bottom }]}
         >
-          <GestureDetector gesture={drag}>
-            <View style={styles.grip}>
-              <View style={styles.grabber} />
-            </View>
-          </GestureDetector>
           <Row style={styles.head}>
             <Heading grow variant="title" lines={3}>
               {title}
@@ -86,7 +78,7 @@ function Panel({ title, aside, footer, list, onClose, children }) {
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </Animated.View>
+      </Slide>
     </KeyboardAvoidingView>
   );
 }
