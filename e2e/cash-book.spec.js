@@ -1,4 +1,5 @@
 import { nileTower } from '../dev/demo/nile.js';
+import { goOffline } from './support/offline.js';
 import { printed } from './support/pdf.js';
 import { expect, test } from './support/test.js';
 import { wordsIn } from './support/tour.js';
@@ -29,12 +30,39 @@ test('a plumber paid from her own pocket is repaid in two taps, and the box is c
   await phone.tap('Repay');
   await phone.tap('Repay');
   await phone.seesNo('Is owed 850');
+  await phone.seesNo('Move money');
   await phone.tap('Count it');
   await phone.type('You counted', '9130');
   await phone.sees('EGP 20 short');
   await phone.tap('Save count');
   await phone.reads('Cash shortage', 'Balance 9,130');
   expect(await b.cash()).toEqual([913_000, 0]);
+
+  await phone.tap('Back');
+  await phone.tap('New expense');
+  await phone.seesNo('was counted later');
+  await phone.pickDay('Date', '8 May 2027');
+  await phone.sees('Cash box was counted later, on 10 May');
+});
+
+test('bulbs that a unit bought are not asked of it again while they wait to sync', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.bill('2027-05', 50_000);
+  const phone = await open(b);
+  await goOffline(phone);
+  await phone.tap('New expense');
+  await phone.type('Amount', '120');
+  await phone.choose('Electricity');
+  await phone.tap('Not paid from the cash box?');
+  await phone.choose('A unit');
+  await phone.pick('Which unit paid?', 'Unit A');
+  await phone.tap('Save expense');
+  await phone.tap('Record payment');
+  await phone.choose('Unit A');
+  await expect(phone.field('Amount')).toHaveValue('380');
 });
 
 test('a wallet opens with part of the fund, takes the transfers, and moves money for a fee', async ({
@@ -85,6 +113,26 @@ test('the collector takes cash with no signal, and the treasurer takes it in', a
   await hala.tap('Take in');
   await hala.sees('Settled');
   expect(await b.cash()).toEqual([827_700, 0]);
+});
+
+test('the collector asks a tenant only for his own, and can take money for a repair', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.admit('resident', ['A'], { name: 'Tarek', movedInOn: '2027-05-01' });
+  await b.bill('2027-04', 50_000, { through: '2027-05' });
+  const lift = { name: 'Lift', total: 1_200_000, splitMode: 'equal', dueDate: b.today() };
+  const { id } = await b.post('/collections', { ...lift, ownersPay: true });
+  const sayed = await open(await b.admit('collector', [], { name: 'Sayed' }));
+  await sayed.reads('A', 'Tarek', 'former tenant 500', '3,500 is owed by the owner');
+  await sayed.setOffline(true);
+  await sayed.tap('B');
+  await sayed.choose('Lift');
+  await expect(sayed.field('Amount')).toHaveValue('3000');
+  await sayed.tap('Save payment');
+  await sayed.setOffline(false);
+  await expect.poll(async () => (await b.get(`/collections/${id}`)).collected).toBe(300_000);
 });
 
 test('wages are one tap, net of an advance', async ({ open, server }) => {

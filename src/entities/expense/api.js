@@ -3,6 +3,7 @@ import { pathsIn } from '../../shared/api/paths';
 import { entryKind } from '../../shared/outbox';
 import { addRows, inRows, setFields } from '../../shared/outbox/changes';
 import { cashOnItsWay } from '../cash/changes';
+import { moneyOnItsWay } from '../payment/changes';
 
 const LATEST = { list: 'latestExpenses' };
 const PHOTO_FIELDS = ['receiptFileId', 'moreFileIds'];
@@ -11,6 +12,13 @@ const tickOff = (expense) => (bills, read) =>
   read.params.period === expense.usualPeriod
     ? inRows({ [expense.usualBillId]: setFields({ expense }) })(bills)
     : bills;
+
+/** A unit that paid it must not be asked for that money again. Only the server finds a person's account. */
+function paidOnItsWay(expense, at) {
+  const { id, amount, paidByUnitId: unitId, owedTo } = expense;
+  if (unitId) return moneyOnItsWay([{ id, unitId, amount }], at);
+  return !owedTo && cashOnItsWay([{ ...expense, type: 'expense' }], at);
+}
 
 const saveExpense = entryKind('expense', {
   title: 'outbox.kind.expense',
@@ -21,7 +29,7 @@ const saveExpense = entryKind('expense', {
       [at.collections(body.collectionId)]: addRows([body], { list: 'expenses' }),
     }),
     ...(body.usualBillId && { [at.usualBills()]: tickOff(body) }),
-    ...(!body.paidByUnitId && !body.owedTo && cashOnItsWay([{ ...body, type: 'expense' }], at)),
+    ...paidOnItsWay(body, at),
   }),
   editIn: () => ['RecordExpense'],
   optionalPhoto: () => PHOTO_FIELDS,

@@ -94,7 +94,7 @@ export function CashBook({ accounts, account, period, onPeriod }) {
                 onPress={() => show(CountSheet, { account })}
               />
             )}
-            {accounts.length > 1 && (
+            {accounts.filter((one) => !one.archived || one === account).length > 1 && (
               <Button
                 writes
                 title={(account && settlingTitle(f, account)) || t('cash.move')}

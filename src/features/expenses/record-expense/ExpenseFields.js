@@ -1,6 +1,7 @@
 import { LIMITS } from '@sullam/ledger';
 import { compact } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
+import { CountedSince } from '../../../entities/cash/CountedSince';
 import { CategoryField } from '../../../entities/expense/CategoryField';
 import { useRepairs } from '../../../entities/expense/hooks';
 import { CashDayField } from '../../../entities/unit/day-fields';
@@ -82,6 +83,7 @@ export function ExpenseFields({ form, units, isNew }) {
         <Bound form={form} name="vendor" as={TextField} label={t('activity.field.vendor')} />
       </Columns>
       <PayerFields form={form} units={units} isNew={isNew} />
+      {isNew && <CountedSince form={form} />}
       <Bound form={form} name="note" as={TextField} label={t('common.note')} />
       <Photos form={form} />
     </Card>

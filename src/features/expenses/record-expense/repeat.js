@@ -12,8 +12,14 @@ export const splitOf = ({ splitMode, shares, ownersPay }) => ({
 });
 
 /** An expense as the start of another like it. Those who were left out still are, and new units share it. */
-export function repeatOf(expense, units) {
-  const typed = pick(expense, ['amount', 'category', 'vendor', 'note', 'collectionId']);
+export function repeatOf(expense, units, repairs) {
+  const isFinished = repairs.some(
+    ({ id, finishedOn }) => id === expense.collectionId && finishedOn,
+  );
+  const typed = {
+    ...pick(expense, ['amount', 'category', 'vendor', 'note']),
+    collectionId: isFinished ? null : expense.collectionId,
+  };
   if (!expense.shares?.length) return typed;
   const all = units.map(({ id }) => id);
   const shared = idsOf(expense.shares);

@@ -1,6 +1,7 @@
 import { incomeChangeSchema, incomeSchema } from '@sullam/ledger';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { CashAccountField } from '../../../entities/cash/CashAccountField';
+import { CountedSince } from '../../../entities/cash/CountedSince';
 import { useUsualAccounts } from '../../../entities/cash/hooks';
 import { EditFooter } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
@@ -62,6 +63,7 @@ export function IncomeForm({ start }) {
       <Page still>
         <Notice>{t('expenses.noneHint.income')}</Notice>
         <IncomeFields form={form} />
+        <CountedSince form={form} use="income" />
       </Page>
       <Footer dirty={form.dirty}>
         <Button writes title={t('common.save')} onPress={save} />

@@ -2,6 +2,7 @@ import { PAYMENT_METHODS, coverage } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
 import { useViewer } from '../../../entities/building/hooks';
 import { CashAccountField } from '../../../entities/cash/CashAccountField';
+import { CountedSince } from '../../../entities/cash/CountedSince';
 import { coverageWords } from '../../../entities/charge/wording';
 import { CashDayField } from '../../../entities/unit/day-fields';
 import { PayerField } from '../../../entities/unit/PayerField';
@@ -36,6 +37,7 @@ export function HowAndWhen({ form }) {
         {date}
       </Row>
       <Bound form={form} name="cashAccountId" as={CashAccountField} use={method} />
+      <CountedSince form={form} use={method} />
     </>
   );
 }
