@@ -56,6 +56,26 @@ test('a surplus is credited back by the same split, once, and reopening takes it
   assert.deepEqual(await b.balances(), { A: 0, B: -600, C: -500, D: -600 });
 });
 
+test('what a finished repair cost stays as it was settled, until it is reopened', async () => {
+  const { b, path, collectionId } = await liftRepair();
+  const [own, other] = [(await b.get(path)).expenses[0], await b.spend(40)].map(
+    ({ id }) => `/expenses/${id}`,
+  );
+  await b.post(`${path}/finish`, { surplus: 'credit' });
+  const writes = [
+    ['POST', '/expenses', { amount: 900, category: 'repairs', date: b.today(), collectionId }],
+    ['PATCH', other, { collectionId, seen: {} }],
+    ['PATCH', own, { amount: 1600, seen: {} }],
+    ['PATCH', own, { collectionId: null, seen: {} }],
+    ['POST', `${own}/void`, { reason: 'Twice' }],
+  ];
+  for (const write of writes) assert.equal(await b.refusal(...write), '409 collection_finished');
+  await b.patch(own, { vendor: 'Delta Lifts', seen: {} });
+  await b.post(`${path}/reopen`, { reason: 'One more bill' });
+  for (const write of writes) await b.call(...write);
+  assert.equal((await b.get(path)).spent, 940);
+});
+
 test('a member sees the totals and their own share, as the switches allow', async () => {
   const { b, path } = await liftRepair();
   const [owner, landlord] = [await b.admit('owner', ['B']), await b.admit('owner', ['C', 'D'])];

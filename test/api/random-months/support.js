@@ -13,16 +13,17 @@ export async function attempt(client, allowed, path, body, method = 'POST') {
   return allowed && answer.body;
 }
 
+/** Whether a repair is finished, so that its cost cannot change. */
+export const isSettled = (repair) => Boolean(repair?.credits) && !repair.voided;
+
 /** The operation that voids one row of a kind, and with it its `pair` and the charges that came from either. */
 export const voiding =
   (kind) =>
   async ({ b, model, any }) => {
     const row = any(model[kind]);
-    if (
-      !row ||
-      !(await attempt(b, !row.voided && !row.pending, `/${kind}/${row.id}/void`, because))
-    )
-      return;
+    if (!row) return;
+    const allowed = !row.voided && !row.pending && !isSettled(row.repair);
+    if (!(await attempt(b, allowed, `/${kind}/${row.id}/void`, because))) return;
     const rows = [row, row.pair ?? row];
     const charges = model.charges.filter(({ source }) => rows.some(({ id }) => id === source));
     for (const one of [...rows, ...charges]) one.voided = true;

@@ -1,4 +1,4 @@
-import { compact, difference } from 'es-toolkit';
+import { compact, difference, isEqual } from 'es-toolkit';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { checkCashDay } from '../buildings/opening.js';
@@ -30,6 +30,18 @@ export async function payerFields(ctx, { cashAccountId, paidByUnitId, owedTo }) 
       advanceAmount: null,
     };
   return { paidByUnitId: null, cashAccountId: cashAccountId ?? (await personNamed(ctx, owedTo)) };
+}
+
+const costOf = ({ collectionId, amount, voidReason } = {}) =>
+  collectionId && !voidReason ? { collectionId, amount } : null;
+
+/** A finished repair's surplus was settled by what it cost, which must then stay as it is. */
+export async function checkRepairsOpen({ store }, { before, after }) {
+  const costs = [costOf(before), costOf(after)];
+  if (isEqual(...costs)) return;
+  const id = compact(costs).map(({ collectionId }) => collectionId);
+  if (await store.collections.count({ id, finishedOn: { isSet: true }, voidReason: null }))
+    refuse('collection_finished');
 }
 
 /** A usual bill is paid once a month, however many treasurers tick it. */

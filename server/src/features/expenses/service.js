@@ -6,7 +6,7 @@ import { editOf, given } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow, findRowToVoid } from '../../shared/rows.js';
 import { voidCharges } from '../corrections/charges.js';
-import { checkFields, checkUnpaid, payerFields } from './checks.js';
+import { checkFields, checkRepairsOpen, checkUnpaid, payerFields } from './checks.js';
 import { matchPayment } from './paid-by-unit.js';
 import { presentExpense } from './reading.js';
 import { chargesOf, followExpense, replanOf, splitExpense } from './shares.js';
@@ -34,6 +34,7 @@ export async function spend(
   const usual = usualBillId && { usualBillId, usualPeriod: usualPeriod ?? periodOf(request.date) };
   const fields = { ...(await fieldsIn(ctx, request)), ...usual, id };
   await checkFields(ctx, fields);
+  await checkRepairsOpen(ctx, { after: fields });
   if (usual) await checkUnpaid(ctx, usual);
   const split = request.splitMode ? await splitExpense(ctx, { ...request, id }) : null;
   if (fields.paidByUnitId) await matchPayment(ctx, fields, householdId);
@@ -54,6 +55,7 @@ async function saveChanges(ctx, expense, changes, newSplit) {
   const { previewed, ...after } = changes.after;
   const edited = { ...expense, ...after };
   await checkFields(ctx, after, expense);
+  await checkRepairsOpen(ctx, { before: expense, after: edited });
   const split = await followExpense(ctx, expense, edited, newSplit);
   if (expense.paidByUnitId || edited.paidByUnitId) await matchPayment(ctx, edited);
   const saved = await changeEntry(ctx, 'expenses', expense, {
@@ -88,6 +90,7 @@ export async function changeExpense(ctx) {
 
 /** Voids an expense, with its shares and the payment of a unit that paid it. */
 export async function unspend(ctx, live, reason) {
+  await checkRepairsOpen(ctx, { before: live });
   const expense = await changeEntry(ctx, 'expenses', live, { voidReason: reason });
   if (expense.split)
     await voidCharges(ctx, await chargesOf(ctx, expense), SHARE_REASONS.expenseVoided);

@@ -1,18 +1,21 @@
 import { addDays } from '@sullam/ledger';
 import { monthOf, waivedBy } from '../model.js';
-import { anyAccount, attempt, voiding } from '../support.js';
+import { anyAccount, attempt, isSettled, voiding } from '../support.js';
 
 export async function spend({ b, model, below, any, amount, pastDay }) {
   const [account, repair] = [anyAccount({ model, any }), any(model.collections)];
   const day = addDays(model.today, below(40));
   const [isSplit, ownersPay] = [below(2) === 0, below(3) === 0];
   const total = amount * model.units.length;
-  const { id } = await b.spend(total, {
+  const { id } = await attempt(b, !isSettled(repair), '/expenses', {
+    amount: total,
+    category: 'repairs',
     date: pastDay,
     cashAccountId: account?.id,
     collectionId: repair?.id,
     ...(isSplit && { splitMode: 'equal', dueDate: day, ownersPay }),
   });
+  if (!id) return;
   model.expenses.push({ id, day: pastDay, amount: total, category: 'repairs', account, repair });
   for (const unit of isSplit ? model.units : [])
     model.charges.push({
@@ -35,16 +38,10 @@ export async function changeExpense({ b, model, any, amount, pastDay: day }) {
   const shares = model.live('charges').filter(({ source }) => source === expense.id);
   const changes = { amount: amount * model.units.length, category: any(['water', 'repairs']) };
   const body = { ...changes, date: day, version: (await b.get(path)).version };
-  if (
-    !(await attempt(
-      b,
-      shares.every((share) => waivedBy(share) <= amount),
-      path,
-      body,
-      'PATCH',
-    ))
-  )
-    return;
+  const allowed =
+    shares.every((share) => waivedBy(share) <= amount) &&
+    (!isSettled(expense.repair) || changes.amount === expense.amount);
+  if (!(await attempt(b, allowed, path, body, 'PATCH'))) return;
   Object.assign(expense, changes, { day });
   for (const share of shares)
     Object.assign(share, {

@@ -32,7 +32,8 @@ export async function endTenancy(step) {
 }
 
 export async function leaveSpare({ b, model, any }) {
-  const tenancy = any(model.tenancies);
+  const ended = model.tenancies.filter(({ last }) => last < model.today);
+  const tenancy = any(ended.length > 0 ? ended : model.tenancies);
   const path = `/households/${tenancy?.id}`;
   if (tenancy && (await attempt(b, tenancy.last < model.today, path, { leftSpare: true }, 'PATCH')))
     tenancy.leftSpare = true;
