@@ -7,7 +7,17 @@ import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useOutbox } from '../../../shared/outbox';
 import { space } from '../../../shared/theme';
-import { Bar, Button, Caption, Footer, Heading, Notice, Row, Stack, useLedgerForm } from '../../../shared/ui';
+import {
+  Bar,
+  Button,
+  Caption,
+  Footer,
+  Heading,
+  Notice,
+  Row,
+  Stack,
+  useLedgerForm,
+} from '../../../shared/ui';
 import { offerHandover } from './api';
 import { STEPS } from './steps';
 
@@ -16,7 +26,12 @@ export function HandoverSteps({ accounts }) {
   const { t } = useFormat();
   const navigation = useNavigation();
   const building = useBuilding();
-  const [index, setIndex] = useState(0);
+  const balances = accounts.map(({ balance }) => balance).join();
+  const [reached, setReached] = useState({ index: 0 });
+  const setIndex = (index) => setReached({ index, balances });
+  // An entry that arrives after the count would be recorded, unseen, as a shortage or a surplus.
+  const hasMoved = reached.index > 0 && reached.balances !== balances;
+  const index = hasMoved ? 0 : reached.index;
   const { field, Step } = STEPS[index];
   const hasUnsent = useOutbox(({ entries }) =>
     entries.some((entry) => entry.building.id === building.id && !entry.sentAt),
@@ -32,7 +47,10 @@ export function HandoverSteps({ accounts }) {
   const isLast = index === STEPS.length - 1;
   const goOn = async () => (await form.trigger(field)) && setIndex(index + 1);
   const offer = form.submit(async (handover) => {
-    const counts = handover.counts.map((count, i) => ({ ...count, seen: { balance: accounts[i].balance } }));
+    const counts = handover.counts.map((count, i) => ({
+      ...count,
+      seen: { balance: accounts[i].balance },
+    }));
     await offerHandover(building, { ...handover, counts });
     navigation.popTo('Handover');
   });
@@ -47,15 +65,26 @@ export function HandoverSteps({ accounts }) {
       </Stack>
       <Step form={form} accounts={accounts} />
       <Footer dirty={form.dirty} stepBack={index > 0 && (() => setIndex(index - 1))}>
+        {hasMoved && <Notice tone="orange">{t('handover.countAgain')}</Notice>}
         {hasUnsent && (
-          <Notice tone="orange" action={{ title: t('common.open'), onPress: () => navigation.navigate('Outbox') }}>
+          <Notice
+            tone="orange"
+            action={{ title: t('common.open'), onPress: () => navigation.navigate('Outbox') }}
+          >
             {t('handover.syncFirst')}
           </Notice>
         )}
-        <Button writes disabled={hasUnsent} title={t(isLast ? 'handover.offer' : 'common.continue')} onPress={isLast ? offer : goOn} />
+        <Button
+          writes
+          disabled={hasUnsent}
+          title={t(isLast ? 'handover.offer' : 'common.continue')}
+          onPress={isLast ? offer : goOn}
+        />
       </Footer>
     </>
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingHorizontal: space.lg, paddingTop: space.md } });
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBuilding, useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
-import { Blank, Button, Columns, Footer, Line, Notice, Page, RowsCard, confirm } from '../../../shared/ui';
+import {
+  Blank,
+  Button,
+  Columns,
+  Footer,
+  Line,
+  Notice,
+  Page,
+  RowsCard,
+  confirm,
+} from '../../../shared/ui';
 import { answerHandover } from './api';
 import { HandoverRecord } from './HandoverRecord';
 import { statusWords } from './wording';
@@ -14,13 +24,20 @@ function Answer({ record, answer }) {
   const danger = answer !== 'accept';
   const message = t(`handover.effect.${answer}`, { amount: money(record.fundBalance) });
   const send = async () =>
-    (await confirm({ title, message, action: title, danger })) && answerHandover(building, record, answer);
+    (await confirm({ title, message, action: title, danger })) &&
+    answerHandover(building, record, answer);
   return <Button look={danger ? 'danger' : 'solid'} title={title} onPress={send} />;
 }
 
 function Start() {
   const { navigate } = useNavigation();
-  return <Button writes title={useFormat().t('handover.start')} onPress={() => navigate('NewHandover')} />;
+  return (
+    <Button
+      writes
+      title={useFormat().t('handover.start')}
+      onPress={() => navigate('NewHandover')}
+    />
+  );
 }
 
 function NextStep({ waiting }) {
@@ -30,7 +47,11 @@ function NextStep({ waiting }) {
   return (
     <Footer>
       <Columns least={120} gap="sm">
-        {waiting ? answers.map((answer) => <Answer key={answer} record={waiting} answer={answer} />) : <Start />}
+        {waiting ? (
+          answers.map((answer) => <Answer key={answer} record={waiting} answer={answer} />)
+        ) : (
+          <Start />
+        )}
       </Columns>
     </Footer>
   );
@@ -48,7 +69,11 @@ export function Handovers({ records }) {
   if (!record)
     return (
       <Page>
-        <Blank icon="account-switch-outline" title={t('handover.none')} message={t('handover.noneHint')}>
+        <Blank
+          icon="account-switch-outline"
+          title={t('handover.none')}
+          message={t('handover.noneHint')}
+        >
           {can('manageMembers') && <Start />}
         </Blank>
       </Page>
@@ -57,7 +82,11 @@ export function Handovers({ records }) {
   return (
     <>
       <Page key={record.id}>
-        {hasMoved && <Notice tone="orange">{t('handover.movedSince', { amount: f.money(fundBalance) })}</Notice>}
+        {hasMoved && (
+          <Notice tone="orange">
+            {t('handover.movedSince', { amount: f.money(fundBalance) })}
+          </Notice>
+        )}
         <HandoverRecord record={record} />
         {records.length > 1 && (
           <RowsCard title={t('handover.others')}>

@@ -13,7 +13,9 @@ function accountRow(f, account, index) {
   return [
     isOwed ? '−' : index > 0 ? '+' : '',
     accountTitle(f, account),
-    isPerson(account) ? f.t(isOwed ? 'cash.owedNow' : 'cash.heldNow') : differenceWords(f, difference),
+    isPerson(account)
+      ? f.t(isOwed ? 'cash.owedNow' : 'cash.heldNow')
+      : differenceWords(f, difference),
     f.amount(balance),
   ];
 }
@@ -45,7 +47,11 @@ export const handoverDocument =
           { title: f.t('units.column.ownerName'), width: 52 },
           amountColumn(f, 24),
         ],
-        rows: record.units.map(({ label, ownerName, balance }) => [f.unit(label), f.text(ownerName), f.balance(balance)]),
+        rows: record.units.map(({ label, ownerName, balance }) => [
+          f.unit(label),
+          f.text(ownerName),
+          f.balance(balance),
+        ]),
       }),
       repairsTable(f, f.t('handover.repairs'), record.repairs),
       paragraph(f.t('handover.declaration')),

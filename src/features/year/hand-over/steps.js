@@ -59,7 +59,9 @@ function SuccessorList({ value, onChange, error }) {
         icon="account-outline"
         title={text(member.displayName)}
         caption={roleWords(member)}
-        end={<Icon name={member.id === value ? 'radiobox-marked' : 'radiobox-blank'} tone="primary" />}
+        end={
+          <Icon name={member.id === value ? 'radiobox-marked' : 'radiobox-blank'} tone="primary" />
+        }
         onPress={() => onChange(member.id)}
       />
     </CardSlice>
@@ -68,10 +70,23 @@ function SuccessorList({ value, onChange, error }) {
     <Loaded query={useMembers()}>
       {(members) => (
         <List
-          header={error ? <Notice tone="red">{t('handover.chooseOne')}</Notice> : <Caption>{t('handover.successorHint')}</Caption>}
+          header={
+            error ? (
+              <Notice tone="red">{t('handover.chooseOne')}</Notice>
+            ) : (
+              <Caption>{t('handover.successorHint')}</Caption>
+            )
+          }
           items={members.filter(({ id }) => id !== membershipId)}
           renderItem={line}
-          footer={<Button look="tinted" icon="account-plus-outline" title={t('invites.inviteSomeone')} onPress={() => navigate('Invite')} />}
+          footer={
+            <Button
+              look="tinted"
+              icon="account-plus-outline"
+              title={t('invites.inviteSomeone')}
+              onPress={() => navigate('Invite')}
+            />
+          }
         />
       )}
     </Loaded>
@@ -86,7 +101,13 @@ function AfterwardsStep({ form }) {
     <WithUnits>
       {(units) => (
         <RoleAndUnits form={form} units={units}>
-          <Bound form={form} name="note" as={TextField} label={t('handover.note')} hint={t('handover.noteHint')} />
+          <Bound
+            form={form}
+            name="note"
+            as={TextField}
+            label={t('handover.note')}
+            hint={t('handover.noteHint')}
+          />
         </RoleAndUnits>
       )}
     </WithUnits>
