@@ -25,11 +25,16 @@ export function AccountsCard({ report }) {
     opens: viewer.can('readBooks') && ['CashBook', { period: month }],
   });
   const flows = termsOf(f, report)
-    .flatMap(({ sign, parts, ...whole }) => (parts.length ? parts : [whole]).map((one) => ({ ...one, sign })))
+    .flatMap(({ sign, parts, ...whole }) =>
+      (parts.length ? parts : [whole]).map((one) => ({ ...one, sign })),
+    )
     .filter(({ amount }) => amount > 0)
     .map(({ term, source, ...line }) => ({
       ...line,
-      opens: mayList(viewer, term) && ['ReportEntries', { period, term, ...(source && { source }) }],
+      opens: mayList(viewer, term) && [
+        'ReportEntries',
+        { period, term, ...(source && { source }) },
+      ],
     }));
   const lines = [
     balance('openingBalance', '', [byMonth[0].period, periodOf(beganOn)].sort()[1]),
@@ -45,7 +50,9 @@ export function AccountsCard({ report }) {
           dense
           lead={<IconDisc {...LOOKS[sign]} size={28} />}
           title={title}
-          end={<Money bare value={amount} column={column} tone={sign === '=' ? 'primary' : 'text'} />}
+          end={
+            <Money bare value={amount} column={column} tone={sign === '=' ? 'primary' : 'text'} />
+          }
           onPress={opens ? () => navigate(...opens) : undefined}
         />
       ))}

@@ -10,7 +10,9 @@ import { Blank, Caption, Card, CardSlice, List, Loaded, Money } from '../../../s
 import { termsOf } from './terms';
 
 export const figureTitle = (f, building, { term, category, source }) =>
-  category ? categoryOf(f, building, category).title : f.text(source) || f.t(`reports.term.${term}`);
+  category
+    ? categoryOf(f, building, category).title
+    : f.text(source) || f.t(`reports.term.${term}`);
 
 function figureIn(f, report, { term, category, source }) {
   const figure = category
@@ -31,7 +33,11 @@ function EntryLine({ term, entry }) {
     otherIncome: ['cash-plus', 'teal', can('keepBooks') && ['EditIncome', { incomeId: id }]],
     refunds: ['cash-refund', 'orange', ['Unit', { unitId }]],
   };
-  const [icon, tone, opens] = looks[term] ?? ['cash-multiple', 'green', ['Receipt', { paymentId: id }]];
+  const [icon, tone, opens] = looks[term] ?? [
+    'cash-multiple',
+    'green',
+    ['Receipt', { paymentId: id }],
+  ];
   return (
     <BookLine
       row={entry}

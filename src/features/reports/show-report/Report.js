@@ -8,7 +8,19 @@ import { periodName } from '../../../entities/report/wording';
 import { UnitLine } from '../../../entities/unit/parts';
 import { useFormat } from '../../../shared/i18n';
 import { space } from '../../../shared/theme';
-import { Button, Caption, CardSlice, Fact, Heading, Line, List, Loaded, Money, RowsCard, useColumn } from '../../../shared/ui';
+import {
+  Button,
+  Caption,
+  CardSlice,
+  Fact,
+  Heading,
+  Line,
+  List,
+  Loaded,
+  Money,
+  RowsCard,
+  useColumn,
+} from '../../../shared/ui';
 import { AccountsCard } from './AccountsCard';
 import { FundCard } from './FundCard';
 import { SpendingCards } from './SpendingCards';
@@ -34,8 +46,15 @@ function NextStep({ report: { before }, onPeriod }) {
   const { navigate } = useNavigation();
   const { can } = useViewer();
   const step = before
-    ? { title: f.t('reports.see', { period: periodName(f, before.period) }), onPress: () => onPeriod(before.period) }
-    : can('keepBooks') && { writes: true, title: f.t('payments.record'), onPress: () => navigate('RecordPayment') };
+    ? {
+        title: f.t('reports.see', { period: periodName(f, before.period) }),
+        onPress: () => onPeriod(before.period),
+      }
+    : can('keepBooks') && {
+        writes: true,
+        title: f.t('payments.record'),
+        onPress: () => navigate('RecordPayment'),
+      };
   return step && <Button look="tinted" {...step} />;
 }
 
@@ -92,7 +111,11 @@ export function Report({ period, onPeriod, children }) {
     const open = opens(unitId) ? () => navigate('Unit', { unitId }) : undefined;
     return (
       <CardSlice first={first} last={last}>
-        {title ? <Line title={title} end={end} /> : <UnitLine unit={unit} end={end} onPress={open} />}
+        {title ? (
+          <Line title={title} end={end} />
+        ) : (
+          <UnitLine unit={unit} end={end} onPress={open} />
+        )}
       </CardSlice>
     );
   }

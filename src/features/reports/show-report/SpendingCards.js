@@ -86,7 +86,9 @@ export function SpendingCards({ report, onPeriod }) {
       {budget && (
         <Card title={f.t('budget.against')} gap="xs" onPress={() => onPeriod(budget.year)}>
           <Bar {...barOf(budget)} />
-          <Caption>{f.t('budget.yearUpTo', { day: f.day(asOf), total: totalWords(f, budget) })}</Caption>
+          <Caption>
+            {f.t('budget.yearUpTo', { day: f.day(asOf), total: totalWords(f, budget) })}
+          </Caption>
         </Card>
       )}
     </>

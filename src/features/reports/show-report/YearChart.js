@@ -22,10 +22,17 @@ export function YearChart({ report: { byMonth, beganOn = '', asOf }, chosen }) {
   const barsOf = (month) =>
     SERIES.map(({ name, tone, of }) => {
       const height = of(month) && Math.max(2, (TALLEST * of(month)) / largest);
-      return <View key={name} style={[styles.bar, { height, backgroundColor: tones[tone].solid }]} />;
+      return (
+        <View key={name} style={[styles.bar, { height, backgroundColor: tones[tone].solid }]} />
+      );
     });
   return (
-    <Row accessible role="img" aria-label={byMonth.filter(isInBooks).map(inWords).join('. ')} gap="none">
+    <Row
+      accessible
+      role="img"
+      aria-label={byMonth.filter(isInBooks).map(inWords).join('. ')}
+      gap="none"
+    >
       {byMonth.map((month) => (
         <View key={month.period} style={[styles.month, month.period === chosen && styles.chosen]}>
           <View style={[styles.bars, isInBooks(month) && styles.inBooks]}>{barsOf(month)}</View>

@@ -56,7 +56,13 @@ function monthBlocks(f, report) {
     }),
     table({
       title: f.t('reports.eachMonth'),
-      columns: [{ title: f.t('common.month'), width: 16 }, ...amountColumns(terms.map(({ title }) => title), 84)],
+      columns: [
+        { title: f.t('common.month'), width: 16 },
+        ...amountColumns(
+          terms.map(({ title }) => title),
+          84,
+        ),
+      ],
       rows: months.map((month) => row(f.monthName(month.period), month)),
       totals: [row(f.t('common.total'), report)],
     }),
@@ -73,12 +79,14 @@ const paymentTable = (f, payments, total) =>
       { title: f.t('units.unit'), width: 44 },
       amountColumn(f, 20),
     ],
-    rows: [...payments].reverse().map(({ date, receiptNo, label, name, amount }) => [
-      f.date(date, 'd MMMM'),
-      f.code(receiptNo),
-      f.facts(f.unit(label), f.text(name)),
-      f.amount(amount),
-    ]),
+    rows: [...payments]
+      .reverse()
+      .map(({ date, receiptNo, label, name, amount }) => [
+        f.date(date, 'd MMMM'),
+        f.code(receiptNo),
+        f.facts(f.unit(label), f.text(name)),
+        f.amount(amount),
+      ]),
     totals: [[f.t('common.total'), '', '', f.amount(total)]],
   });
 
@@ -91,7 +99,11 @@ const arrearsTable = (f, { arrears, totalArrears }) =>
       { title: f.t('units.column.ownerName'), width: 52 },
       amountColumn(f, 24),
     ],
-    rows: arrears.map(({ label, ownerName, amount }) => [f.unit(label), f.text(ownerName), f.amount(amount)]),
+    rows: arrears.map(({ label, ownerName, amount }) => [
+      f.unit(label),
+      f.text(ownerName),
+      f.amount(amount),
+    ]),
     totals: [[f.t('common.total'), '', f.amount(totalArrears)]],
   });
 
@@ -100,11 +112,14 @@ export const reportDocument =
   (period, copy) =>
   async ({ f, building, paths, load }) => {
     const listsEntries = !isYear(period) && viewerOf(building, building).can('seeExpenses');
-    const all = async (...read) => (await load(pagesOf(...read))).pages.flatMap(({ items }) => items);
+    const all = async (...read) =>
+      (await load(pagesOf(...read))).pages.flatMap(({ items }) => items);
     const [report, expenses, payments] = await Promise.all([
       load(readOf(paths.reports(period))),
       listsEntries && all(paths.expenses(), bookParams(period)),
-      listsEntries && copy.namesPeople && all(paths.reports(period, 'entries'), { term: 'income', limit: 200 }),
+      listsEntries &&
+        copy.namesPeople &&
+        all(paths.reports(period, 'entries'), { term: 'income', limit: 200 }),
     ]);
     return {
       title: f.t(isYear(period) ? 'reports.yearly' : 'reports.monthly'),

@@ -28,7 +28,11 @@ function accountsTable(f, building, report, before) {
   ].filter(Boolean);
   const reports = shown.map(([, one]) => one);
   const cell = (amount) => (amount === undefined ? '' : signedAmount(f, amount));
-  const balance = (sign, name) => [sign, f.t(`reports.term.${name}`), ...reports.map((one) => cell(one[name]))];
+  const balance = (sign, name) => [
+    sign,
+    f.t(`reports.term.${name}`),
+    ...reports.map((one) => cell(one[name])),
+  ];
   const categoriesIn = ({ byCategory }) =>
     byCategory.map(({ category, amount }) => ({ ...categoryOf(f, building, category), amount }));
 
@@ -36,10 +40,13 @@ function accountsTable(f, building, report, before) {
     const terms = reports.map((one) => termsOf(f, one)[place]);
     if (!terms.some(({ amount }) => amount)) return [];
     const parts = term === 'expenses' ? reports.map(categoriesIn) : terms.map((one) => one.parts);
-    const amountsOf = (name) => parts.map((own) => cell(own.find((part) => part.title === name)?.amount));
+    const amountsOf = (name) =>
+      parts.map((own) => cell(own.find((part) => part.title === name)?.amount));
     return [
       [sign, title, ...terms.map(({ amount }) => cell(amount))],
-      ...uniq(parts.flat().map((part) => part.title)).map((name) => partRow(name, ...amountsOf(name))),
+      ...uniq(parts.flat().map((part) => part.title)).map((name) =>
+        partRow(name, ...amountsOf(name)),
+      ),
     ];
   }
   return table({
@@ -47,7 +54,10 @@ function accountsTable(f, building, report, before) {
     columns: [
       { title: '', width: 5, align: 'center' },
       { title: f.t('reports.amountIn', { symbol: f.symbol }), width: 35 },
-      ...amountColumns(shown.map(([title]) => title), 60),
+      ...amountColumns(
+        shown.map(([title]) => title),
+        60,
+      ),
     ],
     rows: [balance('', 'openingBalance'), ...termsOf(f, report).flatMap(rowsOf)],
     totals: [balance('=', 'closingBalance')],
@@ -66,13 +76,18 @@ function unitsTable(f, units) {
     title: f.t('meeting.units'),
     columns: [
       { title: f.t('units.unit'), width: 30 },
-      ...amountColumns(names.map((name) => f.t(`meeting.column.${name}`)), 70),
+      ...amountColumns(
+        names.map((name) => f.t(`meeting.column.${name}`)),
+        70,
+      ),
     ],
     rows: units.map((unit) => [
       f.facts(f.unit(unit.label), f.text(unit.ownerName)),
       ...cells(names.map((name) => unit[name])),
     ]),
-    totals: [[f.t('meeting.net'), ...cells(names.map((name) => sumOf(units, (unit) => unit[name])))]],
+    totals: [
+      [f.t('meeting.net'), ...cells(names.map((name) => sumOf(units, (unit) => unit[name])))],
+    ],
   });
 }
 

@@ -58,7 +58,13 @@ function State({ onReopened }) {
       />
       <Text tone="muted">{t('closing.hint')}</Text>
       {through && !building.waitingClosing && (
-        <Button writes look="outline" icon="lock-open-variant-outline" title={t('closing.reopen')} onPress={reopen} />
+        <Button
+          writes
+          look="outline"
+          icon="lock-open-variant-outline"
+          title={t('closing.reopen')}
+          onPress={reopen}
+        />
       )}
     </Card>
   );
@@ -87,7 +93,9 @@ export function ClosingForm() {
   const today = useToday();
   const [min, max] = [openDayFrom(building, building.openedOn), addDays(today, -1)];
   const likeliest = [useYearToClose()?.through, addDays(firstDayOf(periodOf(today)), -1), max];
-  const form = useLedgerForm(closingSchema, { through: likeliest.find((one) => one >= min) ?? max });
+  const form = useLedgerForm(closingSchema, {
+    through: likeliest.find((one) => one >= min) ?? max,
+  });
   const through = useWatch({ control: form.control, name: 'through' });
   const close = form.submit(async (closing) => {
     await closeBooks(building, closing);
@@ -104,17 +112,32 @@ export function ClosingForm() {
       <Page>
         <State onReopened={finish} />
         <Card>
-          <Bound form={form} name="through" as={DayField} label={t('closing.through')} min={min} max={max} />
+          <Bound
+            form={form}
+            name="through"
+            as={DayField}
+            label={t('closing.through')}
+            min={min}
+            max={max}
+          />
         </Card>
         {building.pendingCount > 0 && (
-          <Notice tone="orange" action={{ title: t('common.open'), onPress: () => navigate('PaymentReview') }}>
+          <Notice
+            tone="orange"
+            action={{ title: t('common.open'), onPress: () => navigate('PaymentReview') }}
+          >
             {t('closing.reviewFirst')}
           </Notice>
         )}
         {through === lastDayOf(periodOf(through)) && <Frozen period={periodOf(through)} />}
       </Page>
       <Footer>
-        <Button writes icon="lock-outline" title={t('closing.closeThrough', { day: day(through) })} onPress={close} />
+        <Button
+          writes
+          icon="lock-outline"
+          title={t('closing.closeThrough', { day: day(through) })}
+          onPress={close}
+        />
       </Footer>
     </>
   );
