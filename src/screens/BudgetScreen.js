@@ -1,4 +1,4 @@
-import { periodAway, yearOf } from '@sullam/ledger';
+import { isClosedOn, periodAway, spanIn, yearOf } from '@sullam/ledger';
 import { useBuilding, usePaths, useViewer } from '../entities/building/hooks';
 import { useBudget, useThisYear } from '../entities/report/hooks';
 import { changeFeePlan } from '../features/dues/change-fee/api';
@@ -12,7 +12,9 @@ export function BudgetScreen({ navigation, route }) {
   const paths = usePaths();
   const thisYear = useThisYear();
   const { year = thisYear } = route.params ?? {};
-  const adopt = useViewer().can('keepBooks') && ((plan) => changeFeePlan(paths, plan));
+  const mayChange =
+    useViewer().can('keepBooks') && !isClosedOn(building, spanIn(building, year)[1]);
+  const adopt = mayChange && ((plan) => changeFeePlan(paths, plan));
   const years = (
     <Stepper
       title={f.digits(year)}
@@ -23,7 +25,9 @@ export function BudgetScreen({ navigation, route }) {
   );
   return (
     <Screen title={f.t('budget.title')} below={years}>
-      <Loaded query={useBudget(year)}>{(budget) => <BudgetPage budget={budget} onAdopt={adopt} />}</Loaded>
+      <Loaded query={useBudget(year)}>
+        {(budget) => <BudgetPage budget={budget} onAdopt={adopt} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -9,7 +9,9 @@ export function EditBudgetScreen({ route }) {
   const entry = useEntryToEdit(entryId);
   return (
     <Screen title={useFormat().t('budget.for', { year })}>
-      <Loaded query={useBudget(year)}>{(budget) => <BudgetForm budget={budget} entry={entry} />}</Loaded>
+      <Loaded query={useBudget(year)}>
+        {(budget) => <BudgetForm budget={budget} entry={entry} />}
+      </Loaded>
     </Screen>
   );
 }

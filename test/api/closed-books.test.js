@@ -102,6 +102,18 @@ test('an old charge can still be paid or waived, and words and open days can sti
   assert.deepEqual(await COMMANDS.recount.run(server.parts, b.id), ['Recounted 1, mended 0']);
 });
 
+test('a year that is closed whole keeps its budget and its months', async () => {
+  const b = await server.building({ openedOn: '2026-03-01' });
+  await b.post('/closings', { through: '2026-05-31' });
+  await b.patch('', { yearStart: 2 });
+  await b.patch('/budgets/2026', { spending: { water: 900 } });
+  await b.post('/closings', { through: '2027-01-31' });
+  assert.equal(await b.refusal('PATCH', '/budgets/2026', { spending: { water: 1 } }), CLOSED);
+  assert.equal(await b.refusal('PATCH', '', { yearStart: 7 }), CLOSED);
+  await b.patch('', { yearStart: 2, name: 'Lotus House' });
+  await b.patch('/budgets/2027', { spending: { water: 1 } });
+});
+
 test('a recount mends closed books too', async () => {
   const { b, standsStill } = await closedBuilding();
   await server.sql('UPDATE movements SET amount = 1 WHERE building_id = $1', [b.id]);

@@ -132,10 +132,6 @@ test("a budget starts from last year's spending, and reports hold the year so fa
       otherIncome: 0,
     },
   });
-  same((await b.get('/budgets/2028')).lastYear, {
-    spending: { elevator: 2500, water: 500 },
-    billedApart: { elevator: 2500 },
-  });
   const seen = { spending: {} };
   await b.patch('/budgets/2027', { spending: { water: 900, cleaning: 0 }, seen });
   same((await b.get('/reports/2027')).budget, {
@@ -154,6 +150,14 @@ test("a budget starts from last year's spending, and reports hold the year so fa
   assert.equal(await edit({ spending: { [b.id]: 1 } }), '404 not_found');
   await b.patch('/budgets/2027', { spending: {} });
   assert.equal((await b.get('/reports/2027')).budget, null);
+
+  for (const counted of [0, 5])
+    await b.post(`/cash-accounts/${b.id}/counts`, { counted, date: b.today() });
+  same((await b.get('/budgets/2028')).lastYear, {
+    spending: { elevator: 2500, water: 500 },
+    billedApart: { elevator: 2500 },
+    otherIncome: 220,
+  });
 });
 
 test("the portfolio has the totals of the buildings whose books one reads, and no others'", async () => {

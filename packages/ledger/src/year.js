@@ -30,6 +30,10 @@ export const NO_BUDGET = { spending: {}, reserve: 0, otherIncome: 0 };
 
 export const plannedSpending = ({ spending }) => sumOf(Object.values(spending), Number);
 
+/** What an amount of some months comes to in twelve, rounded up to a whole currency unit. */
+export const overTwelveMonths = (amount, months, decimals) =>
+  months >= 12 ? amount : Math.ceil((amount * 12) / (months * 10 ** decimals)) * 10 ** decimals;
+
 /** What a budget asks of the units in its year. */
 export const budgetNeed = (budget) => plannedSpending(budget) + budget.reserve - budget.otherIncome;
 

@@ -6,6 +6,7 @@ import {
   budgetFee,
   feeBasisOf,
   openDayFrom,
+  overTwelveMonths,
   spanIn,
   termsForFee,
   yearOf,
@@ -77,4 +78,10 @@ test("month names follow the building's country, as the CLDR has them, unless th
   }
   assert.equal(arabicMonthsOf({ country: 'SY', monthNames: 'algerian' })[0], 'جانفي');
   assert.equal(arabicMonthsOf({})[0], 'يناير');
+});
+
+test("a part of a year's spending scales to twelve months, and a whole year's stays", () => {
+  assert.equal(overTwelveMonths(450_000, 3, 2), 1_800_000);
+  assert.equal(overTwelveMonths(10_000, 7, 2), 17_200);
+  assert.equal(overTwelveMonths(10_050, 13, 2), 10_050);
 });

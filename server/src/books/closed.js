@@ -1,4 +1,4 @@
-import { closedThrough, isClosedOn } from '@sullam/ledger';
+import { closedThrough, isClosedOn, spanIn } from '@sullam/ledger';
 import { isEqual } from 'es-toolkit';
 import { refuse } from '../shared/refusals.js';
 
@@ -15,6 +15,10 @@ export function checkOpen({ building }, before, after, field) {
   const canRedate = Boolean(field) && was.length === 0;
   refuse('period_closed', { day: closedThrough(building), ...(canRedate && { field, canRedate }) });
 }
+
+/** For what a year's accounts take from no one day: its budget, and where it begins and ends. */
+export const checkYearOpen = (ctx, year) =>
+  checkOpen(ctx, [{ day: spanIn(ctx.building, year)[1] }], []);
 
 /** What these units' opening balances give to the figures. */
 export const openingFigures = (units, { openedOn }) =>

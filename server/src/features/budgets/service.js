@@ -10,12 +10,13 @@ import {
   spanIn,
   sumOf,
 } from '@sullam/ledger';
-import { pick, pickBy, union } from 'es-toolkit';
+import { omit, pick, pickBy, union } from 'es-toolkit';
+import { checkYearOpen } from '../../books/closed.js';
 import { editOf } from '../../shared/changes.js';
 import { firstDayOfBooks } from '../buildings/opening.js';
 import { checkCategory } from '../categories/service.js';
 import { billingOf } from '../fee-plan/plans.js';
-import { otherIncomeIn, spendingIn } from '../reports/sums.js';
+import { spendingIn } from '../reports/sums.js';
 
 const asAmounts = (sums) => Object.fromEntries(sums.map((sum) => [sum.category, sum.amount]));
 
@@ -49,19 +50,25 @@ const billedApartIn = ({ store, building }, date) =>
     { by: ['category'] },
   );
 
-/** What a budget starts from: the year before, or the last twelve months if that has not ended or had no books. */
+const earnedIn = ({ store, building }, date) =>
+  store.incomes.sums({ buildingId: building.id, date, voidReason: null, category: null });
+
+/**
+ * What a budget starts from: the year before, or the last twelve months if that has not ended or
+ * had no books. Nobody plans for a count's shortage or surplus.
+ */
 async function startingPoint(ctx, firstDay) {
   const beganOn = await firstDayOfBooks(ctx);
   const to = beganOn < firstDay && firstDay <= ctx.today ? addDays(firstDay, -1) : ctx.today;
   const from = [monthsAfter(addDays(to, 1), -12), beganOn].sort()[1];
   const days = { gte: from, lte: to };
   const [spending, apart, incomes] = await Promise.all(
-    [spendingIn, billedApartIn, otherIncomeIn].map((sums) => sums(ctx, days)),
+    [spendingIn, billedApartIn, earnedIn].map((sums) => sums(ctx, days)),
   );
   return {
     from,
     to,
-    spending: asAmounts(spending),
+    spending: omit(asAmounts(spending), ['shortage']),
     billedApart: asAmounts(apart),
     otherIncome: sumOf(incomes),
   };
@@ -88,6 +95,7 @@ export async function changeBudget(ctx) {
   const stored = await budgetOf(ctx, where.year);
   const changes = editOf(stored, { ...body, spending });
   if (changes) {
+    checkYearOpen(ctx, where.year);
     const budget = { ...stored, ...changes.after };
     await store.budgets.remove(where);
     await store.budgets.insert({ ...where, ...budget });

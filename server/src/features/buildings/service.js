@@ -7,8 +7,9 @@ import {
   firstDayOf,
   periodOf,
   trialEndFrom,
+  yearOf,
 } from '@sullam/ledger';
-import { checkOpen, openingFigures } from '../../books/closed.js';
+import { checkOpen, checkYearOpen, openingFigures } from '../../books/closed.js';
 import { openingMovements, post, withOpening } from '../../books/journal.js';
 import { changesTo, editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
@@ -16,7 +17,7 @@ import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
 import { bringUnits } from '../units/adding.js';
 import { allUnits } from '../units/lookup.js';
-import { checkCurrencyFree, checkOpeningFits } from './opening.js';
+import { checkCurrencyFree, checkOpeningFits, firstDayOfBooks } from './opening.js';
 import { presentBuilding } from './present.js';
 
 function checkOpenedOn(openedOn, today) {
@@ -99,8 +100,10 @@ export function saveBuilding(ctx, patch, action, logged) {
 
 export async function changeBuilding(ctx) {
   const { reason, seen, ...patch } = ctx.body;
-  const { currency, openingFund, openedOn } = editOf(ctx.building, { ...patch, seen })?.after ?? {};
+  const { currency, openingFund, openedOn, yearStart } =
+    editOf(ctx.building, { ...patch, seen })?.after ?? {};
   checkOpenedOn(openedOn, ctx.today);
+  if (yearStart) checkYearOpen(ctx, yearOf(ctx.building, await firstDayOfBooks(ctx)));
   if (currency) {
     await checkCurrencyFree(ctx);
     patch.decimals = decimalsOf(currency);

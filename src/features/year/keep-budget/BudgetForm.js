@@ -5,7 +5,7 @@ import {
   budgetFee,
   plannedSpending,
 } from '@sullam/ledger';
-import { mapValues, omit, pick, pickBy, uniq } from 'es-toolkit';
+import { omit, pick, uniq } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -22,13 +22,13 @@ import {
   Card,
   Line,
   Money,
-  Notice,
   Page,
   Row,
   RowsCard,
   Text,
 } from '../../../shared/ui';
 import { changeBudget } from './api';
+import { DraftOffers } from './DraftOffers';
 
 const FIELDS = Object.keys(NO_BUDGET);
 
@@ -75,30 +75,6 @@ function LiveFee({ form, basis }) {
   );
 }
 
-/** Offers, once, to take off what the units paid for apart, which would otherwise raise the fee. */
-function BilledApart({ form, amounts = {} }) {
-  const { t, money } = useFormat();
-  const [isLeftOut, setLeftOut] = useState(false);
-  const total = plannedSpending({ spending: amounts });
-  function leaveOut() {
-    const rest = mapValues(
-      form.getValues('spending'),
-      (amount, key) => amount - (amounts[key] ?? 0),
-    );
-    form.setValue(
-      'spending',
-      pickBy(rest, (amount) => amount > 0),
-    );
-    setLeftOut(true);
-  }
-  if (total === 0 || isLeftOut) return null;
-  return (
-    <Notice action={{ title: t('budget.leaveOut'), onPress: leaveOut }}>
-      {t('budget.billedApart', { amount: money(total) })}
-    </Notice>
-  );
-}
-
 export function BudgetForm({ budget, entry }) {
   const { t, day } = useFormat();
   const paths = usePaths();
@@ -117,7 +93,7 @@ export function BudgetForm({ budget, entry }) {
             {t('budget.startsFrom', { from: day(lastYear.from), to: day(lastYear.to) })}
           </Caption>
         )}
-        {start.spending && <BilledApart form={form} amounts={lastYear.billedApart} />}
+        {start.spending && <DraftOffers form={form} lastYear={lastYear} />}
         <Bound form={form} name="spending" as={SpendingFields} spent={lastYear.spending} />
         <Card>
           {['reserve', 'otherIncome'].map((name) => (

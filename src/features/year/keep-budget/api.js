@@ -9,4 +9,10 @@ const saveBudget = entryKind('budget', {
 });
 
 export const changeBudget = (paths, year, edit, entryId) =>
-  saveBudget({ id: entryId, method: 'patch', path: paths.budgets(year), body: edit, about: { year } });
+  saveBudget({
+    id: entryId,
+    method: 'patch',
+    path: paths.budgets(year),
+    body: edit,
+    about: { year },
+  });
