@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../shared/i18n';
-import { space } from '../../shared/theme';
-import { AmountField, Caption, CardSlice, IconButton, Line, Money, Row } from '../../shared/ui';
+import { AmountField, AmountSlice, Caption, IconButton, Line, Money, Row } from '../../shared/ui';
 
 const LONGEST_BESIDE = 6;
 
@@ -26,9 +25,8 @@ export function ShareLine({ unit, place, note, amount, was, onAmount, onReset, .
       {amount === null ? <Caption>{f.t('split.leftOut')}</Caption> : <Money bare value={amount} />}
     </Row>
   );
-  // The key drops the typed text when the list reuses this row for another unit.
-  const field = onAmount && (
-    <Row gap={onReset ? 'none' : 'sm'}>
+  const aside = (
+    <>
       {beside}
       {onReset && (
         <IconButton
@@ -38,32 +36,30 @@ export function ShareLine({ unit, place, note, amount, was, onAmount, onReset, .
           onPress={onReset}
         />
       )}
-      <View style={styles.field}>
-        <AmountField
-          key={unit.id}
-          size="compact"
-          label={f.t('split.amountFor', { unit: title })}
-          placeholder={f.digits(0)}
-          blank={0}
-          value={amount}
-          onChange={onAmount}
-        />
-      </View>
-    </Row>
+    </>
+  );
+  // The key drops the typed text when the list reuses this row for another unit.
+  const field = onAmount && (
+    <AmountField
+      key={unit.id}
+      size="compact"
+      label={f.t('split.amountFor', { unit: title })}
+      placeholder={f.digits(0)}
+      blank={0}
+      value={amount}
+      onChange={onAmount}
+    />
   );
   return (
-    <CardSlice {...place} action={field}>
+    <AmountSlice {...place} amount={amount} field={field} aside={aside}>
       <Line
         title={title}
         caption={f.facts(f.text(unit.ownerName), note, !isBeside && oldWords)}
         end={!onAmount && fixed}
         {...line}
       />
-    </CardSlice>
+    </AmountSlice>
   );
 }
 
-const styles = StyleSheet.create({
-  field: { width: 104, paddingVertical: space.xs },
-  old: { flexShrink: 0 },
-});
+const styles = StyleSheet.create({ old: { flexShrink: 0, marginEnd: 6 } });

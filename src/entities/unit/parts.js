@@ -1,21 +1,17 @@
 import { shownStatusOf } from '@sullam/ledger';
 import { View } from 'react-native';
 import { useFormat } from '../../shared/i18n';
-import { radius, themed } from '../../shared/theme';
+import { radius, themed, useTextScale } from '../../shared/theme';
 import { Chip, Line, SelectField, Text } from '../../shared/ui';
 import { lookOf, ownBalanceOf, titleOf } from './status';
 
 const SHORT_LABEL = 4;
+const BADGE_WIDTH = 76;
 
 function UnitBadge({ label }) {
   return (
-    <View style={useStyles().badge}>
-      <Text
-        variant={label.length > SHORT_LABEL ? 'small' : 'heading'}
-        weight="bold"
-        align="center"
-        lines={2}
-      >
+    <View style={[useStyles().badge, { maxWidth: BADGE_WIDTH * useTextScale() }]}>
+      <Text variant={label.length > SHORT_LABEL ? 'small' : 'heading'} weight="bold" align="center">
         {useFormat().label(label)}
       </Text>
     </View>
@@ -78,7 +74,6 @@ const useStyles = themed((colors) => ({
   badge: {
     justifyContent: 'center',
     minWidth: 42,
-    maxWidth: 76,
     minHeight: 42,
     paddingHorizontal: 4,
     borderRadius: radius.md,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../i18n';
 import { space, useTextScale } from '../theme';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './layout';
@@ -6,7 +7,9 @@ import { widthToKeepWhole } from './Money';
 import { Tap } from './Tap';
 import { Caption, Text } from './Text';
 
-/** A row of a list: an icon or `lead`, a title over a caption, and `end` or a chevron. */
+const LONGEST_BESIDE = 10;
+
+/** A row of a list: an icon or `lead`, a title over a caption, and a chevron or `end`, which may show a `figure`. */
 export function Line({
   icon,
   tone,
@@ -19,13 +22,16 @@ export function Line({
   lines = 2,
   dense,
   sentence,
-  stacked,
+  figure,
   style,
   ...props
 }) {
   const Frame = props.onPress ? Tap : View;
+  const f = useFormat();
   // Large text or a long figure needs the whole width. A switch or a tick stays at the side.
-  const isStacked = (useTextScale() > 1.4 && !props.role) || stacked;
+  const isStacked =
+    (useTextScale() > 1.4 && !props.role) ||
+    (Boolean(figure) && f.amount(figure).length > LONGEST_BESIDE);
   return (
     <Frame {...props} style={[styles.line, dense && styles.dense, style]}>
       {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}

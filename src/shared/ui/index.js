@@ -1,9 +1,11 @@
+export { AmountSlice, compactWidthFor } from './AmountSlice';
 export { Banner, BannerCap, Mark } from './Banner';
 export { Bar } from './Bar';
 export { Button, IconButton } from './Button';
 export { Card, CardSlice, RowsCard } from './Card';
 export { Chip, WaitingChip } from './Chip';
 export { DayField } from './DayField';
+export { useDraft } from './draft';
 export { Dropdown } from './Dropdown';
 export { Labelled, SearchBox, TextField } from './Field';
 export { Bound, useLedgerForm } from './form';

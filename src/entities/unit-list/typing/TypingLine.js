@@ -1,7 +1,7 @@
 import { LIMITS } from '@sullam/ledger';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
-import { space } from '../../../shared/theme';
+import { space, useTextScale } from '../../../shared/theme';
 import {
   AmountField,
   Caption,
@@ -41,6 +41,7 @@ function Debt({ unit, onChange, onSince, ...props }) {
   );
 }
 
+const LABEL_WIDTH = 76;
 const KEYBOARDS = {
   ownerName: { autoCapitalize: 'words' },
   phone: { inputMode: 'tel', latin: true },
@@ -53,7 +54,7 @@ export function TypingLine({ unit, place, column, error, onChange, onSince, ...i
   return (
     <CardSlice {...place}>
       <Row style={styles.line}>
-        <View style={styles.unit}>
+        <View style={[styles.unit, { minWidth: LABEL_WIDTH * useTextScale() }]}>
           <Text variant="label">{f.unit(unit.label)}</Text>
           {column !== 'ownerName' && unit.ownerName ? (
             <Caption lines={1}>{f.text(unit.ownerName)}</Caption>

@@ -8,7 +8,6 @@ import { Line, Money, Row, Text, WaitingChip } from '../../../shared/ui';
 import { balanceWords, describeLine } from './wording';
 
 const SIDES = { 1: ['cash.in', 'green'], 0: ['cash.moved', 'text'], '-1': ['cash.out', 'orange'] };
-const LONGEST_BESIDE = 9;
 
 /** What a tap on the line does, if anything: opens its entry, or offers to void a transfer. */
 function useOpening({ source, sourceId, unitId, amount, recordedBy, isNew, locked }, title) {
@@ -53,7 +52,7 @@ export function MovementLine({ line, accounts, account }) {
   return (
     <Line
       {...words}
-      stacked={f.amount(line.amount).length > LONGEST_BESIDE}
+      figure={line.amount}
       below={line.waiting && <WaitingChip />}
       end={end}
       onPress={useOpening(line, words.title)}

@@ -6,7 +6,7 @@ import { Footer, List, Notice, useSheet } from '../../../shared/ui';
 import { useMeterRound } from './hooks';
 import { MeterSheet } from './MeterSheet';
 import { MeterTerms } from './MeterTerms';
-import { ReadingHeads, ReadingLine } from './ReadingLine';
+import { ReadingHeads, ReadingLine, useReadingWidth } from './ReadingLine';
 
 const fieldsOf = ({ id, last, isBilled }, index) =>
   isBilled
@@ -18,6 +18,7 @@ export function MeterRound({ units, meters, name, unsent }) {
   const { t } = useFormat();
   const round = useMeterRound(units, meters, name, unsent);
   const { rows, problem } = round;
+  const width = useReadingWidth(rows);
   const [sheet, show] = useSheet();
   const [typingIn, setTypingIn] = useState(null);
   const list = useRef(null);
@@ -45,6 +46,7 @@ export function MeterRound({ units, meters, name, unsent }) {
         key={row.id}
         row={row}
         place={place}
+        width={width}
         amount={round.previewed?.[row.id]}
         isTyping={typingIn === row.id}
         onChange={(changes) => {
@@ -65,7 +67,7 @@ export function MeterRound({ units, meters, name, unsent }) {
   const header = (
     <>
       <MeterTerms form={round.form} pricing={round.pricing} isNew={!name} />
-      <ReadingHeads />
+      <ReadingHeads width={width} />
     </>
   );
   return (

@@ -30,7 +30,7 @@ export function MeterTerms({ form, pricing, isNew }) {
           />
         )}
         <Bound form={form} name="pricing" as={Choices} options={options} />
-        <Columns least={110}>
+        <Columns least={140}>
           {pricing === 'rate' ? (
             <Bound
               key="rate"

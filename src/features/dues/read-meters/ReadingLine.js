@@ -1,7 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
-import { space } from '../../../shared/theme';
-import { Caption, CardSlice, IconButton, NumberField, Row, Stack, Text } from '../../../shared/ui';
+import { space, useTextScale } from '../../../shared/theme';
+import {
+  Caption,
+  CardSlice,
+  IconButton,
+  NumberField,
+  Row,
+  Stack,
+  Text,
+  compactWidthFor,
+} from '../../../shared/ui';
+
+const LABEL_WIDTH = 76;
+const SHORTEST = '000000';
+
+/** The width of a column of readings, at which the longest so far is whole. */
+export function useReadingWidth(rows) {
+  const { number } = useFormat();
+  const scale = useTextScale();
+  const readings = rows.flatMap(({ values }) => [values.previous, values.current]).filter(Boolean);
+  const texts = [SHORTEST, ...readings.map((reading) => number(reading))];
+  return Math.max(...texts.map((text) => compactWidthFor(text, scale)));
+}
 
 function Remark({ row: { unit, fault, usage, hasJumped, isBilled, values }, amount, isTyping }) {
   const f = useFormat();
@@ -26,13 +47,12 @@ function Remark({ row: { unit, fault, usage, hasJumped, isBilled, values }, amou
   );
 }
 
-export function ReadingHeads() {
+export function ReadingHeads({ width }) {
   const { t } = useFormat();
   return (
     <Row gap="xs" style={styles.heads}>
-      <Caption grow>{t('units.unit')}</Caption>
       {['meters.previous', 'meters.current'].map((key) => (
-        <Caption key={key} align="center" style={styles.column}>
+        <Caption key={key} align="center" style={[styles.column, { width }]}>
           {t(key)}
         </Caption>
       ))}
@@ -41,10 +61,12 @@ export function ReadingHeads() {
 }
 
 /** `inputOf(name)` gives the props that put a field in the list's typing order. */
-export function ReadingLine({ row, place, onChange, onMore, inputOf, ...remark }) {
+export function ReadingLine({ row, place, width, onChange, onMore, inputOf, ...remark }) {
   const f = useFormat();
   const { last, isBilled, values } = row;
   const unit = f.unit(row.unit.label);
+  const flexBasis = LABEL_WIDTH * useTextScale();
+  const column = [styles.column, { width }];
   const field = (name) => (
     <NumberField
       size="compact"
@@ -56,31 +78,29 @@ export function ReadingLine({ row, place, onChange, onMore, inputOf, ...remark }
       {...inputOf(name)}
     />
   );
-  const figure = (value) => (
-    <Text tone="muted" align="center">
-      {f.number(value)}
-    </Text>
-  );
+  const figure = (value) => <Caption align="center">{f.number(value)}</Caption>;
   return (
     <CardSlice {...place}>
       <Stack gap="none" style={styles.line}>
-        <Row gap="xs">
-          <Text grow variant="strong" lines={3}>
+        <Row wrap gap="none" style={styles.toEnd}>
+          <Text variant="strong" style={[styles.label, { flexBasis }]}>
             {unit}
           </Text>
-          <View style={styles.column}>
-            {last ? figure(isBilled ? last.previous : values.previous) : field('previous')}
-          </View>
-          <View style={styles.column}>{isBilled ? figure(last.current) : field('current')}</View>
-          <View style={styles.more}>
-            <IconButton
-              icon="dots-vertical"
-              tone="muted"
-              label={f.t('meters.moreFor', { unit })}
-              disabled={isBilled}
-              onPress={onMore}
-            />
-          </View>
+          <Row gap="xs" style={styles.readings}>
+            <View style={column}>
+              {last ? figure(isBilled ? last.previous : values.previous) : field('previous')}
+            </View>
+            <View style={column}>{isBilled ? figure(last.current) : field('current')}</View>
+            <View style={styles.more}>
+              <IconButton
+                icon="dots-vertical"
+                tone="muted"
+                label={f.t('meters.moreFor', { unit })}
+                disabled={isBilled}
+                onPress={onMore}
+              />
+            </View>
+          </Row>
         </Row>
         <Remark row={row} {...remark} />
       </Stack>
@@ -90,7 +110,10 @@ export function ReadingLine({ row, place, onChange, onMore, inputOf, ...remark }
 
 const styles = StyleSheet.create({
   line: { paddingVertical: space.xs },
-  heads: { paddingStart: space.md, paddingEnd: 45 },
-  column: { flex: 1.4 },
+  heads: { justifyContent: 'flex-end', paddingStart: space.md, paddingEnd: 45 },
+  toEnd: { justifyContent: 'flex-end' },
+  label: { flexGrow: 1 },
+  readings: { maxWidth: '100%' },
+  column: { flexShrink: 1 },
   more: { marginStart: -space.xs, marginEnd: -space.md },
 });

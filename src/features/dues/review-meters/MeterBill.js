@@ -45,6 +45,7 @@ function Bill({ bill, path }) {
       <UnitLine
         unit={units[reading.unitId]}
         caption={entryNote(f, { reading: { ...reading, rate } })}
+        figure={reading.amount}
         end={<Money bare value={reading.amount} />}
       />
     </CardSlice>

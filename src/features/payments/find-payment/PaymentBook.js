@@ -37,6 +37,7 @@ function PaymentLine({ payment, unit }) {
       title={f.facts(unit && f.unit(unit.label), payer)}
       caption={f.facts(f.t(`payments.method.${method}`), f.code(receiptNo), f.text(payment.note))}
       below={(status !== 'confirmed' || waiting) && <PaymentChip payment={payment} />}
+      figure={amount}
       end={<Money bare value={amount} struck={isDead(payment)} />}
       onPress={() => navigate('Receipt', { paymentId: id })}
     />

@@ -7,8 +7,6 @@ import { captionOf, lookOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Card, WaitingChip } from '../../../shared/ui';
 
-const LONGEST_BESIDE = 10;
-
 export const UnitCard = memo(function UnitCard({ unit, opens }) {
   const f = useFormat();
   const { navigate } = useNavigation();
@@ -20,7 +18,7 @@ export const UnitCard = memo(function UnitCard({ unit, opens }) {
     >
       <UnitLine
         lines={1}
-        stacked={f.amount(unit.balance).length > LONGEST_BESIDE}
+        figure={unit.balance}
         style={styles.line}
         unit={unit}
         caption={f.facts(captionOf(f, unit), unit.balance < 0 && remindedWords(f, unit))}
