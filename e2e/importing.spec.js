@@ -80,8 +80,13 @@ test('a typed fee and its cycle become the plan, and keep their sum in another c
   await phone.tap('Not monthly?');
   await phone.choose('a quarter');
   await phone.pick('Currency', 'Kuwaiti Dinar');
-  await tapAll(phone, 'Next', 'Number them', 'Add 12 units', 'Create building');
+  await tapAll(phone, 'Next', 'Number them', 'Add 12 units');
+  await phone.sees('Flat 1');
+  await phone.page.reload();
+  await phone.sees('What you had typed is back');
+  await tapAll(phone, 'Next', 'Create building');
   await phone.sees('First dues: May, June and July', '12 units · KWD 360');
+  expect(await phone.page.evaluate(() => Object.keys(localStorage).join())).not.toMatch('draft');
 });
 
 test('offline, a pasted list is asked about, mended and remapped before it is saved', async ({
@@ -139,7 +144,7 @@ test('a second import shows each change, and a new unit goes where its label bel
     .toEqual(['23 Mona -8000', '23A Rania 0', '24 Sami 0']);
 });
 
-test('a paper list is typed straight down, with a debt as its first unpaid month', async ({
+test('a paper list is typed straight down and outlives the app, with a debt as its first unpaid month', async ({
   open,
   server,
 }) => {
@@ -152,6 +157,9 @@ test('a paper list is typed straight down, with a debt as its first unpaid month
     await expect(phone.field(`Flat ${label} · Owner`)).toBeFocused();
     await phone.page.keyboard.type(`N${label}\n`);
   }
+  await phone.page.goto('/app/units');
+  await tapAll(phone, 'Add units', 'Copy from paper');
+  await expect(phone.field('Flat 1 · Owner')).toHaveValue('N1');
   await phone.tab('Phones');
   await phone.type('Flat 1 · Phone', '0111000007');
   await phone.tab('Debts');

@@ -10,7 +10,7 @@ async function typeDown({ page }, ...readings) {
   }
 }
 
-test('meters are typed straight down, carry on with no signal, query a jump and show in the ledger', async ({
+test('meters are typed straight down, outlive the app, carry on with no signal, query a jump and show in the ledger', async ({
   open,
   server,
 }) => {
@@ -25,6 +25,9 @@ test('meters are typed straight down, carry on with no signal, query a jump and 
   await phone.field('Last reading for Unit A').focus();
   await typeDown(phone, '140.5', '163', '1100', '1200');
   await phone.sees('Used 22.5 · EGP 76.25', '2 of 4 read');
+  await phone.page.goto('/app/fee-plan');
+  await tapAll(phone, 'Add', 'Meters');
+  await phone.sees('What you had typed is back', 'Used 22.5 · EGP 76.25');
   await tapAll(phone, 'Bill the readings', 'Water');
 
   await phone.field('New reading for Unit A').focus();
@@ -40,6 +43,8 @@ test('meters are typed straight down, carry on with no signal, query a jump and 
   await phone.setOffline(false);
   await expect.poll(() => billedIn(b, '2027-05')).toEqual([45, 1645]);
   expect(await billedIn(b, '2027-04')).toEqual([76.25, 270]);
+
+  expect(await phone.page.evaluate(() => Object.keys(localStorage).join())).not.toMatch('draft');
 
   await phone.page.goto(`/app/unit?unitId=${b.ids.B}`);
   await phone.reads('Water, May', 'Read 1,200 to 1,500 · New meter 0 to 350 · Used 650 at 2.5');

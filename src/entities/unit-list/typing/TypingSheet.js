@@ -1,4 +1,5 @@
 import { normalisePhone } from '@sullam/ledger';
+import { pick } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
@@ -11,6 +12,7 @@ import {
   Sheet,
   Stack,
   confirmDiscard,
+  useDraft,
   useSheet,
 } from '../../../shared/ui';
 import { totalsText } from '../DraftLine';
@@ -20,7 +22,7 @@ import { UnpaidSinceSheet } from './UnpaidSinceSheet';
 const COLUMNS = ['ownerName', 'phone', 'debt'];
 
 function faultIn({ phone, openingBalance, before }, column, { country }) {
-  if (column === 'debt') return Number.isNaN(openingBalance) && 'not_a_number';
+  if (column === 'debt') return !Number.isFinite(openingBalance) && 'not_a_number';
   const isTyped = column === 'phone' && phone && phone !== before?.phone;
   return isTyped && !normalisePhone(phone, country) && 'phone_invalid';
 }
@@ -34,6 +36,16 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
   const [typed, setTyped] = useState({});
   const [lastFee, setLastFee] = useState(null);
   const [isChecked, setChecked] = useState(false);
+  const hasTyped = Object.keys(typed).length > 0;
+  useDraft('paper list', hasTyped && { typed, lastFee }, (kept) => {
+    setTyped(
+      pick(
+        kept.typed,
+        given.map(({ id }) => id),
+      ),
+    );
+    setLastFee(kept.lastFee);
+  });
   const list = useRef(null);
   const inputs = useRef({});
   const units = given
@@ -76,8 +88,7 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
     onDone(Object.values(typed), lastFee ? { through: terms.through } : {});
     return onClose();
   }
-  const leave = async () =>
-    (Object.keys(typed).length === 0 || (await confirmDiscard(t))) && onClose();
+  const leave = async () => (!hasTyped || (await confirmDiscard(t))) && onClose();
 
   const header = (
     <Stack gap="sm" style={styles.header}>

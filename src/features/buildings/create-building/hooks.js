@@ -15,7 +15,7 @@ import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { currencyOf, deviceCountry, deviceTimeZone } from '../../../shared/i18n/device';
 import { useToday } from '../../../shared/session/today';
-import { useLedgerForm } from '../../../shared/ui';
+import { useDraft, useLedgerForm } from '../../../shared/ui';
 import { createBuilding } from './api';
 
 const setupSchema = buildingSchema.extend({ fee: field.amount.nullable() });
@@ -46,9 +46,9 @@ export function useBuildingSetup() {
     openingFund: 0,
     units: [],
   }));
-  const [currency, country, timeZone, fee] = useWatch({
+  const [currency, country, timeZone, fee, drafts] = useWatch({
     control: form.control,
-    name: ['currency', 'country', 'timeZone', 'fee'],
+    name: ['currency', 'country', 'timeZone', 'fee', 'units'],
   });
   const today = useToday(timeZone);
   const [chosenDay, setOpenedOn] = useState(null);
@@ -57,6 +57,14 @@ export function useBuildingSetup() {
   const openedOn = chosenDay ?? firstDayOf(periodOf(today));
   // A list of quarters or halves holds the whole of the one that is running.
   const through = listedThrough > lastCountedOn(today) ? listedThrough : lastCountedOn(openedOn);
+
+  const draft = { values: form.getValues(), openedOn, cycleMonths, listedThrough };
+  useDraft('building', drafts.length > 0 && draft, (kept) => {
+    form.reset({ ...kept.values, id: form.getValues('id') }, { keepDefaultValues: true });
+    setOpenedOn(kept.openedOn);
+    setCycleMonths(kept.cycleMonths);
+    setListedThrough(kept.listedThrough);
+  });
 
   const onCurrency = (to) => keepTypedAmounts(form, { from: currency, to }, amountsIn);
 

@@ -18,7 +18,7 @@ import { namesOf } from '../../../entities/unit/names';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
-import { confirm, toast, useFinish, useLedgerForm } from '../../../shared/ui';
+import { confirm, toast, useDraft, useFinish, useLedgerForm } from '../../../shared/ui';
 import { billMeters } from './api';
 import { rowsOf } from './rows';
 
@@ -82,6 +82,11 @@ export function useMeterRound(allUnits, listed, name, unsent) {
   const [typed, setTyped] = useState(opened);
 
   const values = useWatch({ control: form.control });
+  useDraft(`meters ${unsent?.id ?? name}`, typed !== opened && { values, typed }, (kept) => {
+    form.reset({ ...kept.values, id: start.id });
+    setTyped(kept.typed);
+  });
+
   const meter = meterNamed(listed, values.name);
   // This very bill is the meter's newest from the moment that it is queued.
   const lastReadings = (meter?.readings ?? []).filter(

@@ -6,7 +6,7 @@ import { withFeePlan } from '../../../entities/unit-list/drafts';
 import { newId } from '../../../shared/api/new-id';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
-import { useFinish } from '../../../shared/ui';
+import { useDraft, useFinish } from '../../../shared/ui';
 import { addUnits } from './api';
 import { batchOf, draftsIn, withoutBatch } from './batch';
 
@@ -31,6 +31,11 @@ export function useUnitBatch(listed, entry) {
   const through = addMonths(firstDuesPeriod(openedOn), -1);
   const [from, setFrom] = useState(entry?.body.feePlan?.from ?? firstDuesPeriod(openedOn));
   const plan = { from, cycleMonths, amountPerUnit: usualFee(drafts) };
+  useDraft(`units ${entry?.id}`, drafts.length > 0 && { drafts, plan }, (kept) => {
+    setDrafts(kept.drafts);
+    setCycleMonths(kept.plan.cycleMonths);
+    setFrom(kept.plan.from);
+  });
 
   function onTerms(said) {
     if (said.cycleMonths) setCycleMonths(said.cycleMonths);
