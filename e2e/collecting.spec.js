@@ -14,7 +14,7 @@ const collectForLift = (b, dueDate) =>
     dueDate,
   });
 
-test('in January the notebook shows December, each state, and the way to a receipt', async ({
+test('in January the notebook shows December, each state, and the way to a receipt, offline too', async ({
   open,
   server,
 }) => {
@@ -22,6 +22,7 @@ test('in January the notebook shows December, each state, and the way to a recei
   const b = await server.building();
   await b.bill('2027-12', 50000, { through: '2028-01' });
   await b.pay('A', 50000);
+  await b.pay('D', 50000);
   const { id } = await b.chargeOf('B', '2027-12');
   await b.post(`/charges/${id}/waivers`, { amount: 50000, reason: 'Hardship' });
   await (await b.admit('owner', ['C'])).transfer('C', 50000);
@@ -29,8 +30,19 @@ test('in January the notebook shows December, each state, and the way to a recei
   await phone.reads('Unit B Dec', 'Waived');
   await phone.reads('Unit C Dec', 'Awaiting confirmation');
   await phone.reads('Unit C Jan', 'Left to pay 500');
-  await phone.tap('Unit A Dec');
+  await phone.tap('Unit C Jan');
+  await expect(phone.field('Amount')).toHaveValue('500');
+  await tapAll(phone, 'Close', 'Unit A Dec');
   await phone.sees('B-2028-0001', 'Balance on 10 January 2028');
+  await phone.tap('Back');
+  await goOffline(phone);
+  await phone.tap('Unit B', 'checkbox');
+  await tapAll(phone, 'After', 'After', 'After');
+  await phone.control('Try again').waitFor();
+  await tapAll(phone, 'Before', 'Before', 'Before');
+  await phone.sees('Collect from 1 unit');
+  await phone.tap('Unit D Dec');
+  await phone.sees('B-2028-0002');
 });
 
 test('a later month collects its dues and instalments, and leaves later ones alone', async ({
@@ -100,6 +112,17 @@ test('a payment is found, moved in one step, and opened from the log', async ({ 
   await phone.sees('Six hundred and fifty Egyptian pounds only');
 });
 
+test('a payment for a repair is still for it once it is moved', async ({ open, server }) => {
+  const b = await server.building();
+  await b.bill('2027-05', 50000);
+  const { id: collectionId } = await collectForLift(b, '2027-06-15');
+  const { id } = await b.pay('A', 100000, { collectionId });
+  const phone = await open(b, { at: `/app/receipt?paymentId=${id}` });
+  await phone.tap('Move or change');
+  await phone.pick('Unit', 'Unit B');
+  await phone.sees('Covers: Lift, June');
+});
+
 test('an owner pays two flats with one photo, which can be loaded again, and one confirmation', async ({
   open,
   server,
@@ -142,8 +165,8 @@ test('an unlikely amount, a refund beyond the fund and a refunded payment each a
   await phone.page.goto(`/app/unit?unitId=${b.ids.A}`);
   await phone.tap('Refund credit');
   await phone.giveReason('Moved out', 'Save');
-  await phone.sees('The fund is EGP 100, and would be −EGP 800.');
-  await tapAll(phone, 'Continue', 'Payment', 'Void payment');
+  await phone.sees('It holds EGP 100 by the books, so it would be EGP 800 short.');
+  await tapAll(phone, 'Save anyway', 'Payment', 'Void payment');
   await phone.sees('EGP 900 of this payment was refunded');
 });
 

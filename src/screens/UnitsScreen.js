@@ -60,11 +60,11 @@ export function UnitsScreen({ navigation, route }) {
     list: <UnitList {...both} filter={filter} onFilter={onFilter} Chase={RemindAllButton} />,
     notebook: can('readBooks') && (inNotebook || query.data) && (
       <Loaded query={query}>
-        {(book) => (
+        {(latest) => (
           <NotebookGrid
             {...both}
             {...notebook}
-            book={book}
+            latest={latest}
             OneSheet={CollectSheet}
             ManySheet={CollectManySheet}
             BetweenRounds={RoundReceipts}

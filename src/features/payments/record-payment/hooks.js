@@ -5,6 +5,7 @@ import {
   amountToSettle,
   askThrough,
   isTenancy,
+  lessPending,
   nextInstalments,
   payingOrder,
   paymentSchema,
@@ -30,7 +31,8 @@ const sentInSchema = withProof(paymentSchema);
 const replacementSchema = paymentSchema.extend(reasonSchema.shape);
 
 const suggestFor = (account) =>
-  (account && (amountToSettle(account, account.onItsWay) || account.usual)) || null;
+  (account && (lessPending(amountToSettle(account, account.onItsWay), account) || account.usual)) ||
+  null;
 
 /** Those whom a unit's payment can belong to. Tenants who left settled need the network. */
 export function usePayers(unit) {
@@ -60,7 +62,9 @@ export function usePaymentForm(start, { through, replaces } = {}) {
   function askOf(unit, householdId) {
     const account = unit && accountOf(unit, householdId, today);
     const asked = through && askThrough(account, through, today);
-    return asked?.amount > 0 ? asked : { amount: suggestFor(account) };
+    return asked?.amount > 0
+      ? { ...asked, amount: lessPending(asked.amount, account) }
+      : { amount: suggestFor(account) };
   }
 
   const firstPayer = start.householdId ?? (firstUnit && usualPayerOf(firstUnit));
@@ -108,7 +112,8 @@ export function usePaymentForm(start, { through, replaces } = {}) {
     setPurpose(next.paysAhead && value !== next.amount ? {} : next);
     form.setValue('amount', value, { shouldValidate: value > 0 });
   }
-  const aheadBy = (months) => amountAhead(account, months, account.onItsWay);
+  const aheadBy = (months) =>
+    amountAhead(account, months, account.onItsWay + (account.pending ?? 0));
 
   return {
     form,
@@ -127,9 +132,16 @@ export function usePaymentForm(start, { through, replaces } = {}) {
       if (purpose.paysAhead && value !== purpose.amount) setPurpose({});
     },
     onUnit(id) {
-      const payer = usualPayerOf(units[id]) ?? null;
+      const isBack = id === replaces?.unitId;
+      const payer = (isBack ? replaces.householdId : usualPayerOf(units[id])) ?? null;
       form.setValue('householdId', payer);
-      choose(askOf(units[id], payer));
+      if (!replaces) return choose(askOf(units[id], payer));
+      // A moved payment is the same money for the same thing, less its old unit's own charges.
+      return choose({
+        ...purposeOf(replaces),
+        ...(!isBack && { chargeIds: null }),
+        amount: replaces.amount,
+      });
     },
     onPayer: (id) => choose(askOf(unit, id)),
     onOldest: () => choose({ amount: suggestFor(account) }),

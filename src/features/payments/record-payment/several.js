@@ -1,16 +1,15 @@
 import { accountOf, field, paymentSchema, sumOf, usualPayerOf } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import {
   AmountField,
+  AmountSlice,
   Bound,
   Caption,
-  CardSlice,
   Line,
   Money,
   Stack,
@@ -25,7 +24,7 @@ const togetherSchema = paymentSchema
   .extend({ amounts: field.amountsByUnit });
 const sentInSchema = withProof(togetherSchema);
 
-/** One payment and one receipt for each of the `chosen` (`{ unit, amount }`), all or none. */
+/** One payment and one receipt for each of the `chosen` (`{ unit, amount, paysAhead }`), all or none. */
 export function useSeveralPayments(chosen) {
   const f = useFormat();
   const paths = usePaths();
@@ -47,14 +46,16 @@ export function useSeveralPayments(chosen) {
       toast(f.t('payments.noAmounts'), { tone: 'red' });
       return false;
     }
-    for (const unit of paying) if (!(await confirmAmount(f, amounts[unit.id], unit))) return false;
-    const byId = keyBy(units, (unit) => unit.id);
-    const labelOf = (unitId) => byId[unitId].label;
+    const asked = keyBy(chosen, ({ unit }) => unit.id);
+    for (const unit of paying.filter((one) => amounts[one.id] !== asked[one.id].amount))
+      if (!(await confirmAmount(f, amounts[unit.id], unit))) return false;
+    const labelOf = (unitId) => asked[unitId].unit.label;
     const payments = paying.map((unit) => ({
       id: newId(),
       unitId: unit.id,
       householdId: usualPayerOf(unit),
       amount: amounts[unit.id],
+      paysAhead: asked[unit.id].paysAhead && amounts[unit.id] <= asked[unit.id].amount,
       ...shared,
     }));
     const checked = await check(payments, labelOf);
@@ -68,19 +69,18 @@ export function AmountLine({ form, unit, ...place }) {
   const f = useFormat();
   const title = f.unit(unit.label);
   const { name } = accountOf(unit, usualPayerOf(unit), useToday());
-  const amount = (
-    <View style={styles.field}>
-      <Bound
-        key={unit.id}
-        form={form}
-        name={`amounts.${unit.id}`}
-        as={AmountField}
-        size="compact"
-        label={f.t('split.amountFor', { unit: title })}
-        placeholder={f.digits(0)}
-        blank={0}
-      />
-    </View>
+  const amount = useWatch({ control: form.control, name: `amounts.${unit.id}` });
+  const input = (
+    <Bound
+      key={unit.id}
+      form={form}
+      name={`amounts.${unit.id}`}
+      as={AmountField}
+      size="compact"
+      label={f.t('split.amountFor', { unit: title })}
+      placeholder={f.digits(0)}
+      blank={0}
+    />
   );
   const pending = unit.pending > 0 && (
     <Caption tone="orange">
@@ -88,9 +88,9 @@ export function AmountLine({ form, unit, ...place }) {
     </Caption>
   );
   return (
-    <CardSlice {...place} action={amount}>
+    <AmountSlice {...place} amount={amount} field={input}>
       <Line title={title} caption={f.text(name)} below={pending} />
-    </CardSlice>
+    </AmountSlice>
   );
 }
 
@@ -118,5 +118,3 @@ export function AmountLines({ several: { form, units } }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ field: { width: 104, paddingVertical: 6 } });

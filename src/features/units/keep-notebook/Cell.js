@@ -15,7 +15,7 @@ export const CELL_LOOK = {
   none: {},
 };
 
-export function Cell({ state, left, outlined }) {
+export function Cell({ state, left, outlined, largestText }) {
   const styles = useStyles();
   const { amount, t } = useFormat();
   const { tones } = useColors();
@@ -33,7 +33,13 @@ export function Cell({ state, left, outlined }) {
     >
       {sign && <Icon name={sign} tone={tone} size={text ? 12 : 18} />}
       {text && (
-        <Text variant="small" weight={left > 0 ? 'semibold' : 'regular'} tone={tone} align="center">
+        <Text
+          variant="small"
+          weight={left > 0 ? 'semibold' : 'regular'}
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={largestText}
+        >
           {text}
         </Text>
       )}

@@ -5,6 +5,7 @@ import { useFormat } from '../../../shared/i18n';
 import { radius, space, themed } from '../../../shared/theme';
 import { Stack, Tap, Text, Tick } from '../../../shared/ui';
 import { Cell } from './Cell';
+import { GridRow } from './GridRow';
 
 const TappableCell = memo(function TappableCell({ line, column, openIndex, onCell }) {
   const f = useFormat();
@@ -17,6 +18,7 @@ const TappableCell = memo(function TappableCell({ line, column, openIndex, onCel
       <Cell
         state={state}
         left={left}
+        largestText={column.largestText}
         outlined={index === openIndex || (index < openIndex && left > 0)}
       />
     </Tap>
@@ -44,34 +46,31 @@ export const NotebookLine = memo(function NotebookLine({
     label: f.facts(f.unit(label), waiting, name),
     onPress: () => onSelect(id),
   };
+  const head = (
+    <Frame {...choice} style={styles.name}>
+      {onSelect && <Tick checked={selected} />}
+      <Stack grow gap="none">
+        <Text variant="label">{f.unit(label)}</Text>
+        {name !== '' && (
+          <Text variant="small" tone="grey" lines={2}>
+            {name}
+          </Text>
+        )}
+      </Stack>
+    </Frame>
+  );
   return (
-    <View style={[styles.line, selected && styles.selected]}>
-      <Frame {...choice} style={styles.name}>
-        {onSelect && <Tick checked={selected} />}
-        <Stack grow gap="none">
-          <Text variant="label">{f.unit(label)}</Text>
-          {name !== '' && (
-            <Text variant="small" tone="grey" lines={2}>
-              {name}
-            </Text>
-          )}
-        </Stack>
-      </Frame>
-      {columns.map((column) => (
-        <TappableCell key={column.index} line={line} column={column} {...cell} />
-      ))}
-    </View>
+    <GridRow
+      head={head}
+      columns={columns}
+      cell={(column) => <TappableCell key={column.index} line={line} column={column} {...cell} />}
+      style={[styles.line, selected && styles.selected]}
+    />
   );
 });
 
 const useStyles = themed((colors) => ({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: 1,
-    paddingVertical: 1,
-    borderRadius: radius.sm,
-  },
+  line: { marginBottom: 1, paddingVertical: 1, borderRadius: radius.sm },
   selected: { backgroundColor: colors.tint },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xxs },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xxs },
 }));

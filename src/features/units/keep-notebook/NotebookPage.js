@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useBilling } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { space } from '../../../shared/theme';
-import { Card, List, NoMatches, Notice, Stepper, Tap, Text } from '../../../shared/ui';
+import { Card, List, Loaded, NoMatches, Notice, Stepper, Tap, Text } from '../../../shared/ui';
 import { useColumns } from './hooks';
 import { Legend, MonthNames, MonthTotals } from './margins';
 import { NotebookLine } from './NotebookLine';
@@ -79,6 +79,19 @@ export const NotebookPage = memo(function NotebookPage({ book, lines, last, turn
     </Card>
   );
 });
+
+/** A page that is still coming, or cannot be had, can be turned like any other. */
+export function MissingPage({ last, turnTo, slots, error, refetch }) {
+  return (
+    <Card gap="none" style={styles.sheet}>
+      <Stepper
+        title={useFormat().with({ year: null }).month(last)}
+        onStep={(way) => turnTo(addMonths(last, way * (slots - 1)))}
+      />
+      <Loaded query={{ error, refetch }} />
+    </Card>
+  );
+}
 
 const styles = StyleSheet.create({
   sheet: { flex: 1, margin: space.sm, paddingHorizontal: space.xs, paddingVertical: 0 },

@@ -18,11 +18,16 @@ import { COLUMN_WIDTH, useTextScale } from '../../../shared/theme';
 
 const FRAME_WIDTH = 30;
 const NAME_WIDTH = 140;
+const LEAST_NAME_WIDTH = 105;
 const CELL_WIDTH = 49;
 const DIGIT_WIDTH = 7.2;
+const FEWEST_COLUMNS = 2;
 const MOST_COLUMNS = 12;
 
-/** As many columns as fit beside the names with every amount in full, so nothing slides or is cut. */
+/**
+ * As many columns as fit beside the names with every amount in full, so nothing slides or is cut.
+ * Where even the fewest would squeeze a name, it `isStacked` above its cells.
+ */
 function useFit(book) {
   const { amount } = useFormat();
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - FRAME_WIDTH;
@@ -39,11 +44,18 @@ function useFit(book) {
     return Math.max(...[...figures].map((figure) => amount(figure).length));
   }, [book, amount]);
   const width = Math.max(CELL_WIDTH * scale, longest * DIGIT_WIDTH * scale);
-  const names = Math.max(NAME_WIDTH, room / 4) * Math.sqrt(scale);
-  return { width, slots: clamp(Math.floor((room - names) / width), 2, MOST_COLUMNS) };
+  const isStacked = room - FEWEST_COLUMNS * width < LEAST_NAME_WIDTH * scale;
+  const names = isStacked ? 0 : Math.max(NAME_WIDTH, room / 4) * Math.sqrt(scale);
+  const slots = clamp(Math.floor((room - names) / width), FEWEST_COLUMNS, MOST_COLUMNS);
+  if (!isStacked) return { width, slots };
+  const largestText = clamp((scale * room) / slots / width, 1, scale);
+  return { width: room / slots, slots, isStacked, largestText };
 }
 
-/** The notebook opens on this month, or on the next once its dues are billed. */
+/**
+ * The notebook opens on this month, or on the next once its dues are billed. `query` reads the latest
+ * months, and `book` holds those of the open page.
+ */
 export function useNotebook(enabled) {
   const today = useToday();
   const path = usePaths().notebook();
@@ -54,20 +66,16 @@ export function useNotebook(enabled) {
     turnedTo ?? (next?.charges.some(({ kind }) => kind === 'dues') ? next.period : periodOf(today));
 
   const kept = latestMonths(today);
-  const first = addMonths(last, 1 - useFit(latest.data).slots);
+  const { slots } = useFit(latest.data);
+  const first = addMonths(last, 1 - slots);
   const isLatest = kept.first <= first && last <= kept.last;
   const other = useRead(
     path,
     { first: addMonths(last, 1 - MOST_COLUMNS), last },
     { enabled: enabled && !isLatest },
   );
-  return {
-    last,
-    turnTo,
-    year: last.slice(0, 4),
-    latest: latest.data,
-    query: isLatest ? latest : other,
-  };
+  const { data: book, error, refetch } = isLatest ? latest : other;
+  return { query: latest, book, error, refetch, slots, last, turnTo, year: last.slice(0, 4) };
 }
 
 /** Each listed unit with its row. An archived unit shows in the months that billed it. */
@@ -87,18 +95,18 @@ export function useLines(units, { rows }, search) {
 /** The page's `columns`, which end at the month `last`, and how many months a turn moves. */
 export function useColumns(book, last) {
   const f = useFormat();
-  const { width, slots } = useFit(book);
+  const { width, slots, isStacked, largestText } = useFit(book);
   const columns = useMemo(() => {
     const end = periodsBetween(book.months[0].period, last).length;
     const months = range(Math.max(0, end - slots), end).map((index) => {
       const { period } = book.months[index];
-      return { index, period, width, title: f.shortMonth(period) };
+      return { index, period, width, isStacked, largestText, title: f.shortMonth(period) };
     });
     // When something is owed from before the page, the first column sums all up to its month.
     const [first, ...others] = months;
     return book.rows.some((row) => owedThrough(row, first.index - 1) > 0)
       ? [{ ...first, isEarlier: true, title: f.t('notebook.earlier') }, ...others]
       : months;
-  }, [book, last, width, slots, f]);
+  }, [book, last, width, slots, isStacked, largestText, f]);
   return { columns, step: slots - 1 };
 }

@@ -8,31 +8,30 @@ import { useToday } from '../../../shared/session/today';
 import { themed } from '../../../shared/theme';
 import { Caption, Columns, Fact, Row, Sheet, Stack, Tap, Text, useSheet } from '../../../shared/ui';
 import { CELL_LOOK, Cell } from './Cell';
+import { GridRow } from './GridRow';
 
 /** The row of month names, or of their totals. `cell(column)` gives `{ text, tone, onPress }`. */
 function Margin({ corner, columns, cell, foot }) {
   const styles = useStyles();
-  return (
-    <View style={[styles.margin, foot && styles.foot]}>
-      <View style={styles.corner}>{corner}</View>
-      {columns.map((column) => {
-        const { text, tone, onPress } = cell(column);
-        const Frame = onPress ? Tap : View;
-        return (
-          <Frame key={column.index} onPress={onPress} style={{ width: column.width }}>
-            <Text
-              variant="small"
-              weight={tone === 'muted' ? 'regular' : 'semibold'}
-              tone={tone}
-              align="center"
-            >
-              {text}
-            </Text>
-          </Frame>
-        );
-      })}
-    </View>
-  );
+  function draw(column) {
+    const { text, tone, onPress } = cell(column);
+    const Frame = onPress ? Tap : View;
+    return (
+      <Frame key={column.index} onPress={onPress} style={{ width: column.width }}>
+        <Text
+          variant="small"
+          weight={tone === 'muted' ? 'regular' : 'semibold'}
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={column.largestText}
+        >
+          {text}
+        </Text>
+      </Frame>
+    );
+  }
+  const head = <View style={styles.corner}>{corner}</View>;
+  return <GridRow head={head} columns={columns} cell={draw} style={foot && styles.foot} />;
 }
 
 export const earlierTotal = (rows, month = -1) => sumOf(rows, (row) => owedThrough(row, month));
@@ -118,8 +117,7 @@ export const Legend = memo(function Legend() {
 });
 
 const useStyles = themed((colors) => ({
-  margin: { flexDirection: 'row', alignItems: 'center' },
   foot: { paddingTop: 8, borderTopWidth: 1, borderColor: colors.border },
-  corner: { flex: 1, paddingHorizontal: 4 },
+  corner: { paddingHorizontal: 4 },
   legend: { padding: 8 },
 }));
