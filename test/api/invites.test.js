@@ -86,6 +86,7 @@ test('the last admin needs a successor, and cannot come back by an open code', a
 test("a removed admin's write that was already on its way is refused, and so are the codes they saw", async () => {
   const b = await server.building();
   const [removed, { code }] = [await b.admit('admin'), await b.invite('owner', ['A'])];
+  for (const role of ['auditor', 'collector']) await removed.invite(role);
   // The first write holds the building while the other two are admitted behind it.
   await Promise.all([
     b.bill('2027-05', 5, { through: '2029-04' }),

@@ -55,3 +55,6 @@ export function roleCan(role, capability, visibility) {
 }
 
 export const rolesThatCan = (capability) => ROLES.filter((role) => roleCan(role, capability));
+
+/** The roles that see every unit, whatever the building's switches. */
+export const OFFICE_ROLES = rolesThatCan('seeOtherUnits');

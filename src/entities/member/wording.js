@@ -1,4 +1,4 @@
-import { billableUnits, roleCan } from '@sullam/ledger';
+import { OFFICE_ROLES, billableUnits } from '@sullam/ledger';
 
 /** A member's or an invite's role and units. */
 export const roleWords = (f, units, { role, unitIds }) =>
@@ -21,9 +21,9 @@ export function endingCodesWords(f, invites = []) {
   return codes.length > 0 ? f.t('invites.willEnd', { codes: f.list(codes) }) : null;
 }
 
-/** Whoever steps down has seen the open codes for admins, so those end. */
+/** Whoever steps down has seen the open codes for admins, auditors and collectors, so those end. */
 export const steppingDownWords = (f, invites) =>
   endingCodesWords(
     f,
-    invites.filter(({ role }) => roleCan(role, 'manageMembers')),
+    invites.filter(({ role }) => OFFICE_ROLES.includes(role)),
   );

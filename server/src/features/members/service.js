@@ -1,4 +1,4 @@
-import { roleCan, rolesThatCan } from '@sullam/ledger';
+import { OFFICE_ROLES, roleCan, rolesThatCan } from '@sullam/ledger';
 import { difference, intersection, keyBy, pick } from 'es-toolkit';
 import { editOf } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
@@ -27,8 +27,8 @@ async function stepDown({ store, building, now, notify }, member) {
   if (!roleCan(member.role, 'manageMembers')) return;
   const where = { buildingId: building.id, role: rolesThatCan('manageMembers') };
   if ((await store.memberships.count(where)) === 1) refuse('last_admin');
-  // They have seen the open codes. Those for an admin go; the rest may be under people's doors.
-  const open = { ...where, usedBy: null };
+  // They have seen the open codes. Those for an office go; the rest may be under people's doors.
+  const open = { ...where, role: OFFICE_ROLES, usedBy: null };
   const ending = await store.invites.find({ ...open, expiresAt: { gt: now } });
   await store.invites.remove(open);
   const detailsFor = (_, userId) =>
