@@ -126,3 +126,20 @@ test('a tenant hears of her instalments of a repair that began before she came',
   const [{ kind, details }] = await nour.inbox();
   assert.deepEqual([kind, details.amount, details.day], ['charge_raised', 200, '2027-05-15']);
 });
+
+test('a housemate who takes over the lease stays on, with an account of her own', async () => {
+  const b = await server.building();
+  const { id: householdId } = await letTo(b, 'Tarek', '2027-01-01');
+  const [tarek, nour] = [
+    await b.admit('resident', ['A'], { householdId }),
+    await b.admit('resident', ['A'], { householdId }),
+  ];
+  await b.bill('2027-05', 500, { through: '2027-06' });
+  const next = await letTo(b, 'Nour', '2027-06-01');
+  await b.admit('resident', ['A'], { person: nour.person, householdId: next.id });
+  server.clock.moveTo('2027-06-02');
+  assert.equal(await tarek.refusal('GET', ''), '404 not_found');
+  assert.deepEqual(linesOf(await nour.get(`/units/${b.ids.A}/ledger`)), [
+    ['2027-06-01', 'charge', -500],
+  ]);
+});

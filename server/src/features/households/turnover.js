@@ -22,11 +22,30 @@ async function takeUnitFrom(ctx, member, unitId) {
   ctx.log('member.moved', { userId, unitId });
 }
 
+/** A housemate who has used the next household's code stays on, as one of it. Says whether they had. */
+async function staysOn({ store }, member, staying) {
+  const { id, userId, buildingId } = member;
+  const used = await store.invites.findOne({ buildingId, usedBy: userId, householdId: staying });
+  if (!used) return false;
+  const next = await store.households.findOne({ id: used.householdId });
+  const isTenant = isTenancy(next);
+  await store.households.update({ id: next.id }, { hadMembers: true });
+  await store.memberships.update(
+    { id },
+    {
+      households: { ...member.households, [next.unitId]: { id: next.id, isTenant } },
+      moveIns: { ...member.moveIns, [next.unitId]: isTenant ? null : next.firstDay },
+    },
+  );
+  return true;
+}
+
 /** Ends the access, and the open codes, of all on this household's side of the unit but the `staying`. */
 async function endAccess(ctx, household, staying) {
   const { store, building } = ctx;
   for (const member of await store.memberships.find({ buildingId: building.id }))
-    if (losesUnit(member, household, staying)) await takeUnitFrom(ctx, member, household.unitId);
+    if (losesUnit(member, household, staying) && !(await staysOn(ctx, member, staying)))
+      await takeUnitFrom(ctx, member, household.unitId);
   const open = await store.invites.find({ buildingId: building.id, usedBy: null });
   const ending = open.filter((invite) => losesCode(invite, household, staying));
   await store.invites.remove({ id: ending.map(({ id }) => id) });
@@ -55,8 +74,12 @@ export async function followHouseholds(ctx) {
     { buildingId: building.id, state: ['coming', 'present'] },
     { order: ['seq'] },
   );
-  const stayingBeside = ({ role }) =>
-    rows.filter((one) => one.role === role && stateOn(one, today) !== 'former').map(({ id }) => id);
+  const stayingBeside = ({ unitId, role }) =>
+    rows
+      .filter(
+        (one) => one.unitId === unitId && one.role === role && stateOn(one, today) !== 'former',
+      )
+      .map(({ id }) => id);
   for (const household of rows.filter((one) => stateOn(one, today) !== one.state))
     await enter(ctx, household, stateOn(household, today), stayingBeside(household));
 }
