@@ -18,6 +18,13 @@ const taps =
     for (const [key, role] of steps.map((step) => step.split(' '))) await phone.tap(t(key), role);
   };
 
+const fromTenant =
+  (...steps) =>
+  async (phone, t) => {
+    await phone.tap('مها عبد الرحمن');
+    await taps(...steps)(phone, t);
+  };
+
 const firstUnpaidCell = async (phone, t) => {
   await phone.tab(t('notebook.title'));
   await phone.page
@@ -66,7 +73,9 @@ export async function tourOf(demo, newcomer) {
     ['unit-let', b, unit(18)],
     ['people', b, people(18)],
     ['people-sale', b, people(8)],
-    ['people-menu', b, people(18), (phone) => phone.tap('مها عبد الرحمن')],
+    ['people-menu', b, people(18), fromTenant()],
+    ['rename-tenant', b, people(18), fromTenant('units.households.rename')],
+    ['tenant-leaves', b, people(18), fromTenant('units.households.leaves')],
     ['change-tenant', b, people(3), taps('units.households.changeTenant')],
     ['change-owner', b, people(7), taps('units.households.changeOwner')],
     ['clearance', b, people(8), (phone) => phone.tap('C-2027-0001')],
@@ -132,6 +141,12 @@ export async function tourOf(demo, newcomer) {
     ['new-collection', b, 'new-collection'],
     ['members', b, 'members'],
     ['member', b, `member?membershipId=${resident.building.membershipId}`],
+    [
+      'step-down',
+      b,
+      `member?membershipId=${b.building.membershipId}`,
+      taps('members.role.auditor radio', 'common.save'),
+    ],
     ['invites', b, 'members', taps('invites.title tab')],
     [
       'invite-code',
@@ -155,6 +170,7 @@ export async function tourOf(demo, newcomer) {
     ['building-details', b, 'building-details'],
     ['account', b, 'account'],
     ['delete-account', b, 'delete-account'],
+    ['successor', b, 'delete-account', taps('account.successor')],
     ['notice-settings', b, 'notice-preferences'],
     ['sync', b, 'outbox'],
     ['subscription', kuwait, 'subscription'],

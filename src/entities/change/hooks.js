@@ -14,7 +14,7 @@ import { useFinish, useLedgerForm } from '../../shared/ui';
 export function useEditForm(schema, shown, entry, suggested) {
   const goBack = useFinish();
   const [opened] = useState(shown);
-  const [conflicts, setConflicts] = useState(entry && conflictsOf(entry));
+  const [conflicts, setConflicts] = useState(entry ? conflictsOf(entry) : undefined);
   const [changedBy, setChangedBy] = useState(entry?.refusal?.details?.by);
   const [saw, setSaw] = useKeptState('seen', {
     ...opened,
