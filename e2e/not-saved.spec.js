@@ -18,6 +18,7 @@ test('a refused waiver and a refused refund are corrected, and land once', async
   const { id } = await b.chargeOf('A', '2027-05');
   await b.post(`/charges/${id}/waivers`, { amount: 10000, reason: 'Got in first' });
   await openRefused(phone);
+  await phone.sees('Waived: you saw EGP 0, now EGP 100');
   await phone.tap('Edit');
   await expect(phone.field('Reason')).toHaveValue('Away all month');
   await phone.type('Amount', '400');

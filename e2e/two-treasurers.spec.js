@@ -133,8 +133,11 @@ test('her void of the month that she saw leaves his new dues standing', async ({
   await b.post('/dues/2027-05/void', { reason: 'Wrong' });
   await b.bill('2027-05', 50000);
   await openRefused(phone);
-  await phone.sees('changed this since you saw it', 'Hala generated May dues: EGP 2,000.');
+  await phone.sees('Total: you saw EGP 200, now EGP 2,000', 'Hala generated May dues: EGP 2,000.');
   expect((await b.balances()).A).toBe(-50000);
+  await phone.tap('Go ahead anyway');
+  await phone.sees('Everything is saved');
+  expect((await b.balances()).A).toBe(0);
 });
 
 test('dues billed differently by two people show both, and hers can be chosen', async ({

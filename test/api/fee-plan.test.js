@@ -310,10 +310,11 @@ test("in a neighbour's list an archived unit is marked while it owes, and gone o
 
 test('a change of fee is refused if someone has changed it since it was seen', async () => {
   const b = await automatic(flatFee);
+  const { history } = await b.put('/fee-plan', { from: '2028-01', amountPerUnit: 900 });
   const change = {
     from: '2027-06',
     amountPerUnit: 600,
-    seen: { version: (await b.get('/fee-plan')).id },
+    seen: { version: history.map(({ id }) => id).join() },
   };
   await b.put('/fee-plan', change);
   assert.equal(

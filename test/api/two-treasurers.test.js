@@ -64,6 +64,78 @@ test('the same cash from two treasurers is kept twice, and flagged until one of 
   assert.deepEqual(await flagged(), []);
 });
 
+test('a transfer that one confirms, after the other has recorded it, is flagged too', async () => {
+  const b = await server.building();
+  const [other, owner] = [await b.admit('admin'), await b.admit('owner', ['A', 'B'])];
+  for (const label of 'AB') {
+    const sent = await owner.transfer(label, 500);
+    const { id } = await b.pay(label, 500);
+    await other.post(`/payments/${sent.id}/confirm`, { notTwinOf: label === 'B' ? [id] : [] });
+  }
+  assert.deepEqual(
+    (await b.get('/dashboard')).twins.map(({ label }) => label),
+    ['A'],
+  );
+});
+
+test('a pair that one has settled is not settled again by the other', async () => {
+  const b = await server.building();
+  const other = await b.admit('admin');
+  for (const [label, move, place, action] of [
+    ['A', 'void', 0, 'payment.voided'],
+    ['B', 'keep', 1, 'payment.kept'],
+  ]) {
+    const pair = [await b.pay(label, 500), await other.pay(label, 500)];
+    await b.post(`/payments/${pair[place].id}/${move}`, { reason: 'Twice' });
+    const asRepeat = { reason: 'Twice', seen: { isTwin: true } };
+    const { error } = (await other.call('POST', `/payments/${pair[1].id}/void`, asRepeat)).body;
+    assert.deepEqual([error.code, error.details.by.action], ['twins_settled', action]);
+  }
+  assert.deepEqual(await b.balances(), { A: 500, B: 1000, C: 0, D: 0 });
+});
+
+test('a waiver that both give counts once, also on an instalment that was paid early', async () => {
+  const b = await server.building();
+  const lift = { name: 'Lift', total: 2000, splitMode: 'equal', dueDate: '2027-07-01' };
+  await b.pay('A', 200, { collectionId: (await b.post('/collections', lift)).id });
+  const [{ id, amount, waived }] = (await b.get(`/units/${b.ids.A}/ledger`)).items;
+  const waive = (seen) =>
+    b.call('POST', `/charges/${id}/waivers`, { amount: 100, reason: 'Agreed', seen });
+  const { body: first } = await waive({ amount, waived });
+  const { body: second } = await waive({ amount, waived });
+  assert.deepEqual(second.error.details.conflicts, { waived: { theirs: 100, yours: 0 } });
+  await b.post(`/waivers/${first.id}/void`, { reason: 'Too soon' });
+  assert.equal((await waive({ amount, waived: 100 })).status, 201);
+});
+
+test('her reopening of a repair does not take back what he has credited since', async () => {
+  const b = await server.building();
+  const lift = { name: 'Lift', total: 2000, splitMode: 'equal', dueDate: b.today() };
+  const path = `/collections/${(await b.post('/collections', lift)).id}`;
+  await b.post(`${path}/finish`, {});
+  const { finishedOn, credited } = await b.get(path);
+  const reopening = { reason: 'Too soon', seen: { finishedOn, credited } };
+  await b.post(`${path}/reopen`, reopening);
+  await b.post(`${path}/finish`, { surplus: 'credit' });
+  assert.equal(await b.refusal('POST', `${path}/reopen`, reopening), '409 changed_since');
+});
+
+test('a change of tenant that both make does not put the newcomer out', async () => {
+  const b = await server.building();
+  const path = `/units/${b.ids.A}/households`;
+  const change = { role: 'tenant', firstDay: b.today(), name: 'Rana', seen: { version: null } };
+  const { id } = await b.post(path, change);
+  const rana = await b.admit('resident', ['A'], { householdId: id });
+  assert.equal(await b.refusal('POST', path, change), '409 changed_since');
+  await assert.rejects(
+    b.invite('resident', ['A'], { replaces: true, seen: change.seen }),
+    /changed_since/,
+  );
+  // The first is sent again, as after a lost answer.
+  assert.equal((await b.post(path, { ...change, id })).id, id);
+  assert.equal((await rana.get('/dashboard')).myUnits.length, 1);
+});
+
 test("every unit's recent ledger is the start of its own", async () => {
   const b = await server.building();
   await b.bill('2026-10', 500, { through: '2027-06' });

@@ -6,6 +6,7 @@ import {
   periodRuns,
   periodsBetween,
 } from './days.js';
+import { sumOf } from './money.js';
 import { cycleOf, feesUnder, lastMonthOf } from './fee-plan.js';
 
 /** Opening figures taken mid-month already hold that month's dues. */
@@ -54,3 +55,10 @@ export function duesDrafts(fees, cycle, billed, overrides = {}) {
     return [{ unitId, amount, period: run[0], months }];
   });
 }
+
+/** A billed month as a correction names it. The version decides; the rest says how it has changed. */
+export const monthAsSeen = ({ version, charges, dueDate }) => ({
+  version,
+  total: sumOf(charges),
+  dueDate,
+});

@@ -140,3 +140,6 @@ export function feesToJoin(units, plan, billed) {
       : fee,
   );
 }
+
+/** Stands for all of a building's plans, since a change may replace any of them. */
+export const versionOfPlans = (plans) => plans.map(({ id }) => id).join() || null;

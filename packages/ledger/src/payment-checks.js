@@ -1,6 +1,7 @@
 import { daysBetween } from './days.js';
 
 export const DUPLICATE_DAYS = 3;
+const TWINS_NAMED = 50;
 const UNUSUAL_TIMES = 10;
 
 /** Another payment by the same unit, of the same amount, within three days. */
@@ -12,6 +13,12 @@ export const likelyDuplicate = (payment, others) =>
       amount === payment.amount &&
       Math.abs(daysBetween(date, payment.date)) <= DUPLICATE_DAYS,
   );
+
+/** A request's `notTwinOf`: those of the payments that were `shown` which are like any of these. */
+export function twinsShown(payments, shown) {
+  const ids = shown.filter((other) => likelyDuplicate(other, payments)).map(({ id }) => id);
+  return [...new Set(ids)].slice(0, TWINS_NAMED);
+}
 
 /** A bank's fee changes a transfer a little. Half or double is more often a slip of the finger. */
 export const isUnlikelyInstead = (arrived, sent) => arrived >= 2 * sent || 2 * arrived <= sent;

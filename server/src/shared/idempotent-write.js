@@ -8,7 +8,7 @@ import { inTransaction, isExpired, takeWritersTurn, withBuilding, withUser } fro
 
 /** What a write is about: the thing that its path names, or else that part of the building. */
 const subjectOf = ({ on }, { id, ...named }) =>
-  String(Object.values(named)[0] ?? on.split('/')[1] ?? 'building');
+  String(Object.values(named)[0] ?? on.split('B/')[1] ?? 'building');
 
 /** Runs a route's write once for its key. The lock makes a simultaneous replay wait its turn. */
 export function idempotentWrite(route, req, admitted) {

@@ -68,6 +68,7 @@ export const REFUSALS = {
     409,
     'Someone else has edited this. `details.conflicts` has both values of each field, or `details.current` their version.',
   ],
+  twins_settled: [409, 'Someone has kept both of these payments, or voided the other.'],
   changed_since: [
     409,
     'This has changed since it was `seen`. `details.conflicts` has both values.',

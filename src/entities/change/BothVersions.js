@@ -6,7 +6,9 @@ import { fieldWords, valueWords } from './wording';
 /** Where a write and the one that got there first differ. `by` is that one's line of the log. */
 export function BothVersions({ conflicts, by, code = 'edit_conflict' }) {
   const f = useFormat();
-  const lines = Object.entries(conflicts).map(([name, { yours, theirs }]) =>
+  // A version means nothing to a reader.
+  const { version, ...fields } = conflicts;
+  const lines = Object.entries(fields).map(([name, { yours, theirs }]) =>
     f.t(code === 'edit_conflict' ? 'outbox.bothVersions' : 'outbox.thenAndNow', {
       field: fieldWords(f, name),
       mine: valueWords(f, name, yours),

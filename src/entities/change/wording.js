@@ -5,7 +5,9 @@ import { categoryOf } from '../expense/categories';
 const MONEY = [
   'advanceAmount',
   'balance',
+  'credited',
   'expected',
+  'waived',
   'opening',
   'otherIncome',
   'reserve',
@@ -16,7 +18,7 @@ const MONEY = [
   'openingFund',
   'openingBalance',
 ];
-const DAYS = ['date', 'dueDate', 'openedOn', 'endDate', 'lastDay', 'closedThrough'];
+const DAYS = ['date', 'dueDate', 'openedOn', 'endDate', 'lastDay', 'closedThrough', 'finishedOn'];
 
 const spendingWords = (f, spending) =>
   f.facts(

@@ -41,7 +41,7 @@ export const unitListSchema = z.object({
   changes: field.perUnit(unitChangeSchema.extend({ id: field.id })).optional(),
 });
 
-export const unitOrderSchema = z.object({ unitIds: field.unitIds });
+export const unitOrderSchema = z.object({ unitIds: field.unitIds, seen: field.seen });
 
 const details = z.object({
   name: field.name,

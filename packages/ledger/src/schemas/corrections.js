@@ -5,9 +5,11 @@ export const reasonSchema = z.object({ reason: field.reason });
 
 export const voidSchema = reasonSchema.extend({ seen: field.seen });
 
-export const waiverSchema = reasonSchema.extend({ id: field.id.optional(), amount: field.amount });
+const amountSchema = reasonSchema.extend({ id: field.id.optional(), amount: field.amount });
 
-export const refundSchema = waiverSchema.extend({
+export const waiverSchema = amountSchema.extend({ seen: field.seen });
+
+export const refundSchema = amountSchema.extend({
   unitId: field.id,
   date: field.day,
   householdId: field.id.nullish(),

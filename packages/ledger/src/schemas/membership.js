@@ -19,6 +19,7 @@ export const inviteSchema = z
     movedInOn: field.day.nullish(),
     householdId: field.id.nullish(),
     replaces: z.boolean().optional(),
+    seen: field.seen,
   })
   .refine(...NEEDS_UNITS)
   .refine(
@@ -61,6 +62,7 @@ export const householdSchema = z.object({
   role: z.enum(HOUSEHOLD_ROLES),
   firstDay: field.day,
   ...person,
+  seen: field.seen,
 });
 
 export const householdChangeSchema = z.object({

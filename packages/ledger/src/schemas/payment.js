@@ -4,6 +4,9 @@ import * as field from './fields.js';
 export const PAYMENT_METHODS = ['cash', 'transfer', 'other'];
 const PAYMENT_STATUSES = ['pending', 'confirmed', 'rejected', 'voided', 'withdrawn'];
 
+/** Payments like this one that its author has been shown. */
+const notTwinOf = z.array(field.id).max(50).optional();
+
 export const paymentSchema = z.object({
   id: field.id.optional(),
   unitId: field.id,
@@ -21,20 +24,22 @@ export const paymentSchema = z.object({
   cashAccountId: field.id.nullish(),
   // A rejected payment that this one is sent in place of.
   resends: field.id.nullish(),
-  // Its author meant it to be confirmed at once, and has been shown these payments like it.
+  // Its author meant it to be confirmed at once.
   confirmed: z.boolean().optional(),
-  notTwinOf: z.array(field.id).max(50).optional(),
+  notTwinOf,
 });
 
 export const paymentBatchSchema = z.object({ payments: field.perUnit(paymentSchema) });
 
 export const confirmationSchema = z.object({
   amount: field.amount.optional(),
+  notTwinOf,
   cashAccountId: field.id.nullish(),
 });
 
 export const paymentIdsSchema = z.object({
   paymentIds: field.unitIds,
+  notTwinOf,
   cashAccountId: field.id.nullish(),
 });
 

@@ -45,6 +45,7 @@ export async function reopenCollection(ctx) {
   const collection = await findLiveRow(ctx, 'collections', ctx.params.collectionId);
   if (!collection.finishedOn) return collection;
   const credits = await store.waivers.find({ collectionId: collection.id, voidReason: null });
+  checkSeen({ finishedOn: collection.finishedOn, credited: sumOf(credits) }, body);
   await voidWaivers(ctx, credits, body.reason);
   await store.collections.update({ id: collection.id }, { finishedOn: null });
   ctx.log('collection.reopened', { name: collection.name, reason: body.reason });

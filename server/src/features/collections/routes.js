@@ -1,4 +1,4 @@
-import { collectionSchema, finishSchema, reasonSchema, voidSchema } from '@sullam/ledger';
+import { collectionSchema, finishSchema, voidSchema } from '@sullam/ledger';
 import { shortList } from '../../shared/paging.js';
 import { finishCollection, reopenCollection } from './finishing.js';
 import { listCollections, showCollection } from './progress.js';
@@ -39,7 +39,7 @@ export const collectionRoutes = [
     on: 'POST B/collections/:collectionId/reopen',
     summary: 'Undoes a finish and what it credited, and gives the collection.',
     access: 'keepBooks',
-    body: reasonSchema,
+    body: voidSchema,
     run: reopenCollection,
   },
   {

@@ -1,6 +1,7 @@
 import { netOf } from '@sullam/ledger';
-import { sortBy, uniq } from 'es-toolkit';
+import { pick, sortBy, uniq } from 'es-toolkit';
 import { changeEntries } from '../../books/entries.js';
+import { checkSeen } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { findLiveRow, findRow, findRowToVoid } from '../../shared/rows.js';
 import { announceCharges } from '../charges/service.js';
@@ -44,8 +45,13 @@ export async function voidCharge(ctx) {
 }
 
 export async function waiveCharge(ctx) {
-  const { id, amount, reason } = ctx.body;
+  const { id, amount, reason, seen } = ctx.body;
   const charge = await findLiveRow(ctx, 'charges', ctx.params.chargeId);
+  // A waiver that has been voided meanwhile cannot be this one given twice.
+  checkSeen(
+    pick(charge, charge.waived > seen?.waived ? ['amount', 'waived'] : ['amount']),
+    ctx.body,
+  );
   if (amount > netOf(charge))
     refuse('waiver_too_large', { field: 'amount', amount: netOf(charge) });
   const [waiver] = await addWaivers(ctx, [{ id, charge, amount }], { reason });

@@ -1,4 +1,4 @@
-import { cycleOf, previewOf, sumOf } from '@sullam/ledger';
+import { cycleOf, monthAsSeen, previewOf, sumOf } from '@sullam/ledger';
 import { keyBy, pickBy } from 'es-toolkit';
 import { changesTo, checkSeen } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
@@ -26,7 +26,7 @@ async function monthToCorrect(ctx) {
   const month = await readBilledMonth(ctx, billing.plans, ctx.params.period);
   const runIds = month.runs.filter(({ voidReason }) => !voidReason).map(({ id }) => id);
   if (runIds.length === 0) refuse('already_voided', { reason: month.runs.at(-1)?.voidReason });
-  checkSeen({ version: month.version }, ctx.body);
+  checkSeen(monthAsSeen(month), ctx.body);
   return { billing, month, runIds };
 }
 

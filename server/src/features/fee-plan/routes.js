@@ -22,7 +22,7 @@ export const feePlanRoutes = [
   {
     on: 'PUT B/fee-plan',
     summary:
-      'Starts a plan from a month, and gives it. It keeps the cycle and the `fixedFees` unless it names them. Nothing that is billed changes. `seen.version` is the id of the newest plan.',
+      'Starts a plan from a month, and gives it. It keeps the cycle and the `fixedFees` unless it names them. Nothing that is billed changes. `seen.version` is the ids of the plans in `history`, joined by commas.',
     access: 'keepBooks',
     body: feePlanSchema,
     run: changeFeePlan,

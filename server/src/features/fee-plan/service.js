@@ -1,4 +1,11 @@
-import { billableUnits, cycleOf, feesUnder, overMonths, sumOf } from '@sullam/ledger';
+import {
+  billableUnits,
+  cycleOf,
+  feesUnder,
+  overMonths,
+  sumOf,
+  versionOfPlans,
+} from '@sullam/ledger';
 import { omit } from 'es-toolkit';
 import { changesTo, checkSeen } from '../../shared/changes.js';
 import { found, refuse } from '../../shared/refusals.js';
@@ -14,11 +21,14 @@ function checkBillable(units, plan) {
   if (plan.splitMode === 'custom' && entered !== plan.total) refuse('custom_mismatch', { entered });
 }
 
+const logPlans = async (ctx, action, details) =>
+  ctx.log(action, { ...details, subject: 'fee-plan', version: versionOfPlans(await plansOf(ctx)) });
+
 /** A change is a new plan from its month on. It keeps the cycle and the fixed fees unless it names them. */
 export async function setFeePlan(ctx, request) {
   const { id, from, automatic } = request;
   const { plans, units } = await billingOf(ctx);
-  checkSeen({ version: plans.at(-1)?.id ?? null }, request);
+  checkSeen({ version: versionOfPlans(plans) }, request);
   checkUnitIds(units, request);
   const { plan } = cycleOf(plans, from);
   const before = termsOf(plan ?? {});
@@ -27,7 +37,7 @@ export async function setFeePlan(ctx, request) {
   const terms = termsOf({ cycleMonths, fixedFees: kept, ...request });
   checkBillable(units, terms);
   await addPlan(ctx, { from, ...terms }, { id });
-  ctx.log('feePlan.changed', {
+  await logPlans(ctx, 'feePlan.changed', {
     period: from,
     amount: terms.amountPerUnit ?? terms.total,
     ...(plan && changesTo(before, terms)),
@@ -43,6 +53,6 @@ export async function changeFeePlan(ctx) {
 export async function cancelFeePlan(ctx) {
   const { from } = found((await plansOf(ctx)).find(({ id }) => id === ctx.params.planId));
   if (!(await removePlans(ctx, { firstPeriod: from }))) refuse('only_fee_plan');
-  ctx.log('feePlan.cancelled', { period: from });
+  await logPlans(ctx, 'feePlan.cancelled', { period: from });
   return showFeePlan(ctx);
 }

@@ -12,7 +12,7 @@ export const householdRoutes = [
   {
     on: 'POST B/units/:unitId/households',
     summary:
-      "Changes the owner or the tenant from `firstDay`, and gives the new one. On that day the old members' access and open codes end.",
+      "Changes the owner or the tenant from `firstDay`, and gives the new one. On that day the old members' access and open codes end. `seen.version` is the id of the one before.",
     access: 'manageMembers',
     body: householdSchema,
     status: 201,

@@ -3,7 +3,7 @@ import { addDays, isTenancy } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { settleTouched } from '../../books/settling.js';
 import { readUnitBook } from '../../books/unit-books.js';
-import { editOf } from '../../shared/changes.js';
+import { checkSeen, editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
@@ -68,8 +68,13 @@ export async function addHousehold(
   return added;
 }
 
-export async function handOver(ctx, unitId, newcomer) {
+export async function handOver(ctx, unitId, { seen, ...newcomer }) {
   const { unit, book } = await readUnitBook(ctx, unitId);
+  const last = book.households.findLast(({ role }) => role === newcomer.role);
+  // The answer to an earlier try was lost.
+  if (last?.firstDay === newcomer.firstDay && last.id === newcomer.id)
+    return presentChanged(ctx, last);
+  checkSeen({ version: last?.id ?? null }, { seen });
   const phone = storedPhone({ ...newcomer, label: unit.label }, ctx.building);
   const household = await addHousehold(ctx, book.households, { ...newcomer, phone });
   const logged = { unitId, label: unit.label, day: newcomer.firstDay };

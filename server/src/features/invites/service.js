@@ -65,9 +65,9 @@ async function issue(ctx, drafts, householdId = null) {
 
 /** The household that an invite is tied to, if any: the one that it names, or a new tenancy. */
 async function householdOf(ctx) {
-  const { householdId, role, unitIds, replaces, movedInOn } = ctx.body;
+  const { householdId, role, unitIds, replaces, movedInOn, seen } = ctx.body;
   if (replaces)
-    return handOver(ctx, unitIds[0], { role: 'tenant', firstDay: movedInOn ?? ctx.today });
+    return handOver(ctx, unitIds[0], { role: 'tenant', firstDay: movedInOn ?? ctx.today, seen });
   if (!householdId) return null;
   const named = await findRow(ctx, 'households', householdId);
   return found(

@@ -8,6 +8,7 @@ import { announce } from './announce.js';
 import { issueReceipts } from './issue-receipts.js';
 import { findPayment, presentPayment } from './reading.js';
 import { draftsOf, recordConfirmed } from './service.js';
+import { checkStillTwins, withTwins } from './twins.js';
 
 // What a reissued payment keeps, and what it keeps only if it stays with its unit.
 const KEPT = [
@@ -47,12 +48,12 @@ async function end(ctx, payment, patch, notice) {
 }
 
 async function confirmOne(ctx, id) {
-  const { amount, cashAccountId = null } = ctx.body;
+  const { amount, notTwinOf, cashAccountId = null } = ctx.body;
   const pending = await takeFrom(ctx, 'pending', id);
   const changes = changesTo(pending, { amount });
   const payment = await issueReceipts(
     ctx,
-    [{ ...pending, ...changes?.after, cashAccountId }],
+    await withTwins(ctx, [{ ...pending, ...changes?.after, cashAccountId, notTwinOf }]),
     ([confirmed]) => changeEntry(ctx, 'payments', pending, changesTo(pending, confirmed).after),
   );
   announce(ctx, 'payment.confirmed', payment, {
@@ -93,8 +94,11 @@ export const voidReceipt = (ctx, payment, reason, replacedBy = null) =>
     { kind: 'payment_voided' },
   );
 
-export const voidPayment = async (ctx) =>
-  voidReceipt(ctx, await takeFrom(ctx, 'confirmed'), ctx.body.reason);
+export async function voidPayment(ctx) {
+  const payment = await takeFrom(ctx, 'confirmed');
+  await checkStillTwins(ctx, payment);
+  return voidReceipt(ctx, payment, ctx.body.reason);
+}
 
 /** Voids a payment, and gives the one that is issued in its place with these changes. */
 export async function reissue(ctx, old, { reason, ...changes }) {

@@ -1,12 +1,13 @@
 import { DUPLICATE_DAYS, addDays, likelyDuplicate } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
+import { refuse } from '../../shared/refusals.js';
 
 export const daysAround = (first, last = first) => ({
   gte: addDays(first, -DUPLICATE_DAYS),
   lte: addDays(last, DUPLICATE_DAYS),
 });
 
-/** Marks each payment that may be the same cash as one that someone else recorded, unseen by its author. */
+/** Marks each payment that may be the same cash as one that someone else recorded, unseen by the caller. */
 export async function withTwins({ store, user }, payments) {
   const days = payments.map(({ date }) => date).sort();
   if (days.length === 0) return payments;
@@ -20,10 +21,19 @@ export async function withTwins({ store, user }, payments) {
   );
   return payments.map(({ notTwinOf = [], ...payment }) => {
     const unseen = nearby.filter(
-      ({ id, recordedBy }) => recordedBy !== user.id && !notTwinOf.includes(id),
+      ({ id, recordedBy }) =>
+        ![user.id, payment.recordedBy].includes(recordedBy) && !notTwinOf.includes(id),
     );
     return { ...payment, twinId: likelyDuplicate(payment, unseen)?.id ?? null };
   });
+}
+
+/** A payment that is voided as a repeat of another must still be one, or the money would be lost. */
+export async function checkStillTwins({ store, body }, { id, twinId }) {
+  if (!body.seen?.isTwin) return;
+  if (!twinId) refuse('twins_settled', { paymentId: id });
+  const { status } = await store.payments.findOne({ id: twinId });
+  if (status !== 'confirmed') refuse('twins_settled', { paymentId: twinId });
 }
 
 /** The pairs that nobody has settled yet. Voiding either one settles a pair too. */

@@ -1,4 +1,5 @@
-import { union } from 'es-toolkit';
+import { intersection, union } from 'es-toolkit';
+import { checkSeen } from '../../shared/changes.js';
 import { allUnits, checkUnitIds } from './lookup.js';
 
 /** Saves `arrange(ids)` as the building's order. It decides who pays a split's odd minor units. */
@@ -18,6 +19,7 @@ export async function rearrange(ctx, arrange) {
 export async function reorderUnits(ctx) {
   await rearrange(ctx, (ids, units) => {
     checkUnitIds(units, ctx.body);
+    checkSeen({ version: intersection(ids, ctx.body.unitIds) }, ctx.body);
     return union(ctx.body.unitIds, ids);
   });
   ctx.log('units.reordered');

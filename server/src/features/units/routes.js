@@ -31,7 +31,8 @@ export const unitRoutes = [
   },
   {
     on: 'PUT B/units/order',
-    summary: 'Puts the units in this order. Those not named go last.',
+    summary:
+      'Puts the units in this order. Those not named go last. `seen.version` is the same ids in their old order.',
     access: 'keepBooks',
     body: unitOrderSchema,
     run: reorderUnits,

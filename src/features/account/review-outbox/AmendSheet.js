@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { useFormat } from '../../../shared/i18n';
 import { retryEntry } from '../../../shared/outbox';
+import { conflictsOf, overruling } from '../../../shared/outbox/edits';
 import { useEntryToEdit } from '../../../shared/outbox/hooks';
 import { kindOf } from '../../../shared/outbox/kinds';
 import { useToday } from '../../../shared/session/today';
@@ -30,9 +31,11 @@ export function AmendSheet({ entry, title, cause, onClose }) {
     { name: 'reason', as: TextField, label: t('common.reason') },
     { name: 'date', as: DayField, label: t('common.date'), max: today },
   ];
+  // Its card has shown what the other person did.
+  const conflicts = conflictsOf(entry);
   const resend = (typed) =>
     retryEntry(entry, {
-      body: { ...entry.body, ...typed },
+      body: overruling({ ...entry.body, ...typed }, conflicts),
       about: { ...entry.about, ...pick(typed, ['amount']) },
     });
   return (

@@ -19,6 +19,7 @@ const FINAL = [
   'changed_since',
   'payment_moved_on',
   'rule_stopped',
+  'twins_settled',
 ];
 
 function Discard({ entry }) {
@@ -49,6 +50,8 @@ function Clash({ entry, conflicts, edit }) {
   const { t } = useFormat();
   const { code } = entry.refusal;
   const isEdit = code === 'edit_conflict';
+  // Another reason would settle nothing.
+  const hasValues = kindOf(entry).editIn(entry) || 'amount' in entry.body;
   return (
     <>
       <BothVersions conflicts={conflicts} code={code} />
@@ -65,7 +68,7 @@ function Clash({ entry, conflicts, edit }) {
             isEdit && entry.body.seen ? sendWithout(entry, conflicts) : discardEntry(entry)
           }
         />
-        {isEdit && edit}
+        {hasValues && edit}
       </Columns>
     </>
   );
@@ -96,12 +99,16 @@ export function Remedies({ entry }) {
 
   const OwnClash = kind.clashes[refusal?.code];
   if (OwnClash && !bar) return <OwnClash entry={entry} />;
-  // A version means nothing to a reader, so nobody is asked to overrule one unseen.
   const conflicts = conflictsOf(entry);
-  const isReadable = conflicts && !conflicts.version && !bar;
+  const isReadable = conflicts && !bar;
   // A batch names what it saw row by row, and is settled in its form.
   if (isReadable && (entry.body.seen || entry.body.version))
-    return <Clash entry={entry} conflicts={conflicts} edit={edit} />;
+    return (
+      <>
+        <Clash entry={entry} conflicts={conflicts} edit={edit} />
+        {sheet}
+      </>
+    );
 
   const isOpen = !bar && !FINAL.includes(refusal?.code);
   const photoField = isOpen && refusal?.details?.ofPhoto && kind.optionalPhoto(entry);

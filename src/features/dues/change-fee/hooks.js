@@ -1,4 +1,4 @@
-import { cycleOf, feesUnder, overMonths } from '@sullam/ledger';
+import { cycleOf, feesUnder, overMonths, versionOfPlans } from '@sullam/ledger';
 import { useState } from 'react';
 import { useBilling, usePaths } from '../../../entities/building/hooks';
 import { choicesOf } from '../../../entities/fee-plan/terms';
@@ -40,7 +40,7 @@ export function useFeeChange(units, plans, unsent) {
 
   async function save() {
     const seen =
-      plans.length > others.length && unsent ? unsent.seen : { version: others.at(-1)?.id ?? null };
+      plans.length > others.length && unsent ? unsent.seen : { version: versionOfPlans(others) };
     await changeFeePlan(paths, { id, from, cycleMonths, ...planOf(fees.draft), seen });
     finish();
   }

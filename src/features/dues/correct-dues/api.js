@@ -1,4 +1,4 @@
-import { duesCorrectionSchema } from '@sullam/ledger';
+import { duesCorrectionSchema, monthAsSeen } from '@sullam/ledger';
 import { entryKind } from '../../../shared/outbox';
 import { inRows, lock } from '../../../shared/outbox/changes';
 
@@ -11,10 +11,10 @@ const saveCorrection = entryKind('duesCorrection', {
   amendBy: duesCorrectionSchema,
 });
 
-export const correctDues = (paths, { period, months, version }, correction, amount) =>
+export const correctDues = (paths, month, correction, amount) =>
   saveCorrection({
     method: 'put',
-    path: paths.dues(period),
-    body: { ...correction, seen: { version } },
-    about: { period, months, amount },
+    path: paths.dues(month.period),
+    body: { ...correction, seen: monthAsSeen(month) },
+    about: { period: month.period, months: month.months, amount },
   });

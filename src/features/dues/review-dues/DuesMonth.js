@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { monthAsSeen } from '@sullam/ledger';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { VoidButton } from '../../../entities/correction/VoidButton';
 import { DebtorList } from '../../../entities/unit/DebtorList';
@@ -43,7 +44,7 @@ function Actions({ month }) {
           what="dues"
           path={path}
           about={{ period, months, amount: month.expected }}
-          seen={{ version: month.version }}
+          seen={monthAsSeen(month)}
           warning={lossesOf(f, month.charges, unitsById)}
           title={f.t('dues.void')}
         />

@@ -57,6 +57,7 @@ export function useInviteHousehold(form) {
     terms: {
       householdId: named?.id,
       replaces: value === REPLACES,
+      seen: { version: households?.findLast(isTenancy)?.id ?? null },
       ...(isComing && { movedInOn: null }),
     },
   };

@@ -1,11 +1,9 @@
-import { isUnusuallyLarge, likelyDuplicate } from '@sullam/ledger';
+import { isUnusuallyLarge, likelyDuplicate, twinsShown } from '@sullam/ledger';
 import { useViewer } from '../../../entities/building/hooks';
 import { useUsualAccounts } from '../../../entities/cash/hooks';
 import { useNearbyPayments } from '../../../entities/payment/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { confirm } from '../../../shared/ui';
-
-const TWINS_NAMED = 50;
 
 export const withProof = (schema) =>
   schema.refine((payment) => payment.proofFileId, {
@@ -32,9 +30,8 @@ export function useDuplicateCheck(date, replacedId) {
   // So that the server never takes a former treasurer's cash for a transfer to review.
   const confirmed = useViewer().can('takeMoney') || undefined;
   const { settleOn } = useUsualAccounts();
-  const twinsOf = (payment) => nearby.filter((other) => likelyDuplicate(payment, [other]));
   return async (payments, labelOf) => {
-    const twins = payments.map((payment) => twinsOf(payment)[0]).filter(Boolean);
+    const twins = payments.map((payment) => likelyDuplicate(payment, nearby)).filter(Boolean);
     const describe = (twin) =>
       f.t('payments.twin', {
         unit: f.unit(labelOf(twin.unitId)),
@@ -51,7 +48,7 @@ export function useDuplicateCheck(date, replacedId) {
       ...payment,
       confirmed,
       cashAccountId: confirmed && settleOn(payment.method, payment.cashAccountId),
-      notTwinOf: [...new Set(twinsOf(payment).map(({ id }) => id))].slice(0, TWINS_NAMED),
+      notTwinOf: twinsShown([payment], nearby),
     }));
   };
 }

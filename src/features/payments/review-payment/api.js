@@ -1,4 +1,4 @@
-import { confirmationSchema, purposeOf, reasonSchema, sumOf } from '@sullam/ledger';
+import { confirmationSchema, purposeOf, reasonSchema, sumOf, twinsShown } from '@sullam/ledger';
 import { moneyOnItsWay } from '../../../entities/payment/changes';
 import { announceReceipt } from '../../../entities/payment/hooks';
 import { cachedItems } from '../../../shared/api/reads';
@@ -25,6 +25,11 @@ const moneyOf = ({ unitId, householdId, amount, ...payment }) => ({
   ...purposeOf(payment),
 });
 
+/** Those that the review's card has warned of. */
+const warnedOf = (paths, payments) => ({
+  notTwinOf: twinsShown(payments, cachedItems(paths.payments('nearby'))),
+});
+
 const saveConfirmations = entryKind('confirmations', {
   title: 'outbox.kind.confirm',
   shows: ({ body, about }, at) => ({
@@ -37,7 +42,11 @@ export const confirmTogether = (paths, payments, { cashAccountId }) =>
   saveConfirmations(
     {
       path: paths.payments('confirm'),
-      body: { paymentIds: payments.map(({ id }) => id), cashAccountId },
+      body: {
+        paymentIds: payments.map(({ id }) => id),
+        cashAccountId,
+        ...warnedOf(paths, payments),
+      },
       about: { amount: sumOf(payments), money: payments.map(moneyOf) },
     },
     { onSent: () => toast((f) => f.t('payments.recordedMany'), { opens: ['PaymentBook'] }) },
@@ -66,7 +75,7 @@ export const movePayment = (paths, payment, move, body = {}) =>
   SAVE[move](
     {
       path: paths.payments(payment.id, move),
-      body,
+      body: { ...body, ...(move === 'confirm' && warnedOf(paths, [payment])) },
       about: {
         ...moneyOf(payment),
         label: cachedItems(paths.units()).find((unit) => unit.id === payment.unitId)?.label,

@@ -23,7 +23,11 @@ function TwinCard({ pair }) {
     };
     const reason = t('outbox.twins.reason', { kept });
     if (await confirm(question))
-      await voidEntry(paths.payments(later.id), { reason }, { label, amount, what: 'payment' });
+      await voidEntry(
+        paths.payments(later.id),
+        { reason, seen: { isTwin: true } },
+        { label, amount, what: 'payment' },
+      );
   }
 
   return (

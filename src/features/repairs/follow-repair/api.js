@@ -18,5 +18,9 @@ export const finishRepair = (paths, { id, name, expected, spent }, surplus) =>
     about: { id, name },
   });
 
-export const reopenRepair = (paths, { id, name }, reason) =>
-  saveReopen({ path: paths.collections(id, 'reopen'), body: { reason }, about: { id, name } });
+export const reopenRepair = (paths, { id, name, finishedOn, credited }, reason) =>
+  saveReopen({
+    path: paths.collections(id, 'reopen'),
+    body: { reason, seen: { finishedOn, credited } },
+    about: { id, name },
+  });

@@ -36,7 +36,8 @@ export function HandoverSheet({ title, role, unit, households, onClose }) {
   const { t } = useFormat();
   const building = useBuilding();
   const today = useToday();
-  const earliest = households.findLast((one) => one.role === role)?.firstDay ?? undefined;
+  const last = households.findLast((one) => one.role === role);
+  const earliest = last?.firstDay ?? undefined;
   const form = useLedgerForm(householdSchema, () => ({
     id: newId(),
     role,
@@ -47,7 +48,7 @@ export function HandoverSheet({ title, role, unit, households, onClose }) {
   const day = useWatch({ control: form.control, name: 'firstDay' });
 
   async function save(newcomer) {
-    await handOver(building, unit, newcomer);
+    await handOver(building, unit, { ...newcomer, seen: { version: last?.id ?? null } });
     toast(t('common.saved'));
   }
 

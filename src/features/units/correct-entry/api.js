@@ -29,7 +29,7 @@ const saveRefund = entryKind('refund', {
 export const waiveCharge = (paths, charge, waiver, { id: unitId, label }) =>
   saveWaiver({
     path: paths.charges(charge.id, 'waivers'),
-    body: waiver,
+    body: { ...waiver, seen: { amount: charge.amount, waived: charge.waived } },
     about: { unitId, label, amount: waiver.amount, charge: charge.charge },
   });
 

@@ -153,7 +153,7 @@ export function EntrySheet({ entry, unit, show, onClose }) {
       writes: true,
       title: f.t(`corrections.void.${type}`),
       caption: f.t('corrections.voidHint'),
-      onPress: () => voidIt(type, path, { label: unit.label, amount }),
+      onPress: () => voidIt(type, path, { label: unit.label, amount }, { amount }),
     },
   ];
   return (

@@ -22,9 +22,10 @@ export function OrderForm({ units }) {
   const { t } = f;
   const paths = usePaths();
   const finish = useFinish();
+  const [opened] = useState(units);
   const [order, setOrder] = useState(null);
   const [held, setHeld] = useState(null);
-  const shown = order ?? units;
+  const shown = order ?? opened;
 
   function press(unit) {
     setHeld(held ? null : unit);
@@ -71,12 +72,7 @@ export function OrderForm({ units }) {
           writes
           title={t('common.save')}
           disabled={!order}
-          onPress={() =>
-            reorderUnits(
-              paths,
-              order.map(({ id }) => id),
-            ).then(finish)
-          }
+          onPress={() => reorderUnits(paths, opened, order).then(finish)}
         />
       </Footer>
     </>

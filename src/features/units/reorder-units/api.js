@@ -15,5 +15,11 @@ const saveOrder = entryKind('unitOrder', {
   }),
 });
 
-export const reorderUnits = (paths, unitIds) =>
-  saveOrder({ method: 'put', path: paths.units('order'), body: { unitIds } });
+const idsOf = (units) => units.map(({ id }) => id);
+
+export const reorderUnits = (paths, before, after) =>
+  saveOrder({
+    method: 'put',
+    path: paths.units('order'),
+    body: { unitIds: idsOf(after), seen: { version: idsOf(before) } },
+  });
