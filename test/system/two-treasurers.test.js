@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readFileSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { sumOf } from '@sullam/ledger';
-import { difference } from 'es-toolkit';
+import { difference, range, sortBy } from 'es-toolkit';
 import { setUpBuilding } from '../../dev/harness/building.js';
 import { deviceStorage } from '../../dev/harness/device-storage.js';
 import { seeded } from '../../dev/harness/seeded.js';
@@ -17,16 +18,17 @@ import { isUnsent, readyAndHeld } from '../../src/shared/outbox/order.js';
 import { overlay } from '../../src/shared/outbox/overlay.js';
 import { createQueue } from '../../src/shared/outbox/queue.js';
 import { refereeOf } from './two-treasurers/referee.js';
-import { PERIODS, writesFrom } from './two-treasurers/writes.js';
+import { PERIODS, viewOf } from './two-treasurers/views.js';
+import { writesFrom } from './two-treasurers/writes.js';
 
-const STEPS = 220;
-const LISTS = ['units', 'payments', 'expenses', 'charges', 'recurring-charges'];
+const KINDS = Object.keys(writesFrom());
+const ROUNDS = 3;
 const NO_ANSWER = { status: 0, code: 'unreachable' };
 
 registerKind('payment', { shows: ({ body }, at) => moneyOnItsWay([body], at) });
 
 /** One treasurer's phone. It has a signal only during `sync`, and may lose it before an answer. */
-function phoneOf(member, referee, below) {
+function phoneOf(server, member, referee, below) {
   const storage = entryStorageOf(deviceStorage(), member.person.user.id);
   const phone = { storage, member, lossy: true };
   let hasSignal = false;
@@ -65,15 +67,7 @@ function phoneOf(member, referee, below) {
     }
     hasSignal = false;
   };
-  phone.read = async () => {
-    const month = async (id) => ({ id, ...(await member.get(`/dues/draft?period=${id}`)) });
-    const list = async (name) => [name, (await member.get(`/${name}`)).items];
-    phone.view = {
-      ...Object.fromEntries(await Promise.all(LISTS.map(list))),
-      building: await member.get(''),
-      dues: await Promise.all(PERIODS.map(month)),
-    };
-  };
+  phone.read = async () => (phone.view = await viewOf(server, member));
   return phone;
 }
 
@@ -114,6 +108,19 @@ async function review({ storage, queue }, below) {
   return discarded;
 }
 
+/** Every kind, once a round and in any order. Half the time both treasurers think of it. */
+const turnsOf = (phones, below) =>
+  range(ROUNDS)
+    .flatMap(() =>
+      sortBy(
+        KINDS.map((kind) => ({ kind, place: below(1000) })),
+        ['place'],
+      ),
+    )
+    .flatMap(({ kind }) =>
+      (below(2) ? phones : [phones[below(2)]]).map((phone) => ({ phone, kind })),
+    );
+
 const [kindsApplied, reasonsGiven] = [new Set(), new Set()];
 
 for (const seed of [1, 2, 3]) {
@@ -124,17 +131,20 @@ for (const seed of [1, 2, 3]) {
     const him = await setUpBuilding(server);
     const resident = await him.admit('resident', ['B']);
     await him.bill(PERIODS[0], 10000);
+    // She has transfers of her own to withdraw, from before she kept the books.
+    const her = await him.admit('owner', ['C']);
+    for (const amount of [700, 800, 900]) await her.transfer('C', amount);
+    await him.patch(`/members/${her.building.membershipId}`, { role: 'admin' });
+    for (const member of [him, await her.afresh()])
+      await member.pay('D', 200000, { method: 'other' });
     const referee = refereeOf(server, him);
-    const phones = [him, await him.admit('admin')].map((member) => phoneOf(member, referee, below));
+    const phones = [him, her].map((member) => phoneOf(server, member, referee, below));
     t.after(() => phones.forEach(({ queue }) => queue.stop()));
     for (const phone of phones) await phone.read();
 
     const [made, discarded] = [[], []];
-    for (let step = 0; step < STEPS; step += 1) {
-      const phone = phones[below(2)];
-      const writes = Object.entries(writesFrom(phone.view, below));
-      const [kind, make] = writes[below(writes.length)];
-      const write = make();
+    for (const [step, { phone, kind }] of turnsOf(phones, below).entries()) {
+      const write = writesFrom(phone.view, below)[kind]();
       if (write) {
         made.push(randomUUID());
         await phone.queue.add({
@@ -152,7 +162,7 @@ for (const seed of [1, 2, 3]) {
       if (below(5) === 0) {
         await phone.sync();
         await checkOverlay(phone, referee);
-        if (below(3) === 0) await phone.read();
+        if (below(2) === 0) await phone.read();
       }
     }
 
@@ -176,13 +186,18 @@ for (const seed of [1, 2, 3]) {
 }
 
 test('the seeds reach every kind of write, and every kind of clash', () => {
-  assert.deepEqual(difference(Object.keys(writesFrom()), [...kindsApplied]), []);
+  const declared = readdirSync('src', { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .flatMap((file) => readFileSync(`src/${file}`, 'utf8').match(/(?<=entryKind\(')\w+/g) ?? []);
+  assert.deepEqual(difference([...KINDS, ...declared], [...kindsApplied]), []);
   const clashes = [
     'edit_conflict',
     'changed_since',
     'dues_conflict',
     'already_voided',
     'payment_moved_on',
+    'period_closed',
+    'not_found',
   ];
   assert.deepEqual(difference(clashes, [...reasonsGiven]), []);
 });

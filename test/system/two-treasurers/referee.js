@@ -1,7 +1,19 @@
 import assert from 'node:assert/strict';
 import { isEqual, pick } from 'es-toolkit';
+import { lookerOf } from './views.js';
 
-const EDITABLE = ['amount', 'note', 'areaM2', 'ownerName', 'name', 'howToPay', 'total'];
+const EDITABLE = [
+  'amount',
+  'note',
+  'areaM2',
+  'ownerName',
+  'name',
+  'howToPay',
+  'total',
+  'factor',
+  'phone',
+  'reserve',
+];
 
 const reallyDiffer = (now, { saw }, { conflicts }) =>
   Object.entries(conflicts).every(
@@ -17,6 +29,13 @@ const IS_TRUE = {
   already_voided: (now) => Boolean(now.voidReason) || now.version === null,
   payment_moved_on: (now, _, { status }) => now.status === status && status !== 'pending',
   refund_too_large: (now, { body }) => now.balance < body.amount,
+  twins_settled: (now) => !now.isTwin,
+  not_found: (now) => now.isGone,
+  only_fee_plan: (now) => now.history.length === 1,
+  collection_finished: (now) => now.finishedOn,
+  period_closed: (now, { body }) => (body.date ?? now.date) <= now.closedThrough,
+  meter_already_read: ({ items: [meter] }, { body }) =>
+    meter.readings.some(({ unitId }) => unitId === body.readings[0].unitId),
   label_taken: (now, { body }) => now.items.some(({ label }) => label === body.units[0].label),
 };
 
@@ -25,13 +44,7 @@ export function refereeOf(server, b) {
   const applied = new Map();
   const reasons = new Set();
   const logLength = async () => (await server.sql('SELECT FROM activity')).length;
-  async function look(target = '') {
-    const [, chargeId] = /^\/charges\/(.+)/.exec(target) ?? [];
-    if (!chargeId) return b.get(target);
-    return (
-      await server.sql('SELECT void_reason AS "voidReason" FROM charges WHERE id = $1', [chargeId])
-    )[0];
-  }
+  const look = lookerOf(server, b);
 
   function checkApplied({ kind, saw = {}, sets = {} }, before, after) {
     for (const name of Object.keys(saw))
@@ -39,7 +52,7 @@ export function refereeOf(server, b) {
         [saw, sets].some((known) => isEqual(known[name], before[name])),
         `${kind} undid an unseen ${name}`,
       );
-    const names = [...EDITABLE, ...Object.keys(sets)];
+    const names = [...(sets.isGone ? [] : EDITABLE), ...Object.keys(sets)];
     assert.deepEqual(pick(after, names), { ...pick(before, names), ...sets }, kind);
   }
 
