@@ -153,7 +153,7 @@ function charging({ any, live, amount, word, add, move, editIn, voidIn }) {
   };
 }
 
-function spending({ view, any, live, amount, word, add, edit, move, editIn, voidIn, removeFrom }) {
+function spending({ view, any, amount, word, add, edit, move, editIn, voidIn, removeFrom }) {
   const expense = (more) =>
     add('/expenses', { amount: amount(), date, category: 'water', ...more });
   return {
