@@ -21,6 +21,7 @@ ul{padding:0;list-style:none}
 li{padding:10px 0}
 li.row+li{border-top:1px solid var(--line)}
 .row{display:flex;flex-wrap:wrap;align-items:center;justify-content:space-between;gap:0 12px}
+li.row>b{margin-inline-start:auto}
 .typed{white-space:pre-line}
 .typed strong{display:inline-block}
 .totals{margin-top:8px;padding-top:10px;border-top:1px solid var(--line)}
