@@ -60,6 +60,15 @@ test('a payment is moved in one step, and a paid month leads to its receipt', as
   assert.deepEqual([await covering('A'), await covering('B')], [[], [moved.id]]);
 });
 
+test('a reissued receipt names the same month, though the unit has paid ahead since', async () => {
+  const b = await server.building();
+  await b.bill('2027-05', 500);
+  const old = await b.pay('A', 500);
+  await b.pay('A', 1000);
+  const again = await b.post(`/payments/${old.id}/reissue`, { method: 'transfer', ...because });
+  assert.deepEqual(again.receipt.covers, old.receipt.covers);
+});
+
 test('a month that is paid ahead leads to its receipt, and the book says what was refunded', async () => {
   const b = await server.building();
   await b.bill('2027-05', 500);

@@ -11,7 +11,7 @@ const UNITS_AT_ONCE = 200;
 export const EVERY_UNIT = Symbol('every unit');
 
 /** The units' books, once what a waiver or a lower amount has freed is spare again. */
-async function releasedBooks(ctx, unitIds) {
+export async function releasedBooks(ctx, unitIds) {
   const units = await readUnitBooks(ctx, unitIds);
   const books = units.map(({ book }) => book).filter(hasExcess);
   if (books.length === 0) return units;

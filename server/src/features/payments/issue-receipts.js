@@ -13,8 +13,7 @@ import {
 } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { saveLinks } from '../../books/coverage.js';
-import { settleTouched } from '../../books/settling.js';
-import { readUnitBooks } from '../../books/unit-books.js';
+import { releasedBooks } from '../../books/settling.js';
 import { found } from '../../shared/refusals.js';
 import { newVerifyToken } from '../receipts/token.js';
 
@@ -71,8 +70,8 @@ function confirm(ctx, unit, before, payment) {
 export async function issueReceipts(ctx, unconfirmed, save) {
   const byUnit = groupBy(unconfirmed, (payment) => payment.unitId);
   const outcomes = [];
-  await settleTouched(ctx);
-  for (const { unit, book } of await readUnitBooks(ctx, Object.keys(byUnit))) {
+  // Spare money is settled afterwards, or it would take the months of a receipt that is reissued.
+  for (const { unit, book } of await releasedBooks(ctx, Object.keys(byUnit))) {
     let last = { book };
     for (const payment of byUnit[unit.id])
       outcomes.push((last = confirm(ctx, unit, last.book, payment)));
