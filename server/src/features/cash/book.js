@@ -34,7 +34,7 @@ export async function showCashBook(ctx) {
   const [openings, entries] = partition(movements, ({ source }) => source === 'opening');
   const effects = entries.map((movement) => netFlow([movement], cashAccountId));
   let balance = closing - netFlow(movements, cashAccountId);
-  const lines = [...openings, ...entries].map((movement) => {
+  const lines = [...openings, ...entries].map(({ buildingId, ...movement }) => {
     const effect = netFlow([movement], cashAccountId);
     return { ...movement, effect, balance: (balance += effect) };
   });

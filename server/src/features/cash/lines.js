@@ -1,4 +1,4 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 /** Where the words of each source's movements are kept. */
 const WORDS = {
@@ -12,25 +12,25 @@ const WORDS = {
   transfer: ['cashTransfers', { note: 'note' }],
 };
 
-/** Gives a function that adds to movements what their entries say, and their units' labels. */
+/** Gives a function that writes into movements what their entries say, and their units' labels. */
 export async function describer({ store, building }) {
   const units = await store.units.find({ buildingId: building.id }, { fields: ['id', 'label'] });
-  const unitOf = keyBy(units, ({ id }) => id);
+  const labelOf = new Map(units.map(({ id, label }) => [id, label]));
 
-  return async (movements) => {
-    const bySource = groupBy(movements, ({ source }) => source);
-    const rowsOf = {};
+  return async (lines) => {
+    const bySource = groupBy(lines, ({ source }) => source);
     for (const [source, [table, names]] of Object.entries(WORDS)) {
       if (!bySource[source]) continue;
       const id = bySource[source].map(({ sourceId }) => sourceId);
       const rows = await store[table].find({ id }, { fields: ['id', ...Object.values(names)] });
-      rowsOf[source] = new Map(rows.map((row) => [row.id, row]));
+      const rowOf = new Map(rows.map((row) => [row.id, row]));
+      const words = Object.entries(names);
+      for (const line of bySource[source]) {
+        const row = rowOf.get(line.sourceId);
+        for (const [name, field] of words) line[name] = row[field];
+      }
     }
-    return movements.map(({ buildingId, ...line }) => {
-      for (const [name, field] of Object.entries(WORDS[line.source]?.[1] ?? {}))
-        line[name] = rowsOf[line.source].get(line.sourceId)[field];
-      line.label = unitOf[line.unitId]?.label ?? null;
-      return line;
-    });
+    for (const line of lines) line.label = labelOf.get(line.unitId) ?? null;
+    return lines;
   };
 }

@@ -5,6 +5,10 @@ import { describer } from '../cash/lines.js';
 
 const COUNTED = ['amount', 'voidedAmount', 'voidReason'];
 const DERIVED = ['label', 'voidedAmount', 'timing'];
+const JOURNAL = {
+  order: ['day', 'seq'],
+  fields: ['day', 'seq', 'fromId', 'toId', 'amount', 'source', 'sourceId', 'unitId', 'category'],
+};
 const UNITS_AT_ONCE = 8;
 
 // Rows are changed in place here, since a large building has half a million of them.
@@ -64,7 +68,7 @@ async function* cashBook(ctx) {
   }
   for (const source of ['opening', Object.keys(FLOWS).filter((one) => one !== 'opening')]) {
     const where = { buildingId: ctx.building.id, source };
-    for await (const movements of inPages(ctx.store.movements, where, ['day', 'seq']))
+    for await (const movements of inPages(ctx.store.movements, where, JOURNAL))
       yield (await describe(movements)).flatMap(rowsOf);
   }
 }

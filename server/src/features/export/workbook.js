@@ -32,9 +32,12 @@ function namesFor({ categories }, { units, cashAccounts }, { terms, reasons, cas
 }
 
 function cellReader(column, { decimals }, names) {
-  if (typeOf(column) === 'money') return (value) => value / 10 ** decimals;
-  return (value, { kind }) =>
-    names[column === 'name' && kind === 'expenseShare' ? 'shareName' : column]?.get(value) ?? value;
+  const whole = 10 ** decimals;
+  const called = names[column];
+  if (typeOf(column) === 'money') return (value) => value / whole;
+  if (column === 'name')
+    return (value, { kind }) => (kind === 'expenseShare' && names.shareName.get(value)) || value;
+  return (value) => called?.get(value) ?? value;
 }
 
 /** The ledger as `writeXlsx` takes it. A sheet's rows are read only as it is written. */

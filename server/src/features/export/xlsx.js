@@ -1,4 +1,4 @@
-import { PassThrough } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { DAY_MS } from '@sullam/ledger';
 import archiver from 'archiver';
@@ -63,7 +63,8 @@ async function* sheetXml({ columns, batches }, placeOf, rightToLeft) {
 <sheetViews><sheetView workbookViewId="0" rightToLeft="${Number(rightToLeft)}"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
 <cols><col min="1" max="${columns.length}" width="20" customWidth="1"/></cols>
 <sheetData>${header(columns.map(({ title }) => title))}`;
-  for await (const rows of batches)
+  // As a stream, it has the database at work on the next batch meanwhile.
+  for await (const rows of Readable.from(batches))
     for (const some of chunk(rows, ROWS_AT_ONCE)) yield some.map(row).join('');
   yield '</sheetData></worksheet>';
 }
@@ -145,7 +146,7 @@ function partsOf({ sheets, moneyFormat, rightToLeft }) {
 
 async function fill(zip, parts, signal) {
   for (const { path, xml } of parts) {
-    // With room to spare, the next batch is read while this one is compressed on another thread.
+    // With room to spare, the next batch is made while this one is compressed on another thread.
     const content = new PassThrough({ highWaterMark: 200_000 });
     zip.append(content, { name: path });
     content.write(XML);
@@ -159,7 +160,7 @@ async function fill(zip, parts, signal) {
  * `batches` of rows. Each batch is zipped as it comes, so only the texts are ever held whole.
  */
 export async function writeXlsx(destination, workbook) {
-  const zip = archiver('zip', { zlib: { level: 2 } });
+  const zip = archiver('zip', { zlib: { level: 1, chunkSize: 64 * 1024 } });
   // When either end fails, the other stops too.
   const ending = new AbortController();
   await Promise.all([
