@@ -50,8 +50,11 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: APP_ID,
       versionCode: BUILD,
-      // Expo's template asks for it, for React Native's debugging overlay.
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // Expo asks for these, for the debugging overlay and for reading the phone's network address.
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.ACCESS_WIFI_STATE',
+      ],
       adaptiveIcon: {
         foregroundImage: './src/assets/mark.png',
         monochromeImage: './src/assets/mark.png',

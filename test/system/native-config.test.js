@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { ESLint } from 'eslint';
 
@@ -47,6 +48,25 @@ test('the apps ask only for what they use', () => {
       .sort(),
     ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'],
   );
+});
+
+// Gradle merges each library's own manifest into the app's.
+test('the libraries add no permission that the app does not use', () => {
+  const settled = android.manifest.manifest['uses-permission'].map(({ $ }) => $['android:name']);
+  const added = config._internal.autolinkedModules
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap(
+      (path) =>
+        readFileSync(path, 'utf8').match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? [],
+    )
+    .filter((name) => !settled.includes(name));
+  assert.deepEqual([...new Set(added)].map((name) => name.split('.').pop()).sort(), [
+    'ACCESS_NETWORK_STATE',
+    'POST_NOTIFICATIONS',
+    // The background task is scheduled again after a restart.
+    'RECEIVE_BOOT_COMPLETED',
+  ]);
 });
 
 test('ESLint refuses what Hermes lacks, wherever a phone would run it', async () => {
