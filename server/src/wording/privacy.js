@@ -13,14 +13,14 @@ export const PRIVACY = {
       ],
       [
         'Who sees it',
-        "Those who keep or audit your building's books see its entries and members. Other members see the fund, the expenses, their own units, and as much about other units as the building allows.",
+        "Those who keep or audit your building's books see its entries and members. Of these, only treasurers see your email address and phone number. A collector sees each unit's names and what it owes. Other members see the fund, their own units, and as much of the expenses, reports and other units as the building allows. An owner sees the dates and amounts of a tenant's payments.",
         "Anyone who holds a unit's link, or the code on a receipt or a letter, sees what it stands for.",
         'Whoever runs this server stores the data. Their mail or SMS provider delivers your sign-in codes and reminders. A WhatsApp message goes only when someone sends it from their own phone.',
       ],
       [
         'On your device',
-        'The camera and your photos are used only when you attach a photo or scan a code.',
-        'Figures are saved so that the app works without a connection. Signing out clears them, with the PDFs and photos. Entries that have not been sent stay until you sign in again.',
+        "The camera and your photos are used only when you attach a photo or scan a code. Photos are kept without their location. The Android app reads codes with Google's ML Kit, which sends Google figures on its own use and speed, and no pictures.",
+        'Figures are saved so that the app works without a connection. Signing out clears them, with the PDFs and photos. Entries that have not been sent stay, with their photos, until you sign in again.',
       ],
       [
         'Deleting your account',
@@ -45,14 +45,14 @@ export const PRIVACY = {
       ],
       [
         'من يطّلع عليه',
-        'يرى من يمسك دفاتر عمارتك أو يراجعها قيودها وأعضاءها. ويرى بقية الأعضاء الصندوق والمصروفات ووحداتهم، وما تسمح به العمارة عن الوحدات الأخرى.',
+        'يرى من يمسك دفاتر عمارتك أو يراجعها قيودها وأعضاءها. ولا يرى بريدك ورقم هاتفك منهم إلا أمناء الصندوق. ويرى المحصّل أسماء أصحاب الوحدات وما عليها. ويرى بقية الأعضاء الصندوق ووحداتهم، وما تسمح به العمارة من المصروفات والتقارير والوحدات الأخرى. ويرى المالك تواريخ دفعات مستأجره ومبالغها.',
         'من معه رابط وحدة، أو الرمز المطبوع على إيصال أو مخالصة، يرى ما يدلّ عليه.',
         'تُحفظ البيانات لدى مشغّل هذا الخادم، ويوصّل مزوّد البريد أو الرسائل لديه رموز الدخول والتذكيرات. ولا تُرسل رسالة واتساب إلا حين يرسلها شخص من هاتفه.',
       ],
       [
         'على جهازك',
-        'لا تُستخدم الكاميرا والصور إلا حين ترفق صورة أو تمسح رمزًا.',
-        'تُحفظ الأرقام ليعمل التطبيق دون اتصال، ويمسحها تسجيل الخروج مع ملفات PDF والصور. أما القيود التي لم تُرسل فتبقى حتى تسجّل الدخول من جديد.',
+        'لا تُستخدم الكاميرا والصور إلا حين ترفق صورة أو تمسح رمزًا، وتُحفظ الصور دون موقع التقاطها. ويقرأ تطبيق أندرويد الرموز بأداة ML Kit من جوجل، وهي ترسل إليها إحصاءات عن استخدامها وأدائها، ولا ترسل صورًا.',
+        'تُحفظ الأرقام ليعمل التطبيق دون اتصال، ويمسحها تسجيل الخروج مع ملفات PDF والصور. أما القيود التي لم تُرسل فتبقى مع صورها حتى تسجّل الدخول من جديد.',
       ],
       [
         'حذف حسابك',
