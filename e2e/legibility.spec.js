@@ -43,6 +43,7 @@ for (const language of ['ar', 'en']) {
         'payment-book',
         'dues-history',
         'dues-month?period=2027-05',
+        'dues',
       ]) {
         await page.goto(`/app/${address}`);
         await phone.settled();
@@ -51,6 +52,11 @@ for (const language of ['ar', 'en']) {
         expect.soft(await page.evaluate(flawsOnScreen), name).toEqual([]);
       }
     }
+    await page.goto('/app/units');
+    await phone.tab(t('notebook.title'));
+    const name = await page.getByRole('checkbox').first().boundingBox();
+    expect(name.width, 'the room for a name in the notebook').toBeGreaterThan(140);
+    expect(await page.evaluate(flawsOnScreen)).toEqual([]);
   });
 
   test(`in ${language}, a long name in the other script loses its end, not its beginning`, async ({

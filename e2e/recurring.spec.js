@@ -74,7 +74,10 @@ test('automatic dues take one switch, and a repair is collected in instalments',
   await phone.sees('Agreed', 'EGP 1,200', '100 late');
 
   await phone.page.goto('/app/units');
+  // The kept figures are drawn first, and a form starts from what is on screen.
+  await phone.sees('Owes 600');
   await phone.tab('Notebook');
+  await phone.reads('Unit A May', '600');
   await phone.tap('Unit A May');
   await phone.sees('Covers: May dues · Roof, May');
 });

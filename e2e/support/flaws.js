@@ -23,6 +23,9 @@ export function flawsOnScreen() {
   }
   return [
     ...all('#root div[dir]:not(:has(div))').filter(breaksAnAmount).map(named('broken amount')),
+    ...all('input[inputmode=decimal]')
+      .filter((one) => one.scrollWidth > one.clientWidth + 1)
+      .map(named('cut amount')),
     ...all('#root *')
       .filter(
         (one) =>
