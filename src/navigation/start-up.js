@@ -13,7 +13,7 @@ import { setOnline, useConnection } from '../shared/api/connection';
 import { forgetAllReads, refreshAll } from '../shared/api/query-client';
 import { flushOutbox, openOutbox } from '../shared/outbox';
 import { sweepPhotos } from '../shared/outbox/sweep-photos';
-import { forgetInterruptedForm } from '../shared/photos/interruption';
+import { forgetInterruptedForm, freshLaunchLink } from '../shared/photos/interruption';
 import { tray } from '../shared/push/tray';
 import { useSession } from '../shared/session';
 import { goWhenReady } from '../shared/session/destination';
@@ -107,7 +107,8 @@ export function useStartUp() {
   useEffect(() => {
     startUp()
       // Android can give a running app a new Activity, whose link arrives with no event.
-      .then(() => followLink(getLinkingURL()))
+      .then(() => freshLaunchLink(getLinkingURL()))
+      .then(followLink)
       .then(() => setReady(true))
       .then(hideAsync);
   }, []);
