@@ -1,19 +1,25 @@
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, ScrollView, StyleSheet, TextInput } from 'react-native';
+import { FormatContext } from '../../src/shared/i18n';
+import { goWhenReady } from '../../src/shared/session/destination';
 import { confirm } from '../../src/shared/ui';
-import { useFocusInView } from '../../src/shared/ui/keep-focus-in-view';
+import { Input } from '../../src/shared/ui/Field';
+import { keepFocusInView } from '../../src/shared/ui/keep-focus-in-view';
 import { demo, launch, tap } from './support/launch';
 
 test('a screen reader reaches only the top sheet, and its escape gesture closes it', async () => {
   await launch();
   await tap('Reports');
-  await tap('Export PDF');
+  fireEvent.press(await screen.findByLabelText('Export PDF'));
   await screen.findByText('Share PDF');
   await waitFor(() => expect(screen.queryByText('Settings')).toBeNull());
 
   act(() => void confirm({ title: 'Over it', action: 'Go on' }));
   const over = await screen.findByText('Go on');
   await waitFor(() => expect(screen.queryByText('Share PDF')).toBeNull());
+  // ViewShadowNode.cpp would otherwise flatten the view away, and its gesture with it.
+  for (const { props } of screen.UNSAFE_getAllByProps({ role: 'dialog' }))
+    expect(props.collapsable).toBe(false);
   fireEvent(over, 'accessibilityEscape');
   fireEvent(await screen.findByText('Share PDF'), 'accessibilityEscape');
   expect(await screen.findByText('Settings')).toBeOnTheScreen();
@@ -29,6 +35,18 @@ test("the iPhone's decimal pad has a button that closes it", async () => {
   });
 });
 
+test('that button is the return key, so in a column of figures it does not say "Done"', () => {
+  render(
+    <FormatContext value={{ t: (key) => key }}>
+      <Input label="Reading" enterKeyHint="next" />
+    </FormatContext>,
+  );
+  expect(screen.getByLabelText('Reading')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'common.continue',
+  );
+});
+
 describe('when the keyboard shortens a form', () => {
   const endingAt = (bottom) => ({ getBoundingClientRect: () => ({ bottom }) });
   const shortened = (holdsField) => ({
@@ -40,27 +58,31 @@ describe('when the keyboard shortens a form', () => {
   const focus = (field) =>
     jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(field);
 
-  test('it scrolls until the whole of the field being typed in shows', async () => {
+  test.each([
+    ['a page', ['Tabs', { screen: 'Preferences' }], 'Building details'],
+    ['a list', ['AddUnits'], 'Paste or import a list'],
+  ])('%s scrolls until the whole of the field being typed in shows', async (_, route, button) => {
     await launch();
-    await tap('Settings');
-    await tap('Building details');
+    goWhenReady({ route });
+    await tap(button);
     await waitFor(() => screen.UNSAFE_getAllByProps({ multiline: true }));
-    const page = screen.UNSAFE_getAllByType(ScrollView).findLast((one) => one.props.onLayout);
-    Object.assign(page.instance, shortened(true));
+    const holder = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .findLast((one) => one.findAllByProps({ multiline: true }).length > 0);
+    const view = shortened(true);
     focus(endingAt(700));
-    page.props.onLayout();
-    expect(page.instance.scrollTo.mock.calls).toEqual([[{ y: 30 + 300 + 12 }]]);
+    holder.props.onLayout({ currentTarget: view });
+    expect(view.scrollTo.mock.calls).toEqual([[{ y: 30 + 300 + 12 }]]);
   });
 
   test.each([
     ['that shows already', 380, true],
     ['of a sheet over it', 700, false],
   ])('it stays still for a field %s', (_, bottom, holdsField) => {
-    const { ref, onLayout } = renderHook(useFocusInView).result.current;
-    ref.current = shortened(holdsField);
+    const view = shortened(holdsField);
     focus(endingAt(bottom));
-    onLayout();
-    expect(ref.current.scrollTo).not.toHaveBeenCalled();
+    keepFocusInView({ currentTarget: view });
+    expect(view.scrollTo).not.toHaveBeenCalled();
   });
 });
 

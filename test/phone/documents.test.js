@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { printPage } from '../../src/shared/print/output';
@@ -11,11 +11,11 @@ test('a report is shared as an A4 PDF with a readable name and its font inside',
   shareAsync.mockReturnValueOnce(new Promise(() => {}));
   await launch();
   await tap('Reports');
-  await tap('Export PDF');
+  fireEvent.press(await screen.findByLabelText('Export PDF'));
   await tap('Share PDF');
   await tap('Share PDF');
   const [uri, options] = await shared();
-  expect(uri).toBe('file:///cache/shared/Yearly report - 2027 - عمارة الياسمين.pdf');
+  expect(decodeURI(uri)).toBe('file:///cache/shared/Yearly report - 2027 - عمارة الياسمين.pdf');
   expect(printToFileAsync.mock.calls[0][0].html).toMatch(/body {[^}]*Plex, sans-serif/);
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   expect(printToFileAsync.mock.calls).toMatchObject([
@@ -29,7 +29,7 @@ test('check 8: a confirmed payment reaches the share sheet as a PDF with its QR'
   await tap('Confirm');
   await tap('Open');
   await tap('Share PDF');
-  expect((await shared())[0]).toMatch(/Receipt - B-2027-\d{4} - /);
+  expect(decodeURI((await shared())[0])).toMatch(/Receipt - B-2027-\d{4} - /);
   expect(printToFileAsync.mock.calls[0][0].html).toMatch(/class="ticket".*<svg.*crispEdges/s);
   expect(screen.queryByText(/\bsent\b/i)).toBeNull();
 });

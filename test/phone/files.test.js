@@ -10,13 +10,14 @@ test('a print job is named after its document', async () => {
   const name = 'كشف حساب - 12.pdf';
   async function addressOn(version) {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(version);
-    // A real file's address is escaped, and ExpoPrintWithPrinter.swift shows its end as it is.
-    await printPage({ html: '', fileName: encodeURI(name) });
+    // A file's address is escaped, and ExpoPrintWithPrinter.swift shows its end as it is.
+    await printPage({ html: '', fileName: name });
     return printAsync.mock.lastCall[0].uri;
   }
   expect(await addressOn('26.1')).toBe(`file:///cache/shared/${name}`);
   // Before iOS 17, URL(string:) refuses an address that is not escaped.
   expect(await addressOn('16.7')).toBe(encodeURI(`file:///cache/shared/${name}`));
+  expect(disk.get(printAsync.mock.lastCall[0].uri)).toBe('JVBERi0=');
 });
 
 test('signing out leaves no PDF, workbook or picked photo in the cache', async () => {

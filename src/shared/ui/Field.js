@@ -89,8 +89,10 @@ export function Input({
         onBlur={() => focus(false)}
         placeholderTextColor={useColors().muted}
         maxFontSizeMultiplier={LARGEST_TEXT / scale}
-        // The iPhone's number pads have no return key. With this they get a button that closes them.
-        inputAccessoryViewButtonLabel={t('common.done')}
+        // The iPhone's number pads have no return key. With this they get a button that acts as one.
+        inputAccessoryViewButtonLabel={t(
+          props.enterKeyHint === 'next' ? 'common.continue' : 'common.done',
+        )}
         {...props}
         style={[
           styles.input,

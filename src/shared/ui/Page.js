@@ -7,7 +7,7 @@ import { useFormat } from '../i18n';
 import { flushOutbox } from '../outbox';
 import { space, useColors } from '../theme';
 import { Button } from './Button';
-import { useFocusInView } from './keep-focus-in-view';
+import { keepFocusInView } from './keep-focus-in-view';
 import { Stack } from './layout';
 import { ListCell } from './ListCell';
 
@@ -37,7 +37,7 @@ function usePullToRefresh(still) {
 export function Page({ still, top, children }) {
   return (
     <ScrollView
-      {...useFocusInView()}
+      onLayout={keepFocusInView}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(still)}
@@ -97,6 +97,7 @@ export function List({
       onEndReached={() => pages?.hasNextPage && !pages.isFetching && pages.fetchNextPage()}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
+      onLayout={keepFocusInView}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(still)}
       tabIndex={0}

@@ -8,7 +8,7 @@ import { BuildingContext } from '../session/building-context';
 import { radius, space, themed } from '../theme';
 import { IconButton } from './Button';
 import { useDismissKey } from './dismiss-key';
-import { useFocusInView } from './keep-focus-in-view';
+import { keepFocusInView } from './keep-focus-in-view';
 import { Row } from './layout';
 import { Slide } from './Slide';
 import { raiseShield } from './TapShield';
@@ -24,7 +24,6 @@ function Panel({ title, aside, footer, list, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const dialog = useDismissKey(onClose);
   const isCovered = useSheetIsCovered();
-  const focusInView = useFocusInView();
   // A second tap on its button must not fall through to what was beneath it.
   useLayoutEffect(() => raiseShield, []);
   const grip = (
@@ -54,6 +53,8 @@ function Panel({ title, aside, footer, list, onClose, children }) {
           role="dialog"
           aria-modal
           aria-hidden={isCovered}
+          // A phone would flatten it away, and the screen reader's escape gesture with it.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           aria-label={title}
           style={[styles.dialog, { paddingBottom: bottom }]}
@@ -69,7 +70,7 @@ function Panel({ title, aside, footer, list, onClose, children }) {
             children
           ) : (
             <ScrollView
-              {...focusInView}
+              onLayout={keepFocusInView}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.body}
             >

@@ -5,6 +5,7 @@ for (const name of [
   'DisplayNames',
   'ListFormat',
   'Locale',
+  'Segmenter',
   'supportedValuesOf',
 ])
   delete Intl[name];
@@ -51,7 +52,10 @@ jest.mock('expo-linking', () => {
 });
 jest.mock('expo-network', () => ({ addNetworkStateListener: mockListener() }));
 jest.mock('expo-print', () =>
-  mockCalls({ printAsync: undefined, printToFileAsync: { uri: 'file:///cache/Print/5f1c.pdf' } }),
+  mockCalls({
+    printAsync: undefined,
+    printToFileAsync: { uri: 'file:///cache/Print/5f1c.pdf', base64: 'JVBERi0=' },
+  }),
 );
 jest.mock('expo-sharing', () => mockCalls({ shareAsync: undefined }));
 jest.mock('expo-secure-store', () => ({

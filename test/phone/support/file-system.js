@@ -4,9 +4,9 @@ export const disk = new Map();
 export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 
 class Entry {
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join('/');
-    this.name = this.uri.split('/').pop();
+  constructor(first, ...names) {
+    this.uri = [first.uri ?? first, ...names.map(encodeURI)].join('/');
+    this.name = decodeURI(this.uri.split('/').pop());
   }
   list = () =>
     [...disk.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new Entry(uri));
