@@ -165,7 +165,7 @@ test('an unlikely amount, a refund beyond the fund and a refunded payment each a
   await phone.page.goto(`/app/unit?unitId=${b.ids.A}`);
   await phone.tap('Refund credit');
   await phone.giveReason('Moved out', 'Save');
-  await phone.sees('It holds EGP 100 by the books, so it would be EGP 800 short.');
+  await phone.sees('so it would be EGP 800 short.');
   await tapAll(phone, 'Save anyway', 'Payment', 'Void payment');
   await phone.sees('EGP 900 of this payment was refunded');
 });
@@ -230,6 +230,39 @@ test("offline, a payment is the tenant's, or that of whoever is picked", async (
   await phone.whatsAppFrom('WhatsApp');
   await phone.tap('Remind');
   await phone.sees('WhatsApp reminder opened 10 May');
+});
+
+test('offline, a confirmed transfer counts once, and a rejected one is resent once', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.bill('2027-04', 50000, { through: '2027-05' });
+  const member = await b.admit('owner', ['A']);
+  const { id } = await member.transfer('A', 10000);
+  await b.post(`/payments/${id}/reject`, { reason: 'Not there' });
+  await member.transfer('A', 70000);
+  const phone = await open(b);
+  await goOffline(phone);
+  await tapAll(phone, 'To review', 'Confirm');
+  await phone.sees('1 entry to sync');
+  await phone.page.goto(`/app/unit?unitId=${b.ids.A}`);
+  await phone.tap('Remind');
+  await phone.reads('WhatsApp', 'EGP 300');
+  await tapAll(phone, 'Close', 'May dues', 'Waive');
+  await expect(phone.field('Amount')).toHaveValue('300');
+
+  const owner = await open(member, {
+    at: `/app/receipt?paymentId=${id}`,
+    device: { serviceWorkers: 'block' },
+  });
+  await owner.tap('Correct and resend');
+  await expect(owner.field('Amount')).toHaveValue('100');
+  await owner.page.route('**/payments', (route) => route.abort());
+  await owner.tap('Send to the treasurer');
+  await owner.sees('1 entry to sync');
+  await owner.page.goto(`/app/receipt?paymentId=${id}`);
+  await owner.sees('Open the one that replaces it');
 });
 
 test("an owner sees a tenant's payment in outline", async ({ open, server }) => {

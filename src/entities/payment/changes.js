@@ -2,14 +2,39 @@ import { sumOf } from '@sullam/ledger';
 import { groupBy, mapKeys, mapValues } from 'es-toolkit';
 import { dropRow, inRows } from '../../shared/outbox/changes.js';
 
-/** Money on its way shows wherever its unit does, as `waitingPayments` and their `waitingAmount`. */
-export function moneyOnItsWay(payments, at) {
+const lessDecided = (account, decided) => ({
+  ...account,
+  pending: Math.max(0, account.pending - sumOf(decided)),
+});
+
+function withoutPending(unit, decided) {
+  if (decided.length === 0) return unit;
+  const { pending } = lessDecided(unit, decided);
+  const tenants = unit.tenants?.map((tenant) =>
+    lessDecided(
+      tenant,
+      decided.filter(({ householdId }) => householdId === tenant.householdId),
+    ),
+  );
+  const caption = pending > 0 ? { kind: 'pending', amount: pending } : null;
+  return { ...unit, pending, tenants, ...(unit.caption?.kind === 'pending' && { caption }) };
+}
+
+function withWaiting(unit, payments) {
+  if (payments.length === 0) return unit;
+  const waitingPayments = [...(unit.waitingPayments ?? []), ...payments];
+  return { ...unit, waitingPayments, waitingAmount: sumOf(waitingPayments) };
+}
+
+/**
+ * Money on its way shows wherever its unit does, as `waitingPayments` and their `waitingAmount`.
+ * Transfers that are `decided` stop being pending, or a confirmed one would count twice.
+ */
+export function moneyOnItsWay(payments, at, decided = []) {
+  const [coming, gone] = [payments, decided].map((all) => groupBy(all, ({ unitId }) => unitId));
   const byUnit = mapValues(
-    groupBy(payments, ({ unitId }) => unitId),
-    (own) => (unit) => {
-      const waitingPayments = [...(unit.waitingPayments ?? []), ...own];
-      return { ...unit, waitingPayments, waitingAmount: sumOf(waitingPayments) };
-    },
+    { ...coming, ...gone },
+    (_, id) => (unit) => withWaiting(withoutPending(unit, gone[id] ?? []), coming[id] ?? []),
   );
   return {
     ...mapKeys(byUnit, (_, unitId) => at.units(unitId)),

@@ -19,7 +19,11 @@ function showPayments(payments, at, newMoney = payments) {
     at.units(unitId, 'ledger'),
     addRows(own.map((payment) => ({ ...payment, type: 'payment', balance: null }))),
   ]);
+  const resent = payments
+    .filter(({ resends }) => resends)
+    .map(({ id, resends }) => [at.payments(resends), (old) => ({ ...old, replacedBy: id })]);
   return {
+    ...Object.fromEntries(resent),
     ...moneyOnItsWay(newMoney, at),
     ...cashOnItsWay(
       newMoney.map((payment) => ({ ...payment, type: 'payment' })),

@@ -15,7 +15,10 @@ function showDecided(ids, at) {
   };
 }
 
-const showDecision = ({ path }, at) => showDecided([path.split('/').at(-2)], at);
+const showDecision = ({ path, about }, at, arrived = []) => ({
+  ...showDecided([path.split('/').at(-2)], at),
+  ...moneyOnItsWay(arrived, at, [{ ...about, amount: about.sentAmount ?? about.amount }]),
+});
 
 /** As much of a payment as says where its money will land. */
 const moneyOf = ({ unitId, householdId, amount, ...payment }) => ({
@@ -34,7 +37,7 @@ const saveConfirmations = entryKind('confirmations', {
   title: 'outbox.kind.confirm',
   shows: ({ body, about }, at) => ({
     ...showDecided(body.paymentIds, at),
-    ...moneyOnItsWay(about.money, at),
+    ...moneyOnItsWay(about.money, at, about.money),
   }),
 });
 
@@ -55,7 +58,7 @@ export const confirmTogether = (paths, payments, { cashAccountId }) =>
 const SAVE = {
   confirm: entryKind('confirm', {
     title: 'outbox.kind.confirm',
-    shows: (entry, at) => ({ ...showDecision(entry, at), ...moneyOnItsWay([entry.about], at) }),
+    shows: (entry, at) => showDecision(entry, at, [entry.about]),
     amendBy: confirmationSchema.required({ amount: true }),
   }),
   reject: entryKind('reject', {
@@ -78,6 +81,7 @@ export const movePayment = (paths, payment, move, body = {}) =>
       body: { ...body, ...(move === 'confirm' && warnedOf(paths, [payment])) },
       about: {
         ...moneyOf(payment),
+        sentAmount: payment.amount,
         label: cachedItems(paths.units()).find((unit) => unit.id === payment.unitId)?.label,
         ...body,
       },

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { accountsOf, isInstalment, netOf, refundSchema, waiverSchema } from '@sullam/ledger';
+import {
+  accountOf,
+  accountsOf,
+  isInstalment,
+  netOf,
+  refundSchema,
+  waiverSchema,
+} from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
 import { usePaths } from '../../../entities/building/hooks';
 import { CashAccountField } from '../../../entities/cash/CashAccountField';
@@ -40,12 +47,15 @@ function AmountAndReason({ form, most }) {
   );
 }
 
-const openPartOf = (unit, { id }) => unit.open?.find(({ chargeId }) => chargeId === id);
+/** What is open of a charge, once the payments that wait to sync have landed. */
+const openPartOf = (unit, { id }, today) =>
+  accountOf(unit, unit.ownerId, today).open?.find(({ chargeId }) => chargeId === id);
 
 function WaiveSheet({ entry, unit, onClose }) {
   const f = useFormat();
   const { t } = f;
-  const left = unit.open && (openPartOf(unit, entry)?.left ?? 0);
+  const today = useToday();
+  const left = unit.open && (openPartOf(unit, entry, today)?.left ?? 0);
   const paths = usePaths();
   const form = useLedgerForm(waiverSchema, () => ({
     id: newId(),
@@ -77,16 +87,16 @@ export function RefundSheet({ unit, householdId, onClose }) {
   const paths = usePaths();
   const today = useToday();
   const accounts = accountsOf(unit, today).filter(({ balance }) => balance > 0);
-  const accountOf = (id) => accounts.find((one) => one.householdId === id) ?? accounts[0];
+  const creditOf = (id) => accounts.find((one) => one.householdId === id) ?? accounts[0];
   const form = useLedgerForm(refundSchema, () => ({
     id: newId(),
     unitId: unit.id,
-    householdId: accountOf(householdId)?.householdId,
-    amount: accountOf(householdId)?.balance ?? null,
+    householdId: creditOf(householdId)?.householdId,
+    amount: creditOf(householdId)?.balance ?? null,
     date: today,
     reason: '',
   }));
-  const receiver = accountOf(useWatch({ control: form.control, name: 'householdId' }));
+  const receiver = creditOf(useWatch({ control: form.control, name: 'householdId' }));
 
   async function save(refund) {
     const cashAccountId = settleOn('refund', refund.cashAccountId);
@@ -102,7 +112,7 @@ export function RefundSheet({ unit, householdId, onClose }) {
         as={PayerField}
         label={t('corrections.refundTo')}
         accounts={accounts}
-        onChange={(id) => form.setValue('amount', accountOf(id).balance)}
+        onChange={(id) => form.setValue('amount', creditOf(id).balance)}
       />
       <AmountAndReason form={form} most={receiver?.balance ?? 0} />
       <Bound form={form} name="cashAccountId" as={CashAccountField} use="refund" />
@@ -120,7 +130,7 @@ export function EntrySheet({ entry, unit, show, onClose }) {
   const path = { charge: paths.charges, waiver: paths.waivers, refund: paths.refunds }[type](id);
   const { navigate } = useNavigation();
   const today = useToday();
-  const open = openPartOf(unit, entry);
+  const open = openPartOf(unit, entry, today);
   // Money put to any other charge before it is due would count as credit, and hide older arrears.
   const isCollectable = open && (open.dueDate <= today || isInstalment(open));
   const actions = [
