@@ -1,7 +1,8 @@
+import { omit } from 'es-toolkit';
 import { useMemo } from 'react';
 import { pathsIn } from '../shared/api/paths';
 import { useOverlaid } from '../shared/api/reads';
-import { useSession } from '../shared/session';
+import { useSession, useUser } from '../shared/session';
 import { KeepBuildingCurrent, KeepBuildingsCurrent, KeepUserCurrent } from './keep-current';
 import { linkingFrom } from './linking';
 import { Listener } from './Listener';
@@ -13,9 +14,20 @@ import { TABS } from './Tabs';
 
 const NAMES = [...LINKED_SCREENS, 'Welcome', 'OwnPreferences'];
 
+// Every screen draws again when its building changes, so what each entry moves is left out.
+const MOVED_BY_ENTRIES = ['revision', 'stamp', 'fundBalance'];
+
+function useOpenBuilding() {
+  const text = useSession(({ building }) =>
+    JSON.stringify(building && omit(building, MOVED_BY_ENTRIES)),
+  );
+  const saved = useMemo(() => JSON.parse(text), [text]);
+  return useOverlaid(saved && pathsIn(saved).building, saved);
+}
+
 export function SignedIn({ push }) {
-  const { user, building: saved } = useSession();
-  const building = useOverlaid(saved && pathsIn(saved).building, saved);
+  const user = useUser();
+  const building = useOpenBuilding();
   const screens = screensFor({ user, building });
   const [home] = Object.keys(screens);
   const linking = useMemo(() => linkingFrom(home, NAMES, Object.keys(TABS)), [home]);
@@ -25,7 +37,7 @@ export function SignedIn({ push }) {
       <KeepBuildingsCurrent />
       {Boolean(user.displayName) && <OpenDestination building={building} screens={screens} />}
       {Boolean(user.displayName) && <Listener push={push} />}
-      {building && <KeepBuildingCurrent key={building.id} building={saved} />}
+      {building && <KeepBuildingCurrent key={building.id} building={building} />}
       {building && <ResumeForm screens={screens} />}
     </ScreenStack>
   );

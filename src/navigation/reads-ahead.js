@@ -9,6 +9,7 @@ import { useOnline } from '../shared/api/connection';
 import { pathsIn } from '../shared/api/paths';
 import { queryClient } from '../shared/api/query-client';
 import { pagesOf, readOf, revisionOf } from '../shared/api/reads';
+import { useSession } from '../shared/session';
 import { todayIn, useToday } from '../shared/session/today';
 import { readCache } from '../shared/storage/read-cache';
 
@@ -98,15 +99,16 @@ function KeepPages({ read }) {
 export function ReadAhead({ building }) {
   const today = useToday();
   const online = useOnline();
+  const revision = useSession((state) => state.building?.revision);
 
   useEffect(() => {
     if (!online) return undefined;
     const timer = setTimeout(
-      () => catchUpWith(building, spareReads(building, today)),
+      () => catchUpWith({ ...building, revision }, spareReads(building, today)),
       isKept(building) ? PAUSE_MS : PAUSE_MS / 10,
     );
     return () => clearTimeout(timer);
-  }, [building, today, online]);
+  }, [building, revision, today, online]);
 
   return everydayReads(building, today).map((read) => {
     const Keep = read.getNextPageParam ? KeepPages : KeepRead;

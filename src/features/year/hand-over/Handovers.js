@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useBuilding, useViewer } from '../../../entities/building/hooks';
+import { useBuilding, useDashboard, useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import {
   Blank,
@@ -61,7 +61,7 @@ function NextStep({ waiting }) {
 export function Handovers({ records }) {
   const f = useFormat();
   const { t } = f;
-  const { fundBalance } = useBuilding();
+  const fundBalance = useDashboard().data?.fundBalance ?? null;
   const { can } = useViewer();
   const [chosenId, choose] = useState();
   const record = records.find(({ id }) => id === chosenId) ?? records[0];
