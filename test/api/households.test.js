@@ -194,7 +194,7 @@ test('joining shows what a code is for, a used code opens its building, and a ne
   await person.in(b).post('/invites', { role: 'admin' });
   assert.equal(await b.refusal('POST', '/close', { name: 'Jasmine House' }), '409 not_sole_member');
   await b.post('/leave');
-  assert.deepEqual(await kinds(), ['codes_revoked', 'made_treasurer']);
+  assert.deepEqual(await kinds(), ['links_ended', 'codes_revoked', 'made_treasurer']);
   await person.in(b).post('/close', { name: 'jasmine house' });
   assert.deepEqual((await person.get('/buildings')).items, []);
 });

@@ -117,6 +117,17 @@ test('a link ends with the phone that it went to, and outlives a first phone or 
   assert.deepEqual(await statusesOf(...urls, await linkOf(b, 'A')), [404, 404, 200]);
 });
 
+test('the links that a treasurer has seen end when he is removed, and outlive a resident', async () => {
+  const b = await server.building();
+  const [second, resident] = [await b.admit('admin', []), await b.admit('resident', ['B'])];
+  const url = await linkOf(b, 'A');
+  await resident.post('/leave');
+  assert.deepEqual(await statusesOf(url), [200]);
+  await b.delete(`/members/${second.building.membershipId}`);
+  assert.deepEqual(await statusesOf(url, await linkOf(b, 'A')), [404, 200]);
+  assert.equal((await b.person.get('/notifications')).items[0].kind, 'links_ended');
+});
+
 test('no link ends in a sign that a chat would leave out of it', async () => {
   const b = await server.building({ units: countedLabels(30).map((label) => ({ label })) });
   for (const { url } of (await b.get('/contacts')).items) assert.match(url, /[a-z\d]{22}$/i);

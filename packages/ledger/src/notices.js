@@ -16,6 +16,7 @@ export const TOPIC_OF = {
   books_restored: null,
   made_treasurer: null,
   codes_revoked: null,
+  links_ended: null,
   handover_offered: null,
   handover_accepted: null,
   handover_declined: null,

@@ -25,6 +25,7 @@ const KINDS = {
   plan_ending: ['star-outline', 'purple', () => ['Subscription']],
   books_restored: ['backup-restore', 'red', () => ['Activity']],
   made_treasurer: ['shield-account-outline', 'blue', () => ['Members']],
+  links_ended: ['link-variant', 'orange', () => ['Visibility']],
   codes_revoked: ['ticket-confirmation-outline', 'orange', () => ['Members']],
 };
 // A newer server may send a kind that this version of the app does not know.

@@ -6,6 +6,7 @@ import { refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
 import { ownCashAccount } from '../cash/accounts.js';
 import { joinHouseholds } from '../households/joining.js';
+import { endLinks } from '../links/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 
 const CONTACT = ['displayName', 'email', 'phone'];
@@ -23,12 +24,9 @@ export async function listMembers({ store, building }) {
   return wholeList(members.map((member) => ({ ...member, ...pick(byId[member.userId], CONTACT) })));
 }
 
-async function stepDown({ store, building, now, notify }, member) {
-  if (!roleCan(member.role, 'manageMembers')) return;
-  const where = { buildingId: building.id, role: rolesThatCan('manageMembers') };
-  if ((await store.memberships.count(where)) === 1) refuse('last_admin');
-  // They have seen the open codes. Those for an office go; the rest may be under people's doors.
-  const open = { ...where, role: OFFICE_ROLES, usedBy: null };
+/** The open codes for an office go. The rest may be under people's doors, and only refuse this member. */
+async function endCodesSeenBy({ store, building, now, notify }, member) {
+  const open = { buildingId: building.id, role: OFFICE_ROLES, usedBy: null };
   const ending = await store.invites.find({ ...open, expiresAt: { gt: now } });
   await store.invites.remove(open);
   const detailsFor = (_, userId) =>
@@ -41,6 +39,16 @@ async function stepDown({ store, building, now, notify }, member) {
       userId: member.userId,
       lastInviteSeq: last.seq,
     });
+}
+
+/** An admin has seen the open codes and every unit's link, and must keep no way back in. */
+async function stepDown(ctx, member) {
+  if (!roleCan(member.role, 'manageMembers')) return;
+  const admins = { buildingId: ctx.building.id, role: rolesThatCan('manageMembers') };
+  if ((await ctx.store.memberships.count(admins)) === 1) refuse('last_admin');
+  await endCodesSeenBy(ctx, member);
+  endLinks(ctx);
+  if (!ctx.building.linksOff) ctx.notify('links_ended', { to: 'manageMembers', details: {} });
 }
 
 /** What they were told of the building may be more than they may now see. */
