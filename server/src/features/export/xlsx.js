@@ -117,8 +117,8 @@ const contentTypesXml = (parts) => [
   '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>',
   '<Default Extension="xml" ContentType="application/xml"/>',
   ...parts.map(
-    ({ kind, path }) =>
-      `<Override PartName="/${path}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${kind}+xml"/>`,
+    ({ kind, path, type = `${kind}+xml` }) =>
+      `<Override PartName="/${path}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}"/>`,
   ),
   '</Types>',
 ];
@@ -134,10 +134,15 @@ function partsOf({ sheets, moneyFormat, rightToLeft }) {
     { kind: 'sharedStrings', path: 'xl/sharedStrings.xml', xml: strings.xml() },
     { kind: 'styles', path: 'xl/styles.xml', xml: [stylesXml(moneyFormat)] },
   ];
-  const book = { kind: 'sheet.main', path: 'xl/workbook.xml', xml: workbookXml(sheets) };
+  const book = {
+    kind: 'officeDocument',
+    type: 'sheet.main+xml',
+    path: 'xl/workbook.xml',
+    xml: workbookXml(sheets),
+  };
   return [
     { path: '[Content_Types].xml', xml: contentTypesXml([book, ...parts]) },
-    { path: '_rels/.rels', xml: relationsXml([{ ...book, kind: 'officeDocument' }]) },
+    { path: '_rels/.rels', xml: relationsXml([book]) },
     { path: 'xl/_rels/workbook.xml.rels', xml: relationsXml(parts, 'xl/') },
     book,
     ...parts,
