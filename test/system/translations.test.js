@@ -37,9 +37,10 @@ const keys = keysOf(en);
 const areas = uniq(keys.map((key) => key.split('.')[0])).join('|');
 const [app, rules] = [codeIn('src'), codeIn('server/src') + codeIn('packages')];
 const named = found(app, new RegExp(`'((?:${areas})\\.[\\w.]+)'`, 'g'));
-const actions = found(rules, /'((?!meta|app\.|index|current)[a-z][A-Za-z]+\.(?!com')[a-z]+)'/g).map(
-  (action) => `activity.did.${action}`,
-);
+const actions = found(
+  rules,
+  /'((?!meta|app\.|sheet\.|index|current)[a-z][A-Za-z]+\.(?!com')[a-z]+)'/g,
+).map((action) => `activity.did.${action}`);
 
 test('Arabic and English have the same keys and values to fill in, and Arabic has six plural forms', () => {
   assert.deepEqual(keysOf(ar), keys);
