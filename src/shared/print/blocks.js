@@ -9,6 +9,9 @@ export const TITLE_HEIGHT = 7;
 
 export const whole = (height, html) => () => ({ rows: [{ height, html }] });
 
+/** The block, never on another page than the end of the one before it. */
+export const attached = (block) => (width) => ({ ...block(width), isAttached: true });
+
 export const paragraph = (text) => (width) =>
   whole(TEXT.line * linesOf(text, width, TEXT.size), markup`<p class="muted">${text}</p>`)();
 

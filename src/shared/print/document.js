@@ -8,18 +8,25 @@ const PORTRAIT = { width: 174, height: 277, margin: 11, gap: 5 };
 const LANDSCAPE = { width: 256, height: 195, margin: 10, gap: 4 };
 const FOOTER_HEIGHT = 13;
 
+const heightOf = (rows) => rows.reduce((sum, row) => sum + row.height, 0);
+
+/** The height of those at the start of these blocks that are attached to what comes before. */
+const attachedHeight = ([next, ...rest], gap) =>
+  next?.isAttached ? gap + (next.head ?? 0) + heightOf(next.rows) + attachedHeight(rest, gap) : 0;
+
 /** Deals the blocks' rows onto pages. iOS would not repeat a table's head by itself. */
 function paginate(blocks, room, { width, gap }) {
   const pages = [[]];
   let left = room;
-  for (const { rows, head = 0, wrap = (html) => html } of blocks
-    .filter(Boolean)
-    .map((block) => block(width))) {
+  const laidOut = blocks.filter(Boolean).map((block) => block(width));
+  for (const [index, { rows, head = 0, wrap = (html) => html }] of laidOut.entries()) {
+    const tail = attachedHeight(laidOut.slice(index + 1), gap);
     // A short table is not begun where it cannot be finished.
-    const whole = rows.reduce((sum, row) => sum + row.height, 0);
+    const whole = heightOf(rows) + tail;
     let part = null;
     for (const row of rows) {
-      const needed = part ? row.height : head + gap + (whole < room / 2 ? whole : row.height);
+      const least = row.height + (row === rows.at(-1) ? tail : 0);
+      const needed = part ? least : head + gap + (whole - tail < room / 2 ? whole : least);
       if (needed > left && pages.at(-1).length > 0) {
         pages.push([]);
         left = room;

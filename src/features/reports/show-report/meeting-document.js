@@ -6,7 +6,7 @@ import { amountColumn } from '../../../entities/expense/print';
 import { amountColumns, owedFigures, repairsTable } from '../../../entities/report/print';
 import { feeTitle, signedAmount } from '../../../entities/report/wording';
 import { readOf } from '../../../shared/api/reads';
-import { figures, paragraph, table } from '../../../shared/print/blocks';
+import { attached, figures, paragraph, table } from '../../../shared/print/blocks';
 import { signatures } from '../../../shared/print/signatures';
 import { headlineFigures, partRow, periodLine } from './print';
 import { termsOf } from './terms';
@@ -113,7 +113,7 @@ function budgetBlocks(f, building, budget) {
       rows: rows.filter(Boolean),
       totals: [['=', f.t('budget.need'), f.amount(Math.max(0, budgetNeed(budget)))]],
     }),
-    fee && figures([{ name: feeTitle(f, basis), value: f.money(fee), tone: 'blue' }]),
+    fee && attached(figures([{ name: feeTitle(f, basis), value: f.money(fee), tone: 'blue' }])),
   ];
 }
 

@@ -3,7 +3,7 @@ import { accountTitle } from '../../../entities/cash/wording';
 import { amountColumn } from '../../../entities/expense/print';
 import { owedFigures, repairsTable } from '../../../entities/report/print';
 import { signedAmount } from '../../../entities/report/wording';
-import { paragraph, table } from '../../../shared/print/blocks';
+import { attached, paragraph, table } from '../../../shared/print/blocks';
 import { signatures } from '../../../shared/print/signatures';
 import { differenceWords, factsOf, statusWords } from './wording';
 
@@ -54,7 +54,7 @@ export const handoverDocument =
         ]),
       }),
       repairsTable(f, f.t('handover.repairs'), record.repairs),
-      paragraph(f.t('handover.declaration')),
+      attached(paragraph(f.t('handover.declaration'))),
       signatures([
         [f.t('handover.from'), f.text(record.treasurerName)],
         [f.t('handover.to'), f.text(record.successorName), statusWords(f, record)],
