@@ -46,6 +46,17 @@ test('what he holds outlasts his membership, and is his again when he comes back
   assert.deepEqual([await sayed.cash(), await b.cash()], [[300], [0, 300]]);
 });
 
+test("a collector's account never reads like a namesake's, or becomes it", async () => {
+  const b = await server.building();
+  await b.spend(850, { owedTo: 'Sayed' });
+  const sayed = await b.admit('collector', [], { name: 'Sayed' });
+  const { items } = await b.get('/cash-accounts');
+  assert.deepEqual(
+    [items.map(({ name }) => name), await sayed.cash()],
+    [[null, 'Sayed', 'Sayed 2'], [0]],
+  );
+});
+
 test('an admin who becomes a collector no longer sees what they recorded before', async () => {
   const b = await server.building();
   const second = await b.admit('admin', ['A']);

@@ -78,11 +78,21 @@ export async function personNamed(ctx, name) {
   return known?.id ?? open(ctx, { name, kind: 'person', archived: true });
 }
 
+/** The name, with a number after it if an account has it already. */
+async function freeName(ctx, name, number = 1) {
+  const numbered = number > 1 ? `${name} ${number}` : name;
+  return (await accountsNamed(ctx, numbered)).length > 0
+    ? freeName(ctx, name, number + 1)
+    : numbered;
+}
+
 /** The id of a collector's cash account, which is the same one if they have collected here before. */
 export async function ownCashAccount(ctx, { userId, role }) {
   if (!roleCan(role, 'collectCash')) return null;
   const { store, building } = ctx;
   const known = await store.cashAccounts.findOne({ buildingId: building.id, userId });
+  if (known) return known.id;
   const { displayName } = await store.users.findOne({ id: userId });
-  return known?.id ?? open(ctx, { name: displayName || null, kind: 'person', userId });
+  const name = displayName ? await freeName(ctx, displayName) : null;
+  return open(ctx, { name, kind: 'person', userId });
 }
