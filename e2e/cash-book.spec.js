@@ -43,6 +43,12 @@ test('a plumber paid from her own pocket is repaid in two taps, and the box is c
   await phone.seesNo('was counted later');
   await phone.pickDay('Date', '8 May 2027');
   await phone.sees('Cash box was counted later, on 10 May');
+
+  await b.spend(1_000_000);
+  await phone.page.goto('/app/cash-book');
+  await phone.tap('Count it');
+  await phone.type('You counted', '0');
+  await phone.sees('EGP 870 over', 'If someone paid from their own pocket');
 });
 
 test('bulbs that a unit bought are not asked of it again while they wait to sync', async ({
@@ -74,6 +80,10 @@ test('a wallet opens with part of the fund, takes the transfers, and moves money
   const phone = await open(b, { at: '/app/cash-book' });
   await phone.tap('New account');
   await phone.type('Name', 'Vodafone');
+  await phone.type('Balance on 1 May, if any', '12000');
+  await phone.tap('Save');
+  await phone.sees('Take Cash box below zero?', 'EGP 2,000 short');
+  await phone.tap('Cancel');
   await phone.type('Balance on 1 May, if any', '2000');
   await phone.tap('Save');
   await phone.tap('Move money');

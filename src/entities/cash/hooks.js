@@ -50,13 +50,13 @@ export function useUsualAccounts() {
 export function useOverdraftCheck() {
   const f = useFormat();
   const accounts = useCashAccounts();
-  return async (cashAccountId, amount) => {
+  return async (cashAccountId, amount, message = 'cash.overdraft.message') => {
     const account = accounts.find(({ id }) => id === cashAccountId);
     const holds = account && !isPerson(account) ? expectedIn(account) : Infinity;
     if (holds < 0 || amount <= holds) return true;
     return confirm({
       title: f.t('cash.overdraft.title', { account: accountTitle(f, account) }),
-      message: f.t('cash.overdraft.message', {
+      message: f.t(message, {
         holds: f.money(holds),
         short: f.money(amount - holds),
       }),

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { SidedAmountField } from '../../../entities/building/SidedAmountField';
 import { addCashAccount } from '../../../entities/cash/api';
-import { expectedIn, useCashAccounts } from '../../../entities/cash/hooks';
+import { expectedIn, useCashAccounts, useOverdraftCheck } from '../../../entities/cash/hooks';
 import { accountLook, accountTitle } from '../../../entities/cash/wording';
 import { EditFooter } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
@@ -80,7 +80,15 @@ function OpeningCard({ form }) {
   );
 }
 
+/** An account's part of the opening fund comes out of the first account, which may not hold that much. */
+function useOpeningCheck(was = 0) {
+  const mayTake = useOverdraftCheck();
+  const firstId = useBuilding().id;
+  return ({ opening = was }) => mayTake(firstId, opening - was, 'cash.opening.tooMuch');
+}
+
 export function NewAccountForm({ start }) {
+  const mayOpen = useOpeningCheck(start?.opening);
   const paths = usePaths();
   const finish = useFinish();
   const form = useLedgerForm(cashAccountSchema, () => ({
@@ -90,6 +98,9 @@ export function NewAccountForm({ start }) {
     opening: 0,
     ...start,
   }));
+  const save = form.submit(
+    async (account) => (await mayOpen(account)) && addCashAccount(paths, account).then(finish),
+  );
   return (
     <>
       <Page still>
@@ -97,11 +108,7 @@ export function NewAccountForm({ start }) {
         <OpeningCard form={form} />
       </Page>
       <Footer dirty={form.dirty}>
-        <Button
-          writes
-          title={useFormat().t('common.save')}
-          onPress={form.submit((account) => addCashAccount(paths, account).then(finish))}
-        />
+        <Button writes title={useFormat().t('common.save')} onPress={save} />
       </Footer>
     </>
   );
@@ -117,14 +124,17 @@ export function EditAccountForm({ account, entry }) {
     { name: name ?? accountTitle(f, account), kind, opening, archived },
     entry,
   );
+  const mayOpen = useOpeningCheck(opening);
   // The first account shows a name before it has one.
-  const save = form.saveEdit((edit, entryId) =>
-    changeCashAccount(
-      paths,
-      account,
-      edit.name && !name ? { ...edit, seen: { ...edit.seen, name } } : edit,
-      entryId,
-    ),
+  const save = form.saveEdit(
+    async (edit, entryId) =>
+      (await mayOpen(edit)) &&
+      changeCashAccount(
+        paths,
+        account,
+        edit.name && !name ? { ...edit, seen: { ...edit.seen, name } } : edit,
+        entryId,
+      ),
   );
   const kinds = isCollectors ? [] : CASH_KINDS.filter((one) => !isFirst || one !== 'person');
   return (

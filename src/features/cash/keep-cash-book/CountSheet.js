@@ -58,7 +58,7 @@ export function CountSheet({ account: given, onClose }) {
       )}
       <Fact name={t('cash.booksSay')}>{f.money(balance)}</Fact>
       <Bound form={form} name="counted" as={AmountField} size="large" label={label} />
-      {Number.isFinite(counted) && <CountOutcome difference={counted - balance} />}
+      {Number.isFinite(counted) && <CountOutcome counted={counted} balance={balance} />}
       {Number.isFinite(counted) && counted !== balance && (
         <Bound form={form} name="note" as={TextField} label={t('common.note')} />
       )}

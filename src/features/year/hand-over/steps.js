@@ -33,7 +33,7 @@ function Count({ form, account, index }) {
     <Card gap="sm">
       <AccountLine account={account} caption={f.t('cash.booksSay')} />
       <Bound form={form} name={name} as={AmountField} label={label} />
-      {Number.isFinite(counted) && <CountOutcome difference={counted - account.balance} />}
+      {Number.isFinite(counted) && <CountOutcome counted={counted} balance={account.balance} />}
     </Card>
   );
 }
