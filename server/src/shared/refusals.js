@@ -85,7 +85,7 @@ export const REFUSALS = {
   ],
   already_settled: [409, 'Only `details.amount` is left to take in or repay.'],
   bill_already_paid: [409, 'This usual bill is already recorded for the month.'],
-  collection_finished: [409, 'The collection is already finished.'],
+  collection_finished: [409, 'The collection is finished. Reopen it to change what it cost.'],
   period_closed: [
     409,
     'This would change the books up to `details.day`, which are closed. Date it later, or reopen them.',

@@ -13,7 +13,7 @@ export const budgetRoutes = [
   {
     on: 'PATCH B/budgets/:year',
     summary:
-      "Sets the year's budget, and gives it. One with no spending is no budget. It bills nobody.",
+      "Sets the year's budget, and gives it. One with no spending is no budget. It bills nobody, and cannot change once the whole year is closed.",
     access: 'keepBooks',
     params: yearSchema,
     body: budgetChangeSchema,
