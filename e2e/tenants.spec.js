@@ -77,6 +77,32 @@ test('a sale dated ahead can be taken back, and an invite can replace a resident
   expect(await tenant.refusal('GET', '')).toBe('404 not_found');
 });
 
+test('a seller who settles after the sale gets a receipt of her own', async ({ open, server }) => {
+  const { b } = await withTenant(server);
+  const admin = await open(b);
+  for (const [label, seller] of [
+    ['A', 'Amal'],
+    ['B', 'Basem'],
+  ]) {
+    const unitId = b.ids[label];
+    await b.post(`/units/${unitId}/households`, {
+      role: 'owner',
+      firstDay: b.today(),
+      name: 'Rania',
+    });
+    await admin.page.goto(`/app/households?unitId=${unitId}`);
+    await tapAll(admin, `${seller} Former owner`, 'Record payment');
+    await expect(admin.control(seller, 'radio')).toBeChecked();
+    await admin.tap('Save payment');
+    const paid = async () =>
+      (await b.get(`/payments?unitId=${unitId}`)).items.map((one) => [
+        one.receipt.payerName,
+        one.amount,
+      ]);
+    await expect.poll(paid).toEqual([[seller, 200000]]);
+  }
+});
+
 test("what owners pay, and the owner's money, never reach the tenant's screens", async ({
   open,
   server,
@@ -91,6 +117,7 @@ test("what owners pay, and the owner's money, never reach the tenant's screens",
   await admin.tap('Owners pay', 'switch');
   await tapAll(admin, 'Save expense', 'Save anyway');
   await expect.poll(async () => (await b.balances()).A).toBe(-1600000);
+  await expect(admin.page).not.toHaveURL(/record-expense/);
   await admin.page.goto(`/app/record-payment?unitId=${b.ids.A}`);
   await admin.choose('Amal');
   await admin.type('Amount', '300');

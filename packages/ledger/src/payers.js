@@ -22,8 +22,13 @@ export const purposeOf = ({ collectionId, chargeIds, paysAhead }) => ({
 export const usualPayerOf = ({ tenants, ownerId }) =>
   tenants && (tenants.find(({ state }) => state === 'present')?.householdId ?? ownerId);
 
-const isTenantOf = ({ tenants, ownerId }, householdId) =>
-  Boolean(tenants && householdId) && householdId !== ownerId;
+/** Whether this is one of the owners of a unit that has changed hands, or is about to. */
+export const isInSaleOf = ({ pendingByOwner = {} }, householdId) => householdId in pendingByOwner;
+
+const isTenantOf = (unit, householdId) =>
+  Boolean(unit.tenants && householdId) &&
+  householdId !== unit.ownerId &&
+  !isInSaleOf(unit, householdId);
 
 const debtsOf = (unit, householdId, open) =>
   isTenantOf(unit, householdId) ? open.filter(({ tenantId }) => tenantId === householdId) : open;

@@ -25,7 +25,7 @@ export function factsOf(f, payment, { label, buildingName }) {
     [
       t('payments.payer'),
       payment.isOutline
-        ? t('payments.whose.present')
+        ? t('units.households.place.tenant.present')
         : text(receipt?.payerName ?? payment.payerName),
     ],
     [t('common.date'), f.formalDay(payment.date)],

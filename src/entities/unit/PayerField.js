@@ -1,9 +1,10 @@
 import { useFormat } from '../../shared/i18n';
 import { Choices } from '../../shared/ui';
+import { placeWords } from '../household/wording';
 
 /** An account's holder, and what they are to the unit. */
-export const payerWords = (f, { name, isTenant, state }) =>
-  f.facts(f.text(name), f.t(`payments.whose.${isTenant ? state : 'owner'}`));
+export const payerWords = (f, { name, isTenant, state = 'present' }) =>
+  f.facts(f.text(name), placeWords(f, { role: isTenant ? 'tenant' : 'owner', state }));
 
 /** Picks one of a unit's `accounts` by its household's id. With only one, there is nothing to ask. */
 export function PayerField({ accounts, ...props }) {

@@ -28,7 +28,7 @@ function PaymentLine({ payment, unit }) {
   const { navigate } = useNavigation();
   const { id, amount, method, receiptNo, status, waiting, isOutline } = payment;
   const payer = isOutline
-    ? f.t('payments.whose.present')
+    ? f.t('units.households.place.tenant.present')
     : f.text(payment.paidBy ?? payment.payerName);
   return (
     <Line

@@ -8,7 +8,6 @@ import { CashDayField } from '../../../entities/unit/day-fields';
 import { PayerField } from '../../../entities/unit/PayerField';
 import { useFormat } from '../../../shared/i18n';
 import { AmountField, Bound, Choices, Notice, Row, TextField } from '../../../shared/ui';
-import { usePayers } from './hooks';
 import { PayAhead, Purpose } from './Purpose';
 
 function Covers({ open, amount }) {
@@ -52,7 +51,7 @@ export function PaymentFields({ payment }) {
         name="householdId"
         as={PayerField}
         label={t('payments.whosePayment')}
-        accounts={usePayers(unit)}
+        accounts={payment.payers}
         onChange={payment.onPayer}
       />
       <Bound
@@ -79,7 +78,7 @@ export function PaymentFields({ payment }) {
   );
 }
 
-export function PayerAndNote({ payment: { form, account } }) {
+export function PayerAndNote({ payment: { form, payer } }) {
   const { t } = useFormat();
   return (
     <>
@@ -88,7 +87,7 @@ export function PayerAndNote({ payment: { form, account } }) {
         name="payerName"
         as={TextField}
         label={t('payments.payer')}
-        placeholder={(useViewer().can('takeMoney') && account?.name) || ''}
+        placeholder={(useViewer().can('takeMoney') && payer?.name) || ''}
       />
       <Bound form={form} name="note" as={TextField} label={t('common.note')} />
     </>

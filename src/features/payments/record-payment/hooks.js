@@ -4,6 +4,7 @@ import {
   amountAhead,
   amountToSettle,
   askThrough,
+  isInSaleOf,
   isTenancy,
   lessPending,
   nextInstalments,
@@ -34,17 +35,18 @@ const suggestFor = (account) =>
   (account && (lessPending(amountToSettle(account, account.onItsWay), account) || account.usual)) ||
   null;
 
-/** Those whom a unit's payment can belong to. Tenants who left settled need the network. */
-export function usePayers(unit) {
+/**
+ * Those whom a payment can belong to. Sellers, buyers and tenants who left settled need the network.
+ * With no tenant, only a payment that was started for a seller or a buyer is asked about.
+ */
+function usePayers(unit, start) {
   const today = useToday();
-  const enabled = useViewer().can('readBooks') && Boolean(unit?.tenants);
+  const asks = Boolean(unit && (unit.tenants || isInSaleOf(unit, start.householdId)));
+  const enabled = useViewer().can('readBooks') && asks;
   const households = useItems(usePaths().units(unit?.id, 'households'), {}, { enabled }).data ?? [];
-  const others = households
-    .filter(isTenancy)
-    .map((one) => ({ ...one, householdId: one.id, isTenant: true }));
-  return unit?.tenants
-    ? uniqBy([...accountsOf(unit, today), ...others], (one) => one.householdId)
-    : [];
+  const all = households.map((one) => ({ ...one, householdId: one.id, isTenant: isTenancy(one) }));
+  const atHand = unit?.tenants ? accountsOf(unit, today) : [];
+  return asks ? uniqBy([...atHand, ...all], (one) => one.householdId) : [];
 }
 
 /**
@@ -92,6 +94,7 @@ export function usePaymentForm(start, { through, replaces } = {}) {
   });
   const unit = useUnit(unitId).data;
   const account = unit && accountOf(unit, householdId, today);
+  const payers = usePayers(unit, start);
   const check = useDuplicateCheck(date, replaces?.id);
 
   async function record(values) {
@@ -119,6 +122,8 @@ export function usePaymentForm(start, { through, replaces } = {}) {
     form,
     unit,
     account,
+    payers,
+    payer: payers.find((one) => one.householdId === householdId) ?? account,
     amount,
     purpose,
     start: unitId === start.unitId ? start : {},

@@ -25,12 +25,13 @@ function useMoneyActions({ household, onRefund }) {
   const building = useBuilding();
   const { navigate } = useNavigation();
   const { id: householdId, unitId, state, balance, toPay, spare } = household;
+  const isSellerOrBuyer = !isTenancy(household) && state !== 'present';
   return [
-    toPay > 0 && {
+    (toPay > 0 || isSellerOrBuyer) && {
       icon: 'cash-plus',
       tone: 'green',
       title: t('payments.record'),
-      caption: money(toPay),
+      caption: toPay && money(toPay),
       onPress: () => navigate('RecordPayment', { unitId, householdId }),
     },
     balance > 0 && {
