@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { monthAsSeen } from '@sullam/ledger';
 import { testServer } from './support.js';
 
 const server = testServer();
@@ -48,6 +49,24 @@ test('dues that someone has billed differently meanwhile are shown, and the same
   assert.equal((await b.bill('2027-05', 500, { seen })).created, 0);
   for (const more of [{ amountPerUnit: 600 }, { unitIds: [b.ids.A] }])
     await assert.rejects(b.bill('2027-05', 500, { seen, ...more }), /dues_conflict/);
+});
+
+test('what nobody has changed is voided as it was seen, and a month that has changed says how', async () => {
+  const b = await server.building();
+  const reason = 'A slip';
+  await b.bill('2027-05', 500, { unitIds: [b.ids.A] });
+  const early = monthAsSeen(await b.get('/dues/2027-05'));
+  await b.bill('2027-05', 500, { dueDate: '2027-05-20' });
+  const { body } = await b.call('POST', '/dues/2027-05/void', { reason, seen: early });
+  assert.deepEqual(body.error.details.conflicts.total, { theirs: 2000, yours: 500 });
+
+  await b.pay('A', 900);
+  await b.post(`/charges/${(await b.chargeOf('A', '2027-05')).id}/waivers`, { amount: 50, reason });
+  await b.post('/refunds', { unitId: b.ids.A, amount: 70, date: b.today(), reason });
+  for (const { type, id, amount } of (await b.get(`/units/${b.ids.A}/ledger`)).items)
+    await b.post(`/${type}s/${id}/void`, { reason, seen: { amount } });
+  const seen = monthAsSeen(await b.get('/dues/2027-05'));
+  assert.deepEqual(await b.post('/dues/2027-05/void', { reason, seen }), { voided: 3 });
 });
 
 test('the same cash from two treasurers is kept twice, and flagged until one of them settles it', async () => {

@@ -26,7 +26,7 @@ async function monthToCorrect(ctx) {
   const month = await readBilledMonth(ctx, billing.plans, ctx.params.period);
   const runIds = month.runs.filter(({ voidReason }) => !voidReason).map(({ id }) => id);
   if (runIds.length === 0) refuse('already_voided', { reason: month.runs.at(-1)?.voidReason });
-  checkSeen(monthAsSeen(month), ctx.body);
+  if (ctx.body.seen?.version !== month.version) checkSeen(monthAsSeen(month), ctx.body);
   return { billing, month, runIds };
 }
 
