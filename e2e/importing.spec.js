@@ -179,6 +179,17 @@ test('a paper list is typed straight down and outlives the app, with a debt as i
   expect((await b.get(`/units/${b.ids[2]}`)).open[0].period).toBe('2026-11');
 });
 
+test('signing out drops a typed list that was never saved', async ({ open, server }) => {
+  const phone = await open(await server.building(), { at: '/app/add-units' });
+  const kept = () => phone.page.evaluate(() => Object.values(localStorage).join());
+  await phone.tap('Copy from paper');
+  await phone.type('Unit A · Owner', 'Zainab');
+  await expect.poll(kept).toMatch('Zainab');
+  await phone.page.goto('/app/account');
+  await tapAll(phone, 'Sign out', 'Sign out');
+  await expect.poll(kept).not.toMatch('Zainab');
+});
+
 test('Home lists what is left to set up, until it is done or dismissed', async ({
   open,
   server,

@@ -73,6 +73,11 @@ for (const [language, theme, width] of LOOKS) {
         .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
       expect.soft([...serious, ...(await page.evaluate(flawsOnScreen))], name).toEqual([]);
       await typeSlips(page);
+      // Or the slips would come back on the next screen of the same form.
+      await page.evaluate(() => {
+        for (const key of Object.keys(localStorage))
+          if (key.startsWith('draft ')) localStorage.removeItem(key);
+      });
     }
   });
 }

@@ -19,6 +19,7 @@ import { useSession } from '../shared/session';
 import { goWhenReady } from '../shared/session/destination';
 import { forgetCachedFiles } from '../shared/storage/cached-files';
 import { loadFonts } from '../shared/theme/load-fonts';
+import { forgetDrafts } from '../shared/ui/draft';
 import { closePrompt } from '../shared/ui/prompt';
 import { clearToasts } from '../shared/ui/toast';
 import { followBrowser } from './browser';
@@ -70,6 +71,7 @@ const forgetFigures = () =>
       forgetAllReads,
       forgetCachedFiles,
       forgetInterruptedForm,
+      forgetDrafts,
       Image.clearMemoryCache,
       Image.clearDiskCache,
       tray.clear,

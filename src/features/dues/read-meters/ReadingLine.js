@@ -13,7 +13,7 @@ import {
 } from '../../../shared/ui';
 
 const LABEL_WIDTH = 76;
-const SHORTEST = '000000';
+const SHORTEST = '00000';
 
 /** The width of a column of readings, at which the longest so far is whole. */
 export function useReadingWidth(rows) {
