@@ -154,7 +154,7 @@ test('an unlikely amount, a refund beyond the fund and a refunded payment each a
 }) => {
   const b = await server.building();
   await b.pay('A', 90000);
-  await b.post('/expenses', { amount: 80000, date: '2027-05-10', category: 'cleaning' });
+  await b.post('/expenses', { amount: 100000, date: '2027-05-10', category: 'cleaning' });
   await (await b.admit('owner', ['B'])).transfer('B', 50000);
   const phone = await open(b, { at: '/app/payment-review' });
   await phone.tap('Another amount arrived');
@@ -165,7 +165,7 @@ test('an unlikely amount, a refund beyond the fund and a refunded payment each a
   await phone.page.goto(`/app/unit?unitId=${b.ids.A}`);
   await phone.tap('Refund credit');
   await phone.giveReason('Moved out', 'Save');
-  await phone.sees('so it would be EGP 800 short.');
+  await phone.sees('so it would be EGP 1,000 short.');
   await tapAll(phone, 'Save anyway', 'Payment', 'Void payment');
   await phone.sees('EGP 900 of this payment was refunded');
 });

@@ -47,13 +47,13 @@ export function useUsualAccounts() {
 }
 
 /** Gives a check that asks before `amount` takes a box, bank or wallet below zero, and says whether to go on. */
-export function useOverdraftCheck() {
+export function useOverdraftCheck({ evenIfShort } = {}) {
   const f = useFormat();
   const accounts = useCashAccounts();
   return async (cashAccountId, amount, message = 'cash.overdraft.message') => {
     const account = accounts.find(({ id }) => id === cashAccountId);
     const holds = account && !isPerson(account) ? expectedIn(account) : Infinity;
-    if (holds < 0 || amount <= holds) return true;
+    if ((holds < 0 && !evenIfShort) || amount <= holds) return true;
     return confirm({
       title: f.t('cash.overdraft.title', { account: accountTitle(f, account) }),
       message: f.t(message, {

@@ -82,7 +82,7 @@ function WaiveSheet({ entry, unit, onClose }) {
 /** The credit is that of `householdId`, or else of the first household that has any. */
 export function RefundSheet({ unit, householdId, onClose }) {
   const { t } = useFormat();
-  const mayTake = useOverdraftCheck();
+  const mayTake = useOverdraftCheck({ evenIfShort: true });
   const { settleOn } = useUsualAccounts();
   const paths = usePaths();
   const today = useToday();
