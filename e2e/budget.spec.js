@@ -6,7 +6,8 @@ test("an association that bills by area keeps its split, and last year's repair 
   server,
 }) => {
   const b = await server.building({ currency: 'SAR', country: 'SA', openedOn: '2026-03-01' });
-  await b.put('/fee-plan', { from: '2027-01', total: 300_000, splitMode: 'area' });
+  for (const from of ['2026-03', '2027-01'])
+    await b.put('/fee-plan', { from, total: 300_000, splitMode: 'area' });
   const lift = { name: 'Lift', total: 6_000_000, splitMode: 'area', dueDate: '2026-03-01' };
   const { id: collectionId } = await b.post('/collections', lift);
   await b.pay('A', 2_000_000, { date: '2026-03-02' });

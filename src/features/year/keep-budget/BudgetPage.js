@@ -7,6 +7,7 @@ import {
   plannedSpending,
   spanIn,
   termsForFee,
+  versionOfPlans,
 } from '@sullam/ledger';
 import { useBilling, useBuilding } from '../../../entities/building/hooks';
 import { CategoryBars } from '../../../entities/expense/parts';
@@ -42,7 +43,7 @@ function usePlanFor({ year, basis }, fee) {
   const from = [first, next.period, thisCycle.period].sort().at(-1);
   if (!plans || from > last) return {};
   const { plan } = cycleOf(plans, from);
-  const seen = { version: plans.at(-1)?.id ?? null };
+  const seen = { version: versionOfPlans(plans) };
   const isNew = fee && feeIn(plan, basis) !== fee;
   return { plan, successor: isNew && { from, ...termsForFee(fee, basis), seen } };
 }
