@@ -140,6 +140,26 @@ test('her void of the month that she saw leaves his new dues standing', async ({
   expect((await b.balances()).A).toBe(0);
 });
 
+test('with nobody in her way, she reorders the units and reopens a repair', async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.put('/units/order', { unitIds: [b.ids.D, b.ids.C] });
+  const { id } = await b.post('/collections', { ...LIFT, dueDate: b.today() });
+  await b.post(`/collections/${id}/finish`, { surplus: 'credit' });
+  const [ordering, repairing] = [
+    await open(b, { at: '/app/unit-order' }),
+    await open(b, { at: `/app/collection?collectionId=${id}` }),
+  ];
+  for (const unit of ['A Amal', 'D Dina']) await ordering.tap(unit, 'checkbox');
+  await ordering.tap('Save');
+  await expect.poll(async () => Object.keys(await b.balances())).toEqual([...'ADCB']);
+  await tapAll(repairing, 'More', 'Reopen');
+  await repairing.giveReason('Too soon', 'Reopen');
+  await expect.poll(async () => (await b.balances()).A).toBe(-10000);
+});
+
 test('dues billed differently by two people show both, and hers can be chosen', async ({
   open,
   server,
