@@ -6,11 +6,19 @@ export const HOUSEHOLD_ROLES = ['owner', 'tenant'];
 
 export const isTenancy = ({ role }) => role === 'tenant';
 
+export const isPresentOwner = (one) => !isTenancy(one) && one.state === 'present';
+
+/** A tenant's money covers only their own charges, unless they have left it to the unit. */
+export const keepsOwnMoney = (one) => isTenancy(one) && !one.leftSpare;
+
+/** The role in which a household's people join the building. */
+export const memberRoleOf = (one) => (isTenancy(one) ? 'resident' : 'owner');
+
 /** A unit's households from its stored `rows`. The present owner's name and phone are the unit's. */
 export function householdsOf({ id, ownerName, phone }, rows = []) {
   const first = { id, unitId: id, role: 'owner', firstDay: null, lastDay: null, state: 'present' };
   return (rows.every(isTenancy) ? [first, ...rows] : rows).map((one) =>
-    !isTenancy(one) && one.state === 'present' ? { ...one, name: ownerName, phone } : one,
+    isPresentOwner(one) ? { ...one, name: ownerName, phone } : one,
   );
 }
 

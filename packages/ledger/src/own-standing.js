@@ -1,11 +1,11 @@
-import { isTenancy } from './households.js';
+import { isPresentOwner, isTenancy, keepsOwnMoney } from './households.js';
 import { sumOf } from './money.js';
 import { standingOf } from './standing.js';
 
 /** A unit's book with only the money that this household may spend or be refunded. */
 export function withMoneyOf(book, household) {
   const isTenants = (money) =>
-    book.households.some((one) => one.id === money.householdId && isTenancy(one) && !one.leftSpare);
+    book.households.some((one) => one.id === money.householdId && keepsOwnMoney(one));
   const sharesOwners =
     !isTenancy(household) || (household.inherits && household.state !== 'former');
   const isOwn = (money) => (isTenants(money) ? money.householdId === household.id : sharesOwners);
@@ -52,7 +52,7 @@ export function standingWithTenants(book, today) {
     .filter(
       ({ state, balance, toPay, pending }) => state !== 'former' || balance || toPay || pending,
     );
-  const ownerId = book.households.find((one) => !isTenancy(one) && one.state === 'present')?.id;
+  const ownerId = book.households.find(isPresentOwner)?.id;
   return {
     ...standingOf(book, today),
     ...pendingByOwner(book),

@@ -1,4 +1,4 @@
-import { addMonths, dayOfMonth, dueDateIn, monthsAfter, monthsBetween, periodOf } from './days.js';
+import { addMonths, dayOfMonth, dueDateIn, firstDayOf, monthsBetween, periodOf } from './days.js';
 import { splitByWeights } from './split.js';
 
 export const MONTHS_APART = { monthly: 1, quarterly: 3, halfYearly: 6, yearly: 12 };
@@ -28,7 +28,7 @@ export function datesDue(rule, from, today) {
   let next = dateOnOrAfter(rule, from);
   while (next && next <= today) {
     due.push(next);
-    next = dateOnOrAfter(rule, monthsAfter(`${periodOf(next)}-01`, 1));
+    next = dateOnOrAfter(rule, firstDayOf(addMonths(next, 1)));
   }
   return { due, next };
 }

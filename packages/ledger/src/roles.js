@@ -54,6 +54,9 @@ export function roleCan(role, capability, visibility) {
   );
 }
 
+/** Whether its members own their units, and so neither rent them nor hold an office. */
+export const isOwnersRole = (role) => roleCan(role, 'seeHistory') && roleCan(role, 'sendMoney');
+
 export const rolesThatCan = (capability) => ROLES.filter((role) => roleCan(role, capability));
 
 /** The roles that see every unit, whatever the building's switches. */

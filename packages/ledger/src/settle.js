@@ -1,4 +1,4 @@
-import { isTenancy } from './households.js';
+import { keepsOwnMoney } from './households.js';
 import { sumOf } from './money.js';
 import { hasBegun, isInstalment, leftOf, lessCovered, openDebts } from './unit-book.js';
 
@@ -53,9 +53,7 @@ export function withLinks(book, links) {
 
 /** The open debts that this money may cover: a tenant's own, or any for the owner. */
 function openTo(book, { householdId }) {
-  const isBound = book.households.some(
-    (one) => one.id === householdId && isTenancy(one) && !one.leftSpare,
-  );
+  const isBound = book.households.some((one) => one.id === householdId && keepsOwnMoney(one));
   return openDebts(book).filter(({ tenantId }) => !isBound || tenantId === householdId);
 }
 

@@ -3,7 +3,14 @@ import { firstDayOf, monthsAfter, periodOf } from './days.js';
 import { monthsOf } from './dues.js';
 import { lastMonthOf } from './fee-plan.js';
 import { minor, netOf, sumOf } from './money.js';
-import { MONTHLY_KINDS, hasBegun, isInstalment, leftOf, openDebts } from './unit-book.js';
+import {
+  MONTHLY_KINDS,
+  hasBegun,
+  holdsCredit,
+  isInstalment,
+  leftOf,
+  openDebts,
+} from './unit-book.js';
 
 export const STATUSES = ['behind', 'partial', 'upcoming', 'paid', 'credit'];
 
@@ -11,10 +18,9 @@ const AGE_EDGES = [1, 3, 6];
 
 const coveredOf = (charge) => netOf(charge) - charge.left;
 
-/** Money that covers a charge before it is due is still credit, unless that is an instalment. */
 export function balanceOf({ debts, money }, today) {
   const due = debts.filter(({ dueDate }) => dueDate <= today);
-  const notDue = debts.filter((debt) => debt.dueDate > today && !isInstalment(debt));
+  const notDue = debts.filter((debt) => holdsCredit(debt, today));
   return minor(sumOf(money, leftOf) + sumOf(notDue, coveredOf) - sumOf(due, leftOf));
 }
 

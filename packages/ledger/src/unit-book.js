@@ -20,6 +20,9 @@ export const isInstalment = ({ kind }) => kind === 'collection';
 export const hasBegun = ({ period, dueDate }, today) =>
   dueDate <= today || period <= periodOf(today);
 
+/** Money that covers a charge before it is due is still credit, unless that is an instalment. */
+export const holdsCredit = (debt, today) => debt.dueDate > today && !isInstalment(debt);
+
 export const leftOf = ({ left }) => left;
 
 export const unpaidOf = (charge) => (charge.voidReason ? 0 : netOf(charge)) - charge.covered;

@@ -54,6 +54,7 @@ export function viewerOf({ role, unitIds, moveIns, households, cashAccountId }, 
     seesProof: (payment, userId) =>
       can('readBooks') ||
       (payment.recordedBy === userId && (can('holdUnits') || Boolean(sightOf(payment, userId)))),
+    seesCash: can('readBooks') || can('collectCash'),
     seesCashAccount: (id) => can('readBooks') || (can('collectCash') && id === cashAccountId),
     /** The unit's rows and details, beyond its label, status and balance. */
     opens: (unitId) => can('readBooks') || holds(unitId),

@@ -1,8 +1,15 @@
-import { compactDigits } from '../digits.js';
+import { compactDigits, toLatinDigits } from '../digits.js';
 import { foldText } from '../search.js';
 
 /** Two units may not share a label, whichever digits, case or spacing it is typed in. */
 export const labelKey = (label) => compactDigits(label).toLowerCase();
+
+/** What stands before a label: `flat` for a number, `unit` for a code, and nothing for a name. */
+export function nounBefore(label) {
+  const latin = toLatinDigits(label);
+  if (/^\d+$/.test(latin)) return 'flat';
+  return /[^\d\s/-]{3}/.test(latin) ? null : 'unit';
+}
 
 const sortKey = (label) => foldText(labelKey(label)).replace(/\d+/g, (n) => n.padStart(12, '0'));
 const seriesOf = (key) => /^\D*/.exec(key)[0];

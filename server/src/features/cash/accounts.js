@@ -16,7 +16,7 @@ const present = ({ seq, buildingId, userId, ...cashAccount }) => ({
 });
 
 export function checkSeesCash({ viewer }) {
-  if (!viewer.can('readBooks') && !viewer.can('collectCash')) refuse('forbidden');
+  if (!viewer.seesCash) refuse('forbidden');
 }
 
 export async function listCashAccounts(ctx) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
+  holdsCredit,
   householdOn,
-  isInstalment,
   isTenancy,
   leftOf,
   release,
@@ -30,7 +30,7 @@ async function logAndPresent(ctx, action, { covered, ...refund }) {
 
 /** The household's links to the charges that are not due yet, in the order of their due dates. */
 async function linksAhead({ store, today }, book, household) {
-  const notDue = book.debts.filter((debt) => debt.dueDate > today && !isInstalment(debt));
+  const notDue = book.debts.filter((debt) => holdsCredit(debt, today));
   const all = await store.coverage.find(
     { chargeId: notDue.map(({ chargeId }) => chargeId) },
     { order: ['seq'] },

@@ -1,4 +1,4 @@
-import { isTenancy, release, sumOf, tenantOf } from '@sullam/ledger';
+import { isTenancy, keepsOwnMoney, release, sumOf, tenantOf } from '@sullam/ledger';
 import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
 import { saveLinks } from '../../books/coverage.js';
 
@@ -13,7 +13,7 @@ async function chargesIn(store, links) {
 export async function freeTenantsMoney(ctx, unitId) {
   const { store, today } = ctx;
   const tenancies = (await store.households.find({ unitId }, { order: ['seq'] })).filter(isTenancy);
-  const householdId = tenancies.filter(({ leftSpare }) => !leftSpare).map(({ id }) => id);
+  const householdId = tenancies.filter(keepsOwnMoney).map(({ id }) => id);
   const links = await store.coverage.find({ unitId, householdId }, { order: ['seq'] });
   const chargeOf = await chargesIn(store, links);
   const astray = links.filter(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, isTenancy } from '@sullam/ledger';
+import { addDays, isPresentOwner, isTenancy } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { settleTouched } from '../../books/settling.js';
 import { readUnitBook } from '../../books/unit-books.js';
@@ -119,7 +119,7 @@ export async function changeHousehold(ctx) {
     await store.households.update({ id: household.id }, changes.after);
     await endLinkOfOldPhone(ctx, changes, unit.id, household.id);
     if (lastDay !== undefined) await followLastDay(ctx, { ...household, lastDay });
-    if (!isTenancy(household) && household.state === 'present')
+    if (isPresentOwner(household))
       await store.units.update({ id: unit.id }, { ownerName: name, phone });
     ctx.log('household.changed', { unitId: unit.id, label: unit.label, ...changes });
   }

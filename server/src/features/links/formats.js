@@ -1,4 +1,11 @@
-import { arabicMonthsOf, monthsOf, periodOf, periodRuns } from '@sullam/ledger';
+import {
+  arabicMonthsOf,
+  dayOfMonth,
+  monthsOf,
+  nounBefore,
+  periodOf,
+  periodRuns,
+} from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { WORDING, decimalText } from '../../wording/index.js';
 
@@ -64,11 +71,8 @@ export function formatsFor(language, building, today) {
     charges,
     symbol: (language === 'ar' && arabicSymbol) || currency,
     amount: (value) => amounts.format(decimalText(Math.abs(value), decimals)),
-    day: (day) => `${digits(Number(day.slice(8)))}\u00a0${month(periodOf(day))}`,
-    unit: (text) =>
-      /[^\d٠-٩\s/-]{3}/.test(text)
-        ? label(text)
-        : words[/^[\d٠-٩]+$/.test(text) ? 'flat' : 'unit'](label(text)),
+    day: (day) => `${digits(dayOfMonth(day))}\u00a0${month(periodOf(day))}`,
+    unit: (text) => words[nounBefore(text)]?.(label(text)) ?? label(text),
     category: (key) =>
       building.categories[key] ? nameText(building.categories[key].name) : terms[key],
   };

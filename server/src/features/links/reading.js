@@ -1,4 +1,13 @@
-import { dayIn, isInstalment, isTenancy, netOf, periodOf, viewerOf } from '@sullam/ledger';
+import {
+  dayIn,
+  firstDayOf,
+  holdsCredit,
+  isTenancy,
+  memberRoleOf,
+  netOf,
+  periodOf,
+  viewerOf,
+} from '@sullam/ledger';
 import { keyBy, uniq } from 'es-toolkit';
 import { readUnitBook } from '../../books/unit-books.js';
 import { isNewDay, startDayNow } from '../buildings/new-day.js';
@@ -17,7 +26,7 @@ function asMember(ctx, { building, unit, household }) {
   const { id, inherits, firstDay } = household;
   const isTenant = isTenancy(household);
   const membership = {
-    role: isTenant ? 'resident' : 'owner',
+    role: memberRoleOf(household),
     unitIds: [unit.id],
     households: { [unit.id]: { id, isTenant, inherits } },
     moveIns: { [unit.id]: isTenant && !inherits ? null : firstDay },
@@ -37,7 +46,7 @@ function asMember(ctx, { building, unit, household }) {
 async function paidEarly(ctx) {
   const { unitId } = ctx.params;
   return (await readUnitBook(ctx, unitId)).book.debts
-    .filter((debt) => debt.dueDate > ctx.today && !isInstalment(debt) && debt.left < netOf(debt))
+    .filter((debt) => holdsCredit(debt, ctx.today) && debt.left < netOf(debt))
     .filter((debt) => ctx.viewer.seesCharge({ ...debt, unitId }));
 }
 
@@ -49,7 +58,7 @@ async function readPage(ctx) {
     wholeLedger(ctx),
     figuresOf(ctx),
     viewer.can('seeReports') && viewer.can('seeExpenses')
-      ? spendingIn(ctx, { gte: `${periodOf(today)}-01`, lte: today })
+      ? spendingIn(ctx, { gte: firstDayOf(periodOf(today)), lte: today })
       : [],
   ]);
   const counted = ledger.filter(({ effect }) => effect !== 0);

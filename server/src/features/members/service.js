@@ -1,4 +1,4 @@
-import { OFFICE_ROLES, roleCan, rolesThatCan } from '@sullam/ledger';
+import { OFFICE_ROLES, isOwnersRole, roleCan, rolesThatCan } from '@sullam/ledger';
 import { difference, intersection, keyBy, pick } from 'es-toolkit';
 import { editOf } from '../../shared/changes.js';
 import { LATEST_FIRST, wholeList } from '../../shared/paging.js';
@@ -59,10 +59,9 @@ const forgetNotices = ({ store }, { userId, buildingId }) =>
 async function placeOf(ctx, member, { role, unitIds }) {
   const named = roleCan(role, 'seeHistory') ? {} : pick(ctx.body.moveIns ?? {}, unitIds);
   const staysOnSide = roleCan(role, 'seeHistory') === roleCan(member.role, 'seeHistory');
-  const isOwner = roleCan(role, 'seeHistory') && roleCan(role, 'sendMoney');
   // A tenant who keeps the books for a while is still the tenant.
   const kept = intersection(member.unitIds, unitIds).filter((id) =>
-    member.households[id]?.isTenant ? !isOwner : staysOnSide,
+    member.households[id]?.isTenant ? !isOwnersRole(role) : staysOnSide,
   );
   const joined = await joinHouseholds(
     ctx,

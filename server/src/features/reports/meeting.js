@@ -1,4 +1,4 @@
-import { sumOf } from '@sullam/ledger';
+import { isListed, sumOf } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { closingOn } from './closing.js';
 import { repairsOn } from './repairs.js';
@@ -29,7 +29,7 @@ export async function showMeeting(ctx) {
     year: params.year,
     asOf,
     units: units
-      .filter((unit) => !unit.archived || unit.balance !== 0 || effectsOn[unit.id])
+      .filter((unit) => isListed(unit) || effectsOn[unit.id])
       .map((unit) => yearOfUnit(unit, effectsOn[unit.id])),
     repairs: repairs.filter(({ activeOn }) => activeOn && activeOn >= from),
   };
