@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { dayIn, field, parseIdentifier, searchFor, subscriptionOf } from '@sullam/ledger';
 import { recount } from '../books/recount.js';
 import { saveBuilding } from '../features/buildings/service.js';
+import { addMembership } from '../features/members/newcomer.js';
 import { extendSubscription } from '../features/subscription/service.js';
 import { publishUpdate, rollBackUpdate } from '../features/updates/publish.js';
 import { inTransaction, withBuilding } from '../shared/write.js';
@@ -53,15 +53,7 @@ async function reopen(outer, id, identifier) {
     (await outer.store.users.lock({ [kind]: value })) ?? fail(`${value} must sign in once first`);
   return withNamedBuilding(outer, id, async (ctx) => {
     if (!ctx.building.closedAt) fail('That building is not closed');
-    await ctx.store.memberships.insert({
-      id: randomUUID(),
-      buildingId: ctx.building.id,
-      userId: user.id,
-      role: 'admin',
-      unitIds: [],
-      moveIns: {},
-      createdAt: ctx.now,
-    });
+    await addMembership(ctx, { buildingId: ctx.building.id, userId: user.id, role: 'admin' });
     saveBuilding(ctx, { closedAt: null }, 'building.restored');
     return [`Restored, with ${value} as its admin`];
   });

@@ -1,4 +1,4 @@
-import { minor, netFlow, openingMovementsOf } from '@sullam/ledger';
+import { minor, netFlow, openingMovementsOf, sumOf } from '@sullam/ledger';
 import { compact, isEqual, uniq } from 'es-toolkit';
 import { found } from '../shared/refusals.js';
 import { checkOpen } from './closed.js';
@@ -51,3 +51,6 @@ export async function cashAccountsOn(ctx, day) {
   ]);
   return cashAccounts.map((one) => ({ ...one, balance: one.balance - netFlow(later, one.id) }));
 }
+
+export const fundOn = async (ctx, day) =>
+  sumOf(await cashAccountsOn(ctx, day), ({ balance }) => balance);

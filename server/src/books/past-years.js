@@ -1,7 +1,7 @@
-import { netFlow, spanIn, sumOf, yearOf } from '@sullam/ledger';
+import { netFlow, spanIn, yearOf } from '@sullam/ledger';
 import { uniq } from 'es-toolkit';
 import { refuse } from '../shared/refusals.js';
-import { cashAccountsOn } from './journal.js';
+import { fundOn } from './journal.js';
 
 /** Refuses a finished write if it has moved the closing balance of a year that ended by `through`. */
 export async function checkYearsUnmoved(ctx, through) {
@@ -13,7 +13,7 @@ export async function checkYearsUnmoved(ctx, through) {
     const flowOf = (movements) => netFlow(movements.filter(({ day }) => day <= end));
     const change = flowOf(made) - flowOf(undone);
     if (end > through || change === 0) continue;
-    const after = sumOf(await cashAccountsOn(ctx, end), ({ balance }) => balance);
+    const after = await fundOn(ctx, end);
     refuse('past_year_moves', { year, before: after - change, after });
   }
 }

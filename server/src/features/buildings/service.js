@@ -15,6 +15,7 @@ import { changesTo, editOf } from '../../shared/changes.js';
 import { wholeList } from '../../shared/paging.js';
 import { refuse } from '../../shared/refusals.js';
 import { withBuilding } from '../../shared/write.js';
+import { addMembership } from '../members/newcomer.js';
 import { bringUnits } from '../units/adding.js';
 import { allUnits } from '../units/lookup.js';
 import { checkCurrencyFree, checkOpeningFits, firstDayOfBooks } from './opening.js';
@@ -73,15 +74,7 @@ export async function createBuilding(ctx) {
     revision: 0,
   });
   await store.cashAccounts.insert({ id, buildingId: id, kind: 'cash', balance: 0 });
-  const membership = await store.memberships.insert({
-    id: randomUUID(),
-    buildingId: id,
-    userId: user.id,
-    role: 'admin',
-    unitIds: [],
-    moveIns: {},
-    createdAt: now,
-  });
+  const membership = await addMembership(ctx, { buildingId: id, userId: user.id, role: 'admin' });
   return withBuilding({ ...ctx, membership }, id, async (inner) => {
     inner.log('building.created', { name: details.name, count: units.length });
     await post(inner, [], await openingMovements(inner));

@@ -1,5 +1,5 @@
-import { closedThrough, sumOf } from '@sullam/ledger';
-import { cashAccountsOn } from '../../books/journal.js';
+import { closedThrough } from '@sullam/ledger';
+import { fundOn } from '../../books/journal.js';
 import { checkSeen } from '../../shared/changes.js';
 import { refuse } from '../../shared/refusals.js';
 import { presentBuilding } from '../buildings/present.js';
@@ -15,7 +15,7 @@ export async function closeBooks(ctx) {
   if (await store.payments.count(pending)) refuse('payments_pending', { field: 'through' });
 
   ctx.change({ closings: [...building.closings, through] });
-  const amount = sumOf(await cashAccountsOn(ctx, through), ({ balance }) => balance);
+  const amount = await fundOn(ctx, through);
   ctx.log('books.closed', { day: through, amount });
   return presentBuilding(ctx);
 }

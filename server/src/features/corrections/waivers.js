@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { householdOn, householdsOf, isTenancy, sumOf, tenantOf } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { addEntries, changeEntries } from '../../books/entries.js';
+import { householdsByUnit } from '../households/lookup.js';
 
 /** A waiver counts from the day that it is given, or from its charge's due date if that is later. */
 export const waiverDate = ({ dueDate }, givenOn) => (givenOn > dueDate ? givenOn : dueDate);
@@ -19,12 +20,8 @@ async function keepWaived(ctx, waivers, sign) {
 
 /** Waives each `{ charge, amount }`, which must fit, and gives the waivers. */
 export async function addWaivers(ctx, parts, { reason, collectionId = null }) {
-  const { store, today } = ctx;
-  const households = await store.households.find(
-    { unitId: parts.map(({ charge }) => charge.unitId) },
-    { order: ['seq'] },
-  );
-  const rowsOf = groupBy(households, ({ unitId }) => unitId);
+  const { today } = ctx;
+  const rowsOf = await householdsByUnit(ctx, { unitId: parts.map(({ charge }) => charge.unitId) });
   const drafts = parts.map(({ id = randomUUID(), charge, amount }) => ({
     id,
     householdId: debtorOf(

@@ -33,12 +33,15 @@ const versionOf = (charges) =>
       )
     : null;
 
+/** An `anyOf` for the rows of these months, and the longer cycles that may run into them. */
+export const mayReach = (first, last) => [
+  { period: { gte: first, lte: last } },
+  { period: { gte: addMonths(first, -11), lt: first }, months: { gt: 1 } },
+];
+
 /** A cycle's `runs`, its live `charges`, and the units that an admin has `excused` from it. */
 export async function readMonth({ store, building }, cycle) {
-  const anyOf = [
-    { period: { gte: cycle.period, lte: lastMonthOf(cycle) } },
-    { period: { gte: addMonths(cycle.period, -11), lt: cycle.period }, months: { gt: 1 } },
-  ];
+  const anyOf = mayReach(cycle.period, lastMonthOf(cycle));
   const reaching = async (table, where, options) =>
     (
       await store[table].find(

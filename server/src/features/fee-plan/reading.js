@@ -12,6 +12,7 @@ import {
 } from '@sullam/ledger';
 import { attempt, uniqBy } from 'es-toolkit';
 import { dueToBill, readMonth, stillToBill } from '../dues/month.js';
+import { dueDateOf } from '../dues/runs.js';
 import { billingOf, termsOf } from './plans.js';
 
 const MONTHS_LOOKED_BACK = 12;
@@ -24,7 +25,7 @@ async function outlookFor(ctx, billing, period, draftsOf = stillToBill) {
   return {
     period: cycle.period,
     months: cycle.months,
-    dueDate: month.dueDate ?? dueDateIn(cycle.period, ctx.building.dueDay),
+    dueDate: dueDateOf(ctx, month),
     count: drafts?.length ?? 0,
     total: sumOf(drafts ?? []),
     cause: refusal?.code ?? null,

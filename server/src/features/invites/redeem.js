@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readInviteCode } from '@sullam/ledger';
 import { difference } from 'es-toolkit';
 import { refuse } from '../../shared/refusals.js';
@@ -6,6 +5,7 @@ import { withBuilding } from '../../shared/write.js';
 import { presentBuilding } from '../buildings/present.js';
 import { ownCashAccount } from '../cash/accounts.js';
 import { joinHouseholds } from '../households/joining.js';
+import { addMembership } from '../members/newcomer.js';
 
 /** The request's `invite`, if the caller may use it or is the member who did, and the place that they have `held`. */
 async function usableInvite({ store, user, body, now }) {
@@ -39,17 +39,9 @@ export async function previewInvite(ctx) {
 }
 
 async function join(ctx, { invite, held }) {
-  const { store, building, user, now } = ctx;
-  const newcomer = {
-    id: randomUUID(),
-    buildingId: building.id,
-    userId: user.id,
-    role: invite.role,
-    unitIds: [],
-    moveIns: {},
-    createdAt: now,
-  };
-  const member = held ?? (await store.memberships.insert(newcomer));
+  const { store, building, user } = ctx;
+  const newcomer = { buildingId: building.id, userId: user.id, role: invite.role };
+  const member = held ?? (await addMembership(ctx, newcomer));
   const added = difference(invite.unitIds, member.unitIds);
   const { households, moveIns } = await joinHouseholds(ctx, member, added, () => invite);
   const wider = {

@@ -1,21 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { householdOn, householdsOf, occupantOn } from '@sullam/ledger';
-import { groupBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { isExpired } from '../../shared/write.js';
+import { householdsByUnit } from '../households/lookup.js';
 import { allUnits, findUnit } from '../units/lookup.js';
 import { linkOf } from './secret.js';
 
-const OLDEST_FIRST = { order: ['seq'] };
-
 export async function listContacts(ctx) {
-  const { store, building } = ctx;
-  const [units, rows] = await Promise.all([
+  const { building } = ctx;
+  const [units, rowsOf] = await Promise.all([
     allUnits(ctx, ['id', 'ownerName', 'phone', 'linkKeys']),
-    store.households.find({ buildingId: building.id }, OLDEST_FIRST),
+    householdsByUnit(ctx, { buildingId: building.id }),
   ]);
-  const rowsOf = groupBy(rows, ({ unitId }) => unitId);
   const contacts = units.flatMap((unit) =>
     householdsOf(unit, rowsOf[unit.id]).map((one, _, households) => ({
       ...pick(one, ['id', 'unitId', 'role', 'state', 'name', 'phone']),
@@ -27,7 +25,7 @@ export async function listContacts(ctx) {
 
 async function findPlace(ctx, unitId = ctx.params.unitId) {
   const unit = await findUnit(ctx, unitId);
-  const rows = await ctx.store.households.find({ unitId: unit.id }, OLDEST_FIRST);
+  const rows = await ctx.store.households.find({ unitId: unit.id }, { order: ['seq'] });
   return { unit, households: householdsOf(unit, rows) };
 }
 

@@ -1,5 +1,4 @@
 import {
-  addMonths,
   hasBegun,
   isInstalment,
   leftOf,
@@ -10,6 +9,7 @@ import {
   unpaidOf,
 } from '@sullam/ledger';
 import { groupBy, partition, pick } from 'es-toolkit';
+import { mayReach } from '../dues/month.js';
 import { withTenants } from '../households/lookup.js';
 import { allUnits } from '../units/lookup.js';
 
@@ -59,16 +59,7 @@ export async function showNotebook(ctx, periods) {
   const [units, charges, older, refunds] = await Promise.all([
     allUnits(ctx, UNIT),
     store.charges
-      .find(
-        {
-          ...live,
-          anyOf: [
-            { period: { gte: first, lte: last } },
-            { period: { gte: addMonths(first, -11), lt: first }, months: { gt: 1 } },
-          ],
-        },
-        { fields: CHARGE, order: ['seq'] },
-      )
+      .find({ ...live, anyOf: mayReach(first, last) }, { fields: CHARGE, order: ['seq'] })
       .then(byUnit),
     store.openCharges
       .sums({ buildingId: building.id, period: { lt: first } }, { by: ['unitId'] })

@@ -1,5 +1,4 @@
 import {
-  FLOWS,
   isYear,
   owedToPeople,
   periodAway,
@@ -14,10 +13,7 @@ import { mapValues, partition } from 'es-toolkit';
 import { againstBudget } from '../budgets/service.js';
 import { firstDayOfBooks } from '../buildings/opening.js';
 import { closingOn } from './closing.js';
-import { otherIncomeIn, repairIncomeIn, spendingIn } from './sums.js';
-
-/** The four terms of the fund, each with the source of its movements. */
-const TERMS = { income: 'payment', otherIncome: 'income', expenses: 'expense', refunds: 'refund' };
+import { TERMS, changeBy, otherIncomeIn, repairIncomeIn, spendingIn, termsIn } from './sums.js';
 
 /** The units that the viewer may see whose balances have this sign. */
 function balancesFor(viewer, units, asOf, sign) {
@@ -34,8 +30,6 @@ function balancesFor(viewer, units, asOf, sign) {
       amount: sign * balance,
     }));
 }
-
-const changeBy = (sums) => sumOf(sums, ({ source, amount }) => FLOWS[source] * amount);
 
 /** A period's first and `last` day, and the day that its figures are `asOf`. */
 export function daysOf({ building, today }, period) {
@@ -67,7 +61,7 @@ async function detailsOf(ctx, days) {
 }
 
 export async function showReport(ctx) {
-  const { store, building, viewer } = ctx;
+  const { building, viewer } = ctx;
   const { period } = ctx.params;
   const { from, last, asOf } = daysOf(ctx, period);
   const periodBefore = periodAway(period, -1);
@@ -75,10 +69,7 @@ export async function showReport(ctx) {
   const [closing, beganOn, sums, details] = await Promise.all([
     closingOn(ctx, asOf),
     firstDayOfBooks(ctx),
-    store.movements.sums(
-      { buildingId: building.id, day, source: Object.values(TERMS) },
-      { by: ['source', 'day'] },
-    ),
+    termsIn(ctx, day),
     detailsOf(ctx, { gte: from, lte: asOf }),
   ]);
   const [cash, earlier] = partition(sums, (sum) => sum.day >= from);

@@ -1,4 +1,6 @@
-// Each takes the days to sum, as `{ gte, lte }`.
+import { FLOWS, sumOf } from '@sullam/ledger';
+
+// Each query takes the days to sum, as `{ gte, lte }`.
 
 const largestFirst = (sums, key) =>
   sums
@@ -21,3 +23,21 @@ export const repairIncomeIn = ({ store, building }, date) =>
     { buildingId: building.id, date, status: 'confirmed', forRepairs: { isSet: true } },
     { by: ['unitId'], of: ['forRepairs'] },
   );
+
+/** The four terms of the fund, each with the source of its movements. */
+export const TERMS = {
+  income: 'payment',
+  otherIncome: 'income',
+  expenses: 'expense',
+  refunds: 'refund',
+};
+
+/** The terms' sums for each `source` and `day`. */
+export const termsIn = ({ store, building }, day) =>
+  store.movements.sums(
+    { buildingId: building.id, day, source: Object.values(TERMS) },
+    { by: ['source', 'day'] },
+  );
+
+/** What some of those sums add to the fund. */
+export const changeBy = (sums) => sumOf(sums, ({ source, amount }) => FLOWS[source] * amount);
