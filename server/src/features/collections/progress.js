@@ -6,7 +6,7 @@ import { findRow } from '../../shared/rows.js';
 import { liveExpenses } from '../expenses/reading.js';
 import { withTenants } from '../households/lookup.js';
 import { allUnits } from '../units/lookup.js';
-import { instalmentsIn } from './service.js';
+import { instalmentFilter } from './service.js';
 
 const INSTALMENT = [
   'id',
@@ -27,7 +27,8 @@ const findInstalments = ({ store, building }, where) =>
     { order: ['dueDate', 'seq'], fields: INSTALMENT },
   );
 
-export const liveInstalments = (ctx, collection) => findInstalments(ctx, instalmentsIn(collection));
+export const liveInstalments = (ctx, collection) =>
+  findInstalments(ctx, instalmentFilter(collection));
 
 async function ownOf(ctx, charges) {
   const { viewer } = ctx;

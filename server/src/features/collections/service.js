@@ -5,7 +5,7 @@ import { raiseCharges, sharesFor } from '../charges/service.js';
 import { liveCharges, voidCharges } from '../corrections/charges.js';
 import { allUnits } from '../units/lookup.js';
 
-export const instalmentsIn = ({ id, dueDate }) => ({
+export const instalmentFilter = ({ id, dueDate }) => ({
   kind: 'collection',
   sourceId: id,
   dueDate: { gte: dueDate },
@@ -41,7 +41,7 @@ export async function voidCollection(ctx) {
   const { reason } = ctx.body;
   const collection = await findRowToVoid(ctx, 'collections', ctx.params.collectionId);
   await ctx.store.collections.update({ id: collection.id }, { voidReason: reason });
-  await voidCharges(ctx, await liveCharges(ctx, instalmentsIn(collection)), reason);
+  await voidCharges(ctx, await liveCharges(ctx, instalmentFilter(collection)), reason);
   ctx.log('collection.voided', {
     collectionId: collection.id,
     name: collection.name,

@@ -1,5 +1,5 @@
 import { householdChangeSchema, householdSchema } from '@sullam/ledger';
-import { changeHousehold, handOverUnit, listHouseholds, removeHousehold } from './service.js';
+import { changeHousehold, changeUnitsHands, listHouseholds, removeHousehold } from './service.js';
 
 export const householdRoutes = [
   {
@@ -16,7 +16,7 @@ export const householdRoutes = [
     access: 'manageMembers',
     body: householdSchema,
     status: 201,
-    run: handOverUnit,
+    run: changeUnitsHands,
   },
   {
     on: 'PATCH B/households/:householdId',

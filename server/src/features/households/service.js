@@ -68,7 +68,7 @@ export async function addHousehold(
   return added;
 }
 
-export async function handOver(ctx, unitId, { seen, ...newcomer }) {
+export async function changeHands(ctx, unitId, { seen, ...newcomer }) {
   const { unit, book } = await readUnitBook(ctx, unitId);
   const last = book.households.findLast(({ role }) => role === newcomer.role);
   // The answer to an earlier try was lost.
@@ -82,7 +82,7 @@ export async function handOver(ctx, unitId, { seen, ...newcomer }) {
   return presentChanged(ctx, household);
 }
 
-export const handOverUnit = (ctx) => handOver(ctx, ctx.params.unitId, ctx.body);
+export const changeUnitsHands = (ctx) => changeHands(ctx, ctx.params.unitId, ctx.body);
 
 async function findHousehold(ctx) {
   const { id, unitId } = await findRow(ctx, 'households', ctx.params.householdId);

@@ -12,7 +12,7 @@ import {
 import { wholeList } from '../../shared/paging.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { findRow } from '../../shared/rows.js';
-import { handOver } from '../households/service.js';
+import { changeHands } from '../households/service.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
 
 const newCode = () =>
@@ -67,7 +67,7 @@ async function issue(ctx, drafts, householdId = null) {
 async function householdOf(ctx) {
   const { householdId, role, unitIds, replaces, movedInOn, seen } = ctx.body;
   if (replaces)
-    return handOver(ctx, unitIds[0], { role: 'tenant', firstDay: movedInOn ?? ctx.today, seen });
+    return changeHands(ctx, unitIds[0], { role: 'tenant', firstDay: movedInOn ?? ctx.today, seen });
   if (!householdId) return null;
   const named = await findRow(ctx, 'households', householdId);
   return found(

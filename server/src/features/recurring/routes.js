@@ -3,9 +3,9 @@ import { shortList } from '../../shared/paging.js';
 import {
   changeRule,
   createRule,
-  editRule,
   listRules,
   pauseRule,
+  replaceRule,
   resumeRule,
   showRule,
   stopRule,
@@ -39,14 +39,14 @@ export const recurringRoutes = [
     summary: 'Changes the rule for future periods, and gives it.',
     access: 'keepBooks',
     body: ruleChangeSchema,
-    run: changeRule,
+    run: replaceRule,
   },
   {
     on: `PATCH ${RULE}`,
     summary: 'The same, for only the fields that it names.',
     access: 'keepBooks',
     body: ruleEditSchema,
-    run: editRule,
+    run: changeRule,
   },
   {
     on: `POST ${RULE}/pause`,

@@ -70,7 +70,7 @@ async function alter(ctx, action, work) {
   return present(await findRule(ctx));
 }
 
-export const editRule = (ctx) =>
+export const changeRule = (ctx) =>
   alter(ctx, 'rule.changed', async (rule, save) => {
     const { previewed, ...patch } = ctx.body;
     // Choosing units by hand ends following a group.
@@ -87,8 +87,8 @@ export const editRule = (ctx) =>
     return changes;
   });
 
-export const changeRule = (ctx) =>
-  editRule({ ...ctx, body: { unitIds: null, customAmounts: null, endDate: null, ...ctx.body } });
+export const replaceRule = (ctx) =>
+  changeRule({ ...ctx, body: { unitIds: null, customAmounts: null, endDate: null, ...ctx.body } });
 
 export const pauseRule = (ctx) => alter(ctx, 'rule.paused', (_, save) => save({ state: 'paused' }));
 

@@ -1,6 +1,6 @@
 import { isOnSideOf, isTenancy, losesUnit, roleCan } from '@sullam/ledger';
 import { useWatch } from 'react-hook-form';
-import { HandoverNotes } from '../../../entities/household/HandoverNotes';
+import { ChangeOfHandsNotes } from '../../../entities/household/ChangeOfHandsNotes';
 import { useHouseholds } from '../../../entities/household/hooks';
 import { nameOf, placeWords } from '../../../entities/household/wording';
 import { useMembers } from '../../../entities/member/hooks';
@@ -75,7 +75,7 @@ function Replacing({ unit, households, value, ...field }) {
         value={day}
         {...field}
       />
-      <HandoverNotes unit={unit} households={households} role="tenant" day={day} />
+      <ChangeOfHandsNotes unit={unit} households={households} role="tenant" day={day} />
     </>
   );
 }

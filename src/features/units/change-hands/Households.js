@@ -5,7 +5,7 @@ import { useFormat } from '../../../shared/i18n';
 import { Button, Columns, Line, RowsCard, useSheet } from '../../../shared/ui';
 import { HouseholdLine } from './HouseholdLine';
 import { HouseholdMenu } from './HouseholdMenu';
-import { HandoverSheet } from './sheets';
+import { ChangeOfHandsSheet } from './sheets';
 
 /** Who has the unit, who is coming, and who had it. */
 export function Households({ unit, households, onRefund }) {
@@ -31,7 +31,7 @@ export function Households({ unit, households, onRefund }) {
       writes
       look="tinted"
       title={title}
-      onPress={() => show(HandoverSheet, { title, role, unit, households })}
+      onPress={() => show(ChangeOfHandsSheet, { title, role, unit, households })}
     />
   );
   return (

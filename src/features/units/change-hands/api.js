@@ -1,7 +1,7 @@
 import { sendNow } from '../../../entities/building/send-now';
 import { pathsIn } from '../../../shared/api/paths';
 
-export const handOver = (building, unit, newcomer) =>
+export const changeHands = (building, unit, newcomer) =>
   sendNow(building, 'post', pathsIn(building).units(unit.id, 'households'), newcomer);
 
 export const changeHousehold = (building, { id }, edit) =>

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { EditSheet } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
-import { HandoverNotes } from '../../../entities/household/HandoverNotes';
+import { ChangeOfHandsNotes } from '../../../entities/household/ChangeOfHandsNotes';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -17,7 +17,7 @@ import {
   toast,
   useLedgerForm,
 } from '../../../shared/ui';
-import { changeHousehold, handOver } from './api';
+import { changeHousehold, changeHands } from './api';
 
 function PhoneField(props) {
   const { t } = useFormat();
@@ -32,7 +32,7 @@ function PhoneField(props) {
   );
 }
 
-export function HandoverSheet({ title, role, unit, households, onClose }) {
+export function ChangeOfHandsSheet({ title, role, unit, households, onClose }) {
   const { t } = useFormat();
   const building = useBuilding();
   const today = useToday();
@@ -48,7 +48,7 @@ export function HandoverSheet({ title, role, unit, households, onClose }) {
   const day = useWatch({ control: form.control, name: 'firstDay' });
 
   async function save(newcomer) {
-    await handOver(building, unit, { ...newcomer, seen: { version: last?.id ?? null } });
+    await changeHands(building, unit, { ...newcomer, seen: { version: last?.id ?? null } });
     toast(t('common.saved'));
   }
 
@@ -65,7 +65,7 @@ export function HandoverSheet({ title, role, unit, households, onClose }) {
           min={earliest}
         />
       </Columns>
-      <HandoverNotes unit={unit} households={households} role={role} day={day} />
+      <ChangeOfHandsNotes unit={unit} households={households} role={role} day={day} />
     </FormSheet>
   );
 }
@@ -124,7 +124,7 @@ export function LeavingSheet({ household, unit, households, onClose }) {
         noneTitle={household.lastDay && t('units.households.staying')}
       />
       {lastDay && (
-        <HandoverNotes
+        <ChangeOfHandsNotes
           nobodyFollows
           unit={unit}
           households={households}

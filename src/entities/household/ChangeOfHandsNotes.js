@@ -52,7 +52,7 @@ function EndingAccess({ household, day }) {
 }
 
 /** What happens to money and access if the unit's owner or tenant changes on `day`, or nobody follows. */
-export function HandoverNotes({ unit, households, role, day, nobodyFollows }) {
+export function ChangeOfHandsNotes({ unit, households, role, day, nobodyFollows }) {
   const f = useFormat();
   const { cycles } = useBuilding();
   const before = households.findLast((one) => one.role === role);
