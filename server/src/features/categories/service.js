@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { STANDARD_CATEGORIES, LIMITS, labelKey } from '@sullam/ledger';
+import { STANDARD_CATEGORIES } from '@sullam/ledger';
 import { editOf } from '../../shared/changes.js';
+import { checkList } from '../../shared/named-lists.js';
 import { found, refuse } from '../../shared/refusals.js';
 import { WORDING } from '../../wording/index.js';
 
@@ -13,10 +14,7 @@ export const checkCategory = ({ building }, key) =>
 
 function save(ctx, id, category) {
   const categories = { ...ctx.building.categories, [id]: category };
-  const own = Object.values(categories).map(({ name }) => name);
-  const names = [...STANDARD_NAMES, ...own].map(labelKey);
-  if (own.length > LIMITS.categories) refuse('list_full');
-  if (new Set(names).size < names.length) refuse('name_taken', { field: 'name' });
+  checkList('categories', Object.values(categories), STANDARD_NAMES);
   ctx.change({ categories });
   return { id, ...category };
 }

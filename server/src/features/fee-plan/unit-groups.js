@@ -1,8 +1,8 @@
 import { editOf } from '../../shared/changes.js';
+import { addNamedRow, checkNames, namedRows } from '../../shared/named-lists.js';
 import { wholeList } from '../../shared/paging.js';
 import { findRow } from '../../shared/rows.js';
 import { allUnits, checkUnitIds } from '../units/lookup.js';
-import { addNamedRow, checkNames, namedRows } from './named-lists.js';
 
 export const listUnitGroups = async (ctx) => wholeList(await namedRows(ctx, 'unitGroups'));
 

@@ -1,10 +1,10 @@
 import { periodOf } from '@sullam/ledger';
 import { keyBy } from 'es-toolkit';
 import { editOf } from '../../shared/changes.js';
+import { addNamedRow, checkNames, namedRows } from '../../shared/named-lists.js';
 import { wholeList } from '../../shared/paging.js';
 import { findRow } from '../../shared/rows.js';
 import { checkCategory } from '../categories/service.js';
-import { addNamedRow, checkNames, namedRows } from '../fee-plan/named-lists.js';
 
 export async function listUsualBills(ctx) {
   const { period = periodOf(ctx.today) } = ctx.query;
