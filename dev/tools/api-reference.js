@@ -14,7 +14,7 @@ function typeOf(schema) {
   if (schema.enum)
     return schema.enum.length > LONGEST_CHOICE
       ? 'code'
-      : schema.enum.map((value) => `"${value}"`).join(', ');
+      : schema.enum.map((value) => JSON.stringify(value)).join(', ');
   if (schema.items) return `list of ${typeOf(schema.items)}`;
   if (schema.properties) return `{ ${fieldsOf(schema)} }`;
   if (schema.type === 'object')

@@ -8,7 +8,7 @@ export const linksSwitchSchema = z.object({ linksOn: z.boolean() });
 // A neighbour's browser asks, so a mangled address still gets the page.
 export const linkPageSchema = z.object({
   lang: z.enum(['ar', 'en']).optional().catch(undefined),
-  page: z.coerce.number().int().min(1).max(10_000).catch(1),
+  page: z.coerce.number().int().min(1).max(10_000).catch(1).default(1),
 });
 
 export const messageMarkSchema = z

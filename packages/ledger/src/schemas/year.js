@@ -22,7 +22,10 @@ export const reopeningSchema = z.object({ reason: field.reason, seen: field.seen
 
 export const budgetChangeSchema = z
   .object({
-    spending: field.bounded(z.partialRecord(categoryKey, field.amountOrZero), 'invalid'),
+    spending: field.bounded(
+      z.partialRecord(categoryKey, field.amountOrZero).meta({ title: 'category to integer' }),
+      'invalid',
+    ),
     reserve: field.amountOrZero,
     otherIncome: field.amountOrZero,
     seen: field.seen,

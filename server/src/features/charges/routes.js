@@ -5,7 +5,7 @@ export const chargeRoutes = [
   {
     on: 'GET B/charges',
     summary:
-      "Lists live charges: all of them for an admin, and otherwise those of one's own units.",
+      "Lists live charges: all of them for those who read the books, and otherwise those of one's own units.",
     access: 'member',
     query: chargeQuerySchema,
     run: listCharges,

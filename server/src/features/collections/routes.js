@@ -14,7 +14,7 @@ export const collectionRoutes = [
   {
     on: 'POST B/collections',
     summary:
-      'Charges units for a repair, at once or in monthly instalments, and gives the collection.',
+      'Charges units for a repair, at once or in instalments `everyMonths` apart, and gives the collection.',
     access: 'keepBooks',
     body: collectionSchema,
     status: 201,

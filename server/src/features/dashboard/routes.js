@@ -4,7 +4,7 @@ export const dashboardRoutes = [
   {
     on: 'GET B/dashboard',
     summary:
-      'Gives `{ fundBalance, fundTrend, totalArrears, totalCredit, month, statusCounts, latestExpenses, myUnits, twins }`. A unit that was never billed counts as `unbilled`. `twins` are pairs of payments that may be the same cash.',
+      'Gives `{ fundBalance, fundTrend, totalArrears, totalCredit, month, statusCounts, latestExpenses, myUnits, twins, handover }`. Units that are `unbilled` or `waived` are counted apart from the paid. `twins` are pairs of payments that may be the same cash. `handover` is one that waits, for the two who are part of it.',
     access: 'member',
     run: showDashboard,
   },

@@ -22,7 +22,7 @@ export const expenseRoutes = [
   },
   {
     on: 'GET B/expenses/:expenseId',
-    summary: 'Gives the expense, and to an admin its `shares`.',
+    summary: 'Gives the expense, and its `shares` to those who read the books.',
     access: 'seeExpenses',
     run: showExpense,
   },

@@ -17,7 +17,7 @@ export const linkRoutes = [
     ...forAdmins,
     on: 'POST B/units/:unitId/link',
     summary:
-      "Gives the `url` of the occupant's page, or of this household's. It stays the same until it is revoked, or the unit's owner or tenant changes.",
+      "Gives the `url` of the occupant's page, or of this household's. It stays the same until [something ends it](money.md#a-units-link).",
     body: linkSchema,
     status: 201,
     run: giveLink,

@@ -57,8 +57,7 @@ export const paymentRoutes = [
   },
   {
     on: 'GET B/payments/:paymentId',
-    summary:
-      'Gives the payment, with its frozen `receipt` and the `verifyUrl` for its QR. An admin is told how much of it was `refunded`.',
+    summary: 'Gives the payment, with its frozen `receipt` and the `verifyUrl` for its QR.',
     access: 'member',
     run: showPayment,
   },
