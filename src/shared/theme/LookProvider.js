@@ -1,18 +1,17 @@
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
+import { PaperProvider, configureFonts } from 'react-native-paper';
 import { useFormat } from '../i18n';
 import { usePreferences } from '../session/preferences';
 import { ChosenScaleContext, ColorsContext, TEXT_SIZES } from './index';
 import { COLUMN_WIDTH, dark, fonts, light } from './tokens';
 
+// Not built on one of Paper's own themes: importing one brings in all of its components.
 function paperThemeOf(colors) {
-  const base = colors === dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    dark: colors === dark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.page,
