@@ -1,7 +1,4 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
-const { execFileSync } = require('node:child_process');
-
-execFileSync(process.execPath, [require.resolve('./scripts/cut-icon-font.mjs')]);
 
 const SHIPPED_AS_MODULES = 'uuid|color|react-error-boundary|@shopify/flash-list';
 

@@ -1,18 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const { execFileSync } = require('node:child_process');
 const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
-
-execFileSync(process.execPath, [require.resolve('./scripts/cut-icon-font.mjs')]);
 
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is served with the app.
 config.resolver.assetExts.push('wasm');
-// Paper takes the whole icon font if it can find it, though it draws none of the app's icons.
-config.resolver.blockList = [
-  config.resolver.blockList,
-  /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/,
-].flat();
 
 // In a browser, a library's modules run when they are first used. The app's own imports stay as they
 // are written, since some of its modules declare things as they load.

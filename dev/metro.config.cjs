@@ -5,7 +5,6 @@ const release = require('../metro.config.js');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [dirname(__dirname)];
 config.resolver.assetExts = release.resolver.assetExts;
-config.resolver.blockList = release.resolver.blockList;
 config.transformer.getTransformOptions = release.transformer.getTransformOptions;
 
 module.exports = config;

@@ -67,7 +67,7 @@ test('after only its sign-in screen, the whole app starts behind a 502 and with 
   const fonts = await phone.page.evaluate(() =>
     Promise.all([...document.fonts].map(async (font) => (await font.load()).status)),
   );
-  expect(fonts).toEqual(Array(4).fill('loaded'));
+  expect(fonts).toEqual(Array(3).fill('loaded'));
 
   await phone.tab('Home');
   await phone.tap('New expense');

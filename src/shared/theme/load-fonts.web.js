@@ -1,10 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import { FontDisplay, loadAsync } from 'expo-font';
 import { FONT_FILES } from './font-files';
-import { IconSet } from './icon-set';
 
 /** Nothing waits for them: a browser draws text in its own font until the app's arrives. */
 export function loadFonts() {
   const texts = mapValues(FONT_FILES, (uri) => ({ uri, display: FontDisplay.SWAP }));
-  loadAsync({ ...texts, ...IconSet.font }).catch(() => {});
+  loadAsync(texts).catch(() => {});
 }

@@ -1,24 +1,22 @@
 import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import OUTLINES from '../../assets/icons.json';
 import { useFormat } from '../i18n';
 import { inkOf, radius, useColors } from '../theme';
-import { IconSet } from '../theme/icon-set';
 
 // These are named for English, and point the other way in Arabic.
 const POINTING = /-(left|right)$|^(logout|send|undo)/;
+const MIRROR = 'matrix(-1 0 0 1 24 0)';
 
 export function Icon({ name, size = 22, tone = 'text' }) {
   const color = inkOf(useColors(), tone);
   const mirrored = useFormat().direction === 'rtl' && POINTING.test(name);
-  if (!(name in IconSet.glyphMap))
-    console.error(`The font has no icon "${name}". Write its name whole, and start Metro again.`);
+  if (!OUTLINES[name])
+    console.error(`No icon "${name}". Write its name whole, and run: npm run icons`);
   return (
-    <IconSet
-      aria-hidden
-      name={name}
-      size={size}
-      color={color}
-      style={mirrored && styles.mirrored}
-    />
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+      <Path d={OUTLINES[name]} fill={color} transform={mirrored ? MIRROR : undefined} />
+    </Svg>
   );
 }
 
@@ -33,6 +31,6 @@ export function IconDisc({ name, tone = 'blue', size = 40 }) {
 }
 
 const styles = StyleSheet.create({
-  mirrored: { transform: [{ scaleX: -1 }] },
+  icon: { flexShrink: 0 },
   disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
 });
