@@ -3,6 +3,8 @@ const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
+// The server's address is written into the code, and Metro's cache would keep an earlier one.
+config.cacheVersion = String(process.env.EXPO_PUBLIC_API_URL);
 // The browser's QR decoder is served with the app.
 config.resolver.assetExts.push('wasm');
 
