@@ -152,3 +152,31 @@ test('a sheet comes back from a short drag, and closes on a long one', async ({ 
     await expect(sheet).toHaveCount(left);
   }
 });
+
+test("the launch screen shows Home's latest figures before the app runs, and none after sign-out", async ({
+  open,
+  server,
+}) => {
+  const b = await server.building();
+  await b.patch('', { name: '<i>Nile</i>' });
+  const phone = await open(b, { device: { serviceWorkers: 'block' } });
+  async function launchScreen() {
+    const page = await phone.page.context().newPage();
+    await page.route(/_expo/, (route) => route.abort());
+    await page.goto(server.url);
+    return (await page.locator('body').innerText()).replace(/\p{Cf}/gu, '').replace(/\s+/g, ' ');
+  }
+  await b.pay('A', 70000);
+  await phone.sees('EGP 700');
+  expect(await launchScreen()).toBe(
+    '<i>Nile</i> Fund balance EGP 700 Arrears EGP 0 Paid in advance EGP 700',
+  );
+
+  await phone.page.reload();
+  await phone.tab('Settings');
+  await phone.tap('Sign out');
+  await phone.sees('Saved figures and photos are cleared');
+  await phone.tap('Sign out');
+  await phone.field('Email or phone').waitFor();
+  expect(await launchScreen()).toBe('سُلَّم Sullam');
+});

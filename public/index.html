@@ -35,6 +35,19 @@
         margin-top: 16px;
         font-size: 36px;
       }
+      #splash h1 {
+        margin: 16px 24px 0;
+        font-size: 22px;
+        text-align: center;
+      }
+      #splash small {
+        margin-top: 16px;
+        font-size: 15px;
+      }
+      #splash strong {
+        font-size: 28px;
+        line-height: 1.3;
+      }
       #root:not(:empty) + #splash {
         display: none;
       }
@@ -61,5 +74,6 @@
         <p lang="en">Turn on JavaScript to open the app.</p>
       </noscript>
     </div>
+    <script src="/launch.js"></script>
   </body>
 </html>

@@ -13,7 +13,7 @@ const WORTH_COMPRESSING = /[\da-f]{32}\.(js|ttf|wasm)$/;
 async function addWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['index.html', '{_expo/static/js/web,assets}/**/*.{js,ttf,png}'],
+    globPatterns: ['index.html', 'launch.js', '{_expo/static/js/web,assets}/**/*.{js,ttf,png}'],
     // The fonts' addresses hold "node_modules", which is ignored by default.
     globIgnores: [],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,

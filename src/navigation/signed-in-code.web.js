@@ -6,6 +6,9 @@ import { Blank, Button } from '../shared/ui';
 
 const useCode = create(() => ({ Screens: null, failed: false }));
 
+// A browser that has kept the files reads this one while the saved data is being restored.
+if (navigator.serviceWorker?.controller) import('./SignedIn').catch(() => {});
+
 /** Fetches all that lies beyond the sign-in screen, and then calls `run`. */
 export const withSignedInCode = (run) =>
   import('./SignedIn').then(

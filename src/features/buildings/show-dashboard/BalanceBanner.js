@@ -3,6 +3,7 @@ import { sumOf } from '@sullam/ledger';
 import { captionOf, ownBalanceOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Button, Columns, Money, Row, Stack, Tap, Text, WaitingChip } from '../../../shared/ui';
+import { useLaunchFigures } from './launch-figures';
 
 const SIDES = { '-1': 'youOwe', 0: 'youOweNothing', 1: 'yourCredit' };
 
@@ -10,6 +11,9 @@ const SIDES = { '-1': 'youOwe', 0: 'youOweNothing', 1: 'yourCredit' };
 export function BalanceBanner({ units }) {
   const f = useFormat();
   const { navigate } = useNavigation();
+  const titleOf = (unit) =>
+    f.facts(f.unit(unit.label), f.t(`home.side.${SIDES[Math.sign(ownBalanceOf(unit))]}`));
+  useLaunchFigures(units.map((unit) => [titleOf(unit), Math.abs(ownBalanceOf(unit))]));
   if (units.length === 0) return <Text tone="onBanner">{f.t('units.noneLinked')}</Text>;
   const owing = units.filter((unit) => ownBalanceOf(unit) < 0);
   const owesSeveral = owing.length > 1;
@@ -30,10 +34,7 @@ export function BalanceBanner({ units }) {
         {units.map((unit) => (
           <Tap key={unit.id} onPress={() => navigate('Unit', { unitId: unit.id })}>
             <Text variant="caption" tone="onBannerMuted">
-              {f.facts(
-                f.unit(unit.label),
-                f.t(`home.side.${SIDES[Math.sign(ownBalanceOf(unit))]}`),
-              )}
+              {titleOf(unit)}
             </Text>
             <Money
               value={Math.abs(ownBalanceOf(unit))}

@@ -7,6 +7,7 @@ import { radius, space, themed } from '../../../shared/theme';
 import { Banner, Columns, Heading, Icon, Money, Row, Tap, Text } from '../../../shared/ui';
 import { widthToKeepWhole } from '../../../shared/ui/Money';
 import { FundTrend } from './FundTrend';
+import { useLaunchFigures } from './launch-figures';
 
 export function HomeBanner({ bell, children }) {
   const styles = useStyles();
@@ -49,6 +50,11 @@ export function FundFigures({ dashboard }) {
   const styles = useStyles();
   const { t, amount } = useFormat();
   const { navigate } = useNavigation();
+  useLaunchFigures([
+    [t('home.fund'), dashboard.fundBalance],
+    [t('home.arrears'), dashboard.totalArrears],
+    [t('home.credit'), dashboard.totalCredit],
+  ]);
   const widest = widthToKeepWhole(
     `${amount(dashboard.totalArrears)} ${amount(dashboard.totalCredit)}`,
   );
