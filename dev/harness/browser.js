@@ -1,17 +1,20 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** How Playwright starts the Chromium on PATH, or the one named by CHROMIUM_PATH. */
-export function launchOptions() {
+/** The program that `variable` names, or else the first on PATH with one of these names. */
+export function programNamed(names, variable) {
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
+    names.map((name) => join(folder, name)),
   );
-  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
-  if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
-  return { executablePath };
+  const program = process.env[variable] ?? onPath.find((path) => existsSync(path));
+  if (!program) throw new Error(`${names[0]} was not found. Install it, or set ${variable}.`);
+  return program;
 }
+
+/** How Playwright starts Chromium. */
+export const launchOptions = () => ({
+  executablePath: programNamed(['chromium', 'chromium-browser', 'google-chrome'], 'CHROMIUM_PATH'),
+});
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
