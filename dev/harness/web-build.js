@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
@@ -13,6 +13,8 @@ export function expoCommand(args, { env, ...options }) {
   // Expo refuses a public folder that is a link, so the dev project gets a copy.
   rmSync(`${DEV_DIR}public`, { recursive: true, force: true });
   cpSync(`${DEV_DIR}../public`, `${DEV_DIR}public`, { recursive: true });
+  // Only an export gets the real service worker. The dev server's keeps nothing.
+  writeFileSync(`${DEV_DIR}public/offline.js`, 'skipWaiting();');
   return [
     process.execPath,
     [EXPO_CLI, ...args],
