@@ -1,7 +1,9 @@
 const ARABIC_ZERO = 0x660;
 const PERSIAN_ZERO = 0x6f0;
 const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const SPACED_NUMBER = /\+?[\d٠-٩]+([ -]+[\d٠-٩]+)+/g;
+// An IBAN's letters are part of its number.
+const IBAN = /\b[A-Za-z]{2}[\d٠-٩]{2}[A-Z\d٠-٩]*(?:[ -]+[A-Z\d٠-٩]+(?![A-Za-z]))*/;
+const SPACED_NUMBER = new RegExp(`${IBAN.source}|\\+?[\\d٠-٩]+(?:[ -]+[\\d٠-٩]+)+`, 'g');
 
 export const toLatinDigits = (text) =>
   text.replace(/[٠-٩۰-۹]/g, (digit) => {

@@ -9,3 +9,8 @@ test('a number that is typed in groups runs from the left, in either digits', ()
     undefined,
   ]);
 });
+
+test('an IBAN stays whole, with its letters', () => {
+  for (const iban of ['SA03 8000 0000 6080 1016 7519', 'QA58 DOHB 0000 1234 5678 90AB CDEF G'])
+    assert.equal(withNumbersInOrder(`آيبان ${iban} Bank`), `آيبان \u2066${iban}\u2069 Bank`);
+});
