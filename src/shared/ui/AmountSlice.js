@@ -3,15 +3,20 @@ import { useFormat } from '../i18n';
 import { space, useTextScale } from '../theme';
 import { CardSlice } from './Card';
 import { Row } from './layout';
+import { asFieldText } from './NumberField';
 
 const TEXT_WIDTH = 120;
 const FIELD_WIDTH = 104;
 const DIGIT_WIDTH = 9.8;
+const SPACE_WIDTH = 4;
 const FIELD_EDGES = 20;
 
 /** The width at which a compact field shows all of this number. */
-export const compactWidthFor = (text, scale) =>
-  text.replace(/[,٬]/g, '').length * DIGIT_WIDTH * scale + FIELD_EDGES;
+export function compactWidthFor(text, scale) {
+  const groups = asFieldText(text).split(/\s/);
+  const width = groups.join('').length * DIGIT_WIDTH + (groups.length - 1) * SPACE_WIDTH;
+  return width * scale + FIELD_EDGES;
+}
 
 /** A row with a compact `field` as wide as its `amount`, which drops under the text if it must. */
 export function AmountSlice({ amount, field, aside, children, ...place }) {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../i18n';
 import { space, useTextScale } from '../theme';
 import { Icon, IconDisc } from './Icon';
@@ -7,7 +7,8 @@ import { widthToKeepWhole } from './Money';
 import { Tap } from './Tap';
 import { Caption, Text } from './Text';
 
-const LONGEST_BESIDE = 10;
+// The narrowest phone has room for ten characters beside a title, and a wider one for more.
+const longestBeside = (width, scale) => 10 + Math.max(0, width - 320) / (17 * scale);
 
 /** A row of a list: an icon or `lead`, a title over a caption, and a chevron or `end`, which may show a `figure`. */
 export function Line({
@@ -28,10 +29,12 @@ export function Line({
 }) {
   const Frame = props.onPress ? Tap : View;
   const f = useFormat();
+  const scale = useTextScale();
+  const { width } = useWindowDimensions();
   // Large text or a long figure needs the whole width. A switch or a tick stays at the side.
   const isStacked =
-    (useTextScale() > 1.4 && !props.role) ||
-    (Boolean(figure) && f.amount(figure).length > LONGEST_BESIDE);
+    (scale > 1.4 && !props.role) ||
+    (Boolean(figure) && f.amount(figure).length > longestBeside(width, scale));
   return (
     <Frame {...props} style={[styles.line, dense && styles.dense, style]}>
       {icon ? <IconDisc name={icon} tone={struck ? 'grey' : tone} /> : lead}

@@ -5,7 +5,11 @@ import { Input, Labelled } from './Field';
 import { Stack } from './layout';
 import { Pill, PillRow } from './Pills';
 
-const ungrouped = (text) => text.replace(/[,٬]/g, '');
+const SIX_DIGITS_OR_MORE = /[\d٠-٩]{3}[,٬]/;
+
+/** A number as a field holds it. A long one is grouped by spaces, which no edit can make a misreading of. */
+export const asFieldText = (text) =>
+  text.replace(/[,٬]/g, SIX_DIGITS_OR_MORE.test(text) ? '\u00a0' : '');
 
 /**
  * Keeps the text as it was typed, and reports its number: `blank` for no text, and NaN for text
@@ -24,7 +28,7 @@ function TypedNumber({
 }) {
   const f = useFormat();
   const textOf = (number) =>
-    Number.isFinite(number) && number !== blank ? ungrouped(show(number)) : '';
+    Number.isFinite(number) && number !== blank ? asFieldText(show(number)) : '';
   const [typed, setTyped] = useState(null);
   const [focused, setFocused] = useState(false);
   // A value set from outside, such as by a quick choice, replaces what was typed.
@@ -36,6 +40,11 @@ function TypedNumber({
       parsed.error === 'required' ? { text, value: blank } : { text, value: NaN, ...parsed };
     setTyped(next);
     onChange(next.value);
+  }
+
+  function focus(isOn) {
+    setFocused(isOn);
+    if (!isOn && Number.isFinite(value) && SIX_DIGITS_OR_MORE.test(show(value))) setTyped(null);
   }
 
   const isCompact = props.size === 'compact';
@@ -54,7 +63,7 @@ function TypedNumber({
           value={current.text}
           onChange={type}
           invalid={problem || Number.isNaN(value)}
-          onFocusChange={setFocused}
+          onFocusChange={focus}
         />
       </Labelled>
       {current.choices && (
@@ -63,7 +72,7 @@ function TypedNumber({
             <Pill
               key={choice}
               look="chosen"
-              title={ungrouped(show(choice))}
+              title={asFieldText(show(choice))}
               onPress={() => onChange(choice)}
             />
           ))}
