@@ -24,10 +24,10 @@ test('meters are typed straight down, outlive the app, carry on with no signal, 
   await phone.type('Fixed fee', '20');
   await phone.field('Last reading for Unit A').focus();
   await typeDown(phone, '140.5', '163', '1100', '1200');
-  await phone.sees('Used 22.5 · EGP 76.25', '2 of 4 read');
+  await phone.sees('EGP 76.25 · Used 22.5', '2 of 4 read');
   await phone.page.goto('/app/fee-plan');
   await tapAll(phone, 'Add', 'Meters');
-  await phone.sees('What you had typed is back', 'Used 22.5 · EGP 76.25');
+  await phone.sees('What you had typed is back', 'EGP 76.25 · Used 22.5');
   await tapAll(phone, 'Bill the readings', 'Water');
 
   await phone.field('New reading for Unit A').focus();
@@ -52,6 +52,10 @@ test('meters are typed straight down, outlive the app, carry on with no signal, 
   await tapAll(phone, 'Water, May', 'Void these readings');
   await phone.giveReason('Misread', 'Void');
   await expect.poll(() => billedIn(b, '2027-05')).toEqual([]);
+  await phone.tap('Correct and bill again');
+  await phone.type('New reading for Unit A', '183');
+  await tapAll(phone, 'Bill the readings', 'Yes, bill them');
+  await expect.poll(() => billedIn(b, '2027-05')).toEqual([70, 1645]);
 });
 
 test('a group saved from one split serves the next, and its recurring charge follows it', async ({

@@ -1,4 +1,4 @@
-import { useMeters } from '../entities/meter/hooks';
+import { useMeterBill, useMeters } from '../entities/meter/hooks';
 import { WithUnits } from '../entities/unit/WithUnits';
 import { MeterRound } from '../features/dues/read-meters/MeterRound';
 import { useFormat } from '../shared/i18n';
@@ -7,22 +7,31 @@ import { Loaded, Screen } from '../shared/ui';
 
 export function MeterReadingsScreen({ navigation, route }) {
   const { t, text } = useFormat();
-  const { name, entryId } = route.params ?? {};
+  const { name, entryId, voidedId } = route.params ?? {};
   const unsent = useEntryToEdit(entryId)?.body;
+  const voided = useMeterBill(voidedId);
   const history = {
     icon: 'history',
     label: t('meters.bills'),
     onPress: () => navigation.navigate('MeterBills'),
   };
+  const start = { name, unsent, voided: voidedId && voided.data };
+  const round = (
+    <Loaded query={useMeters()}>
+      {(meters) => (
+        <WithUnits>{(units) => <MeterRound units={units} meters={meters} {...start} />}</WithUnits>
+      )}
+    </Loaded>
+  );
   return (
     <Screen title={text(name) || t('meters.title')} actions={[history]}>
-      <Loaded query={useMeters()}>
-        {(meters) => (
-          <WithUnits>
-            {(units) => <MeterRound units={units} meters={meters} name={name} unsent={unsent} />}
-          </WithUnits>
-        )}
-      </Loaded>
+      {voidedId ? (
+        <Loaded key={voidedId} query={voided}>
+          {() => round}
+        </Loaded>
+      ) : (
+        round
+      )}
     </Screen>
   );
 }

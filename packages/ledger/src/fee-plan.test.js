@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cycleAway, feeToRaise, feesToJoin, overMonths } from './fee-plan.js';
-import { rateInCurrency, rateInMinor } from './meters.js';
+import { periodOfRound, rateInCurrency, rateInMinor } from './meters.js';
 
 const units = [...'ABCDE'].map((id) => ({ id, factor: 1 }));
 const shared = { cycleMonths: 1, total: 2000, splitMode: 'equal', fixedFees: {} };
@@ -42,4 +42,16 @@ test('a typed rate comes back as it was typed', () => {
     for (const typed of [0.0125, 1.1, 2.5, 45_000.07])
       assert.equal(rateInCurrency(rateInMinor(typed, { decimals }), { decimals }), typed);
   assert.equal(rateInMinor(1.1, { decimals: 2 }), 110);
+});
+
+test('a round of readings keeps the pace of the last one', () => {
+  for (const [period, readOn, today, next] of [
+    ['2027-01', '2027-02-02', '2027-03-02', '2027-02'],
+    ['2027-01', '2027-01-31', '2027-03-01', '2027-02'],
+    ['2027-01', '2027-02-02', '2027-02-27', '2027-02'],
+    ['2027-01', '2027-02-02', '2027-02-03', '2027-01'],
+    ['2027-01', '2027-01-10', '2027-04-12', '2027-04'],
+    ['2027-02', '2027-01-05', '2027-02-05', '2027-02'],
+  ])
+    assert.equal(periodOfRound({ period, readOn }, today), next, `${readOn} to ${today}`);
 });

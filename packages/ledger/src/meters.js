@@ -1,3 +1,4 @@
+import { addMonths, daysBetween, monthsBetween } from './days.js';
 import { minor } from './money.js';
 import { RuleError } from './rule-error.js';
 import { splitByWeights } from './split.js';
@@ -5,6 +6,7 @@ import { WEIGHT_SCALE } from './typed-number.js';
 
 export const READING_SCALE = 1000;
 const JUMP_TIMES = 3;
+const DAYS_A_MONTH = 30.4;
 
 const scaled = (reading) => Math.round(reading * READING_SCALE);
 
@@ -42,6 +44,15 @@ export function meterCharges({ rate, total, readings }) {
 
 /** Three times the last usage is more often a slip of the finger than a leak. */
 export const isJump = (usage, lastUsage) => lastUsage > 0 && usage >= JUMP_TIMES * lastUsage;
+
+/**
+ * The month that a round read today is for: as long after the `last` bill's as has passed since that
+ * was read. So a meter that is read on the 2nd for the month before goes on that way.
+ */
+export function periodOfRound(last, today) {
+  const passed = Math.round(daysBetween(last.readOn, today) / DAYS_A_MONTH);
+  return addMonths(last.period, Math.max(0, Math.min(passed, monthsBetween(last.period, today))));
+}
 
 // A rate is kept in minor units, and typed and shown in whole currency units.
 export const rateInCurrency = (rate, { decimals }) =>

@@ -14,9 +14,9 @@ const fieldsOf = ({ id, last, isBilled }, index) =>
     : [...(last ? [] : ['previous']), 'current'].map((name) => ({ key: id + name, index }));
 
 /** One list of every unit's meter, typed straight down with the Next key. */
-export function MeterRound({ units, meters, name, unsent }) {
+export function MeterRound({ units, meters, ...start }) {
   const { t } = useFormat();
-  const round = useMeterRound(units, meters, name, unsent);
+  const round = useMeterRound(units, meters, start);
   const { rows, problem } = round;
   const width = useReadingWidth(rows);
   const [sheet, show] = useSheet();
@@ -66,7 +66,7 @@ export function MeterRound({ units, meters, name, unsent }) {
   }
   const header = (
     <>
-      <MeterTerms form={round.form} pricing={round.pricing} isNew={!name} />
+      <MeterTerms form={round.form} pricing={round.pricing} isNew={!start.name} />
       <ReadingHeads width={width} />
     </>
   );

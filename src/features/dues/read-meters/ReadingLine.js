@@ -38,8 +38,8 @@ function Remark({ row: { unit, fault, usage, hasJumped, isBilled, values }, amou
   return (
     <Caption tone={hasJumped ? 'orange' : 'muted'}>
       {f.facts(
-        f.t('ledger.reading.used', { usage: f.number(usage) }),
         amount !== undefined && f.money(amount),
+        f.t('ledger.reading.used', { usage: f.number(usage) }),
         values.replaced && f.t('meters.replaced'),
         hasJumped && f.t('meters.jump'),
       )}

@@ -1,5 +1,5 @@
 import { labelKey, meterCharges } from '@sullam/ledger';
-import { partition, uniqBy } from 'es-toolkit';
+import { orderBy, partition, uniqBy } from 'es-toolkit';
 import { entryKind } from '../../../shared/outbox';
 import { addRows } from '../../../shared/outbox/changes';
 import { todayIn } from '../../../shared/session/today';
@@ -11,8 +11,10 @@ const asLastRead = (bill) => (answer) => {
     ({ name }) => labelKey(name) === labelKey(bill.name),
   );
   const read = meterCharges(bill).map((reading) => ({ ...reading, period: bill.period }));
-  const readings = uniqBy([...read, ...(before?.readings ?? [])], ({ unitId }) => unitId);
-  return { ...answer, items: [{ ...bill, readings, readOn: todayIn(), waiting: true }, ...others] };
+  const newestFirst = orderBy([...read, ...(before?.readings ?? [])], ['period'], ['desc']);
+  const readings = uniqBy(newestFirst, ({ unitId }) => unitId);
+  const newest = before?.period > bill.period ? before : { ...bill, readOn: todayIn() };
+  return { ...answer, items: [{ ...newest, readings, waiting: true }, ...others] };
 };
 
 const saveBill = entryKind('meterBill', {

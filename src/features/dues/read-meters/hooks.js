@@ -5,10 +5,11 @@ import {
   labelKey,
   meterCharges,
   periodOf,
+  periodOfRound,
   rateInCurrency,
   rateInMinor,
 } from '@sullam/ledger';
-import { groupBy, keyBy, maxBy } from 'es-toolkit';
+import { groupBy, keyBy, maxBy, omit } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -42,7 +43,7 @@ const usualFeeIn = (readings) =>
 
 /** The terms that the meter was last billed on. Once every unit is read, it offers the next month. */
 function termsAfter(meter, units, today) {
-  const period = periodOf(today);
+  const period = meter ? periodOfRound(meter, today) : periodOf(today);
   const read = meter?.readings.filter(({ unitId }) => units.some(({ id }) => id === unitId)) ?? [];
   const isDone = read.length > 0 && read.every((reading) => reading.period >= period);
   return {
@@ -55,14 +56,28 @@ function termsAfter(meter, units, today) {
   };
 }
 
-/** `name` is the meter that is read again, and `unsent` a bill that is being edited. */
-export function useMeterRound(allUnits, listed, name, unsent) {
+/** A voided bill as a new one. A meter starts where it last ended, which may have been corrected too. */
+function termsAgain(voided, meter) {
+  const isCarriedOn = ({ unitId }) =>
+    meter?.readings.some((last) => last.unitId === unitId && last.period < voided.period);
+  const readings = voided.readings.map((reading) =>
+    omit(reading, ['usage', 'amount', ...(isCarriedOn(reading) ? ['previous'] : [])]),
+  );
+  return { ...voided, id: newId(), readings };
+}
+
+/** `name` is the meter that is read, `unsent` a bill that is being edited, and `voided` one to mend. */
+export function useMeterRound(allUnits, listed, { name, unsent, voided }) {
   const f = useFormat();
   const paths = usePaths();
   const finish = useFinish();
   const today = useToday();
   const units = billableUnits(allUnits);
-  const [start] = useState(() => unsent ?? termsAfter(meterNamed(listed, name), units, today));
+  const [start] = useState(() => {
+    const meter = meterNamed(listed, name);
+    return unsent ?? (voided ? termsAgain(voided, meter) : termsAfter(meter, units, today));
+  });
+  const mended = unsent || voided ? start : null;
   const form = useLedgerForm(termsSchema, () => ({
     id: start.id,
     name: start.name,
@@ -70,28 +85,32 @@ export function useMeterRound(allUnits, listed, name, unsent) {
     dueDate: start.dueDate,
     pricing: start.total ? 'total' : 'rate',
     rate: start.rate ? rateInCurrency(start.rate, f.currency) : null,
-    total: unsent?.total ?? null,
+    total: mended?.total ?? null,
     fixedFee: usualFeeIn(start.readings),
   }));
   const [opened] = useState(() => {
     const ownFees = start.readings
       .filter((reading) => feeOf(reading) !== form.getValues('fixedFee'))
       .map((reading) => ({ unitId: reading.unitId, fixedFee: feeOf(reading) }));
-    return keyBy(unsent?.readings ?? ownFees, ({ unitId }) => unitId);
+    return keyBy(mended?.readings ?? ownFees, ({ unitId }) => unitId);
   });
   const [typed, setTyped] = useState(opened);
 
   const values = useWatch({ control: form.control });
-  useDraft(`meters ${unsent?.id ?? name}`, typed !== opened && { values, typed }, (kept) => {
-    form.reset({ ...kept.values, id: start.id });
-    setTyped(kept.typed);
-  });
+  useDraft(
+    `meters ${(unsent ?? voided)?.id ?? name}`,
+    typed !== opened && { values, typed },
+    (kept) => {
+      form.reset({ ...kept.values, id: start.id });
+      setTyped(kept.typed);
+    },
+  );
 
   const meter = meterNamed(listed, values.name);
   // This very bill is the meter's newest from the moment that it is queued.
-  const lastReadings = (meter?.readings ?? []).filter(
-    ({ period }) => meter.id !== start.id || period !== meter.period,
-  );
+  const isThisBill = ({ period }) => meter.id === start.id && period === meter.period;
+  const isLater = ({ period }) => period > mended?.period;
+  const lastReadings = (meter?.readings ?? []).filter((one) => !isThisBill(one) && !isLater(one));
   const rows = rowsOf(units, lastReadings, typed, { ...values, fixedFee: values.fixedFee || 0 });
   const readings = rows.flatMap(({ reading }) => reading ?? []);
   const price =

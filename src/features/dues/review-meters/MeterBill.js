@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { chargeTitle } from '../../../entities/charge/wording';
 import { VoidButton } from '../../../entities/correction/VoidButton';
 import { entryNote } from '../../../entities/entry/wording';
+import { useMeterBill } from '../../../entities/meter/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
 import { UnitLine } from '../../../entities/unit/parts';
-import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import {
+  Button,
   Caption,
   Card,
   CardSlice,
@@ -20,6 +22,7 @@ import {
 
 function Bill({ bill, path }) {
   const f = useFormat();
+  const { replace } = useNavigation();
   const units = useUnitsById();
   const { can } = useViewer();
   const { name, period, amount, rate, voidReason } = bill;
@@ -58,6 +61,15 @@ function Bill({ bill, path }) {
         keyOf={({ unitId }) => unitId}
         renderItem={line}
       />
+      {can('keepBooks') && voidReason && (
+        <Footer>
+          <Button
+            writes
+            title={f.t('meters.billAgain')}
+            onPress={() => replace('MeterReadings', { name, voidedId: bill.id })}
+          />
+        </Footer>
+      )}
       {can('keepBooks') && !voidReason && (
         <Footer>
           {bill.locked ? (
@@ -73,5 +85,5 @@ function Bill({ bill, path }) {
 
 export function MeterBill({ billId }) {
   const path = usePaths().meterBills(billId);
-  return <Loaded query={useRead(path)}>{(bill) => <Bill bill={bill} path={path} />}</Loaded>;
+  return <Loaded query={useMeterBill(billId)}>{(bill) => <Bill bill={bill} path={path} />}</Loaded>;
 }
