@@ -151,6 +151,16 @@ test('a link says where money that was paid early has gone', async () => {
   assert.match(part.text, /EGP 100 of it goes to May dues EGP 300 falls due on 20 May/);
 });
 
+test("a link gives the readings behind a meter's charge", async () => {
+  const b = await server.building();
+  const replaced = { oldEnd: 1500, newStart: 0 };
+  const readings = [{ unitId: b.ids.A, previous: 1200.5, current: 350, replaced }];
+  const bill = { name: 'Generator', period: '2027-04', dueDate: b.today(), rate: 200, readings };
+  await b.post('/meter-bills', bill);
+  const { text } = await visit(await linkOf(b, 'A'));
+  assert.match(text, /read 1,200.5 to 1,500, new meter 0 to 350, used 649.5 1,299/);
+});
+
 test('a long history with the longest names stays under 30 KB, and pages back to its start', async () => {
   const long = (length, start = '') => start.padEnd(length, 'صيانة المصعد والخزان ');
   const b = await server.building({ name: long(200) });

@@ -71,6 +71,7 @@ export function formatsFor(language, building, today) {
     charges,
     symbol: (language === 'ar' && arabicSymbol) || currency,
     amount: (value) => amounts.format(decimalText(Math.abs(value), decimals)),
+    number: new Intl.NumberFormat(locale).format,
     day: (day) => `${digits(dayOfMonth(day))}\u00a0${month(periodOf(day))}`,
     unit: (text) => words[nounBefore(text)]?.(label(text)) ?? label(text),
     category: (key) =>

@@ -95,12 +95,21 @@ function sideOf(words, { effect, balance, early }) {
   return balance === null ? words.notDue : words.charged;
 }
 
+function readingFacts({ words, number }, { previous, current, replaced, usage }) {
+  return [
+    words.read(number(previous), number(replaced?.oldEnd ?? current)),
+    replaced && words.newMeter(number(replaced.newStart), number(current)),
+    words.used(number(usage)),
+  ].filter(Boolean);
+}
+
 function entriesCard(f, { entries, hasOlder }, page) {
   const { words } = f;
   function line(entry) {
     const { type, date, effect } = entry;
     const title = type === 'charge' ? escape(f.charges([entry])) : words.entry[type];
     const facts = type === 'payment' ? [f.day(date)] : [f.day(date), sideOf(words, entry)];
+    if (entry.reading) facts.push(...readingFacts(f, entry.reading));
     return `<li class="row"><p>${title}<span class="soft">${facts.join(words.comma)}</span></p>${receiptLink(f, entry)}<b${effect > 0 ? ' class="good"' : ''}>${figure(f, effect)}</b></li>`;
   }
   const turn = (to, title) => `<a href="${addressIn(f.language, to)}">${title}</a>`;
