@@ -3,12 +3,19 @@
 import { writeFile } from 'node:fs/promises';
 import { COUNTRIES, CURRENCIES, LANGUAGES, withoutMarks } from '@sullam/ledger';
 
+// Where the CLDR's name is not the one that people use, or is too long for a field.
+const EVERYDAY = {
+  ar: { LBP: 'ليرة لبنانية', SA: 'السعودية', AE: 'الإمارات' },
+};
+
 function namesOf(language, type, codes) {
   const names = new Intl.DisplayNames(language, {
     type,
     style: type === 'region' ? 'short' : 'long',
   });
-  return Object.fromEntries(codes.map((code) => [code, names.of(code)]));
+  return Object.fromEntries(
+    codes.map((code) => [code, EVERYDAY[language]?.[code] ?? names.of(code)]),
+  );
 }
 
 function arabicSymbol(currency) {
