@@ -1,5 +1,6 @@
-import { notebookCell } from '@sullam/ledger';
+import { notebookCell, periodOf, spanIn } from '@sullam/ledger';
 import { chunk, range } from 'es-toolkit';
+import { periodName } from '../../../entities/report/wording';
 import { readOf } from '../../../shared/api/reads';
 import { paragraph, table } from '../../../shared/print/blocks';
 import { tick } from '../../../shared/print/drawings';
@@ -31,6 +32,7 @@ function gridOf(f, lines, { months, rows }, shown) {
     align: 'center',
   });
   const totals = shown.map((month) => months[month]);
+  const before = shown[0] - 1;
   return table({
     dense: true,
     columns: [
@@ -40,7 +42,7 @@ function gridOf(f, lines, { months, rows }, shown) {
     ],
     rows: lines.map(({ unit, row }) => [
       f.facts(f.label(unit.label), f.text(unit.ownerName)),
-      cellOf(f, notebookCell({ unit, row }, { index: -1, isEarlier: true })),
+      cellOf(f, notebookCell({ unit, row }, { index: before, isEarlier: true })),
       ...shown.map((index) =>
         cellOf(f, notebookCell({ unit, row }, { index, period: months[index].period })),
       ),
@@ -49,7 +51,7 @@ function gridOf(f, lines, { months, rows }, shown) {
       [f.t('dues.collected'), '', ...totals.map(({ collected }) => f.amount(collected))],
       [
         f.t('notebook.state.owed'),
-        f.amount(earlierTotal(rows)),
+        f.amount(earlierTotal(rows, before)),
         ...totals.map(({ collected, expected }) => f.amount(expected - collected)),
       ],
     ],
@@ -82,12 +84,13 @@ function totalsOf(f, { months, rows }) {
 /** The year's grid on landscape pages: in two halves, if its figures are too long for twelve. */
 export const notebookDocument =
   (year, namesUnits) =>
-  async ({ f, paths, load }) => {
+  async ({ f, building, paths, load }) => {
+    const [first, last] = spanIn(building, year).map(periodOf);
     const [{ items }, notebook] = await Promise.all([
       load(readOf(paths.units())),
-      load(readOf(paths.notebook(year))),
+      load(readOf(paths.notebook(), { first, last })),
     ]);
-    const head = { title: f.t('notebook.title'), period: f.digits(year) };
+    const head = { title: f.t('notebook.title'), period: periodName(f, year) };
     if (!namesUnits) return { ...head, blocks: [totalsOf(f, notebook)] };
     const largest = [
       earlierTotal(notebook.rows),

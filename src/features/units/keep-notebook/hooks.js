@@ -6,11 +6,12 @@ import {
   periodOf,
   periodsBetween,
   unitSearchFor,
+  yearOf,
 } from '@sullam/ledger';
 import { clamp, range } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { usePaths } from '../../../entities/building/hooks';
+import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -75,7 +76,8 @@ export function useNotebook(enabled) {
     { enabled: enabled && !isLatest },
   );
   const { data: book, error, refetch } = isLatest ? latest : other;
-  return { query: latest, book, error, refetch, slots, last, turnTo, year: last.slice(0, 4) };
+  const year = yearOf(useBuilding(), last);
+  return { query: latest, book, error, refetch, slots, last, turnTo, year };
 }
 
 /** Each listed unit with its row. An archived unit shows in the months that billed it. */
