@@ -144,6 +144,19 @@ export function askThrough(account, { period, owed, instalments = [] }, today) {
   };
 }
 
+/** Who is asked to pay through a month: the usual payer, unless what is open is all another's. */
+export function payerThrough(unit, through, today) {
+  const usual = usualPayerOf(unit);
+  const accounts = usual ? [accountOf(unit, usual, today), ...accountsOf(unit, today)] : [];
+  return accounts.find((one) => askThrough(one, through, today).amount > 0)?.householdId ?? usual;
+}
+
+/** What the unit has to pay that this account's money cannot cover. */
+export function othersOwe(unit, account, today) {
+  const askedOf = (one) => amountToSettle(one, one.onItsWay);
+  return Math.max(0, askedOf(accountOf(unit, unit.ownerId, today)) - askedOf(account));
+}
+
 /** What a round asks for: all that is asked by now, and what is already `billedNext` month. */
 export function amountInRound(account, billedNext = 0) {
   const { toPay, spare, onItsWay, isTenant, coming } = account;

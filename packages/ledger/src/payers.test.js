@@ -7,6 +7,8 @@ import {
   amountInRound,
   askThrough,
   debtorsInRound,
+  othersOwe,
+  payerThrough,
   usualPayerOf,
 } from './payers.js';
 import { nextInstalments } from './settle.js';
@@ -63,6 +65,21 @@ test("a tenant is asked for their own, and the last one's waiting money is not t
     waitingPayments: [{ amount: 400, householdId: 'old' }],
   };
   assert.equal(amountInRound(accountOf(rented, usualPayerOf(rented), TODAY), 600), 1100);
+});
+
+test("a month that only the owner owes is asked of the owner, and a tenant's of the tenant", () => {
+  const rented = {
+    ...unit,
+    toPay: 800,
+    ownerId: 'owner',
+    tenants: [{ householdId: 'new', state: 'present', toPay: 500, spare: 0, coming }],
+    open: [debt('dues', '2027-04', 300), debt('dues', '2027-05', 500, { tenantId: 'new' })],
+  };
+  assert.deepEqual(
+    ['2027-04', '2027-05'].map((period) => payerThrough(rented, { period }, TODAY)),
+    ['owner', 'new'],
+  );
+  assert.equal(othersOwe(rented, accountOf(rented, 'new', TODAY), TODAY), 300);
 });
 
 test('a cell shows money that waits to sync, then money that awaits confirmation', () => {

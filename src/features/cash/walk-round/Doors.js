@@ -2,6 +2,7 @@ import {
   accountOf,
   amountToSettle,
   isListed,
+  othersOwe,
   sumOf,
   unitSearchFor,
   usualPayerOf,
@@ -30,11 +31,12 @@ const SEARCH_FROM = 12;
 const askedOf = (account) => amountToSettle(account, account.onItsWay);
 
 /** Whoever lives there is asked only for what is theirs. */
-function Door({ unit, owes, onPress }) {
+function Door({ unit, onPress }) {
   const f = useFormat();
-  const occupant = accountOf(unit, usualPayerOf(unit), useToday());
+  const today = useToday();
+  const occupant = accountOf(unit, usualPayerOf(unit), today);
   const asked = askedOf(occupant);
-  const others = owes - asked;
+  const others = othersOwe(unit, occupant, today);
   const isWaiting = unit.waitingAmount > 0;
   const owed = asked > 0 && (
     <Money bare variant="heading" value={asked} tone={occupant.balance < 0 ? 'red' : 'text'} />
@@ -103,7 +105,7 @@ export function Doors({ onCollect }) {
       empty={<Loaded query={query}>{none}</Loaded>}
       renderItem={(unit, place) => (
         <CardSlice {...place}>
-          <Door unit={unit} owes={toAsk(unit)} onPress={() => onCollect(unit)} />
+          <Door unit={unit} onPress={() => onCollect(unit)} />
         </CardSlice>
       )}
     />

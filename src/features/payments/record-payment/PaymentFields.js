@@ -63,6 +63,11 @@ export function PaymentFields({ payment }) {
         onChange={payment.onType}
       />
       {!payment.isReplacing && <Covers {...payment} />}
+      {payment.othersOwe > 0 && (
+        <Notice tone="orange">
+          {t('cash.round.othersOwe', { amount: money(payment.othersOwe) })}
+        </Notice>
+      )}
       {unit?.waitingAmount > 0 && (
         <Notice tone="purple" icon="cloud-upload-outline">
           {t('payments.alreadyWaiting', { amount: money(unit.waitingAmount) })}

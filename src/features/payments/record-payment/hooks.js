@@ -8,6 +8,8 @@ import {
   isTenancy,
   lessPending,
   nextInstalments,
+  othersOwe,
+  payerThrough,
   payingOrder,
   paymentSchema,
   purposeOf,
@@ -69,7 +71,9 @@ export function usePaymentForm(start, { through, replaces } = {}) {
       : { amount: suggestFor(account) };
   }
 
-  const firstPayer = start.householdId ?? (firstUnit && usualPayerOf(firstUnit));
+  const firstPayer =
+    start.householdId ??
+    (firstUnit && (through ? payerThrough(firstUnit, through, today) : usualPayerOf(firstUnit)));
   // What the payment is for, with the `amount` that was asked for it.
   const [purpose, setPurpose] = useKeptState('purpose', () =>
     start.amount ? start : askOf(firstUnit, firstPayer),
@@ -124,6 +128,7 @@ export function usePaymentForm(start, { through, replaces } = {}) {
     account,
     payers,
     payer: payers.find((one) => one.householdId === householdId) ?? account,
+    othersOwe: takesMoney && account?.isTenant ? othersOwe(unit, account, today) : 0,
     amount,
     purpose,
     start: unitId === start.unitId ? start : {},
