@@ -40,6 +40,14 @@ test('a receipt says what it covered, whatever is billed afterwards', async () =
   assert.deepEqual((await b.get(`/payments/${id}`)).receipt, receipt);
 });
 
+test('a receipt keeps what was billed and not due yet, so that paying early reads as no credit', async () => {
+  server.clock.moveTo('2027-05-10');
+  const b = await server.building();
+  await b.bill('2027-05', 500, { dueDate: '2027-05-15' });
+  const { receipt } = await b.pay('A', 480);
+  assert.deepEqual([receipt.balanceAfter, receipt.notDue], [480, 500]);
+});
+
 test('the ledger carries its running balance across pages', async () => {
   const b = await server.building({
     openedOn: '2027-04-01',

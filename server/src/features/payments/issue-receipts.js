@@ -1,5 +1,4 @@
 import {
-  balanceOf,
   householdOn,
   isChosenBy,
   isInstalment,
@@ -8,6 +7,7 @@ import {
   openDebts,
   receiptNumber,
   receive,
+  standingOf,
   sumOf,
   tenantBookOf,
 } from '@sullam/ledger';
@@ -37,6 +37,7 @@ function confirm(ctx, unit, before, payment) {
     paidBy: payment.payerName ?? payer.name,
   };
   const { book, links, coverage } = receive(before, { ...payment, ...own }, today);
+  const after = standingOf(own.byTenant ? tenantBookOf(book, payer, today) : book, today);
   building.receiptCount += 1;
   const receipt = {
     ...coverage,
@@ -45,7 +46,8 @@ function confirm(ctx, unit, before, payment) {
     unitLabel: unit.label,
     payerName: own.paidBy,
     confirmedBy: user.displayName,
-    balanceAfter: balanceOf(own.byTenant ? tenantBookOf(book, payer, today) : book, today),
+    balanceAfter: after.balance,
+    notDue: after.ahead,
   };
   const receiptNo = receiptNumber(today, building.receiptCount);
   return {
