@@ -136,6 +136,7 @@ test('a round of reminders reaches a tenant and the owner, and a voided receipt 
   const owners = await phone.whatsAppFrom('Open for Flat 1');
   expect(tenants).toMatch(/201000000077[^]*EGP 400 is outstanding/);
   expect(owners).toMatch(/201000000001[^]*EGP 3,400 is outstanding.*Roof/);
+  expect(owners).toContain('Your tenants owe EGP 400 of this.');
   expect(LINK.exec(tenants)[0]).not.toBe(LINK.exec(owners)[0]);
   await expect.poll(async () => Object.keys((await b.get('/sending')).marks)).toHaveLength(3);
 

@@ -4,3 +4,7 @@ export function remindedWords(f, { remindedOn, reminderOpenedOn }) {
     return f.t('reminders.lastOpened', { day: f.day(reminderOpenedOn) });
   return remindedOn && f.t('reminders.last', { day: f.day(remindedOn) });
 }
+
+/** Whether a unit has been reminded of what it owes now. */
+export const isRemindedOfDebt = ({ balance, since, remindedOn, reminderOpenedOn }) =>
+  balance < 0 && [remindedOn, reminderOpenedOn].some((day) => day >= since);

@@ -2,8 +2,10 @@ import {
   accountOf,
   addDays,
   coverage,
+  debtorsOf,
   lessCovered,
   leftOf,
+  sumOf,
   withNumbersInOrder,
 } from '@sullam/ledger';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
@@ -52,12 +54,16 @@ export function useReminderMessages() {
 
   function textFor(unit, debtor, contact) {
     const what = monthsOwedBy(unit, debtor);
+    const ofTenants = sumOf(debtorsOf(unit, today).filter(({ isTenant }) => isTenant));
     return paragraphs(
       f.t('reminders.message', {
         unit: what ? `${f.unit(unit.label)} (${what})` : f.unit(unit.label),
         building: f.text(building.name),
         amount: f.money(debtor.amount),
       }),
+      !debtor.isTenant &&
+        ofTenants > 0 &&
+        f.t('reminders.ofTenants', { amount: f.money(Math.min(ofTenants, debtor.amount)) }),
       building.howToPay && `${f.t('building.howToPay')}:\n${withNumbersInOrder(building.howToPay)}`,
       linkWords(f, contact),
       f.t('reminders.thanks'),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { BalanceWords, StatusChip, UnitLine } from '../../../entities/unit/parts';
-import { remindedWords } from '../../../entities/unit/reminded';
+import { isRemindedOfDebt, remindedWords } from '../../../entities/unit/reminded';
 import { captionOf, lookOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Card, WaitingChip } from '../../../shared/ui';
@@ -21,7 +21,7 @@ export const UnitCard = memo(function UnitCard({ unit, opens }) {
         figure={unit.balance}
         style={styles.line}
         unit={unit}
-        caption={f.facts(captionOf(f, unit), unit.balance < 0 && remindedWords(f, unit))}
+        caption={f.facts(captionOf(f, unit), isRemindedOfDebt(unit) && remindedWords(f, unit))}
         below={
           (unit.waitingAmount > 0 || unit.waiting) && <WaitingChip amount={unit.waitingAmount} />
         }
