@@ -39,13 +39,14 @@ const feeIn = (plan, { splitMode }) => (splitMode ? plan?.total : plan?.amountPe
 function usePlanFor({ year, basis }, fee) {
   const plans = useFeePlan().data?.history;
   const [first, last] = spanIn(useBuilding(), year).map(periodOf);
-  const { next, thisCycle } = useBilling();
+  const { billed, next, thisCycle } = useBilling();
   const from = [first, next.period, thisCycle.period].sort().at(-1);
   if (!plans || from > last) return {};
   const { plan } = cycleOf(plans, from);
   const seen = { version: versionOfPlans(plans) };
   const isNew = fee && feeIn(plan, basis) !== fee;
-  return { plan, successor: isNew && { from, ...termsForFee(fee, basis), seen } };
+  const billedBefore = billed.filter((period) => first <= period && period < from);
+  return { plan, billedBefore, successor: isNew && { from, ...termsForFee(fee, basis), seen } };
 }
 
 function FeeCard({ budget, fee, plan }) {
@@ -85,7 +86,7 @@ export function BudgetPage({ budget, onAdopt }) {
   const { navigate } = useNavigation();
   const { year, spending, reserve, otherIncome, basis } = budget;
   const fee = budgetFee(budget, basis, f.currency.decimals);
-  const { plan, successor } = usePlanFor(budget, fee);
+  const { plan, billedBefore, successor } = usePlanFor(budget, fee);
   const edit = { writes: true, onPress: () => navigate('EditBudget', { year }) };
   if (plannedSpending(budget) === 0)
     return (
@@ -101,12 +102,16 @@ export function BudgetPage({ budget, onAdopt }) {
     );
 
   async function adopt() {
-    const question = {
-      title: t('budget.adopt'),
-      message: t(basis.splitMode ? 'budget.adoptTotal' : 'budget.adoptMessage', {
+    const effects = [
+      t(basis.splitMode ? 'budget.adoptTotal' : 'budget.adoptMessage', {
         amount: money(fee),
         month: f.month(successor.from),
       }),
+      billedBefore.length > 0 && t('feePlan.billedStays', { months: f.months(billedBefore) }),
+    ];
+    const question = {
+      title: t('budget.adopt'),
+      message: effects.filter(Boolean).join('\n\n'),
       action: t('feePlan.change'),
     };
     if (await confirm(question)) await onAdopt({ id: newId(), ...successor });
