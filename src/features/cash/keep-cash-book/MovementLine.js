@@ -32,14 +32,18 @@ function useOpening({ source, sourceId, unitId, amount, recordedBy, isNew, locke
 export function MovementLine({ line, accounts, account }) {
   const f = useFormat();
   const words = describeLine(f, line, { building: useBuilding(), accounts, account });
-  const [side, tone] = SIDES[Math.sign(line.effect)];
+  // An opening balance is brought forward, and is not in the month's money in.
+  const isBrought = line.source === 'opening' && line.effect > 0;
+  const [side, tone] = isBrought ? [] : SIDES[Math.sign(line.effect)];
   const balance = !line.isNew && balanceWords(f, line.balance, account);
   const end = (
     <>
       <Row gap="xs" align="baseline">
-        <Text variant="small" tone="muted">
-          {f.t(side)}
-        </Text>
+        {side && (
+          <Text variant="small" tone="muted">
+            {f.t(side)}
+          </Text>
+        )}
         <Money bare value={line.amount} tone={tone} />
       </Row>
       {balance && (
