@@ -127,12 +127,15 @@ function watch(id, onSent) {
     waiting?.(result);
     return Boolean(waiting);
   }
+  let takeBack;
+  const sayQueued = () => (takeBack = toast((f) => f.t('outbox.queued'), { tone: 'blue' }));
   const sent = (answer) => {
+    takeBack?.();
     onSent?.(answer);
     settle({ answer });
   };
   watchers.set(id, { settle, sent });
-  return { outcome, settle };
+  return { outcome, settle, sayQueued };
 }
 
 /**
@@ -156,7 +159,7 @@ async function save(write, { patience = PATIENCE_MS, onSent, quiet } = {}) {
     building: { id, name, currency, decimals },
   };
   const wasKept = useOutbox.getState().entries.some((kept) => kept.id === entry.id);
-  const { outcome, settle } = watch(entry.id, onSent);
+  const { outcome, settle, sayQueued } = watch(entry.id, onSent);
   await queue.add(entry).catch((error) => {
     throw error instanceof Failure ? error : new Failure({ code: 'device_full' });
   });
@@ -169,7 +172,7 @@ async function save(write, { patience = PATIENCE_MS, onSent, quiet } = {}) {
     return save(await agreedTo(entry, failure), { patience, onSent });
   if (failure) throw failure;
   if (told || quiet) return answer;
-  if (!answer) toast((f) => f.t('outbox.queued'), { tone: 'blue' });
+  if (!answer) sayQueued();
   else if (!onSent) toast((f) => f.t('common.saved'));
   return answer;
 }

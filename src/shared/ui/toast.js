@@ -13,10 +13,11 @@ const inTurn = (toasts) => [
   ...toasts.filter(({ isNews }) => isNews).slice(-NEWS_KEPT),
 ];
 
-/** `say` is the text, or makes it from the reader's formats. `opens` is a route to offer. */
+/** `say` is the text, or makes it from the reader's formats. `opens` is a route to offer. It gives a way to hide it. */
 export function toast(say, { tone = 'green', opens, isNews } = {}) {
   const next = { id: (lastId += 1), say, tone, opens, isNews };
   useToasts.setState(({ toasts }) => ({ toasts: inTurn([...toasts, next]) }));
+  return () => hideToasts((one) => one === next);
 }
 
 export const hideToasts = (isGone) =>
