@@ -19,10 +19,12 @@ import {
   Caption,
   Card,
   Choices,
+  Columns,
   DayField,
   Footer,
   Notice,
   Page,
+  Stack,
 } from '../../../shared/ui';
 import { useBuildingSetup } from './hooks';
 
@@ -94,14 +96,18 @@ function OpeningCard({ form, today, building: { openedOn }, setOpenedOn }) {
       {today !== monthStart && (
         <Choices options={moments} value={openedOn} onChange={setOpenedOn} />
       )}
-      <DayField
-        label={t('building.openedOn')}
-        hint={moment}
-        max={today}
-        value={openedOn}
-        onChange={setOpenedOn}
-      />
-      <Bound form={form} name="openingFund" as={OpeningFundField} />
+      <Stack gap="xxs">
+        <Columns>
+          <DayField
+            label={t('building.openedOn')}
+            max={today}
+            value={openedOn}
+            onChange={setOpenedOn}
+          />
+          <Bound form={form} name="openingFund" as={OpeningFundField} />
+        </Columns>
+        <Caption>{moment}</Caption>
+      </Stack>
     </Card>
   );
 }
