@@ -40,7 +40,7 @@ export function HandoverSteps({ accounts }) {
     id: newId(),
     successorId: null,
     counts: accounts.map(({ id }) => ({ cashAccountId: id, counted: null })),
-    role: building.role,
+    role: 'owner',
     unitIds: building.unitIds,
     note: null,
   }));
