@@ -1,4 +1,4 @@
-import { useBilling } from '../../../entities/building/hooks';
+import { useBilling, useBuilding } from '../../../entities/building/hooks';
 import { useFeePlan } from '../../../entities/fee-plan/hooks';
 import { useFormat } from '../../../shared/i18n';
 
@@ -6,13 +6,15 @@ import { useFormat } from '../../../shared/i18n';
 export function useNextDues() {
   const f = useFormat();
   const { next, thisCycle } = useBilling();
+  const { autoDuesFrom } = useBuilding();
+  const hasBegun = next.period <= thisCycle.period;
   return {
-    hasBegun: next.period <= thisCycle.period,
+    hasBegun,
     line: {
       writes: true,
       icon: 'calendar-plus',
       title: f.t('dues.ofMonth', { month: f.cycleName(next) }),
-      caption: f.t('home.readyToGenerate'),
+      caption: f.t(autoDuesFrom && !hasBegun ? 'feePlan.automatic' : 'home.readyToGenerate'),
     },
   };
 }
