@@ -31,7 +31,13 @@ export function factsOf(f, payment, { label, buildingName }) {
     [t('common.date'), f.formalDay(payment.date)],
     [t('receipts.method'), t(`payments.method.${payment.method}`)],
     [t('receipts.covers'), covered && coverageWords(f.with({ year: null }), covered)],
-    [balance, receipt && f.balance(receipt.balanceAfter, f.money)],
+    [
+      balance,
+      receipt &&
+        (receipt.balanceAfter === 0
+          ? t('ledger.settled')
+          : f.balance(receipt.balanceAfter, f.money)),
+    ],
     [t('receipts.confirmedBy'), text(receipt?.confirmedBy)],
     [t('common.note'), text(payment.note)],
   ].filter(([, value]) => value);

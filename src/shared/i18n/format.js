@@ -13,7 +13,7 @@ import { format as formatDate } from 'date-fns/format';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
-import { mapValues, memoize, pick } from 'es-toolkit';
+import { keyBy, mapValues, memoize, pick } from 'es-toolkit';
 import { hijriOf } from './hijri';
 import { keepLeftToRight } from './reading-order';
 
@@ -72,11 +72,20 @@ function dateFormats({ digits, inOrder, t, list, language, year }, calendar) {
   // The year is left out only when it is this one.
   const dated = (day, pattern) => date(day, day.startsWith(year) ? pattern : `${pattern} y`);
   const month = memoize((period) => dated(firstDayOf(period), 'LLLL'));
-  const run = ([from, to]) =>
-    monthsBetween(from, to) < 3
-      ? periodsBetween(from, to).map(month)
-      : t('common.range', { from: month(from), to: month(to) });
   const monthName = (period) => date(firstDayOf(period), 'LLLL');
+  /** Each year is said once, after the last of its months. */
+  function months(periods) {
+    const runs = periodRuns(periods).flatMap(([from, to]) =>
+      monthsBetween(from, to) < 3 ? periodsBetween(from, to).map((one) => [one]) : [[from, to]],
+    );
+    const lastOf = keyBy(runs.flat(), (period) => period.slice(0, 4));
+    const name = (period) => (lastOf[period.slice(0, 4)] === period ? month : monthName)(period);
+    return list(
+      runs.map(([from, to]) =>
+        to ? t('common.range', { from: name(from), to: name(to) }) : name(from),
+      ),
+    );
+  }
   /** Names `{ period, months }` for all its months, with a shared year said once. */
   const cycleBy = (name) => (cycle) => {
     const [first, last] = [cycle.period, lastMonthOf(cycle)];
@@ -109,7 +118,7 @@ function dateFormats({ digits, inOrder, t, list, language, year }, calendar) {
       digits(
         date(firstDayOf(period), 'LLL').replace(' الأول', '\u00a01').replace(' الثاني', '\u00a02'),
       ),
-    months: (periods) => list(periodRuns(periods).flatMap(run)),
+    months,
     hour: (hour) => show(new Date(2000, 0, 1, hour), language === 'ar' ? 'h:mm a' : 'HH:mm'),
     moment: (instant) =>
       show(new Date(instant), language === 'ar' ? 'd MMMM y، h:mm a' : 'd MMM y, HH:mm'),

@@ -56,6 +56,9 @@ test('months run together, and only other years are named', () => {
   expect(en.months(['2026-11', '2026-12', '2027-01', '2027-02', '2027-05'])).toBe(
     'November 2026 to February and May',
   );
+  expect(en.with({ year: null }).months(['2026-11', '2026-12', '2027-04', '2027-05'])).toBe(
+    'November, December 2026, April and May 2027',
+  );
 });
 
 test('a logged edit says which unit changed and how', () => {
