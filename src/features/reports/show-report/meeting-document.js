@@ -1,4 +1,11 @@
-import { budgetNeed, isClosedOn, periodAway, plannedSpending, sumOf } from '@sullam/ledger';
+import {
+  budgetNeed,
+  feesUnder,
+  isClosedOn,
+  periodAway,
+  plannedSpending,
+  sumOf,
+} from '@sullam/ledger';
 import { uniq } from 'es-toolkit';
 import { whereItIsTable } from '../../../entities/cash/print';
 import { categoryOf } from '../../../entities/expense/categories';
@@ -91,7 +98,14 @@ function unitsTable(f, units) {
   });
 }
 
-function budgetBlocks(f, building, budget) {
+/** What the fee comes to for each type of unit, since their owners vote on it too. */
+function typeFees(f, types, amountPerUnit) {
+  const fees = feesUnder(types, { amountPerUnit });
+  const words = types.map(({ name }, i) => `${f.text(name)} ${f.money(fees[i].amount)}`);
+  return attached(paragraph(f.t('meeting.byType', { fees: f.facts(...words) })));
+}
+
+function budgetBlocks(f, building, budget, types) {
   const { year, spending, reserve, otherIncome, fee, basis } = budget;
   if (plannedSpending(budget) === 0) return [];
   const rows = [
@@ -114,20 +128,24 @@ function budgetBlocks(f, building, budget) {
       totals: [['=', f.t('budget.need'), f.amount(Math.max(0, budgetNeed(budget)))]],
     }),
     fee && attached(figures([{ name: feeTitle(f, basis), value: f.money(fee), tone: 'blue' }])),
+    fee && !basis.splitMode && types.length > 0 && typeFees(f, types, fee),
   ];
 }
 
 export const meetingDocument =
   (year, copy) =>
   async ({ f, building, paths, load }) => {
-    const [report, before, meeting, nextBudget] = await Promise.all(
+    const [report, before, meeting, nextBudget, unitTypes] = await Promise.all(
       [
         paths.reports(year),
         paths.reports(periodAway(year, -1)),
         paths.meetings(year),
         paths.budgets(periodAway(year, 1)),
+        paths.unitTypes(),
       ].map((path) => load(readOf(path))),
     );
+    const types = unitTypes.items.filter(({ unitIds }) => unitIds.length > 0);
+    const collected = sumOf(meeting.repairs, (repair) => repair.collected);
     const state = isClosedOn(building, report.asOf) ? 'meeting.isClosed' : 'meeting.isOpen';
     return {
       title: f.t('meeting.title'),
@@ -139,9 +157,12 @@ export const meetingDocument =
         whereItIsTable(f, report, { ...copy, evenOne: true }),
         owedFigures(f, report, report.asOf),
         meeting.repairs.length > 0 && repairsTable(f, f.t('meeting.repairs'), meeting.repairs),
+        collected > 0 &&
+          collected !== report.repairIncome &&
+          attached(paragraph(f.t('meeting.repairsHint', { amount: f.money(report.repairIncome) }))),
         copy.namesPeople && unitsTable(f, meeting.units),
         copy.namesPeople && paragraph(f.t('meeting.unitsHint')),
-        ...budgetBlocks(f, building, nextBudget),
+        ...budgetBlocks(f, building, nextBudget, types),
         signatures(
           ['treasurer', 'auditor', 'chair'].map((who) => [
             f.t(`meeting.signer.${who}`),
