@@ -1,4 +1,5 @@
-import { signUp, test } from './support/test.js';
+import { printed } from './support/pdf.js';
+import { expect, signUp, test } from './support/test.js';
 
 test('check 1: a new user creates a building of 4 units, with a balance of 0 and 60 trial days', async ({
   open,
@@ -12,6 +13,7 @@ test('check 1: a new user creates a building of 4 units, with a balance of 0 and
   await phone.tap('Next');
   await phone.sees('This is required.');
   await phone.type('Building name', 'Jasmine House');
+  await expect(phone.field('Cash in the fund')).toBeInViewport({ ratio: 1 });
   await phone.tap('Next');
   await phone.tap('Number them');
   await phone.type('Number of units', '٤');
@@ -21,6 +23,32 @@ test('check 1: a new user creates a building of 4 units, with a balance of 0 and
   await phone.sees('Trial: 60 days left');
   await phone.tab('Units');
   await phone.sees('All 4', 'Nothing billed yet');
+});
+
+test("a plain building's month: dues in 2 taps, and a payment, an expense and the PDF in 3 each", async ({
+  open,
+  server,
+}) => {
+  const phone = await open(await server.building());
+  await phone.tap('May dues Ready');
+  await phone.type('Amount per unit', '200');
+  await phone.tap('Generate May dues');
+  await phone.sees('0 of EGP 800');
+
+  await phone.tap('Record payment');
+  await phone.choose('Unit A');
+  await phone.tap('Save payment');
+  await phone.sees('Receipt B-2027-0001');
+  expect(await phone.page.getByText('It will sync').count()).toBe(0);
+
+  await phone.tap('New expense');
+  await phone.type('Amount', '150');
+  await phone.choose('Cleaning');
+  await phone.tap('Save expense');
+
+  await phone.tab('Reports');
+  await phone.tap('Export PDF');
+  expect((await printed(phone, 'plain-month')).title).toContain('Monthly report');
 });
 
 test('a unit is edited and archived, and typed text is not dropped without asking', async ({

@@ -23,6 +23,8 @@ test('Reports open on how the fund moved, and each figure leads to its entries',
 }) => {
   const { b } = await secondYear(server);
   const phone = await open(b, { at: '/app/reports' });
+  await phone.sees('May 2027', 'has grown by');
+  await phone.tab('Year');
   await phone.sees(
     'has grown by',
     '2,800.50',
@@ -85,9 +87,11 @@ test("a budget starts from last year, becomes the fee, and is in the meeting's P
   await phone.sees('In the fee plan');
   expect(await b.get('/fee-plan')).toMatchObject({ from: '2027-05', amountPerUnit: 52_100 });
   await phone.tap('Back');
+  await phone.tab('Year');
   await phone.sees('Against the budget', '900 of 23,000', 'Elevator, 300 over');
 
-  await b.patch('/budgets/2028', { spending: { water: 4_800_000 } });
+  await b.post('/unit-types', { name: 'Shop', factor: 2, unitIds: [b.ids.D] });
+  await b.patch('/budgets/2028', { spending: { water: 6_000_000 } });
   await phone.tap('Annual meeting');
   const { text } = await printed(phone, 'meeting');
   for (const line of [
@@ -95,6 +99,7 @@ test("a budget starts from last year, becomes the fee, and is in the meeting's P
     'Expenses 900.00 22,400 23,000',
     'Lift 8,000 2,000 900 1,100',
     'EGP 1,000',
+    'Shop EGP 2,000',
     'Auditor',
   ])
     expect(text).toContain(line);
@@ -103,6 +108,10 @@ test("a budget starts from last year, becomes the fee, and is in the meeting's P
   expect((await printed(phone, 'meeting-treasurer')).text).toContain(
     'Basem Owes 500 2,500 3,000 0',
   );
+
+  server.clock.moveTo('2028-01-20');
+  await phone.page.goto('/app/reports');
+  await phone.sees('January 2028', 'The accounts of 2027');
 });
 
 test('a past year asks before it changes, and once closed waits to be reopened', async ({
@@ -177,6 +186,7 @@ test('a treasurer hands over, and the successor accepts in the app', async ({ op
   await phone.sees('Choose who takes over');
   await phone.choose('Basem');
   await phone.tap('Continue');
+  await expect(phone.control('Owner', 'radio')).toBeChecked();
   await phone.choose('Auditor');
   await b.spend(1000);
   await phone.sees('Check your count', 'EGP 10 short');
@@ -215,6 +225,7 @@ test("the year, month names and the Hijri date are the building's own", async ({
   await phone.tap('Add the Hijri date', 'switch');
   await phone.tap('Save');
   await phone.tab('Reports');
+  await phone.tab('Year');
   await phone.sees('July 2026 to June 2027', 'In 2025 it fell by 22,400');
   const at = `/app/receipt?paymentId=${(await b.pay('C', 500)).id}`;
   const arabic = await open(b, { language: 'ar', digits: 'arabic', at });

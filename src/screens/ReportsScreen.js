@@ -1,6 +1,7 @@
 import { closedThrough, isYear, periodOf, spanIn, yearOf } from '@sullam/ledger';
 import { exportLedger } from '../entities/building/export-ledger';
 import { useBuilding, useViewer } from '../entities/building/hooks';
+import { useMeetingYear } from '../entities/report/hooks';
 import { Report } from '../features/reports/show-report/Report';
 import { MeetingSheet, ReportSheet } from '../features/reports/show-report/ReportSheet';
 import { useFormat } from '../shared/i18n';
@@ -14,11 +15,11 @@ export function ReportsScreen({ navigation, route }) {
   const today = useToday();
   const readsBooks = useViewer().can('readBooks');
   const [sheet, show] = useSheet();
-  const { period = yearOf(building, today) } = route.params ?? {};
+  const { period = periodOf(today) } = route.params ?? {};
   const choose = (next) => navigation.setParams({ period: next });
   const lastDay = [spanIn(building, period)[1], today].sort()[0];
-  const spans = { year: yearOf(building, lastDay), month: periodOf(lastDay) };
-  const { year } = spans;
+  const spans = { month: periodOf(lastDay), year: yearOf(building, lastDay) };
+  const meeting = { year: useMeetingYear(spans.year) };
   const through = closedThrough(building);
 
   const actions = [
@@ -45,15 +46,15 @@ export function ReportsScreen({ navigation, route }) {
     {
       icon: 'account-group-outline',
       title: t('meeting.title'),
-      caption: t('meeting.hint', { year }),
-      onPress: () => show(MeetingSheet, { year }),
+      caption: t('meeting.hint', meeting),
+      onPress: () => show(MeetingSheet, meeting),
     },
     {
+      opens: 'Budget',
       icon: 'calculator-variant-outline',
       tone: 'teal',
       title: t('budget.title'),
       caption: t('budget.linkHint'),
-      onPress: () => navigation.navigate('Budget', { year }),
     },
     {
       opens: 'CloseBooks',

@@ -15,7 +15,9 @@ test('a report is shared as an A4 PDF with a readable name and its font inside',
   await tap('Share PDF');
   await tap('Share PDF');
   const [uri, options] = await shared();
-  expect(decodeURI(uri)).toBe('file:///cache/shared/Yearly report - 2027 - عمارة الياسمين.pdf');
+  expect(decodeURI(uri)).toBe(
+    'file:///cache/shared/Monthly report - May 2027 - عمارة الياسمين.pdf',
+  );
   expect(printToFileAsync.mock.calls[0][0].html).toMatch(/body {[^}]*Plex, sans-serif/);
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   expect(printToFileAsync.mock.calls).toMatchObject([
