@@ -125,6 +125,20 @@ test("a sale dated ahead ends the seller's access on its day, and the buyer sees
   );
 });
 
+test('arrears are named for their charge, but not to a buyer', async () => {
+  const b = await server.building();
+  const seller = await b.admit('owner', ['A']);
+  await b.post('/charges', {
+    unitId: b.ids.A,
+    name: 'His fine',
+    amount: 90,
+    dueDate: '2027-05-02',
+  });
+  assert.equal((await ownOf(seller)).caption.charge.name, 'His fine');
+  await handOver(b, 'owner', b.today(), 'Rania');
+  assert.doesNotMatch(await allThatIsSeenBy(await b.admit('owner', ['A'])), /His fine/);
+});
+
 test("a former tenant's spare money is refunded, or becomes the unit's", async () => {
   const { b } = await withTenant();
   const { householdId } = await b.pay('A', 2100);

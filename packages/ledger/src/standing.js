@@ -71,17 +71,21 @@ function statusOf(balance, latest, ahead) {
   return balance === ahead ? 'paid' : 'credit';
 }
 
+/** Months alone read as dues. So arrears that are all of one other charge are named for it. */
+function onlyChargeOf(arrears, periods) {
+  const [{ kind, name, dueDate }] = arrears;
+  const isAlone = arrears.every((debt) => debt.kind === kind && debt.name === name);
+  return kind !== 'dues' && isAlone && { charge: { kind, name, dueDate, periods } };
+}
+
 function debtCaption(arrears, status) {
   if (arrears[0].kind === 'opening') return { kind: 'oldBalance' };
   if (arrears[0].kind === 'refund') return { kind: 'refundOwed', day: arrears[0].dueDate };
   const periods = [...new Set(arrears.filter(({ period }) => period).flatMap(monthsOf))].sort();
+  const owed = { period: periods[0], ...onlyChargeOf(arrears, periods) };
   return status === 'partial'
-    ? {
-        kind: 'restOf',
-        period: periods[0],
-        ...(arrears[0].months > 1 && { months: arrears[0].months }),
-      }
-    : { kind: 'since', period: periods[0], count: periods.length };
+    ? { kind: 'restOf', ...owed, ...(arrears[0].months > 1 && { months: arrears[0].months }) }
+    : { kind: 'since', ...owed, count: periods.length };
 }
 
 /** The months that spare money covers. The rest of a running cycle is paid for without it. */

@@ -51,11 +51,19 @@ function history(
 const seen = (book) => standingOf(book, TODAY);
 const [april, may, lateMay] = ['2027-04-01', '2027-05-01', '2027-05-25'].map((day) => dues(day));
 const period = '2027-05';
+const lift = { kind: 'collection', name: 'Lift', dueDate: '2027-05-06' };
 
 for (const [title, given, balance, status, caption] of [
   ['nothing billed', history([], 0), 0, 'paid', { kind: 'nothingBilled' }],
   ['paid in full', history([may], 500), 0, 'paid', { kind: 'paidThrough', period }],
   ['paid in part', history([may], 200), -300, 'partial', { kind: 'restOf', period }],
+  [
+    'dues paid, and a repair not',
+    history([may, { ...may, ...lift }], 500),
+    -500,
+    'partial',
+    { kind: 'restOf', period, charge: { ...lift, periods: [period] } },
+  ],
   ['all waived', history([{ ...may, waived: 500 }], 0), 0, 'paid', { kind: 'waived', period }],
   [
     'one of two paid',

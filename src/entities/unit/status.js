@@ -1,5 +1,6 @@
 import { shownStatusOf } from '@sullam/ledger';
 import { lookIn } from '../../shared/theme';
+import { chargeTitle } from '../charge/wording';
 
 export const STATUS_LOOK = {
   paid: { tone: 'green', icon: 'check' },
@@ -18,7 +19,8 @@ export const ownBalanceOf = ({ ownBalance, balance }) => ownBalance ?? balance;
 
 export function captionOf(f, { caption }) {
   if (!caption) return null;
-  const { kind, count, period, amount, day } = caption;
+  const { kind, count, period, amount, day, charge } = caption;
+  if (charge) return chargeTitle(f, { ...charge, period }, charge.periods);
   return f.t(`units.caption.${kind}`, {
     count,
     month: period && f.cycle(caption),

@@ -62,6 +62,10 @@ const doorOf = ({ id, label, ownerName, archived, standing }) => ({
   tenants: standing.tenants?.map((one) => pick(one, ['householdId', 'name', 'state', ...OWED])),
 });
 
+/** A charge from before the reader's time is not theirs to know by name. */
+const captionFrom = (day, caption) =>
+  caption?.charge?.dueDate < day ? omit(caption, ['charge']) : caption;
+
 function presentUnit(viewer, unit) {
   const { id, label, areaM2, shares, ownerName, archived, typeId, standing } = unit;
   const { balance, status } = standing;
@@ -71,7 +75,8 @@ function presentUnit(viewer, unit) {
   const own = viewer.can('readBooks')
     ? booksOf(viewer, unit)
     : standingFor(standing, viewer.householdIn(id));
-  const figures = { balance, ownBalance: own.balance, caption: captionWithPending(own) };
+  const caption = captionFrom(viewer.seesFrom(id), captionWithPending(own));
+  const figures = { balance, ownBalance: own.balance, caption };
   return {
     id,
     label,
