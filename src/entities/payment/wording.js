@@ -9,15 +9,26 @@ export function chequeWords(f, amount) {
   return f.t('receipts.inWords', { words: upperFirst(words) });
 }
 
+/** The balance is that of the day of issue. Release 1.0.0 kept neither that day nor `notDue`. */
+function balanceFact(f, { issuedOn, balanceAfter, notDue }) {
+  const words = (balance) => (balance === 0 ? f.t('ledger.settled') : f.balance(balance, f.money));
+  // What went to a charge a few days before it is due is not the payer's to spend again.
+  if (balanceAfter > 0 && notDue > 0)
+    return [
+      f.t('receipts.balanceOnceDue', { month: f.date(issuedOn, 'LLLL y') }),
+      words(balanceAfter - notDue),
+    ];
+  const name = issuedOn
+    ? f.t('receipts.balanceOn', { day: f.date(issuedOn, 'd MMMM y') })
+    : f.t('receipts.balanceWhenIssued');
+  return [name, words(balanceAfter)];
+}
+
 /** What a receipt says, as `[name, value]`, the same on screen, on paper and in a message. */
 export function factsOf(f, payment, { label, buildingName }) {
   const { t, text } = f;
   const { receipt, covers } = payment;
   const covered = receipt ?? (covers && { covers });
-  // The balance is that of the day of issue, which release 1.0.0 did not keep.
-  const balance = receipt?.issuedOn
-    ? t('receipts.balanceOn', { day: f.date(receipt.issuedOn, 'd MMMM y') })
-    : t('receipts.balanceWhenIssued');
   return [
     [t('receipts.number'), f.code(payment.receiptNo)],
     [t('receipts.building'), text(receipt?.buildingName ?? buildingName)],
@@ -31,13 +42,7 @@ export function factsOf(f, payment, { label, buildingName }) {
     [t('common.date'), f.formalDay(payment.date)],
     [t('receipts.method'), t(`payments.method.${payment.method}`)],
     [t('receipts.covers'), covered && coverageWords(f.with({ year: null }), covered)],
-    [
-      balance,
-      receipt &&
-        (receipt.balanceAfter === 0
-          ? t('ledger.settled')
-          : f.balance(receipt.balanceAfter, f.money)),
-    ],
+    receipt ? balanceFact(f, receipt) : [],
     [t('receipts.confirmedBy'), text(receipt?.confirmedBy)],
     [t('common.note'), text(payment.note)],
   ].filter(([, value]) => value);

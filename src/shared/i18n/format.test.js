@@ -1,6 +1,6 @@
 import { withoutMarks } from '@sullam/ledger';
 import { changeLines } from '../../features/buildings/read-activity/changes';
-import { chequeWords } from '../../entities/payment/wording';
+import { chequeWords, factsOf } from '../../entities/payment/wording';
 import { createFormat } from './format';
 import { i18n } from './i18next';
 
@@ -94,4 +94,10 @@ test("dates take the building's month names, and its receipts the Hijri date", (
   expect(levant.formalDay('2024-03-11')).toBe('١١ آذار ٢٠٢٤ الموافق ١ رمضان ١٤٤٥ هـ');
   expect(en.with({ calendar }).formalDay('2024-03-11')).toBe('11 March 2024 (1 Ramadan 1445 AH)');
   expect(en.formalDay('2027-03-11')).toBe('11 March 2027');
+});
+
+test('a receipt for dues that are not due yet shows what is left of them, not credit', () => {
+  const receipt = { covers: [], issuedOn: '2027-05-02', balanceAfter: 48000, notDue: 50000 };
+  const facts = factsOf(en, { date: '2027-05-02', method: 'cash', receipt }, {});
+  expect(facts.at(-1)).toEqual(['Balance after the charges of May 2027', 'Owes EGP\u00a020']);
 });
