@@ -111,7 +111,14 @@ for (const language of ['ar', 'en']) {
       expect(
         (await print('year', 'reports', [t('reports.span.year'), 'tab'], ...exporting)).size,
       ).toBeLessThan(500_000);
-      await print('notebook', 'units', [t('notebook.title'), 'tab'], [t('notebook.print')]);
+      const notebook = await print(
+        'notebook',
+        'units',
+        [t('notebook.title'), 'tab'],
+        [t('notebook.print')],
+      );
+      // The second half of the year brings forward the first half's four months.
+      if (count > 4 && language === 'en') expect(notebook.text).toContain('4,938,271.56');
       await print('statement', `unit?unitId=${b.ids[2]}`, [t('ledger.statement')]);
       await print('slips', 'members', [t('invites.title'), 'tab'], [t('invites.slips')]);
       expect(

@@ -113,6 +113,8 @@ test("the grid follows a quarter's dues, and an opening debt by its months", asy
   await expect(phone.field('Amount')).toHaveValue('2100');
   await phone.tap('Save payment');
   await phone.reads('Apartment 101 Jun', 'Paid');
+  await phone.page.setViewportSize({ width: 390, height: 700 });
+  await phone.reads('Flat 115 May to Jul', 'Left to pay 1,500');
   await phone.tap('Search');
   await phone.type('Unit, owner or phone', 'شقة ١١٥');
   await phone.seesNo('Amal');

@@ -1,5 +1,5 @@
 import { addMonths, monthsBetween, periodOf } from './days.js';
-import { lastMonthOf } from './fee-plan.js';
+import { cycleOf, lastMonthOf } from './fee-plan.js';
 import { netOf, sumOf } from './money.js';
 import { coverage, isChosenBy } from './settle.js';
 import { leftOf } from './unit-book.js';
@@ -53,6 +53,36 @@ export function notebookRow(debts, { coming }, periods, today) {
 /** What a row owes from before its first month through the month at `index`. */
 export const owedThrough = ({ earlier, left }, index) =>
   left.slice(0, index + 1).reduce((sum, amount) => sum + amount, earlier);
+
+/**
+ * At most `slots` columns of a page that ends at the month `last`, each from its `period` `through` a
+ * month. A billed cycle that would take over half of them leaves out its empty months. When something is owed
+ * from before the page, the first column `isEarlier`.
+ */
+export function notebookColumns({ months, rows }, cycles, last, slots) {
+  function columnsOf({ period, charges }, index) {
+    const cycle = cycleOf(cycles ?? [], period);
+    const through = lastMonthOf(cycle);
+    const start = months[index - monthsBetween(cycle.period, period)];
+    const isFolded =
+      cycle.months > slots / 2 && (!start || start.charges.some((one) => one.months > 1));
+    if (isFolded && charges.length === 0) return [];
+    const filed = months.filter(
+      (one) => one.charges.length > 0 && cycle.period <= one.period && one.period <= through,
+    );
+    const isWhole = isFolded && period === cycle.period && filed.length === 1;
+    return [{ index, period, through: isWhole ? through : period }];
+  }
+  const columns = months
+    .filter(({ period }) => period <= last)
+    .flatMap(columnsOf)
+    .slice(-slots);
+  const [first, ...others] = columns;
+  if (!rows.some((row) => owedThrough(row, first.index - 1) > 0)) return columns;
+  return columns.length < slots
+    ? [{ index: first.index - 1, period: addMonths(first.period, -1), isEarlier: true }, ...columns]
+    : [{ ...first, isEarlier: true }, ...others];
+}
 
 /** What is open of a row's later instalments in this month. */
 export const instalmentsIn = ({ instalments = [] }, period) =>

@@ -45,10 +45,11 @@ function SelectOwing() {
 export const NotebookPage = memo(function NotebookPage({ book, lines, last, turnTo, onClear }) {
   const f = useFormat();
   const waitingDues = useBilling().waiting;
-  const { columns, step } = useColumns(book, last);
+  const { columns, before, after } = useColumns(book, last);
   const { period: first } = columns.find(({ isEarlier }) => !isEarlier);
+  const { through } = columns.at(-1);
   const inFull = f.with({ year: null }).month;
-  const from = (first.startsWith(last.slice(0, 4)) ? f.monthName : inFull)(first);
+  const from = (first.startsWith(through.slice(0, 4)) ? f.monthName : inFull)(first);
   const footer = (
     <>
       <MonthTotals columns={columns} book={book} />
@@ -59,8 +60,10 @@ export const NotebookPage = memo(function NotebookPage({ book, lines, last, turn
   return (
     <Card gap="none" style={styles.sheet}>
       <Stepper
-        title={first === last ? inFull(last) : f.t('common.range', { from, to: inFull(last) })}
-        onStep={(way) => turnTo(addMonths(last, way * step))}
+        title={
+          first === through ? inFull(first) : f.t('common.range', { from, to: inFull(through) })
+        }
+        onStep={(way) => turnTo(way > 0 ? after : before)}
       />
       {waitingDues.length > 0 && (
         <Notice tone="purple" icon="cloud-upload-outline">

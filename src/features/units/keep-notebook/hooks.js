@@ -2,16 +2,16 @@ import {
   addMonths,
   isListed,
   latestMonths,
+  notebookColumns,
   owedThrough,
   periodOf,
-  periodsBetween,
   unitSearchFor,
   yearOf,
 } from '@sullam/ledger';
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useBuilding, usePaths } from '../../../entities/building/hooks';
+import { cycleIn, useBuilding, usePaths } from '../../../entities/building/hooks';
 import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -67,8 +67,9 @@ export function useNotebook(enabled) {
     turnedTo ?? (next?.charges.some(({ kind }) => kind === 'dues') ? next.period : periodOf(today));
 
   const kept = latestMonths(today);
+  const building = useBuilding();
   const { slots } = useFit(latest.data);
-  const first = addMonths(last, 1 - slots);
+  const [first] = [addMonths(last, 1 - slots), cycleIn(building, last).period].sort();
   const isLatest = kept.first <= first && last <= kept.last;
   const other = useRead(
     path,
@@ -76,7 +77,7 @@ export function useNotebook(enabled) {
     { enabled: enabled && !isLatest },
   );
   const { data: book, error, refetch } = isLatest ? latest : other;
-  const year = yearOf(useBuilding(), last);
+  const year = yearOf(building, last);
   return { query: latest, book, error, refetch, slots, last, turnTo, year };
 }
 
@@ -94,21 +95,27 @@ export function useLines(units, { rows }, search) {
   return useMemo(() => linesOf(units.filter(unitSearchFor(search)), rows), [units, rows, search]);
 }
 
-/** The page's `columns`, which end at the month `last`, and how many months a turn moves. */
+/** The page's `columns`, which end at the month `last`, and where the pages `before` and `after` end. */
 export function useColumns(book, last) {
   const f = useFormat();
+  const { cycles } = useBuilding();
   const { width, slots, isStacked, largestText } = useFit(book);
   const columns = useMemo(() => {
-    const end = periodsBetween(book.months[0].period, last).length;
-    const months = range(Math.max(0, end - slots), end).map((index) => {
-      const { period } = book.months[index];
-      return { index, period, width, isStacked, largestText, title: f.shortMonth(period) };
-    });
-    // When something is owed from before the page, the first column sums all up to its month.
-    const [first, ...others] = months;
-    return book.rows.some((row) => owedThrough(row, first.index - 1) > 0)
-      ? [{ ...first, isEarlier: true, title: f.t('notebook.earlier') }, ...others]
-      : months;
-  }, [book, last, width, slots, isStacked, largestText, f]);
-  return { columns, step: slots - 1 };
+    function titleOf({ period, through, isEarlier }) {
+      if (isEarlier) return f.t('notebook.earlier');
+      const [from, to] = [period, through].map(f.shortMonth);
+      return period === through ? from : `${from}\n${f.t('dues.until', { month: to })}`;
+    }
+    return notebookColumns(book, cycles, last, slots).map((column) => ({
+      ...column,
+      width,
+      isStacked,
+      largestText,
+      title: titleOf(column),
+    }));
+  }, [book, cycles, last, width, slots, isStacked, largestText, f]);
+  const { period, through } = columns.at(-1);
+  const [before] = [columns[0].period, addMonths(period, -1)].sort();
+  const end = through > last ? through : last;
+  return { columns, before, after: addMonths(end, slots - 1) };
 }

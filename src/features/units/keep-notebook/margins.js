@@ -63,9 +63,9 @@ function MonthSheet({ months, index, onClose }) {
 export function MonthNames({ columns, book: { months }, corner }) {
   const thisMonth = periodOf(useToday());
   const [sheet, show] = useSheet();
-  const name = ({ index, period, title, isEarlier }) => ({
+  const name = ({ index, period, through, title, isEarlier }) => ({
     text: title,
-    tone: !isEarlier && period === thisMonth ? 'primary' : 'muted',
+    tone: !isEarlier && period <= thisMonth && thisMonth <= through ? 'primary' : 'muted',
     onPress: isEarlier ? undefined : () => show(MonthSheet, { months, index }),
   });
   return (
