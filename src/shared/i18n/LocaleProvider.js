@@ -11,7 +11,7 @@ import { createFormat } from './format';
 import { i18n } from './i18next';
 import { FormatContext, useFormat } from './index';
 
-const CALENDAR = ['country', 'monthNames', 'showsHijri'];
+const CALENDAR = ['country', 'monthNames', 'showsHijri', 'yearStart'];
 
 export function LocaleProvider({ children }) {
   const language = usePreferences((state) => state.language);
@@ -34,13 +34,14 @@ export function LocaleProvider({ children }) {
   );
 }
 
-/** Amounts below are in this building's currency. */
-export function InCurrency({ of, children }) {
+/** Amounts below are in this building's currency, and months are named as in `country`, if given. */
+export function InCurrency({ of, country, children }) {
   const outer = useFormat();
   const { currency, decimals } = of ?? {};
   const format = useMemo(
-    () => outer.with({ building: { currency, decimals } }),
-    [outer, currency, decimals],
+    () =>
+      outer.with({ building: { currency, decimals }, ...(country && { calendar: { country } }) }),
+    [outer, currency, decimals, country],
   );
   return <FormatContext value={format}>{children}</FormatContext>;
 }

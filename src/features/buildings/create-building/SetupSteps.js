@@ -117,7 +117,7 @@ export function SetupSteps({ step, onStep }) {
   const setup = useBuildingSetup();
   const { form, building, terms } = setup;
   return (
-    <InCurrency of={building}>
+    <InCurrency of={building} country={building.country}>
       {step === 'details' ? (
         <Page still>
           <BuildingFields isNew form={form} onCurrency={setup.onCurrency} />
