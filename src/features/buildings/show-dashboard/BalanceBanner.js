@@ -7,12 +7,16 @@ import { useLaunchFigures } from './launch-figures';
 
 const SIDES = { '-1': 'youOwe', 0: 'youOweNothing', 1: 'yourCredit' };
 
+const sideOf = (unit) =>
+  ownBalanceOf(unit) === 0 && unit.caption?.kind === 'dueOn'
+    ? 'notLate'
+    : SIDES[Math.sign(ownBalanceOf(unit))];
+
 /** One's own balance, for each unit apart: a debt is never set against another unit's credit. */
 export function BalanceBanner({ units }) {
   const f = useFormat();
   const { navigate } = useNavigation();
-  const titleOf = (unit) =>
-    f.facts(f.unit(unit.label), f.t(`home.side.${SIDES[Math.sign(ownBalanceOf(unit))]}`));
+  const titleOf = (unit) => f.facts(f.unit(unit.label), f.t(`home.side.${sideOf(unit)}`));
   useLaunchFigures(units.map((unit) => [titleOf(unit), Math.abs(ownBalanceOf(unit))]));
   if (units.length === 0) return <Text tone="onBanner">{f.t('units.noneLinked')}</Text>;
   const owing = units.filter((unit) => ownBalanceOf(unit) < 0);
