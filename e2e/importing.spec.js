@@ -43,6 +43,7 @@ test('a workbook of months sets up a building: its debts, fee plan and first due
 
   await phone.reads('Fund balance', '−EGP 850');
   await phone.sees('First dues: May', '3 units · EGP 1,200');
+  await phone.seesNo('Waiting for you');
   await phone.tap('Bill now');
   await phone.sees('3 charges created');
   await phone.seesNo('First dues');

@@ -5,6 +5,8 @@ import { HowToPay } from '../entities/building/HowToPay';
 import { ChoreList } from '../entities/chore/ChoreList';
 import { useInbox } from '../entities/notice';
 import { UpdateOffer } from '../features/account/update-app/UpdateOffer';
+import { useFirstDues } from '../features/buildings/finish-setup/first-dues';
+import { useIsPutAway } from '../features/buildings/finish-setup/hooks';
 import { SetupCard } from '../features/buildings/finish-setup/SetupCard';
 import { AdminTiles } from '../features/buildings/show-dashboard/AdminTiles';
 import { BalanceBanner } from '../features/buildings/show-dashboard/BalanceBanner';
@@ -17,7 +19,7 @@ import {
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
 import { useCashChore } from '../features/cash/keep-cash-book/chores';
-import { useDuesChores, useNextDues } from '../features/dues/review-dues/chores';
+import { useNextDues, useUnbilledChores } from '../features/dues/review-dues/chores';
 import { useBillsChore } from '../features/expenses/pay-usual-bills/chores';
 import { useReceiptsChore } from '../features/payments/pass-on-receipts/hooks';
 import { useReviewChore } from '../features/payments/review-payment/chores';
@@ -31,10 +33,11 @@ import { useFormat } from '../shared/i18n';
 import { BannerCap, Button, Frame, IconButton, Loaded, Page, StatusStrips } from '../shared/ui';
 
 /** A feature adds a row with a hook that gives its chores, or nothing. */
-function Chores({ dashboard }) {
+function Chores({ dashboard, dues }) {
   const chores = [
     useHandoverChore(dashboard),
-    useDuesChores(),
+    dues && { ...dues, opens: ['Dues'] },
+    useUnbilledChores(),
     useReviewChore(),
     useReceiptsChore(),
     useBillsChore(),
@@ -50,7 +53,10 @@ const Cards = memo(function Cards({ dashboard }) {
   const { navigate } = useNavigation();
   const { can } = useViewer();
   const handover = useHandoverChore(dashboard);
-  const nextDues = useNextDues();
+  const { line: dues, hasBegun } = useNextDues();
+  const { mayBill } = useFirstDues();
+  const isOnSetupCard = !useIsPutAway() && mayBill;
+  const isChore = hasBegun && !isOnSetupCard;
   const account = ({ id: unitId, label }, _, all) => (
     <LatestEntries
       key={unitId}
@@ -74,12 +80,12 @@ const Cards = memo(function Cards({ dashboard }) {
       {can('sendMoney') && <HowToPay />}
       {dashboard.month.expected !== null && <MonthCard dashboard={dashboard} />}
       {can('keepBooks') && <AdminTiles />}
-      {can('keepBooks') && <Chores dashboard={dashboard} />}
+      {can('keepBooks') && <Chores dashboard={dashboard} dues={isChore && dues} />}
       {can('keepBooks') && <SetupCard />}
       <OpenRepairs />
       {can('seeExpenses') && <LatestExpenses dashboard={dashboard} />}
       {can('readBooks') && <OwnUnits units={dashboard.myUnits} />}
-      <Shortcuts first={!nextDues.hasBegun && { ...nextDues.line, opens: 'Dues' }} />
+      <Shortcuts first={!isChore && { ...dues, opens: 'Dues' }} />
     </>
   );
 });

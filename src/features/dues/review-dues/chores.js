@@ -14,7 +14,7 @@ export function useNextDues() {
       writes: true,
       icon: 'calendar-plus',
       title: f.t('dues.ofMonth', { month: f.cycleName(next) }),
-      caption: f.t(autoDuesFrom && !hasBegun ? 'feePlan.automatic' : 'home.readyToGenerate'),
+      caption: f.t(autoDuesFrom && !hasBegun ? 'dues.automatic' : 'home.readyToGenerate'),
     },
   };
 }
@@ -45,9 +45,4 @@ export function useUnbilledChores() {
         opens: ['Dues', { period }],
       },
   ];
-}
-
-export function useDuesChores() {
-  const { hasBegun, line } = useNextDues();
-  return [hasBegun && { ...line, opens: ['Dues'] }, ...useUnbilledChores()];
 }
