@@ -40,6 +40,8 @@ test("a plain building's month: dues in 2 taps, and a payment, an expense and th
   await phone.tap('Save payment');
   await phone.sees('Receipt B-2027-0001');
   expect(await phone.page.getByText('It will sync').count()).toBe(0);
+  await phone.tap('Skip the rest');
+  await phone.seesNo('Waiting for you');
 
   await phone.tap('New expense');
   await phone.type('Amount', '150');

@@ -41,17 +41,21 @@ export function useReceiptMessages() {
 export function useReceiptsChore() {
   const f = useFormat();
   const today = useToday();
-  const [first, ...rest] = useUnopenedReceipts();
+  const receipts = useUnopenedReceipts();
+  const [first] = receipts;
+  const ids = receipts.map(({ id }) => id);
+  const mark = useMarking('receipt');
   return (
     first && {
       icon: 'whatsapp',
       tone: 'green',
-      title: f.t('sending.unopened', { count: rest.length + 1 }),
+      title: f.t('sending.unopened', { count: ids.length }),
       caption:
         first.date === today
           ? f.t('sending.fromToday')
           : f.t('sending.since', { day: f.day(first.date) }),
       opens: ['ReceiptQueue'],
+      putOff: { label: f.t('sending.skipRest'), onPress: () => mark(ids, { skipped: true }) },
     }
   );
 }
