@@ -66,6 +66,7 @@ export const table =
         rows.length > 0
           ? body.map((cells, i) => row(cells, i < rows.length ? '' : 'total'))
           : [nothing],
+      isAttached: rows.length === 0,
       wrap: (html) =>
         markup`${title && markup`<h2>${title}</h2>`}<table class="${dense && 'dense'}">${widths}<thead>${head && head.html}</thead><tbody>${html}</tbody></table>`,
     };
