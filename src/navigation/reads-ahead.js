@@ -39,7 +39,7 @@ function everydayReads(building, today) {
 /** What is only kept for when there is no signal. */
 function spareReads(building, today) {
   const at = pathsIn(building);
-  const { can } = viewerOf(building, building);
+  const { can, seesCash } = viewerOf(building, building);
   const expensesOf = (months) =>
     pagesOf(at.expenses(), bookParams(addMonths(periodOf(today), months)));
   const cashBook = pagesOf(
@@ -50,7 +50,7 @@ function spareReads(building, today) {
     ...(can('seeReports') ? [readOf(at.reports(yearOf(building, today)))] : []),
     ...(can('manageMembers') ? [readOf(at.contacts)] : []),
     ...(can('seeExpenses') ? [-1, -2].map(expensesOf) : []),
-    ...(can('readBooks') || can('collectCash') ? [pagesOf(at.payments()), cashBook] : []),
+    ...(seesCash ? [pagesOf(at.payments()), cashBook] : []),
     ...(can('keepBooks')
       ? [at.rules(), at.collections(), at.unitGroups(), at.meters(), at.sending('receipts')].map(
           (path) => readOf(path),

@@ -11,9 +11,7 @@ const NONE = [];
 export const cashBookParams = (period, cashAccountId) => ({ period, cashAccountId, limit: 200 });
 
 export function useCashAccountsQuery() {
-  const { can } = useViewer();
-  const enabled = can('readBooks') || can('collectCash');
-  return useItems(usePaths().cashAccounts(), {}, { enabled });
+  return useItems(usePaths().cashAccounts(), {}, { enabled: useViewer().seesCash });
 }
 
 export const useCashAccounts = () => useCashAccountsQuery().data ?? NONE;

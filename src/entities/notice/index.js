@@ -1,5 +1,5 @@
 import { paths } from '../../shared/api/paths';
-import { loadNow, readOf, usePages } from '../../shared/api/reads';
+import { asOneAnswer, loadNow, readOf, usePages } from '../../shared/api/reads';
 import { tray } from '../../shared/push/tray';
 import { detailWords } from '../change/details';
 
@@ -63,6 +63,4 @@ export async function showNotices(format, notices) {
     await tray.show(notice);
 }
 
-const select = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
-
-export const useInbox = () => usePages(paths.notifications, {}, { select });
+export const useInbox = () => usePages(paths.notifications, {}, { select: asOneAnswer });

@@ -1,4 +1,4 @@
-import { isTenancy } from '@sullam/ledger';
+import { isPresentOwner } from '@sullam/ledger';
 import { groupBy } from 'es-toolkit';
 import { useRead } from '../../shared/api/reads';
 import { useToday } from '../../shared/session/today';
@@ -19,10 +19,7 @@ export function useMarking(kind) {
 export const isComing = ({ isFetching, isFetchedAfterMount }) => isFetching && !isFetchedAfterMount;
 
 function byUnit({ items, linksOn }) {
-  const contacts = items.map((one) => ({
-    ...one,
-    isOwner: !isTenancy(one) && one.state === 'present',
-  }));
+  const contacts = items.map((one) => ({ ...one, isOwner: isPresentOwner(one) }));
   return { linksOn, of: groupBy(contacts, ({ unitId }) => unitId) };
 }
 

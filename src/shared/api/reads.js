@@ -27,7 +27,11 @@ export const pagesOf = (path, params = {}) => ({
 });
 
 const itemsOf = (list) => list.items;
-const allItems = ({ pages }) => pages.flatMap(itemsOf);
+
+export const allItems = ({ pages }) => pages.flatMap(itemsOf);
+
+/** The first page's answer, with the items of all. */
+export const asOneAnswer = (paged) => ({ ...paged.pages[0], items: allItems(paged) });
 
 // Without it, a screen whose figures have not changed is not drawn again.
 const withoutMoment = ({ stamp, ...answer }) => answer;

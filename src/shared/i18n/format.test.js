@@ -1,5 +1,5 @@
 import { withoutMarks } from '@sullam/ledger';
-import { changeLines } from '../../features/buildings/read-activity/changes';
+import { changeLines } from '../../entities/change/lines';
 import { chequeWords, factsOf } from '../../entities/payment/wording';
 import { createFormat } from './format';
 import { i18n } from './i18next';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useBilling, useBuilding, usePaths } from '../../../entities/building/hooks';
 import { sendNow } from '../../../entities/building/send-now';
-import { useMembers } from '../../../entities/member/hooks';
+import { useInvites, useMembers } from '../../../entities/member/hooks';
 import { useUnits } from '../../../entities/unit/hooks';
 import { pathsIn } from '../../../shared/api/paths';
-import { useItems, useRead } from '../../../shared/api/reads';
+import { useRead } from '../../../shared/api/reads';
 import { usePreferences } from '../../../shared/session/preferences';
 import { toast } from '../../../shared/ui';
 
@@ -23,11 +23,7 @@ export function useSetupSteps() {
   const building = useBuilding();
   const paths = usePaths();
   const { billed, waiting } = useBilling();
-  const [units, members, invites] = [
-    useUnits().data,
-    useMembers().data,
-    useItems(paths.invites()).data,
-  ];
+  const [units, members, invites] = [useUnits().data, useMembers().data, useInvites().data];
   const hasBilled = billed.length + waiting.length > 0;
   const mayBill = Boolean(building.hasFeePlan) && !hasBilled;
   const plan = useRead(paths.feePlan, {}, { enabled: mayBill }).data;

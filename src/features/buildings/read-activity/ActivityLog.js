@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePaths } from '../../../entities/building/hooks';
-import { detailWords } from '../../../entities/change/details';
+import { deedWords } from '../../../entities/change/details';
+import { changeLines } from '../../../entities/change/lines';
 import { useUnitsById } from '../../../entities/unit/hooks';
 import { usePages } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { CardSlice, IconDisc, List, Loaded, Line, Caption } from '../../../shared/ui';
-import { changeLines } from './changes';
 
 const ICONS = {
   payment: ['cash-check', 'green'],
@@ -45,16 +45,11 @@ function ActivityLine({ row, units }) {
   const { navigate } = useNavigation();
   const route = routeOf(row);
   const f = useFormat();
-  const { action, actorId, details, reason, at } = row;
-  const person = (name) => f.text(name) || f.t('activity.formerMember');
-  const people = {
-    actor: actorId ? person(row.actorName) : f.t('common.appName'),
-    member: person(row.memberName),
-  };
+  const { action, details, reason, at } = row;
   const [name, tone] = /voided|rejected/.test(action)
     ? ['cancel', 'red']
     : (ICONS[action.split('.')[0]] ?? BILLING_ICON);
-  const title = f.t(`activity.did.${action}`, { ...detailWords(f, details), ...people });
+  const title = deedWords(f, row);
   const { receiptNo } = details;
   const receipt =
     receiptNo && !title.includes(receiptNo) && `${f.t('receipts.title')} ${f.code(receiptNo)}`;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { periodOf, standingFor } from '@sullam/ledger';
-import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { useViewer } from '../../../entities/building/hooks';
 import { newestFirst } from '../../../entities/expense/hooks';
 import { CategoryBars, ExpenseLine } from '../../../entities/expense/parts';
+import { useReport } from '../../../entities/report/hooks';
 import { BalanceWords, StatusChip, UnitLine } from '../../../entities/unit/parts';
 import { captionOf } from '../../../entities/unit/status';
-import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import {
@@ -27,7 +27,7 @@ export function FundCard({ dashboard: { fundBalance, totalArrears, totalCredit }
   const { t, money, month } = useFormat();
   const { can } = useViewer();
   const period = periodOf(useToday());
-  const report = useRead(usePaths().reports(period), {}, { enabled: can('seeReports') }).data;
+  const report = useReport(period, { enabled: can('seeReports') }).data;
   const categories = (can('seeReports') && can('seeExpenses') && report?.byCategory) || [];
   return (
     <Card

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { cashBookParams, expectedIn } from '../../../entities/cash/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
-import { usePages } from '../../../shared/api/reads';
+import { asOneAnswer, usePages } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
 import { space } from '../../../shared/theme';
@@ -24,8 +24,6 @@ import { CountSheet } from './CountSheet';
 import { MovementLine } from './MovementLine';
 import { TransferSheet } from './TransferSheet';
 
-const select = ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) });
-
 /** The whole fund's book, or one `account`'s. */
 export function CashBook({ accounts, account, period, onPeriod }) {
   const f = useFormat();
@@ -33,7 +31,9 @@ export function CashBook({ accounts, account, period, onPeriod }) {
   const today = useToday();
   const units = useUnitsById();
   const [sheet, show] = useSheet();
-  const query = usePages(usePaths().cashBook, cashBookParams(period, account?.id), { select });
+  const query = usePages(usePaths().cashBook, cashBookParams(period, account?.id), {
+    select: asOneAnswer,
+  });
   const lines = (query.data?.items ?? []).map((line, i, all) => ({
     label: units[line.unitId]?.label,
     ...line,

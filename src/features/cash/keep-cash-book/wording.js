@@ -1,6 +1,7 @@
 import { isPerson } from '@sullam/ledger';
 import { accountTitle, personWords } from '../../../entities/cash/wording';
 import { categoryOf } from '../../../entities/expense/categories';
+import { signedAmount } from '../../../entities/report/wording';
 import { lookIn } from '../../../shared/theme';
 
 const SOURCE_LOOK = {
@@ -12,10 +13,8 @@ const SOURCE_LOOK = {
 };
 
 /** A running balance: a person's in words, and any other as a figure. */
-export function balanceWords(f, balance, account) {
-  if (account && isPerson(account)) return personWords(f, balance);
-  return balance < 0 ? f.t('common.deficit', { amount: f.amount(balance) }) : f.amount(balance);
-}
+export const balanceWords = (f, balance, account) =>
+  account && isPerson(account) ? personWords(f, balance) : signedAmount(f, balance);
 
 /** A movement's `{ icon, tone, title, caption }` in the book of one `account`, or of the whole fund. */
 export function describeLine(f, line, { building, accounts, account }) {

@@ -3,14 +3,10 @@ import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { categoryOf } from '../../../entities/expense/categories';
 import { bookParams, newestFirst } from '../../../entities/expense/hooks';
 import { useOnline } from '../../../shared/api/connection';
-import { usePages } from '../../../shared/api/reads';
+import { asOneAnswer, usePages } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 
 const NO_ROWS = [];
-const select = ({ pages }) => ({
-  rows: pages.flatMap((page) => page.items),
-  total: pages[0].total,
-});
 
 /**
  * A month's expenses, those of one category, or its other income. A search covers every month,
@@ -25,7 +21,7 @@ export function useBook({ period, filter, search }) {
   const category = ['all', 'income'].includes(filter) ? undefined : filter;
   const everywhere = useOnline() && search.trim() !== '';
 
-  const month = usePages(path, bookParams(period), { select });
+  const month = usePages(path, bookParams(period), { select: asOneAnswer });
   // A month that has come whole is narrowed here, at once and offline. Any other asks the server.
   const asksServer = everywhere || Boolean(category && month.hasNextPage);
   const params = {
@@ -37,7 +33,7 @@ export function useBook({ period, filter, search }) {
   const narrowed = usePages(
     path,
     { ...params, limit: 50 },
-    { select, enabled: asksServer, placeholderData },
+    { select: asOneAnswer, enabled: asksServer, placeholderData },
   );
 
   const query = asksServer ? narrowed : month;
@@ -55,7 +51,7 @@ export function useBook({ period, filter, search }) {
     (everywhere || row.date.startsWith(period)) &&
     (!category || row.category === category) &&
     isFound(row);
-  const listed = query.data?.rows ?? NO_ROWS;
+  const listed = query.data?.items ?? NO_ROWS;
   const rows = newestFirst(listed.filter(isWanted));
   // The total is that of the books, as in the report: what is waiting is not in it yet.
   const saved = listed.filter((row) => !row.isNew).map((row) => row.saved ?? row);

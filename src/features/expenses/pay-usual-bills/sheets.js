@@ -30,7 +30,7 @@ import { addBill, changeBill } from './api';
 
 const amountSchema = expenseSchema.pick({ amount: true, receiptFileId: true, cashAccountId: true });
 // The steps that only prepare an advance need no "Saved" of their own.
-const QUIETLY = { onSent() {} };
+const QUIETLY = { quiet: true };
 
 export function BillSheet({ bill, onClose }) {
   const f = useFormat();

@@ -7,6 +7,7 @@ import { accountTitle } from '../../../entities/cash/wording';
 import { categoryOf } from '../../../entities/expense/categories';
 import { useRepairs } from '../../../entities/expense/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
+import { titleOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Photo } from '../../../shared/photos/Photo';
 import {
@@ -41,7 +42,7 @@ function PaidFrom({ expense }) {
         <Line
           icon="home-outline"
           tone="green"
-          title={f.facts(f.unit(unit.label), f.text(unit.ownerName))}
+          title={titleOf(f, unit)}
           caption={f.t('expenses.payerHint.unit')}
           onPress={paymentId ? () => navigation.navigate('Receipt', { paymentId }) : undefined}
         />

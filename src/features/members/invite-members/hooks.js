@@ -1,11 +1,11 @@
-import { dayIn, hourIn } from '@sullam/ledger';
+import { dayIn, hourIn, isOwnersRole } from '@sullam/ledger';
 import { useBuilding } from '../../../entities/building/hooks';
 import { useRoleWords } from '../../../entities/member/hooks';
 import { codeWords } from '../../../entities/member/wording';
 import { useMarking } from '../../../entities/sending/hooks';
+import { openMessage } from '../../../entities/sending/opening';
 import { useUnits } from '../../../entities/unit/hooks';
 import { useFormat } from '../../../shared/i18n';
-import { openWhatsApp } from '../../../shared/share/text';
 
 /** By the building's clock, and rounded down to the hour, so that it never promises too much. */
 export function expiryWords(f, { timeZone }, { expiresAt }) {
@@ -18,7 +18,7 @@ export function expiryWords(f, { timeZone }, { expiresAt }) {
 function phoneFor({ role, householdId }, unit) {
   if (householdId)
     return unit?.tenants?.find((tenant) => tenant.householdId === householdId)?.phone;
-  return role === 'owner' ? unit?.phone : null;
+  return isOwnersRole(role) ? unit?.phone : null;
 }
 
 /** Gives a function that makes an invite's message, as `{ text(), phone, onOpened() }`. */
@@ -49,8 +49,5 @@ export function useInviteText() {
 /** Gives a function that opens WhatsApp with an invite's message ready. */
 export function useInviteMessage() {
   const messageOf = useInviteText();
-  return (invite) => {
-    const { text, phone, onOpened } = messageOf(invite);
-    return openWhatsApp(text(), phone).then(onOpened);
-  };
+  return (invite) => openMessage(messageOf(invite));
 }

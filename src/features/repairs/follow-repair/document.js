@@ -1,5 +1,6 @@
 import { sumOf } from '@sullam/ledger';
 import { expenseTable } from '../../../entities/expense/print';
+import { titleOf } from '../../../entities/unit/status';
 import { readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
 import { partsOf, reductionsOf } from './wording';
@@ -37,10 +38,7 @@ function unitTable(f, { units }) {
         align: 'end',
       })),
     ],
-    rows: units.map((share) => [
-      f.facts(f.unit(share.label), f.text(share.ownerName)),
-      ...amountsOf([share]),
-    ]),
+    rows: units.map((share) => [titleOf(f, share), ...amountsOf([share])]),
     totals: [[f.t('common.total'), ...amountsOf(units)]],
   });
 }

@@ -2,6 +2,7 @@ import { netOf, periodOf, periodsIn } from '@sullam/ledger';
 import { difference, uniq } from 'es-toolkit';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { categoryOf } from '../../../entities/expense/categories';
+import { useReport } from '../../../entities/report/hooks';
 import { useMarking } from '../../../entities/sending/hooks';
 import { GroupPost } from '../../../entities/summary/GroupPost';
 import { stillUnpaid } from '../../../entities/summary/wording';
@@ -23,7 +24,7 @@ export function MonthPost({ period }) {
   const mark = useMarking('summary');
   const hasEnded = period < periodOf(useToday());
   const isBilled = periodsIn(building.billedRuns).includes(period);
-  const reportQuery = useRead(paths.reports(period));
+  const reportQuery = useReport(period);
   const duesQuery = useRead(paths.dues(period), {}, { enabled: isBilled });
 
   function summaryOf(report, { charges, unpaid }) {

@@ -1,4 +1,4 @@
-import { addMonths } from '@sullam/ledger';
+import { addMonths, dayOfMonth } from '@sullam/ledger';
 import { useMarking, useSending } from '../../../entities/sending/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -13,7 +13,7 @@ export function useSummaryChore({ fundTrend }) {
   const mark = useMarking('summary');
   const period = addMonths(today, -1);
   const isNews =
-    Number(today.slice(-2)) <= LAST_DAY && fundTrend?.some((month) => month.period === period);
+    dayOfMonth(today) <= LAST_DAY && fundTrend?.some((month) => month.period === period);
   return (
     isNews &&
     marks &&

@@ -4,7 +4,7 @@ import { categoryOf } from '../../../entities/expense/categories';
 import { bookParams } from '../../../entities/expense/hooks';
 import { amountColumn, expenseTable } from '../../../entities/expense/print';
 import { amountColumns, owedFigures } from '../../../entities/report/print';
-import { pagesOf, readOf } from '../../../shared/api/reads';
+import { allItems, pagesOf, readOf } from '../../../shared/api/reads';
 import { table } from '../../../shared/print/blocks';
 import { bar, columnChart } from '../../../shared/print/drawings';
 import { headlineFigures, partRow, periodLine } from './print';
@@ -112,8 +112,7 @@ export const reportDocument =
   (period, copy) =>
   async ({ f, building, paths, load }) => {
     const listsEntries = !isYear(period) && viewerOf(building, building).can('seeExpenses');
-    const all = async (...read) =>
-      (await load(pagesOf(...read))).pages.flatMap(({ items }) => items);
+    const all = async (...read) => allItems(await load(pagesOf(...read)));
     const [report, expenses, payments] = await Promise.all([
       load(readOf(paths.reports(period))),
       listsEntries && all(paths.expenses(), bookParams(period)),

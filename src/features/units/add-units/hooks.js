@@ -1,20 +1,18 @@
-import { addMonths, firstDuesPeriod, usualFee } from '@sullam/ledger';
+import { addMonths, firstDuesPeriod, timesFactor, usualFee } from '@sullam/ledger';
 import { useState } from 'react';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { withOpeningReason } from '../../../entities/building/opening-reason';
+import { useFeePlan } from '../../../entities/fee-plan/hooks';
 import { withFeePlan } from '../../../entities/unit-list/drafts';
 import { newId } from '../../../shared/api/new-id';
-import { useRead } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
 import { useDraft, useFinish } from '../../../shared/ui';
 import { addUnits } from './api';
 import { batchOf, draftsIn, withoutBatch } from './batch';
 
 const feeUnder = (plan) => (draft) => {
-  const { factor = 1 } = plan.types.find(({ id }) => id === draft.before?.typeId) ?? {};
-  return (
-    plan.fixedFees[draft.id] ?? Math.floor((plan.amountPerUnit * Math.round(factor * 100)) / 100)
-  );
+  const type = plan.types.find(({ id }) => id === draft.before?.typeId) ?? {};
+  return plan.fixedFees[draft.id] ?? timesFactor(plan.amountPerUnit, type);
 };
 
 /** New units and changes to the listed ones, saved as one batch. `entry` is one that was not sent. */
@@ -23,7 +21,7 @@ export function useUnitBatch(listed, entry) {
   const paths = usePaths();
   const finish = useFinish();
   const { openedOn, hasFeePlan } = useBuilding();
-  const current = useRead(paths.feePlan).data;
+  const current = useFeePlan().data;
   const saved = entry ? withoutBatch(listed, entry.body) : listed;
   const [id] = useState(entry?.id ?? newId);
   const [drafts, setDrafts] = useState(() => (entry ? draftsIn(entry.body, saved) : []));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isTenancy } from '@sullam/ledger';
+import { isPresentOwner, isTenancy, memberRoleOf } from '@sullam/ledger';
 import { useBuilding } from '../../../entities/building/hooks';
 import { nameOf } from '../../../entities/household/wording';
 import { useFormat } from '../../../shared/i18n';
@@ -68,17 +68,14 @@ export function HouseholdMenu({ show, onClose, onRefund, ...about }) {
       icon: 'account-plus-outline',
       tone: 'teal',
       title: t('units.households.invite'),
-      onPress: () =>
-        navigate('Invite', { unitId, role: isTenant ? 'resident' : 'owner', householdId: id }),
+      onPress: () => navigate('Invite', { unitId, role: memberRoleOf(household), householdId: id }),
     },
     {
       icon: 'pencil-outline',
       title: t('units.households.rename'),
       // The present owner's name and phone are the unit's own.
       onPress: () =>
-        !isTenant && state === 'present'
-          ? navigate('EditUnit', { unitId })
-          : show(RenameSheet, about),
+        isPresentOwner(household) ? navigate('EditUnit', { unitId }) : show(RenameSheet, about),
     },
     isTenant &&
       isLast &&

@@ -1,1 +1,0 @@
-export { changeLines } from '../../../entities/change/lines';
