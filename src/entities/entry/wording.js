@@ -1,5 +1,6 @@
 import { SHARE_REASONS, periodsIn, rateInCurrency } from '@sullam/ledger';
 import { chargeTitle } from '../charge/wording';
+import { voidedWords } from '../correction/wording';
 
 /** A row of a unit's ledger, in words. */
 export function entryTitle(f, entry) {
@@ -37,7 +38,7 @@ export function entryNote(f, entry) {
     f.t('ledger.stillUnpaid', { months: f.months(periodsIn(unpaidRuns)) });
   const voided = Object.values(SHARE_REASONS).includes(voidReason)
     ? f.t(`ledger.share.${voidReason.slice(1)}`)
-    : f.t('ledger.voidedFor', { reason: f.text(voidReason) });
+    : voidedWords(f, voidReason);
   return f.facts(
     f.code(receiptNo),
     entry.reading && readingNote(f, entry.reading),

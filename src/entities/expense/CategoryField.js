@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import { useFormat } from '../../shared/i18n';
 import { Choices, useSheet } from '../../shared/ui';
 import { useBuilding } from '../building/hooks';
-import { categoryOf } from './categories';
+import { categoryOf, ownCategoryIds } from './categories';
 import { CategorySheet } from './CategorySheet';
 
 const NEW = 'new';
@@ -12,10 +12,7 @@ const NEW = 'new';
 export function useCategoryOptions(chosen) {
   const f = useFormat();
   const building = useBuilding();
-  const own = Object.keys(building.categories ?? {}).filter(
-    (id) => !building.categories[id].archived,
-  );
-  return uniq(compact([...CATEGORIES, ...own, chosen])).map((value) => {
+  return uniq(compact([...CATEGORIES, ...ownCategoryIds(building), chosen])).map((value) => {
     const { title, icon } = categoryOf(f, building, value);
     return { value, title, icon };
   });

@@ -44,3 +44,7 @@ export function categoryOf(f, building, key) {
 /** A share and the log name a standard category by its key, and an own one by its name. */
 export const categoryNameWords = (f, name) =>
   STANDARD_CATEGORIES.includes(name) ? f.t(`expenses.category.${name}`) : f.text(name);
+
+/** The ids of the building's own categories that are not put away. */
+export const ownCategoryIds = ({ categories = {} }) =>
+  Object.keys(categories).filter((id) => !categories[id].archived);

@@ -3,6 +3,7 @@ import { useFormat } from '../../shared/i18n';
 import { UploadProgress } from '../../shared/photos/Photo';
 import { Bar, Icon, Line, Money, Row, Stack, Text, WaitingChip } from '../../shared/ui';
 import { useBuilding } from '../building/hooks';
+import { voidedWords } from '../correction/wording';
 import { categoryOf } from './categories';
 
 /** A row of the book: an expense, or with its own icon and title, other income. */
@@ -25,11 +26,7 @@ export function BookLine({ row, caption, amountTone = 'text', ...props }) {
     <Line
       {...props}
       struck={struck}
-      caption={f.facts(
-        f.day(row.date),
-        caption,
-        struck && f.t('ledger.voidedFor', { reason: f.text(row.voidReason) }),
-      )}
+      caption={f.facts(f.day(row.date), caption, struck && voidedWords(f, row.voidReason))}
       below={waiting}
       end={end}
     />

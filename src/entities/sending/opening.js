@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormat } from '../../shared/i18n';
 import { useReadOnly } from '../../shared/session';
 import { openWhatsApp } from '../../shared/share/text';
-import { Button, Sheet, Text, TextField, confirmDiscard, useSheet } from '../../shared/ui';
+import { Button, Sheet, Text, TextField, askingToClose, useSheet } from '../../shared/ui';
 import { useBuilding, usePaths } from '../building/hooks';
 import { addPhone } from './api';
 
@@ -33,7 +33,7 @@ function PhoneSheet({ message, onClose }) {
       phone && Promise.all([open(phone), addPhone(paths, message.contact, phone, message.label)])
     );
   }
-  const leave = async () => (!typed || (await confirmDiscard(f.t))) && onClose();
+  const leave = askingToClose(f.t, typed, onClose);
   const footer = (
     <>
       <Button icon="whatsapp" title={f.t('sending.saveAndOpen')} onPress={saveAndOpen} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useFormat } from '../../shared/i18n';
 import { Bar, Caption, Card, CardSlice, Heading, List, Money, Notice } from '../../shared/ui';
+import { VoidedNotice } from '../correction/VoidedNotice';
 import { useUnitsById } from './hooks';
 import { namesOf } from './names';
 import { UnitLine } from './parts';
@@ -28,7 +29,7 @@ export function DebtorList({
   const rows = voidReason ? [] : unpaid;
   const leftOut = unbilled.flatMap((unitId) => units[unitId] ?? []);
   const header = voidReason ? (
-    <Notice tone="red">{f.t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
+    <VoidedNotice reason={voidReason} />
   ) : (
     <>
       <Card gap="xs">

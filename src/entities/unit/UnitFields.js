@@ -1,8 +1,8 @@
-import { LIMITS } from '@sullam/ledger';
 import { newId } from '../../shared/api/new-id';
 import { useFormat } from '../../shared/i18n';
 import { Bound, Columns, NumberField, TextField } from '../../shared/ui';
 import { SidedAmountField } from '../building/SidedAmountField';
+import { PhoneField } from './PhoneField';
 
 /** A unit as its form holds it, with every field present. */
 export const unitValues = ({
@@ -27,15 +27,7 @@ export function UnitFields({ form, openedOn }) {
         hint={t('units.onlyLabel')}
       />
       <Bound form={form} name="ownerName" as={TextField} label={t('units.column.ownerName')} />
-      <Bound
-        form={form}
-        name="phone"
-        as={TextField}
-        label={t('units.column.phone')}
-        inputMode="tel"
-        latin
-        maxLength={LIMITS.name}
-      />
+      <Bound form={form} name="phone" as={PhoneField} />
       <Columns least={110}>
         <Bound
           form={form}

@@ -22,7 +22,7 @@ export { AmountField, NumberField } from './NumberField';
 export { List, Page } from './Page';
 export { Panes } from './Panes';
 export { Choices, Filters, Pill, PillRow, Segments } from './Pills';
-export { askReason, confirm, confirmDiscard } from './prompt';
+export { askReason, askingToClose, confirm } from './prompt';
 export { Footer, Frame, Screen } from './Screen';
 export { useSearch } from './search';
 export { OptionSheet, SelectField } from './SelectField';

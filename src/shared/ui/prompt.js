@@ -30,3 +30,8 @@ export const confirmDiscard = (t) =>
     cancel: t('common.keepEditing'),
     danger: true,
   });
+
+/** A sheet's `onClose` that asks first while it is `dirty`. */
+export const askingToClose = (t, dirty, onClose) => async () => {
+  if (!dirty || (await confirmDiscard(t))) onClose();
+};

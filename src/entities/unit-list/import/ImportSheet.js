@@ -1,7 +1,7 @@
 import { LIMITS, addMonths, periodsBetween, usualFee } from '@sullam/ledger';
 import { useMemo } from 'react';
 import { useFormat } from '../../../shared/i18n';
-import { Button, Caption, List, Notice, Sheet, confirm, confirmDiscard } from '../../../shared/ui';
+import { Button, Caption, List, Notice, Sheet, askingToClose, confirm } from '../../../shared/ui';
 import { DraftLine, totalsText } from '../DraftLine';
 import { draftsFrom } from '../drafts';
 import { Figures } from './Figures';
@@ -50,7 +50,7 @@ export function ImportSheet({ building, units, terms, onDone, onClose }) {
     onDone(drafts, { through, cycleMonths, fee: usualFee(result.units) });
     onClose();
   }
-  const leave = async () => ((!source.text && !result) || (await confirmDiscard(t))) && onClose();
+  const leave = askingToClose(t, source.text || result, onClose);
 
   const header = (
     <>

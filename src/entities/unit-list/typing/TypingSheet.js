@@ -11,7 +11,7 @@ import {
   Segments,
   Sheet,
   Stack,
-  confirmDiscard,
+  askingToClose,
   useDraft,
   useSheet,
 } from '../../../shared/ui';
@@ -88,7 +88,7 @@ export function TypingSheet({ building, units: given, terms, onDone, onClose }) 
     onDone(Object.values(typed), lastFee ? { through: terms.through } : {});
     return onClose();
   }
-  const leave = async () => (!hasTyped || (await confirmDiscard(t))) && onClose();
+  const leave = askingToClose(t, hasTyped, onClose);
 
   const header = (
     <Stack gap="sm" style={styles.header}>

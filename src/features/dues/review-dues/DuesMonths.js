@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
+import { voidedWords } from '../../../entities/correction/wording';
 import { Progress } from '../../../entities/unit/DebtorList';
 import { useItems } from '../../../shared/api/reads';
 import { useFormat } from '../../../shared/i18n';
@@ -34,11 +35,7 @@ function MonthCard({ month }) {
         </Text>
         {!voidReason && <Chip {...chip} />}
       </Row>
-      {voidReason ? (
-        <Caption>{f.t('ledger.voidedFor', { reason: f.text(voidReason) })}</Caption>
-      ) : (
-        <Progress {...month} />
-      )}
+      {voidReason ? <Caption>{voidedWords(f, voidReason)}</Caption> : <Progress {...month} />}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { usePaths, useViewer } from '../../../entities/building/hooks';
 import { chargeTitle } from '../../../entities/charge/wording';
 import { VoidButton } from '../../../entities/correction/VoidButton';
+import { VoidedNotice } from '../../../entities/correction/VoidedNotice';
 import { entryNote } from '../../../entities/entry/wording';
 import { useMeterBill } from '../../../entities/meter/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
@@ -16,7 +17,6 @@ import {
   List,
   Loaded,
   Money,
-  Notice,
   WaitingChip,
 } from '../../../shared/ui';
 
@@ -28,9 +28,7 @@ function Bill({ bill, path }) {
   const { name, period, amount, rate, voidReason } = bill;
   const header = (
     <>
-      {voidReason && (
-        <Notice tone="red">{f.t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
-      )}
+      {voidReason && <VoidedNotice reason={voidReason} />}
       <Card gap="none">
         <Caption>{chargeTitle(f, { kind: 'meter', name, period })}</Caption>
         <Money value={amount} variant="display" struck={Boolean(voidReason)} />

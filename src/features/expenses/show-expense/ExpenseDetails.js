@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import { useBuilding, useViewer } from '../../../entities/building/hooks';
 import { useCashAccounts } from '../../../entities/cash/hooks';
 import { accountTitle } from '../../../entities/cash/wording';
+import { VoidedNotice } from '../../../entities/correction/VoidedNotice';
 import { categoryOf } from '../../../entities/expense/categories';
 import { useRepairs } from '../../../entities/expense/hooks';
 import { useUnitsById } from '../../../entities/unit/hooks';
@@ -16,7 +17,6 @@ import {
   IconDisc,
   Line,
   Money,
-  Notice,
   Row,
   RowsCard,
   Stack,
@@ -72,9 +72,7 @@ export function ExpenseDetails({ expense }) {
   const photos = compact([expense.receiptFileId, expense.moreFileIds].flat());
   return (
     <>
-      {voidReason && (
-        <Notice tone="red">{t('ledger.voidedFor', { reason: text(voidReason) })}</Notice>
-      )}
+      {voidReason && <VoidedNotice reason={voidReason} />}
       <Card>
         <Stack align="center" gap="xxs">
           <IconDisc name={category.icon} tone={category.tone} size={56} />

@@ -1,4 +1,5 @@
 import { useBuilding } from '../../../entities/building/hooks';
+import { VoidedNotice } from '../../../entities/correction/VoidedNotice';
 import { DocumentButtons } from '../../../entities/document/DocumentSheet';
 import { PaymentChip, isDead } from '../../../entities/payment/PaymentChip';
 import { chequeWords, factsOf } from '../../../entities/payment/wording';
@@ -36,9 +37,7 @@ export function Receipt({ payment, children }) {
         {rejectReason && (
           <Notice tone="red">{t('payments.rejectedFor', { reason: f.text(rejectReason) })}</Notice>
         )}
-        {voidReason && (
-          <Notice tone="red">{t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
-        )}
+        {voidReason && <VoidedNotice reason={voidReason} />}
         {payment.replacedBy && children}
         <Card>
           <Stack align="center" gap="xxs">

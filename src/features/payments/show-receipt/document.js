@@ -1,3 +1,4 @@
+import { voidedWords } from '../../../entities/correction/wording';
 import { chequeWords, factsOf } from '../../../entities/payment/wording';
 import { readOf } from '../../../shared/api/reads';
 import { figures, paragraph, table, whole } from '../../../shared/print/blocks';
@@ -20,7 +21,7 @@ export const receiptDocument =
           figures([
             {
               name: t('receipts.result.voided'),
-              value: t('ledger.voidedFor', { reason: f.text(payment.voidReason) }),
+              value: voidedWords(f, payment.voidReason),
               tone: 'red',
             },
           ]),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { countBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useViewer } from '../../../entities/building/hooks';
+import { VoidedNotice } from '../../../entities/correction/VoidedNotice';
 import { newestFirst } from '../../../entities/expense/hooks';
 import { ExpenseLine } from '../../../entities/expense/parts';
 import { useUnitsById } from '../../../entities/unit/hooks';
@@ -81,9 +82,7 @@ export function Repair({ repair }) {
   const header = (
     <>
       {repair.waiting && <WaitingChip />}
-      {voidReason && (
-        <Notice tone="red">{t('ledger.voidedFor', { reason: f.text(voidReason) })}</Notice>
-      )}
+      {voidReason && <VoidedNotice reason={voidReason} />}
       {finishedOn && !voidReason && (
         <Notice tone="green">{t('repairs.finishedOn', { day: f.day(finishedOn) })}</Notice>
       )}

@@ -1,10 +1,11 @@
-import { LIMITS, addDays, householdChangeSchema, householdSchema } from '@sullam/ledger';
+import { addDays, householdChangeSchema, householdSchema } from '@sullam/ledger';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useBuilding } from '../../../entities/building/hooks';
 import { EditSheet } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
 import { ChangeOfHandsNotes } from '../../../entities/household/ChangeOfHandsNotes';
+import { PhoneField } from '../../../entities/unit/PhoneField';
 import { newId } from '../../../shared/api/new-id';
 import { useFormat } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session/today';
@@ -18,19 +19,6 @@ import {
   useLedgerForm,
 } from '../../../shared/ui';
 import { changeHousehold, changeHands } from './api';
-
-function PhoneField(props) {
-  const { t } = useFormat();
-  return (
-    <TextField
-      label={t('units.column.phone')}
-      inputMode="tel"
-      latin
-      maxLength={LIMITS.name}
-      {...props}
-    />
-  );
-}
 
 export function ChangeOfHandsSheet({ title, role, unit, households, onClose }) {
   const { t } = useFormat();

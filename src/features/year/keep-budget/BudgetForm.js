@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { EditFooter } from '../../../entities/change/EditFooter';
 import { useEditForm } from '../../../entities/change/hooks';
-import { categoryOf } from '../../../entities/expense/categories';
+import { categoryOf, ownCategoryIds } from '../../../entities/expense/categories';
 import { feeTitle } from '../../../entities/report/wording';
 import { useFormat } from '../../../shared/i18n';
 import {
@@ -35,8 +35,7 @@ const FIELDS = Object.keys(NO_BUDGET);
 function SpendingFields({ value, onChange, spent }) {
   const f = useFormat();
   const building = useBuilding();
-  const { categories = {} } = building;
-  const own = Object.keys(categories).filter((key) => !categories[key].archived);
+  const own = ownCategoryIds(building);
   // The rows stay as they were at first, also one that has been emptied.
   const [keys] = useState(uniq([...Object.keys({ ...spent, ...value }), ...own, ...CATEGORIES]));
   const line = (key) => {

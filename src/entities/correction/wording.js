@@ -1,0 +1,1 @@
+export const voidedWords = (f, reason) => f.t('ledger.voidedFor', { reason: f.text(reason) });
