@@ -1,6 +1,7 @@
 import { isPerson, sumOf } from '@sullam/ledger';
 import { partition } from 'es-toolkit';
 import { table } from '../../shared/print/blocks';
+import { SUM_COLUMNS } from '../../shared/print/columns';
 import { accountTitle } from './wording';
 
 /** Where a report's closing balance is, if in more than one place. A copy for the lobby names no person. */
@@ -18,7 +19,7 @@ export function whereItIsTable(f, { cashAccounts, closingBalance }, { namesPeopl
       ]);
   return table({
     title: f.t('cash.where'),
-    columns: [{ width: 5, align: 'center' }, { width: 60 }, { width: 35, align: 'end' }],
+    columns: SUM_COLUMNS,
     rows: [
       ...places.map((one, i) => [i > 0 ? '+' : '', accountTitle(f, one), f.money(one.balance)]),
       ...rowsOf('+', 'cash.heldNow', holders),

@@ -1,14 +1,9 @@
 import { table } from '../../shared/print/blocks';
+import { amountColumn } from '../../shared/print/columns';
 import { categoryOf } from './categories';
 
 // A row is never cut, so a note that could outgrow a page runs on in rows of its own.
 const NOTE_PARTS = /[^]{1,400}(?:\s|$)|[^]{1,400}/gu;
-
-export const amountColumn = (f, width) => ({
-  title: f.t('reports.amountIn', { symbol: f.symbol }),
-  width,
-  align: 'end',
-});
 
 /** The live ones of these `rows`, which come newest first. */
 export function expenseTable(f, building, rows, total) {

@@ -1,9 +1,6 @@
 import { figures, table } from '../../shared/print/blocks';
+import { amountColumns } from '../../shared/print/columns';
 import { signedAmount } from './wording';
-
-/** Columns of amounts that share a width, from their titles. */
-export const amountColumns = (titles, width) =>
-  titles.map((title) => ({ title, width: width / titles.length, align: 'end' }));
 
 /** What the units owe, what they have paid ahead, and what the building owes. */
 export function owedFigures(f, { totalArrears, totalCredit, owedToPeople }, day) {

@@ -18,6 +18,12 @@ export const bar = (value, of, tone) =>
 
 export const qrCode = async (text) => trusted(await drawQr(text, { type: 'svg', margin: 0 }));
 
+const TICKET_HEIGHT = 48;
+
+/** A framed block: this `html` beside the QR that checks the paper. */
+export const ticket = async (html, url) =>
+  whole(TICKET_HEIGHT, markup`<div class="ticket">${html}${await qrCode(url)}</div>`);
+
 /** Bars side by side for each group. `series` is `{ name, tone }`, and a group `{ name, values }`. */
 export function columnChart({ title, series, groups }) {
   const largest = Math.max(...groups.flatMap(({ values }) => values));

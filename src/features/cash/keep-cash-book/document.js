@@ -4,6 +4,7 @@ import { whereItIsTable } from '../../../entities/cash/print';
 import { accountTitle } from '../../../entities/cash/wording';
 import { pagesOf, readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
+import { amountColumns } from '../../../shared/print/columns';
 import { balanceWords, describeLine } from './wording';
 
 export const cashBookDocument =
@@ -49,11 +50,7 @@ export const cashBookDocument =
           columns: [
             { title: t('common.date'), width: 15 },
             { title: t('reports.details'), width: 40 },
-            ...['cash.in', 'cash.out', 'cash.balance'].map((key) => ({
-              title: t(key),
-              width: 15,
-              align: 'end',
-            })),
+            ...amountColumns([t('cash.in'), t('cash.out'), t('cash.balance')], 45),
           ],
           rows: [['', t('cash.broughtForward'), '', '', balance(opening)], ...lines.map(row)],
           totals: [

@@ -1,11 +1,9 @@
 import { voidedWords } from '../../../entities/correction/wording';
 import { chequeWords, factsOf } from '../../../entities/payment/wording';
 import { readOf } from '../../../shared/api/reads';
-import { figures, paragraph, table, whole } from '../../../shared/print/blocks';
-import { qrCode } from '../../../shared/print/drawings';
+import { figures, paragraph, table } from '../../../shared/print/blocks';
+import { ticket } from '../../../shared/print/drawings';
 import { markup } from '../../../shared/print/html';
-
-const TICKET_HEIGHT = 48;
 
 export const receiptDocument =
   (paymentId) =>
@@ -25,10 +23,7 @@ export const receiptDocument =
               tone: 'red',
             },
           ]),
-        whole(
-          TICKET_HEIGHT,
-          markup`<div class="ticket">${amount}${await qrCode(payment.verifyUrl)}</div>`,
-        ),
+        await ticket(amount, payment.verifyUrl),
         table({
           columns: [{ width: 28, align: 'muted' }, { width: 72 }],
           rows: factsOf(f, payment, {}),

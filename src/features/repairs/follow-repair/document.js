@@ -3,13 +3,14 @@ import { expenseTable } from '../../../entities/expense/print';
 import { titleOf } from '../../../entities/unit/status';
 import { readOf } from '../../../shared/api/reads';
 import { figures, table } from '../../../shared/print/blocks';
+import { SUM_COLUMNS, amountColumns } from '../../../shared/print/columns';
 import { partsOf, reductionsOf } from './wording';
 
 function chargedTable(f, repair) {
   const { total, expected, collected } = repair;
   return table({
     title: f.t('repairs.charged'),
-    columns: [{ width: 5, align: 'center' }, { width: 60 }, { width: 35, align: 'end' }],
+    columns: SUM_COLUMNS,
     rows: [
       ['', f.t('repairs.agreed'), f.money(total)],
       ...reductionsOf(f, repair).map(({ name, amount }) => ['−', name, f.money(amount)]),
@@ -28,16 +29,10 @@ function unitTable(f, { units }) {
     ].map((pick) => sumOf(shares, pick));
     return [charged, charged - left, left, late].map(f.amount);
   };
+  const titles = ['share', 'paid', 'left', 'late'].map((name) => f.t(`repairs.column.${name}`));
   return table({
     title: f.t('units.title'),
-    columns: [
-      { title: f.t('units.unit'), width: 36 },
-      ...['share', 'paid', 'left', 'late'].map((name) => ({
-        title: f.t(`repairs.column.${name}`),
-        width: 16,
-        align: 'end',
-      })),
-    ],
+    columns: [{ title: f.t('units.unit'), width: 36 }, ...amountColumns(titles, 64)],
     rows: units.map((share) => [titleOf(f, share), ...amountsOf([share])]),
     totals: [[f.t('common.total'), ...amountsOf(units)]],
   });

@@ -1,19 +1,20 @@
-import { firstDayOf, periodOf } from '@sullam/ledger';
+import { firstDayOf } from '@sullam/ledger';
 import { View } from 'react-native';
 import { useFormat } from '../../../shared/i18n';
 import { radius, themed, useColors } from '../../../shared/theme';
 import { Row, Text } from '../../../shared/ui';
-import { SERIES } from './terms';
+import { SERIES, monthsInBooks } from './terms';
 
 const TALLEST = 92;
 
 /** Money in against money out for each month of a year's `report`. The `chosen` month stands out. */
-export function YearChart({ report: { byMonth, beganOn = '', asOf }, chosen }) {
+export function YearChart({ report, chosen }) {
   const styles = useStyles();
   const f = useFormat();
   const { tones } = useColors();
+  const { byMonth } = report;
   const largest = Math.max(1, ...byMonth.flatMap((month) => SERIES.map(({ of }) => of(month))));
-  const isInBooks = ({ period }) => period >= periodOf(beganOn) && period <= asOf;
+  const inBooks = monthsInBooks(report);
   const inWords = (month) =>
     f.facts(
       f.monthName(month.period),
@@ -27,15 +28,12 @@ export function YearChart({ report: { byMonth, beganOn = '', asOf }, chosen }) {
       );
     });
   return (
-    <Row
-      accessible
-      role="img"
-      aria-label={byMonth.filter(isInBooks).map(inWords).join('. ')}
-      gap="none"
-    >
+    <Row accessible role="img" aria-label={inBooks.map(inWords).join('. ')} gap="none">
       {byMonth.map((month) => (
         <View key={month.period} style={[styles.month, month.period === chosen && styles.chosen]}>
-          <View style={[styles.bars, isInBooks(month) && styles.inBooks]}>{barsOf(month)}</View>
+          <View style={[styles.bars, inBooks.includes(month) && styles.inBooks]}>
+            {barsOf(month)}
+          </View>
           <Text variant="small" tone="grey" align="center" maxFontSizeMultiplier={1.2}>
             {f.date(firstDayOf(month.period), f.language === 'ar' ? 'L' : 'LLLLL')}
           </Text>

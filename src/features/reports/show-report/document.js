@@ -1,19 +1,20 @@
-import { isYear, periodOf, viewerOf } from '@sullam/ledger';
+import { isYear, viewerOf } from '@sullam/ledger';
 import { whereItIsTable } from '../../../entities/cash/print';
 import { categoryOf } from '../../../entities/expense/categories';
 import { bookParams } from '../../../entities/expense/hooks';
-import { amountColumn, expenseTable } from '../../../entities/expense/print';
-import { amountColumns, owedFigures } from '../../../entities/report/print';
+import { expenseTable } from '../../../entities/expense/print';
+import { owedFigures } from '../../../entities/report/print';
 import { allItems, pagesOf, readOf } from '../../../shared/api/reads';
 import { table } from '../../../shared/print/blocks';
+import { SUM_COLUMNS, amountColumn, amountColumns } from '../../../shared/print/columns';
 import { bar, columnChart } from '../../../shared/print/drawings';
 import { headlineFigures, partRow, periodLine } from './print';
-import { SERIES, termsOf } from './terms';
+import { SERIES, monthsInBooks, termsOf } from './terms';
 
 const fundTable = (f, report) =>
   table({
     title: f.t('reports.fund'),
-    columns: [{ width: 5, align: 'center' }, { width: 60 }, { width: 35, align: 'end' }],
+    columns: SUM_COLUMNS,
     rows: [
       ['', f.t('reports.term.openingBalance'), f.money(report.openingBalance)],
       ...termsOf(f, report).flatMap(({ sign, title, amount, parts }) => [
@@ -41,8 +42,7 @@ function categoryTable(f, building, { byCategory, expenses }) {
 }
 
 function monthBlocks(f, report) {
-  const { byMonth, beganOn = '', asOf } = report;
-  const months = byMonth.filter(({ period }) => period >= periodOf(beganOn) && period <= asOf);
+  const months = monthsInBooks(report);
   const terms = termsOf(f, report);
   const row = (title, sums) => [title, ...terms.map(({ term }) => f.amount(sums[term]))];
   return [

@@ -9,11 +9,12 @@ import {
 import { uniq } from 'es-toolkit';
 import { whereItIsTable } from '../../../entities/cash/print';
 import { categoryOf } from '../../../entities/expense/categories';
-import { amountColumn } from '../../../entities/expense/print';
-import { amountColumns, owedFigures, repairsTable } from '../../../entities/report/print';
+import { owedFigures, repairsTable } from '../../../entities/report/print';
 import { feeTitle, signedAmount } from '../../../entities/report/wording';
+import { titleOf } from '../../../entities/unit/status';
 import { readOf } from '../../../shared/api/reads';
 import { attached, figures, paragraph, table } from '../../../shared/print/blocks';
+import { amountColumn, amountColumns } from '../../../shared/print/columns';
 import { signatures } from '../../../shared/print/signatures';
 import { headlineFigures, partRow, periodLine } from './print';
 import { termsOf } from './terms';
@@ -88,10 +89,7 @@ function unitsTable(f, units) {
         70,
       ),
     ],
-    rows: units.map((unit) => [
-      f.facts(f.unit(unit.label), f.text(unit.ownerName)),
-      ...cells(names.map((name) => unit[name])),
-    ]),
+    rows: units.map((unit) => [titleOf(f, unit), ...cells(names.map((name) => unit[name]))]),
     totals: [
       [f.t('meeting.net'), ...cells(names.map((name) => sumOf(units, (unit) => unit[name])))],
     ],

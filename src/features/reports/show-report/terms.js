@@ -1,9 +1,15 @@
+import { periodOf } from '@sullam/ledger';
+
 export const SERIES = [
   { name: 'moneyIn', tone: 'green', of: (terms) => terms.income + terms.otherIncome },
   { name: 'moneyOut', tone: 'orange', of: (terms) => terms.expenses + terms.refunds },
 ];
 
 export const isQuiet = (report) => SERIES.every(({ of }) => of(report) === 0);
+
+/** A year's months from when the books began, up to the report's day. */
+export const monthsInBooks = ({ byMonth, beganOn = '', asOf }) =>
+  byMonth.filter(({ period }) => period >= periodOf(beganOn) && period <= asOf);
 
 /** The terms between a period's opening and its closing, each with the sign that it counts by. */
 const SIGNS = { income: '+', otherIncome: '+', expenses: '−', refunds: '−' };

@@ -2,12 +2,11 @@ import { leftOf, sumOf } from '@sullam/ledger';
 import { chargeTitle } from '../../../entities/charge/wording';
 import { inOtherLanguage } from '../../../shared/i18n/other-language';
 import { figures, table, whole } from '../../../shared/print/blocks';
-import { qrCode } from '../../../shared/print/drawings';
+import { ticket } from '../../../shared/print/drawings';
 import { markup } from '../../../shared/print/html';
 import { LETTER_TEXT, linesOf } from '../../../shared/print/measure';
 import { signatures } from '../../../shared/print/signatures';
 
-const TICKET_HEIGHT = 48;
 const HEADING_HEIGHT = 14;
 const GUTTER = 5;
 
@@ -95,10 +94,7 @@ export const clearanceDocument =
           [both('units.clearance.signature'), f.text(letter.issuedBy)],
           [both('units.clearance.stamp')],
         ]),
-        whole(
-          TICKET_HEIGHT,
-          markup`<div class="ticket">${number}${await qrCode(letter.verifyUrl)}</div>`,
-        ),
+        await ticket(number, letter.verifyUrl),
       ],
     };
   };

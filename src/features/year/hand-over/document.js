@@ -1,9 +1,9 @@
 import { isPerson } from '@sullam/ledger';
 import { accountTitle } from '../../../entities/cash/wording';
-import { amountColumn } from '../../../entities/expense/print';
 import { owedFigures, repairsTable } from '../../../entities/report/print';
 import { signedAmount } from '../../../entities/report/wording';
 import { attached, paragraph, table } from '../../../shared/print/blocks';
+import { amountColumn } from '../../../shared/print/columns';
 import { signatures } from '../../../shared/print/signatures';
 import { differenceWords, factsOf, statusWords } from './wording';
 
