@@ -3,9 +3,10 @@ import { StatusChip } from '../../../entities/unit/parts';
 import { titleOf } from '../../../entities/unit/status';
 import { useFormat } from '../../../shared/i18n';
 import { Button, FormSheet, List } from '../../../shared/ui';
+import { AmountLine, AmountLines, Total } from './AmountLines';
 import { usePaymentForm } from './hooks';
 import { HowAndWhen, PayerAndNote, PaymentFields } from './PaymentFields';
-import { AmountLine, AmountLines, Total, useSeveralPayments } from './several';
+import { useSeveralPayments } from './several';
 
 // A longer round fills the screen, and draws only the lines in view.
 const SHORT_ROUND = 8;

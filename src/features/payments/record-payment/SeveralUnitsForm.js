@@ -4,8 +4,9 @@ import { useViewer } from '../../../entities/building/hooks';
 import { useFormat } from '../../../shared/i18n';
 import { PhotoField } from '../../../shared/photos/PhotoField';
 import { Bound, Button, Card, Footer, Page, TextField, useFinish } from '../../../shared/ui';
+import { AmountLines, Total } from './AmountLines';
 import { HowAndWhen } from './PaymentFields';
-import { AmountLines, Total, useSeveralPayments } from './several';
+import { useSeveralPayments } from './several';
 
 /** An owner of several units sends in one transfer for them all, with one photo. */
 export function SeveralUnitsForm({ units, onOne }) {
