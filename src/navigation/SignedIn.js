@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { useMemo } from 'react';
 import { pathsIn } from '../shared/api/paths';
-import { useOverlaid } from '../shared/api/reads';
+import { useOverlayAt } from '../shared/api/reads';
 import { useSession, useUser } from '../shared/session';
 import { KeepBuildingCurrent, KeepBuildingsCurrent, KeepUserCurrent } from './keep-current';
 import { linkingFrom } from './linking';
@@ -18,11 +18,14 @@ const NAMES = [...LINKED_SCREENS, 'Welcome', 'OwnPreferences'];
 const MOVED_BY_ENTRIES = ['revision', 'stamp', 'fundBalance'];
 
 function useOpenBuilding() {
-  const text = useSession(({ building }) =>
-    JSON.stringify(building && omit(building, MOVED_BY_ENTRIES)),
+  const overlaid = useOverlayAt(
+    useSession(({ building }) => building && pathsIn(building).building),
   );
-  const saved = useMemo(() => JSON.parse(text), [text]);
-  return useOverlaid(saved && pathsIn(saved).building, saved);
+  // The outbox goes on first, while the stamp still says which entries are in already.
+  const text = useSession(({ building }) =>
+    JSON.stringify(building && omit(overlaid(building), MOVED_BY_ENTRIES)),
+  );
+  return useMemo(() => JSON.parse(text), [text]);
 }
 
 export function SignedIn({ push }) {

@@ -43,10 +43,10 @@ const useEntriesAt = (path) =>
     useShallow(({ entries }) => entries.filter((entry) => changesAt(path, entry).length > 0)),
   );
 
-/** An answer that is kept outside the cache, as the user should see it. */
-export function useOverlaid(path, answer) {
+/** Gives a function that lays the outbox over an answer that is kept outside the cache. */
+export function useOverlayAt(path) {
   const entries = useEntriesAt(path);
-  return useMemo(() => answer && overlay(answer, entries, [path]), [answer, entries, path]);
+  return (answer) => overlay(answer, entries, [path]);
 }
 
 /** The options that lay the outbox over a read, before its own `select`. */
