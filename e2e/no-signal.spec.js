@@ -105,6 +105,40 @@ test('money whose answer was lost is allowed for once, and cannot be discarded',
   await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
+test('a switch whose answer was lost follows whoever flips it next', async ({ open, server }) => {
+  const b = await server.building();
+  await b.bill('2027-05', 50000);
+  const second = await b.admit('admin', []);
+  const phone = await open(b, { at: '/app/recurring', ...UNROUTED });
+  const automatic = phone.control('Automatic dues', 'switch');
+  await loseAnswers(phone, '**/dues/automatic');
+  await automatic.click();
+  await expect.poll(async () => (await b.get('')).autoDuesFrom).toBe('2027-06');
+  await expect(automatic).toBeChecked();
+  await second.put('/dues/automatic', { enabled: false });
+  await expect(automatic).not.toBeChecked();
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('units that are reordered with no signal move in the notebook too', async ({
+  open,
+  server,
+}) => {
+  const phone = await open(await server.building(), {
+    at: '/app/unit-order',
+    unitsView: 'notebook',
+    ...UNROUTED,
+  });
+  await phone.page.route('**/units/order', (route) => route.abort());
+  for (const unit of ['D Dina', 'A Amal']) await phone.tap(unit, 'checkbox');
+  await phone.tap('Save');
+  await phone.tab('Units');
+  const topOf = async (unit) => (await phone.control(unit, 'checkbox').boundingBox()).y;
+  await expect
+    .poll(async () => (await topOf('Unit A')) - (await topOf('Unit D')))
+    .toBeGreaterThan(0);
+});
+
 test('a photo that cannot be stored is set aside, and the rest go on', async ({ open, server }) => {
   const b = await server.building({ openingFund: 500_000 });
   const phone = await open(b, UNROUTED);

@@ -11,7 +11,7 @@ const saveOrder = entryKind('unitOrder', {
   title: 'unitOrder.title',
   shows: ({ body: { unitIds } }, at) => ({
     [at.units()]: inOrder(unitIds, 'items', 'id'),
-    [at.notebook('*')]: inOrder(unitIds, 'rows', 'unitId'),
+    [at.notebook()]: inOrder(unitIds, 'rows', 'unitId'),
   }),
 });
 
