@@ -23,6 +23,9 @@ test('a building with no other member is closed, restorable for 30 days, then pu
   await kept.pay('A', 500);
   await lost.bill('2027-05', 500);
   await lost.spend(5, { receiptFileId: await uploadPhoto(lost.person) });
+  const link = new URL((await kept.post(`/units/${kept.ids.A}/link`)).url).pathname;
+  const linkStatus = async () => (await fetch(server.url + link)).status;
+  assert.equal(await linkStatus(), 200);
   await kept.person.delete('/me');
 
   const heir = await server.signIn('Heir');
@@ -32,6 +35,7 @@ test('a building with no other member is closed, restorable for 30 days, then pu
   server.clock.moveTo('2027-06-10');
   await runJobs(server.parts);
   assert.equal((await heir.in(kept).get('')).fundBalance, 500);
+  assert.equal(await linkStatus(), 404);
   assert.equal((await everythingStored()).includes(lost.id), false);
   assert.deepEqual(await readdir(server.parts.settings.filesDir), []);
 });

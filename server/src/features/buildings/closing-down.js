@@ -1,5 +1,6 @@
 import { labelKey } from '@sullam/ledger';
 import { refuse } from '../../shared/refusals.js';
+import { endLinks } from '../links/service.js';
 import { saveBuilding } from './service.js';
 
 /** The operator can restore a closed building until it is purged. */
@@ -7,6 +8,7 @@ export async function closeBuilding(ctx) {
   const { store, building, now } = ctx;
   const where = { buildingId: building.id };
   await Promise.all([store.memberships.remove(where), store.invites.remove(where)]);
+  endLinks(ctx);
   saveBuilding(ctx, { closedAt: now }, 'building.closed');
   return {};
 }
