@@ -134,7 +134,7 @@ test('stepping down asks first and names the codes that end, as deleting the acc
   await phone.sees('Choose at least one unit.');
   await phone.tap('B Basem', 'checkbox');
   await phone.tap('Save');
-  await phone.sees('Step down as treasurer?', ending);
+  await phone.sees('Step down as treasurer?', ending, 'private links');
   await phone.tap('Step down');
   await expect.poll(async () => (await b.get('')).role).toBe('resident');
 });

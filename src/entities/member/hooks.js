@@ -19,15 +19,18 @@ export function useRoleWords() {
   return (holder) => roleWords(f, units, holder);
 }
 
-/** Gives a `confirm` for ending a member's role. For an admin it names the codes that end too. */
+/** Gives a `confirm` for ending a member's role. For an admin it says which codes and links end too. */
 export function useConfirmEnding() {
   const f = useFormat();
   const building = useBuilding();
   return async ({ role }, question) => {
-    const invites = roleCan(role, 'manageMembers')
-      ? (await get(pathsIn(building).invites())).items
+    const ending = roleCan(role, 'manageMembers')
+      ? [
+          steppingDownWords(f, (await get(pathsIn(building).invites())).items),
+          f.t('invites.linksEnd'),
+        ]
       : [];
-    const message = [question.message, steppingDownWords(f, invites)].filter(Boolean).join('\n\n');
+    const message = [question.message, ...ending].filter(Boolean).join('\n\n');
     return confirm({ ...question, message, danger: true });
   };
 }
