@@ -4,6 +4,7 @@ import {
   firstDayOf,
   lastMonthOf,
   monthsBetween,
+  nounBefore,
   periodRuns,
   periodsBetween,
   toArabicDigits,
@@ -156,8 +157,8 @@ export function createFormat(options) {
   const label = (value) => text(/[a-z]/i.test(value) ? value : digits(toLatinDigits(value)));
 
   function unit(value) {
-    if (/^\d+$/.test(toLatinDigits(value))) return t('common.flat', { label: label(value) });
-    return /[^\d٠-٩\s/-]{3}/.test(value) ? label(value) : t('common.unit', { label: label(value) });
+    const noun = nounBefore(value);
+    return noun ? t(`common.${noun}`, { label: label(value) }) : label(value);
   }
 
   function error({ code: key, details = {} }) {
