@@ -5,7 +5,7 @@ import { STANDARD_CATEGORIES } from './expense.js';
 import * as field from './fields.js';
 
 /** The figures of a report that are sums of entries. `income` is `dues` and `repairs` together. */
-export const REPORT_TERMS = ['income', 'dues', 'repairs', 'otherIncome', 'expenses', 'refunds'];
+const REPORT_TERMS = ['income', 'dues', 'repairs', 'otherIncome', 'expenses', 'refunds'];
 
 const categoryKey = z.union([z.enum(STANDARD_CATEGORIES), field.id]);
 

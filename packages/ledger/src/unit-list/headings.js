@@ -10,10 +10,10 @@ export const saysArrears = anyOf(
    arriérés dette dettes retard retards débiteur متأخرات متأخر متأخرة تأخير مديونية مديونيات دين
    ديون عليه ذمة ذمم متخلد متخلدات متراكم`,
 );
-export const saysDue = anyOf(
+const saysDue = anyOf(
   'due debit dr charged billed payable exigible appelé مستحق مستحقة مستحقات مطلوب مدين',
 );
-export const saysCredit = anyOf(
+const saysCredit = anyOf(
   'credit credits cr advance prepaid overpaid avance créditeur avoir دائن مقدم مقدما له فائض',
 );
 const saysFee = anyOf(
