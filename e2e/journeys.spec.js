@@ -69,11 +69,8 @@ test('a treasurer moves 27 units over from paper in May, and keeps the books for
   await phone.tab('Reports');
   await phone.tab('Year');
   await phone.tap('Before 2028');
-  await phone.sees(
-    pounds(15_000 + 8 * 3400),
-    'Arrears on 31 December 2027',
-    pounds(1500 + 8 * 400),
-  );
+  await phone.reads('Closing balance', (15_000 + 8 * 3400).toLocaleString('en'));
+  await phone.sees('Arrears on 31 December 2027', (1500 + 8 * 400).toLocaleString('en'));
 });
 
 test('a manager sets up nine buildings in KWD, and lets them bill themselves for a year', async ({

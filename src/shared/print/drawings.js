@@ -28,7 +28,7 @@ export const ticket = async (html, url) =>
 export function columnChart({ title, series, groups }) {
   const largest = Math.max(...groups.flatMap(({ values }) => values));
   const keys = series.map(
-    ({ name, tone }) => markup`<small><i style="background:${solid(tone)}"></i>${name}</small>`,
+    ({ name, tone }) => markup`<i style="background:${solid(tone)}"></i><p>${name}</p>`,
   );
   const column = (value, i) =>
     markup`<i style="height:${percent(value, largest)}%;background:${solid(series[i].tone)}"></i>`;
@@ -37,6 +37,6 @@ export function columnChart({ title, series, groups }) {
   );
   return whole(
     TITLE_HEIGHT + 36,
-    markup`<h2>${title}${keys}</h2><div class="chart">${columns}</div>`,
+    markup`<div class="keys"><h2>${title}</h2>${keys}</div><div class="chart">${columns}</div>`,
   );
 }

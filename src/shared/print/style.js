@@ -26,8 +26,9 @@ main { flex: 1 }
 section { padding-top: ${page.gap}mm }
 footer { display: flex; justify-content: space-between; gap: 6mm; padding-top: 2mm; font-size: 2.8mm; color: ${muted} }
 h2 { font-size: 4mm; line-height: 7mm }
-h2 small { display: inline-block; margin-inline-start: 5mm; font-size: 3mm; font-weight: 400 }
-h2 i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-inline-end: 1.4mm; border-radius: 0.6mm }
+.keys { display: flex; align-items: center; gap: 2mm; font-size: 3mm }
+.keys h2 { flex: 1 }
+.keys i { width: 2.4mm; height: 2.4mm; border-radius: 0.6mm }
 table { width: 100%; table-layout: fixed; border-collapse: collapse }
 tr { break-inside: avoid }
 td { ${cellRule(TEXT)}; vertical-align: middle; border-bottom: 0.25mm solid ${border} }
