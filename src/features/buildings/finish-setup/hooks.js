@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useBilling, useBuilding, usePaths } from '../../../entities/building/hooks';
+import { useBuilding, usePaths } from '../../../entities/building/hooks';
 import { sendNow } from '../../../entities/building/send-now';
 import { useInvites, useMembers } from '../../../entities/member/hooks';
 import { useUnits } from '../../../entities/unit/hooks';
@@ -7,6 +7,7 @@ import { pathsIn } from '../../../shared/api/paths';
 import { useRead } from '../../../shared/api/reads';
 import { usePreferences } from '../../../shared/session/preferences';
 import { toast } from '../../../shared/ui';
+import { useFirstDues } from './first-dues';
 
 export const putAway = ({ id }) =>
   usePreferences.setState(({ setUpBuildingIds }) => ({
@@ -22,10 +23,8 @@ export function useIsPutAway() {
 export function useSetupSteps() {
   const building = useBuilding();
   const paths = usePaths();
-  const { billed, waiting } = useBilling();
+  const { hasBilled, mayBill } = useFirstDues();
   const [units, members, invites] = [useUnits().data, useMembers().data, useInvites().data];
-  const hasBilled = billed.length + waiting.length > 0;
-  const mayBill = Boolean(building.hasFeePlan) && !hasBilled;
   const plan = useRead(paths.feePlan, {}, { enabled: mayBill }).data;
 
   const isKnown = Boolean(units && members && invites);
