@@ -50,7 +50,9 @@ test("a plain building's month: dues in 2 taps, and a payment, an expense and th
 
   await phone.tab('Reports');
   await phone.tap('Export PDF');
-  expect((await printed(phone, 'plain-month')).title).toContain('Monthly report');
+  const { title, text } = await printed(phone, 'plain-month');
+  expect(title).toContain('Monthly report');
+  expect(text).toContain('Income from units EGP 200 + Other income');
 });
 
 test('a unit is edited and archived, and typed text is not dropped without asking', async ({

@@ -19,7 +19,9 @@ const fundTable = (f, report) =>
       ['', f.t('reports.term.openingBalance'), f.money(report.openingBalance)],
       ...termsOf(f, report).flatMap(({ sign, title, amount, parts }) => [
         [sign, title, f.money(amount)],
-        ...parts.map((part) => partRow(part.title, f.money(part.amount))),
+        ...parts
+          .filter((part) => part.term !== 'dues' || part.amount < amount)
+          .map((part) => partRow(part.title, f.money(part.amount))),
       ]),
     ],
     totals: [['=', f.t('reports.term.closingBalance'), f.money(report.closingBalance)]],
