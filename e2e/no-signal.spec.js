@@ -62,8 +62,8 @@ test('two switches flipped on a slow line both stay', async ({ open, server }) =
   const phone = await open(b, { at: '/app/notice-preferences', ...UNROUTED });
   await phone.settled();
   await phone.page.route('**/me', (route) => delay(500).then(() => route.fallback()));
-  for (const index of [0, 1])
-    await phone.page.locator('[role=switch][aria-checked]').nth(index).click();
+  for (const topic of ['Payments to review', 'My payments'])
+    await phone.control(topic, 'switch').click();
   await expect.poll(async () => (await b.person.get('/me')).mutedTopics).toHaveLength(2);
   await phone.page.unrouteAll({ behavior: 'wait' });
 });
