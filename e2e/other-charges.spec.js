@@ -56,6 +56,12 @@ test('meters are typed straight down, outlive the app, carry on with no signal, 
   await phone.type('New reading for Unit A', '183');
   await tapAll(phone, 'Bill the readings', 'Yes, bill them');
   await expect.poll(() => billedIn(b, '2027-05')).toEqual([70, 1645]);
+
+  server.clock.moveTo('2027-06-09');
+  await b.bill('2027-06', 100);
+  await phone.page.goto('/');
+  await phone.tap('Read the meters: Water');
+  await expect(phone.control('Jun', 'radio')).toBeChecked();
 });
 
 test('a group saved from one split serves the next, and its recurring charge follows it', async ({

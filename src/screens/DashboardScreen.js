@@ -19,6 +19,7 @@ import {
 import { FundFigures, HomeBanner } from '../features/buildings/show-dashboard/HomeBanner';
 import { MonthCard } from '../features/buildings/show-dashboard/MonthCard';
 import { useCashChore } from '../features/cash/keep-cash-book/chores';
+import { useMeterChores } from '../features/dues/read-meters/chores';
 import { useNextDues, useUnbilledChores } from '../features/dues/review-dues/chores';
 import { useBillsChore } from '../features/expenses/pay-usual-bills/chores';
 import { useReceiptsChore } from '../features/payments/pass-on-receipts/hooks';
@@ -38,6 +39,7 @@ function Chores({ dashboard, dues }) {
     useHandoverChore(dashboard),
     dues && { ...dues, opens: ['Dues'] },
     useUnbilledChores(),
+    useMeterChores(),
     useReviewChore(),
     useReceiptsChore(),
     useBillsChore(),

@@ -15,6 +15,7 @@ export const usePreferences = create(
       setUpBuildingIds: [],
       cashAccounts: {},
       yearsLeftOpen: {},
+      metersPutOffIn: {},
     }),
     savedAs('preferences'),
   ),
