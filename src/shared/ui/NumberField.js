@@ -6,6 +6,8 @@ import { Stack } from './layout';
 import { Pill, PillRow } from './Pills';
 
 const SIX_DIGITS_OR_MORE = /[\d٠-٩]{3}[,٬]/;
+// In half of a row, a longer number needs the room that its currency takes.
+const LONGEST_WITH_SUFFIX = 11;
 
 /** A number as a field holds it. A long one is grouped by spaces, which no edit can make a misreading of. */
 export const asFieldText = (text) =>
@@ -60,6 +62,7 @@ function TypedNumber({
           inputMode="decimal"
           selectTextOnFocus
           {...props}
+          suffix={current.text.length <= LONGEST_WITH_SUFFIX && props.suffix}
           value={current.text}
           onChange={type}
           invalid={problem || Number.isNaN(value)}
