@@ -13,7 +13,7 @@ export function useNextDues() {
     line: {
       writes: true,
       icon: 'calendar-plus',
-      title: f.t('dues.ofMonth', { month: f.cycleName(next) }),
+      title: f.t('dues.ofMonth', { month: next.months > 1 ? f.cycle(next) : f.cycleName(next) }),
       caption: f.t(autoDuesFrom && !hasBegun ? 'dues.automatic' : 'home.readyToGenerate'),
     },
   };
