@@ -226,7 +226,7 @@ test("the year, month names and the Hijri date are the building's own", async ({
   await phone.tap('Save');
   await phone.tab('Reports');
   await phone.tab('Year');
-  await phone.sees('July 2026 to June 2027', 'In 2025 it fell by 22,400');
+  await phone.sees('July 2026 to June 2027', 'In 2025/2026 it fell by 22,400');
   const at = `/app/receipt?paymentId=${(await b.pay('C', 500)).id}`;
   const arabic = await open(b, { language: 'ar', digits: 'arabic', at });
   await arabic.sees('١٠ أيار ٢٠٢٧ الموافق ٤ ذو الحجة ١٤٤٨ هـ');

@@ -17,7 +17,7 @@ export function BudgetScreen({ navigation, route }) {
   const adopt = mayChange && ((plan) => changeFeePlan(paths, plan));
   const years = (
     <Stepper
-      title={f.digits(year)}
+      title={f.yearName(year)}
       atStart={year <= yearOf(building, building.openedOn)}
       atEnd={year > thisYear}
       onStep={(step) => navigation.setParams({ year: periodAway(year, step) })}

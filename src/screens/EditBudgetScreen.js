@@ -5,10 +5,11 @@ import { useEntryToEdit } from '../shared/outbox/hooks';
 import { Loaded, Screen } from '../shared/ui';
 
 export function EditBudgetScreen({ route }) {
+  const { t, yearName } = useFormat();
   const { year, entryId } = { year: useThisYear(), ...route.params };
   const entry = useEntryToEdit(entryId);
   return (
-    <Screen title={useFormat().t('budget.for', { year })}>
+    <Screen title={t('budget.for', { year: yearName(year) })}>
       <Loaded query={useBudget(year)}>
         {(budget) => <BudgetForm budget={budget} entry={entry} />}
       </Loaded>

@@ -46,7 +46,7 @@ export function ReportsScreen({ navigation, route }) {
     {
       icon: 'account-group-outline',
       title: t('meeting.title'),
-      caption: t('meeting.hint', meeting),
+      caption: t('meeting.hint', { year: f.yearName(meeting.year) }),
       onPress: () => show(MeetingSheet, meeting),
     },
     {

@@ -15,7 +15,7 @@ const WORDS = {
   period: (f, period, { months }) => f.cycle({ period, months }),
   reason: (f, reason) => f.text(reason),
   receiptNo: (f, number) => f.code(number),
-  year: (f, year) => year,
+  year: (f, year) => f.yearName(year),
   role: (f, role) => f.t(`members.role.${role}`),
   sent: (f, amount) => f.money(amount),
 };

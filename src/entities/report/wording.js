@@ -1,6 +1,6 @@
 import { isYear, periodOf, spanIn } from '@sullam/ledger';
 
-export const periodName = (f, period) => (isYear(period) ? f.digits(period) : f.month(period));
+export const periodName = (f, period) => (isYear(period) ? f.yearName(period) : f.month(period));
 
 /** The months of a year that is not the calendar's. */
 export function yearMonths(f, building, period) {

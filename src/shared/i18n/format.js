@@ -112,6 +112,9 @@ function dateFormats({ digits, inOrder, t, list, language, year }, calendar) {
     formalDay,
     month,
     monthName,
+    /** One of the building's years: "2027", or "2027/2028" where it starts after January. */
+    yearName: (first) =>
+      inOrder(digits(calendar.yearStart > 1 ? `${first}/${Number(first) + 1}` : first)),
     cycle: cycleBy(month),
     cycleName: cycleBy(monthName),
     day: (day) => dated(day, 'd MMMM'),
@@ -165,6 +168,7 @@ export function createFormat(options) {
     return t([`errors.${key}`, 'errors.unknown'], {
       ...details,
       day: details.day && dates.day(details.day),
+      year: details.year && dates.yearName(details.year),
       label: details.label && label(details.label),
       ...mapValues(pick(details, ['amount', 'before', 'after']), (amount) => numbers.money(amount)),
     });

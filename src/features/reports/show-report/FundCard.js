@@ -53,7 +53,7 @@ export function FundCard({ period, report, onPeriod }) {
   const building = useBuilding();
   const [first, last] = spanIn(building, period);
   const isRunning = last >= useToday();
-  const title = isYear(period) ? f.digits(period) : f.date(first, 'LLLL y');
+  const title = isYear(period) ? f.yearName(period) : f.date(first, 'LLLL y');
   const months = yearMonths(f, building, period);
   return (
     <Card gap="sm">

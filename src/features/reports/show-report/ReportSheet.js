@@ -39,7 +39,7 @@ export const ReportSheet = ({ period, onClose }) => (
 );
 
 export function MeetingSheet({ year, onClose }) {
-  const { t } = useFormat();
+  const { t, yearName } = useFormat();
   const { navigate } = useNavigation();
   const next = { year: periodAway(year, 1) };
   const budget = useBudget(next.year).data;
@@ -53,12 +53,12 @@ export function MeetingSheet({ year, onClose }) {
   };
   return (
     <CopySheet
-      title={t('meeting.accountsOf', { year })}
+      title={t('meeting.accountsOf', { year: yearName(year) })}
       documentFor={(copy) => meetingDocument(year, copy)}
       onClose={onClose}
     >
       {budget && plannedSpending(budget) === 0 && (
-        <Notice action={draft}>{t('meeting.lacksBudget', next)}</Notice>
+        <Notice action={draft}>{t('meeting.lacksBudget', { year: yearName(next.year) })}</Notice>
       )}
     </CopySheet>
   );

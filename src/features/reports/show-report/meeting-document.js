@@ -30,8 +30,8 @@ const asReport = ({ planned, reserve, otherIncome, lines }) => ({
 /** The year beside the one before and its budget, line by line. */
 function accountsTable(f, building, report, before) {
   const shown = [
-    [f.digits(report.period), report],
-    before && [f.digits(before.period), before],
+    [f.yearName(report.period), report],
+    before && [f.yearName(before.period), before],
     report.budget && [f.t('budget.title'), asReport(report.budget)],
   ].filter(Boolean);
   const reports = shown.map(([, one]) => one);
@@ -58,7 +58,7 @@ function accountsTable(f, building, report, before) {
     ];
   }
   return table({
-    title: f.t('meeting.accountsOf', { year: report.period }),
+    title: f.t('meeting.accountsOf', { year: f.yearName(report.period) }),
     columns: [
       { title: '', width: 5, align: 'center' },
       { title: f.t('reports.amountIn', { symbol: f.symbol }), width: 35 },
@@ -116,7 +116,7 @@ function budgetBlocks(f, building, budget, types) {
   ];
   return [
     table({
-      title: f.t('budget.for', { year }),
+      title: f.t('budget.for', { year: f.yearName(year) }),
       columns: [
         { title: '', width: 5, align: 'center' },
         { title: f.t('reports.details'), width: 65 },

@@ -4,8 +4,7 @@ import { SERIES } from './terms';
 
 export const periodLine = (f, building, period, { namesPeople }) =>
   f.facts(
-    periodName(f, period),
-    yearMonths(f, building, period),
+    yearMonths(f, building, period) || periodName(f, period),
     namesPeople && f.t('reports.copy.treasurer'),
   );
 

@@ -5,7 +5,7 @@ import { useYearToClose } from './hooks';
 
 /** Suggests closing a year that has ended, until it is closed or put off on this device. */
 export function useClosingChore() {
-  const { t } = useFormat();
+  const { t, yearName } = useFormat();
   const { id, waitingClosing } = useBuilding();
   const year = useYearToClose()?.year;
   const leftOpen = usePreferences((state) => state.yearsLeftOpen);
@@ -14,7 +14,7 @@ export function useClosingChore() {
     writes: true,
     icon: 'calendar-lock-outline',
     title: t('closing.close'),
-    caption: t('closing.yearEnded', { year }),
+    caption: t('closing.yearEnded', { year: yearName(year) }),
     opens: ['CloseBooks'],
     putOff: {
       label: t('closing.notNow'),

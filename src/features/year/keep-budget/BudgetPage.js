@@ -93,7 +93,7 @@ export function BudgetPage({ budget, onAdopt }) {
       <Page>
         <Blank
           icon="calculator-variant-outline"
-          title={t('budget.none', { year })}
+          title={t('budget.none', { year: f.yearName(year) })}
           message={t('budget.noneHint')}
         >
           {onAdopt && <Button {...edit} title={t('budget.draft')} />}

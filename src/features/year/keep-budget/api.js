@@ -4,7 +4,7 @@ import { setFields } from '../../../shared/outbox/changes';
 const saveBudget = entryKind('budget', {
   title: 'budget.title',
   shows: ({ path, body }) => ({ [path]: setFields(body) }),
-  lines: (f, { about }) => [f.digits(about.year)],
+  lines: (f, { about }) => [f.yearName(about.year)],
   editIn: ({ about }) => ['EditBudget', about],
 });
 
