@@ -18,7 +18,7 @@ function cellOf(f, { state, left }) {
     none: '',
   };
   if (state in marks) return marks[state];
-  const text = left > 0 ? f.amount(left) : '…';
+  const text = left > 0 ? f.amount(left) : '—';
   if (state === 'pending') return { text: `${text}*`, tone: 'orange' };
   return state === 'notDue'
     ? { text: `(${text})`, tone: 'grey' }
