@@ -128,6 +128,14 @@ test('the links that a treasurer has seen end when he is removed, and outlive a 
   assert.equal((await b.person.get('/notifications')).items[0].kind, 'links_ended');
 });
 
+test("a link's amounts have the app's marks, in the country's digits", async () => {
+  for (const [country, amount] of Object.entries({ MA: '1,306', EG: '١٬٣٠٦' })) {
+    const b = await server.building({ country });
+    await b.bill('2027-05', 130600);
+    assert.ok((await visit(await linkOf(b, 'A'), '?lang=ar')).text.includes(amount));
+  }
+});
+
 test('no link ends in a sign that a chat would leave out of it', async () => {
   const b = await server.building({ units: countedLabels(30).map((label) => ({ label })) });
   for (const { url } of (await b.get('/contacts')).items) assert.match(url, /[a-z\d]{22}$/i);

@@ -25,7 +25,9 @@ export function formatsFor(language, building, today) {
   const locale = language === 'ar' ? `ar-${country ?? 'EG'}` : 'en';
   const plain = new Intl.NumberFormat(locale, { useGrouping: false });
   const digits = (text) => String(text).replace(/\d/g, (digit) => plain.format(digit));
-  const amounts = new Intl.NumberFormat(locale, {
+  // The app's marks, since Morocco's own would swap the dot and the comma of its receipts.
+  const amounts = new Intl.NumberFormat('en', {
+    numberingSystem: plain.resolvedOptions().numberingSystem,
     minimumFractionDigits: decimals,
     trailingZeroDisplay: 'stripIfInteger',
   });
