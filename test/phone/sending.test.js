@@ -10,7 +10,7 @@ test("the month's summary reaches the share sheet as a named picture", async () 
   await tap("April's summary is ready");
   await tap('Share');
   const [uri, options] = await waitFor(() => shareAsync.mock.calls[0].slice());
-  expect(uri).toMatch(/\/Accounts for April 2027 - عمارة الياسمين\.png$/);
+  expect(decodeURI(uri)).toMatch(/\/Accounts for April 2027 - عمارة الياسمين\.png$/);
   expect(options).toMatchObject({ mimeType: 'image/png', UTI: 'public.png' });
   expect(captureRef).toHaveBeenCalledWith(expect.anything(), { format: 'png', result: 'base64' });
 });
