@@ -81,7 +81,7 @@ const NOT_IN_HERMES = [
 ].map((api) => ({ ...api, message }));
 
 module.exports = [
-  { ignores: ['**/dist', '**/.expo', 'e2e/.*', 'dev/.data'] },
+  { ignores: ['**/dist', '**/.expo', 'e2e/.*', 'dev/.data', 'dev/public'] },
   ...expo,
   {
     settings: { 'import/ignore': ['node_modules'] },
