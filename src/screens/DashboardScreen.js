@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useDashboard, useViewer } from '../entities/building/hooks';
 import { HowToPay } from '../entities/building/HowToPay';
 import { ChoreList } from '../entities/chore/ChoreList';
@@ -96,8 +96,6 @@ export function DashboardScreen({ navigation: { navigate } }) {
   const f = useFormat();
   const query = useDashboard();
   const { can } = useViewer();
-  // The figures are drawn first, and the cards below them a moment later.
-  const hasCards = useDeferredValue(true, false);
   const count = useInbox().data?.unread ?? 0;
   const bell = (
     <IconButton
@@ -121,7 +119,7 @@ export function DashboardScreen({ navigation: { navigate } }) {
       <BannerCap />
       <Page top={<HomeBanner bell={bell}>{figures}</HomeBanner>}>
         <UpdateOffer />
-        <Loaded query={query}>{(dashboard) => hasCards && <Cards dashboard={dashboard} />}</Loaded>
+        <Loaded query={query}>{(dashboard) => <Cards dashboard={dashboard} />}</Loaded>
       </Page>
       <StatusStrips />
     </Frame>
