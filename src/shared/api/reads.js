@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useEntriesAt } from '../outbox/entries-at';
 import { changesAt, overlay } from '../outbox/overlay';
 import { useOutbox } from '../outbox/state';
 import { exchange } from './client';
@@ -37,11 +37,6 @@ export const asOneAnswer = (paged) => ({ ...paged.pages[0], items: allItems(page
 const withoutMoment = ({ stamp, ...answer }) => answer;
 
 export const asOnePage = (page) => ({ pages: [page], pageParams: [null] });
-
-const useEntriesAt = (path) =>
-  useOutbox(
-    useShallow(({ entries }) => entries.filter((entry) => changesAt(path, entry).length > 0)),
-  );
 
 /** Gives a function that lays the outbox over an answer that is kept outside the cache. */
 export function useOverlayAt(path) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useOpening } from '../../../entities/sending/opening';
 import { NextButton, nextOf } from '../../../entities/sending/Queue';
 import { useFormat } from '../../../shared/i18n';
@@ -6,7 +7,7 @@ import { useToday } from '../../../shared/session/today';
 import { Footer, IconButton, Row, Stack } from '../../../shared/ui';
 import { useReceiptMessages, useUnopenedReceipts } from './hooks';
 
-function NextReceipt({ count }) {
+const NextReceipt = memo(function NextReceipt({ count }) {
   const f = useFormat();
   const { navigate } = useNavigation();
   const today = useToday();
@@ -37,7 +38,7 @@ function NextReceipt({ count }) {
       {sheet}
     </Footer>
   );
-}
+});
 
 /** Under the notebook: today's receipts, one tap each. A building that keeps no phones is left alone. */
 export function RoundReceipts({ units }) {
