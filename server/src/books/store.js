@@ -10,18 +10,21 @@ export const unitBookStore = (db) => ({
    */
   async currentRows(buildingId, unitIds, today) {
     const [charges, payments, refunds] = await Promise.all([
+      // With no statistics yet any index may be chosen, so each part names its building or its order.
       db.rows(
         `SELECT ${CHARGE} FROM charges
          WHERE building_id = $1 AND unit_id = ANY($2) AND void_reason IS NULL AND covered <> amount - waived
          UNION
          SELECT ${CHARGE} FROM unnest($2::uuid[]) unit, LATERAL (
-           SELECT * FROM charges WHERE unit_id = unit AND void_reason IS NULL AND later_month(period, due_date) >= least($4, (
-             SELECT to_char(coalesce(max(due_date), '${FIRST_DAY}'), 'YYYY-MM') FROM charges
-             WHERE unit_id = unit AND due_date <= $3 AND void_reason IS NULL AND kind <> 'collection' AND NOT owners_pay))
+           SELECT * FROM charges WHERE building_id = $1 AND unit_id = unit AND void_reason IS NULL
+           AND later_month(period, due_date) >= least($4, to_char(coalesce((
+             SELECT due_date FROM charges
+             WHERE unit_id = unit AND due_date <= $3 AND void_reason IS NULL AND kind <> 'collection' AND NOT owners_pay
+             ORDER BY due_date DESC, seq DESC LIMIT 1), '${FIRST_DAY}'), 'YYYY-MM'))
            OFFSET 0) recent
          UNION
          SELECT ${CHARGE} FROM charges
-         WHERE unit_id = ANY($2) AND months > 1 AND period >= $5 AND void_reason IS NULL`,
+         WHERE building_id = $1 AND unit_id = ANY($2) AND months > 1 AND period >= $5 AND void_reason IS NULL`,
         [buildingId, unitIds, today, periodOf(today), addMonths(today, -11)],
       ),
       db.rows(
